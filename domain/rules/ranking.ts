@@ -1,0 +1,74 @@
+import type { View } from "./pulse";
+import { DAY } from "./time";
+
+export const MIN_VOTERS = 5;
+export const TOP_SIZE = 10;
+export const ARROW_LIFETIME = DAY;
+
+export interface Candidate {
+  id: string;
+  createdAt: number;
+  score: number;
+  distinctVoters: number;
+}
+
+function byMerit(a: Candidate, b: Candidate): number {
+  return (
+    b.score - a.score ||
+    b.distinctVoters - a.distinctVoters ||
+    a.createdAt - b.createdAt ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
+
+/** The ranking of one city, category and view, best first. Give it the active venues only. */
+export function rankVenues<T extends Candidate>(candidates: readonly T[]): T[] {
+  return candidates
+    .filter((venue) => venue.distinctVoters >= MIN_VOTERS && venue.score > 0)
+    .sort(byMerit);
+}
+
+/** The venues that lack only voters, nearest to a rank first, to fill a list that is short of ten. */
+export function pickContenders<T extends Candidate>(candidates: readonly T[], ranked: number): T[] {
+  const isDisliked = (venue: T): number => Number(venue.score < 0);
+  return candidates
+    .filter((venue) => venue.distinctVoters < MIN_VOTERS)
+    .sort(
+      (a, b) =>
+        isDisliked(a) - isDisliked(b) || b.distinctVoters - a.distinctVoters || byMerit(a, b)
+    )
+    .slice(0, Math.max(0, TOP_SIZE - ranked));
+}
+
+export interface RankHistory {
+  rank: number;
+  enteredAt: number;
+  /** Places gained in the latest change of rank; negative for a fall. */
+  movedBy: number;
+  movedAt: number;
+}
+
+export function nextHistory(last: RankHistory | undefined, rank: number, now: number): RankHistory {
+  if (!last) return { rank, enteredAt: now, movedBy: 0, movedAt: now };
+  if (last.rank === rank) return last;
+  return { rank, enteredAt: last.enteredAt, movedBy: last.rank - rank, movedAt: now };
+}
+
+/** Places gained (or, below 0, lost) lately, or "new" for a venue that has just been ranked. */
+export type Movement = number | "new";
+
+export function movementOf(history: RankHistory, now: number): Movement {
+  if (now - history.enteredAt <= ARROW_LIFETIME) return "new";
+  return now - history.movedAt <= ARROW_LIFETIME ? history.movedBy : 0;
+}
+
+export type Ranks = Record<View, number | null>;
+
+/** The one rank that a card shows, if any. */
+export function headlineRank(ranks: Ranks): { view: View; rank: number } | null {
+  for (const view of ["all_time", "trend"] as const) {
+    const rank = ranks[view];
+    if (rank !== null && rank <= TOP_SIZE) return { view, rank };
+  }
+  return null;
+}

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { Id, Latitude, Longitude, Slug } from "./common";
+
+export const City = z.object({
+  id: Id,
+  slug: Slug,
+  name: z.string(),
+  status: z.enum(["live", "soon"]),
+  center_lat: Latitude,
+  center_lng: Longitude,
+});
+export type City = z.infer<typeof City>;
+
+export const CitiesAnswer = z.object({
+  cities: z.array(City),
+  database_id: Id,
+  /** True when the venues and votes are invented. */
+  is_sample: z.boolean(),
+});
+export type CitiesAnswer = z.infer<typeof CitiesAnswer>;

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { MAX_EXCLUDED_CARDS, TEXT_LENGTHS } from "../rules/limits";
+import { EVENT_KINDS } from "../rules/pulse";
+import { VOTE_KINDS } from "../rules/votes";
+import { Id, Latitude, Longitude, PageSize, Slug, text, Time } from "./common";
+
+const Rank = z.number().int().nullable();
+
+export const Venue = z.object({
+  id: Id,
+  name: z.string(),
+  city: Slug,
+  category: Slug,
+  district: z.string(),
+  lat: Latitude,
+  lng: Longitude,
+  /** Absolute, or a path on this server. */
+  photo_urls: z.array(z.string()),
+  ranks: z.object({ trend: Rank, all_time: Rank }),
+  /** A hidden venue shows only in lists that already held it. */
+  status: z.enum(["active", "hidden"]),
+  /** Whoever shows such a venue must credit OpenStreetMap. */
+  from_osm: z.boolean(),
+});
+export type Venue = z.infer<typeof Venue>;
+
+export const VenuesAnswer = z.object({ venues: z.array(Venue) });
+export type VenuesAnswer = z.infer<typeof VenuesAnswer>;
+
+export const DeckQuery = z.object({
+  city: Slug,
+  category: Slug.optional(),
+  limit: PageSize,
+  exclude: z
+    .string()
+    .transform((ids) => ids.split(",").filter(Boolean))
+    .pipe(z.array(Id).max(MAX_EXCLUDED_CARDS))
+    .optional(),
+});
+export type DeckQuery = z.infer<typeof DeckQuery>;
+
+export const SearchQuery = z.object({
+  city: Slug,
+  q: text(TEXT_LENGTHS.search).optional(),
+  category: Slug.optional(),
+  limit: PageSize,
+  cursor: z
+    .string()
+    .regex(/^\d{1,12}$/, "must be a next_cursor from an earlier answer")
+    .optional(),
+});
+export type SearchQuery = z.infer<typeof SearchQuery>;
+
+export const SearchAnswer = VenuesAnswer.extend({ next_cursor: z.string().nullable() });
+export type SearchAnswer = z.infer<typeof SearchAnswer>;
+
+export const ViewPulse = z.object({
+  score: z.number(),
+  rank: Rank,
+  distinct_voters: z.number().int(),
+  breakdown: z.record(
+    z.enum(EVENT_KINDS),
+    z.object({ count: z.number().int(), points: z.number() })
+  ),
+});
+export type ViewPulse = z.infer<typeof ViewPulse>;
+
+export const VenueDetail = Venue.extend({
+  my_vote: z.enum(VOTE_KINDS).nullable(),
+  pulse: z.object({ trend: ViewPulse, all_time: ViewPulse }),
+  computed_at: Time.nullable(),
+});
+export type VenueDetail = z.infer<typeof VenueDetail>;
