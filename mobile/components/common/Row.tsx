@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import type { TextTone } from "@/theme/tones";
+import { Icon, type IconName } from "./Icon";
+import { useStyles } from "./Row.styles";
+import { Text } from "./Text";
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  tone?: TextTone;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Shown inside the pressable part. A row that can be pressed has a chevron unless this is set. */
+  trailing?: ReactNode;
+  /** Controls of their own, kept beside the pressable part so that no button holds another. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  /** The accessible name, where the row's text does not say it all. */
+  label?: string;
+  testID?: string;
+}
+
+export function Row(props: RowProps) {
+  const { title, subtitle, tone, icon, leading, trailing, actions, onPress, label, testID } = props;
+  const styles = useStyles();
+  const hasChevron = onPress && trailing === undefined && !actions;
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} tone={tone ?? "muted"} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="strong" tone={tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
+    </>
+  );
+  return (
+    <View testID={testID} style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import "intl-pluralrules";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next, useTranslation } from "react-i18next";
+import { features } from "./features";
+
+export const LANGUAGES = ["en", "tr"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The first of the device's languages that the app speaks. */
+export function deviceLanguage(): Language {
+  const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
+  return spoken.find(Boolean) ?? "en";
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  fallbackLng: "en",
+  resources: {},
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});
+
+/** Makes `t("<feature>.<key>")` work. Parts that load on demand call it for their own strings. */
+export function addStrings(feature: string, strings: Record<Language, object>): void {
+  for (const language of LANGUAGES) {
+    i18n.addResourceBundle(language, "translation", { [feature]: strings[language] }, true, true);
+  }
+}
+
+for (const [feature, strings] of Object.entries(features)) addStrings(feature, strings);
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language === "tr" ? "tr" : "en";
+}

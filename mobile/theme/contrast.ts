@@ -1,0 +1,21 @@
+const CHANNEL_WEIGHTS = [0.2126, 0.7152, 0.0722];
+
+function luminance(color: string): number {
+  return CHANNEL_WEIGHTS.reduce((sum, weight, index) => {
+    const level = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return sum + weight * (level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4);
+  }, 0);
+}
+
+/** The WCAG contrast ratio of two `#rrggbb` colours, from 1 to 21. */
+export function contrastRatio(a: string, b: string): number {
+  const levels = [luminance(a) + 0.05, luminance(b) + 0.05];
+  return Math.max(...levels) / Math.min(...levels);
+}
+
+export const AA_CONTRAST = 4.5;
+
+/** White where it meets AA, otherwise black, which then always does. */
+export function readableOn(background: string): string {
+  return contrastRatio("#ffffff", background) >= AA_CONTRAST ? "#ffffff" : "#000000";
+}
