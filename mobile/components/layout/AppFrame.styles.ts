@@ -1,0 +1,13 @@
+import { COLUMN_WIDTH } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  desk: { flex: 1, alignItems: "center", backgroundColor: colors.well },
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    overflow: "hidden",
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { disabledLook, pressedLook } from "@/theme/tokens";
+import type { TabParams } from "./routes";
+import { useStyles } from "./TabBar.styles";
+
+const TABS = [
+  { name: "Discover", icon: "compass" },
+  { name: "Top10", icon: "trophy" },
+  { name: "Curators", icon: "ribbon" },
+  { name: "Saved", icon: "bookmark" },
+  { name: "Profile", icon: "person" },
+] as const;
+
+// Six labels share the width, so they do not grow with the system's text size.
+const LABEL = { variant: "label", numberOfLines: 1, allowFontScaling: false } as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const route = state.routes[state.index];
+  const from = (route?.params as TabParams["Categories"] | undefined)?.from ?? "Discover";
+  const current = route?.name === "Categories" ? from : route?.name;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }) => {
+        const isCurrent = name === current;
+        const tone = isCurrent ? "primary" : "muted";
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={t(`common.tabs.${name}`)}
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && pressedLook]}
+          >
+            <Icon name={isCurrent ? icon : `${icon}-outline`} size={23} tone={tone} />
+            <Text {...LABEL} tone={tone} style={styles.label}>
+              {t(`common.tabs.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+      <Pressable
+        disabled
+        role="tab"
+        aria-label={`${t("common.tabs.Experience")}, ${t("common.comingSoon")}`}
+        style={[styles.tab, styles.announced]}
+      >
+        <View style={disabledLook}>
+          <Icon name="sparkles-outline" size={20} tone="muted" />
+        </View>
+        <Text {...LABEL} tone="muted" style={styles.smallLabel}>
+          {t("common.tabs.Experience")}
+        </Text>
+        <Text {...LABEL} tone="muted" style={styles.smallLabel}>
+          {t("common.comingSoon")}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** The tabs that are filtered by category. */
+export type BrowseTab = "Discover" | "Top10";
+
+export type TabParams = {
+  Discover: undefined;
+  Top10: undefined;
+  Curators: undefined;
+  Saved: undefined;
+  Profile: undefined;
+  /** Has no button of its own: it shows in the place of the tab that it came from. */
+  Categories: { from: BrowseTab };
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Open it through `useOpenVenue`, so that it shows at once. */
+  Venue: { id: Venue["id"] };
+  Search: { from?: BrowseTab } | undefined;
+  HowPulseWorks: undefined;
+  /** The id "all" is All saved. */
+  List: { id: string };
+  SavedMap: { listId?: string } | undefined;
+  SharedList: { token: string };
+  CuratorList: { id: string };
+  MyCuratorLists: undefined;
+  CuratorEditor: { id?: string } | undefined;
+  Suggest: undefined;
+  Email: { mode: "link" | "sign_in" };
+};
+
+export type RouteName = Exclude<keyof StackParams, "Tabs"> | keyof TabParams;
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,1 @@
+export function reportScreen(_routeName: string): void {}
