@@ -1,0 +1,36 @@
+import type { Refusal } from "@pulse/domain/schemas/common";
+
+export type Failure =
+  /** No answer came, or what answered was not the server (a hotel's sign-in page, say). */
+  | { kind: "unreachable" }
+  | { kind: "unauthorized" }
+  /** The address now serves another database, or the identity changed while the request was out. */
+  | { kind: "superseded" }
+  | { kind: "rate_limited"; refusal: Refusal }
+  | { kind: "server_error"; refusal: Refusal | null }
+  | { kind: "refused"; status: number; refusal: Refusal };
+
+export type Result<T> = { ok: true; data: T } | { ok: false; failure: Failure };
+
+/** The server's stable word for a failure, if it gave one. */
+export function reasonOf(failure: Failure): string | undefined {
+  return "refusal" in failure ? failure.refusal?.reason : undefined;
+}
+
+const isRefusal = (body: unknown): body is Refusal =>
+  typeof body === "object" && body !== null && "reason" in body;
+
+export function resultOf<T>(status: number, body: unknown): Result<T> {
+  const isPage = typeof body === "string" && body !== "";
+  if (status < 300 && !isPage) return { ok: true, data: body as T };
+  return { ok: false, failure: failureOf(status, isRefusal(body) ? body : null) };
+}
+
+function failureOf(status: number, refusal: Refusal | null): Failure {
+  if (status >= 500) return { kind: "server_error", refusal };
+  if (!refusal) return { kind: "unreachable" };
+  if (status === 401) return { kind: "unauthorized" };
+  if (status === 429) return { kind: "rate_limited", refusal };
+  if (refusal.reason === "other_database") return { kind: "superseded" };
+  return { kind: "refused", status, refusal };
+}
