@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { readableOn } from "@/theme/contrast";
+import { labelColors } from "@/theme/contrast";
 import { pressedLook } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./Chip.styles";
@@ -19,8 +19,8 @@ interface ChipProps extends Omit<PressableProps, "children" | "style"> {
 export function Chip({ label, selected = false, color, leading, count, ...props }: ChipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const fill = color ?? colors.primary;
-  const ink = selected ? readableOn(fill) : undefined;
+  const { fill, ink: inkOnFill } = labelColors(color ?? colors.primary);
+  const ink = selected ? inkOnFill : undefined;
   return (
     <Pressable
       role="button"

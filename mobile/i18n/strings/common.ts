@@ -26,6 +26,8 @@ export const en = {
     Experience: "Experience",
   },
   comingSoon: "Coming soon",
+  noMap: "The map can't be shown here.",
+  youAreHere: "Your location",
 };
 
 export const tr: typeof en = {
@@ -56,4 +58,6 @@ export const tr: typeof en = {
     Experience: "Deneyim",
   },
   comingSoon: "Yakında",
+  noMap: "Harita burada gösterilemiyor.",
+  youAreHere: "Konumun",
 };
