@@ -24,7 +24,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_tr: "Peynir, zeytin, yumurta, reçel ve bitmeyen çayla kurulan uzun sabah sofrası.",
     description_en: "A long morning table of cheeses, olives, eggs and jams, with endless tea.",
     color: "#B87D0A",
-    words: words("kahvaltı, breakfast, brunch, menemen, kuymak, börek, simit, boyoz, poğaça"),
+    words: words("kahvaltı, breakfast, brunch, menemenci, kuymak, börek, simit, boyoz, poğaça"),
   },
   {
     slug: "kebab",
@@ -35,7 +35,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
       "Meat cooked over coals or on a spit, served on a plate or rolled in flatbread.",
     color: "#B92F2A",
     words: words(
-      `kebap, kebab, ocakbaşı, döner, dürüm, iskender, tantuni, ciğer, çöp şiş, mangal, cağ,
+      `kebap, kebab, ocakbaşı, döner, dürüm, iskender, tantuni, ciğer, çöp şiş, mangal,
        shawarma, şavurma`
     ),
   },
@@ -56,7 +56,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_en: "A place to linger over Turkish coffee, an espresso or a small glass of tea.",
     color: "#8A5A3C",
     words: words(
-      `kafe, cafe, caffe, kahve, coffee, espresso, roastery, roasters, çay, tea, kıraathane,
+      `kafe, cafe, caffe, kahve, coffee, coffe, espresso, roastery, roasters, çay, tea, kıraathane,
        kafeterya`
     ),
   },
@@ -68,7 +68,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_en:
       "A tavern where friends share small plates called meze and sip rakı all evening.",
     color: "#1E5FA8",
-    words: words("meyhane, meze, rakı, taverna, fasıl"),
+    words: words("meyhane, meze, mezze, rakı, taverna, fasıl"),
   },
   {
     slug: "dessert",
@@ -78,8 +78,8 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_en: "Shops for baklava, hot cheese künefe, milk puddings, cakes and ice cream.",
     color: "#C2457E",
     words: words(
-      `tatlı, dessert, baklava, künefe, muhallebi, dondurma, pastane, patisserie, çikolata, waffle,
-       kadayıf, katmer, lokma, profiterol, sütlaç, ice cream, gelato, chocolate, cake, cheesecake,
+      `tatlı, dessert, baklava, künefe, muhallebi, dondurma, pastane, pastahane, pastacı, helva, patisserie, çikolata, waffle,
+       kadayıf, katmer, lokmacı, profiterol, sütlaç, ice cream, gelato, gelateria, chocolate, cake, cheesecake,
        donut`
     ),
   },
@@ -90,7 +90,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_tr: "Akşam bir kokteyl, bira ya da bir kadeh şarap için gidilen barlar.",
     description_en: "Bars for an evening cocktail, a beer or a glass of wine.",
     color: "#5B3FB5",
-    words: words("kokteyl, cocktail, bar, pub, bira, beer, şarap, wine"),
+    words: words("kokteyl, cocktail, bar, pub, gastropub, bira, beer, şarap, wine"),
   },
   {
     slug: "seafood",
@@ -99,7 +99,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_tr: "Mevsimin balığı, midye ve kalamar; deniz kenarında ya da ekmek arasında.",
     description_en: "The season's fish, mussels and squid, at a seaside table or in half a loaf.",
     color: "#0F7C86",
-    words: words("balık, seafood, fish, deniz ürünleri, midye, hamsi, kalamar, lüfer"),
+    words: words("balık, seafood, fish, deniz ürünleri, midye, hamsi, alabalık, kalamar, lüfer"),
   },
   {
     slug: "pide",
@@ -128,7 +128,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_en: "An everyday eatery where you pick the day's soups and stews from the counter.",
     color: "#5B6B1F",
     words: words(
-      "lokanta, ev yemekleri, ev yemeği, esnaf, sulu yemek, çorba, işkembe, kuru fasulye, pilav, soup"
+      "lokanta, ev yemekleri, ev yemeği, sulu yemek, çorba, işkembe, kelle paça, kuru fasulye, pilav, soup"
     ),
   },
 ];

@@ -1,0 +1,125 @@
+import { MAX_PHOTOS_PER_VENUE, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
+import { foldName } from "@pulse/domain/rules/names";
+import type { City } from "@pulse/domain/schemas/cities";
+import { text } from "@pulse/domain/schemas/common";
+import { CategoryPlacer, type PlacingCategory, type Unplaced } from "./placing/categories";
+import { cityFinder, locate } from "./placing/cities";
+import { DistrictName, type DistrictFinder } from "./placing/districts";
+import { coordinateTexts, parsePoint } from "./rows/coordinates";
+import type { Fields, SourceRow } from "./rows/fields";
+import { parsePhotoUrls } from "./rows/photos";
+import { isOsmId, sourceIdOf, type NamedPoint } from "./rows/source-ids";
+import { quoted, type Skip, type SkipKind } from "./skips";
+
+export interface Surroundings {
+  cities: readonly City[];
+  /** Those in use: a retired category places nothing. */
+  categories: readonly PlacingCategory[];
+  /** For rows that name no city. */
+  defaultCity?: City;
+  findDistrict?: DistrictFinder;
+}
+
+/** A row that describes a venue. */
+export interface Candidate extends NamedPoint {
+  source: SourceRow;
+  city: City;
+  /** Without one the row can update a venue that is listed already, but not add one. */
+  category: PlacingCategory | undefined;
+  district: string;
+  photoUrls: string[];
+  sourceId: string | undefined;
+  fromOsm: boolean;
+}
+
+const VenueName = text(TEXT_LENGTHS.venueName);
+const SourceId = text({ min: 1, max: 200 });
+/** What a decoder leaves for a letter that it could not read. */
+const LOST_LETTER = "\uFFFD";
+
+/** In a sheet typed by hand, "type" is the category. In an export it is the kind of object. */
+export function statedCategory({ category, type, amenity, shop, id }: Fields): string | undefined {
+  const isExport = amenity || shop || isOsmId(sourceIdOf({ id, type }));
+  return category ?? (isExport ? undefined : type);
+}
+
+function valueProblem({ name = "", district, sourceId }: Fields): string | undefined {
+  if (name.includes(LOST_LETTER)) return "the name has lost letters, which show as \uFFFD";
+  const checks = [
+    ["name", VenueName, name],
+    ["district", DistrictName, district],
+    ["source_id", SourceId, sourceId],
+  ] as const;
+  for (const [label, schema, value] of checks) {
+    const error = value === undefined ? undefined : schema.safeParse(value).error;
+    if (error) return `the ${label} ${error.issues[0]?.message}`;
+  }
+  return undefined;
+}
+
+export const UNPLACED_REASON = "neither name nor tags tell the category; fill in the category";
+
+function placingReason(kind: Exclude<Unplaced, "unplaced">, fields: Fields): string {
+  return kind === "not_food"
+    ? "not a place to eat or drink; if it is one, fill in the category"
+    : `unknown category ${quoted(statedCategory(fields) ?? "")}`;
+}
+
+/** Gives the function that turns a row into a candidate or says why it is none. */
+export function rowJudge(surroundings: Surroundings): (source: SourceRow) => Candidate | Skip {
+  const { cities, defaultCity, findDistrict } = surroundings;
+  const placer = new CategoryPlacer(surroundings.categories);
+  const findCity = cityFinder(cities);
+
+  return (source) => {
+    const { fields } = source;
+    const skip = (kind: SkipKind, reason: string): Skip => ({ source, kind, reason });
+
+    if (source.misaligned) {
+      return skip("invalid", "more cells than the header; put quotes around a value with a comma");
+    }
+    if (!fields.name || !foldName(fields.name)) return skip("no_name", "no name");
+    const problem = valueProblem(fields);
+    if (problem) return skip("invalid", problem);
+    const photoUrls = parsePhotoUrls(fields.photos);
+    if (!photoUrls) {
+      return skip("invalid", `photo_urls takes up to ${MAX_PHOTOS_PER_VENUE} http(s) addresses`);
+    }
+
+    const written = coordinateTexts(fields);
+    if (written.includes("")) return skip("location", "missing coordinates");
+    const point = parsePoint(written);
+    if (!point) {
+      const shown = written.map(quoted).join(" and ");
+      return skip("location", `the coordinates ${shown} are not degrees such as 41.0082`);
+    }
+
+    const sourceId = sourceIdOf(fields);
+    const fromOsm = isOsmId(sourceId) || Boolean(fields.amenity ?? fields.shop);
+    const named = fields.city ? findCity(fields.city) : undefined;
+    // Mappers put anything in a city tag, so there the coordinates have the last word.
+    if (fields.city && !named && !fromOsm) {
+      return skip("location", `unknown city ${quoted(fields.city)}`);
+    }
+    const located = locate(point, named ?? defaultCity, cities);
+    if ("problem" in located) return skip("location", located.problem);
+
+    const placed = placer.place({ ...fields, category: statedCategory(fields) });
+    if (placed === "not_food" || placed === "unknown_category") {
+      return skip(placed, placingReason(placed, fields));
+    }
+
+    return {
+      source,
+      name: fields.name,
+      lat: point.lat,
+      lng: point.lng,
+      city: located.city,
+      category: placed === "unplaced" ? undefined : placed,
+      district: findDistrict?.(point) ?? fields.district ?? "",
+      photoUrls,
+      sourceId,
+      fromOsm,
+    };
+  };
+}

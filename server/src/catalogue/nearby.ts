@@ -1,0 +1,32 @@
+import { distanceMetres } from "@pulse/domain/rules/geo";
+import { foldName } from "@pulse/domain/rules/names";
+import type { NamedPoint } from "./rows/source-ids";
+
+/** A band of latitude is 111 m wide, more than any distance asked about. */
+const BANDS_PER_DEGREE = 1000;
+
+interface Entry<T> {
+  place: NamedPoint;
+  item: T;
+}
+
+/** Finds things of one name near a point, without comparing every branch of a chain. */
+export class Namesakes<T> {
+  private readonly bands = new Map<string, Entry<T>[]>();
+
+  add(place: NamedPoint, item: T): void {
+    const key = `${foldName(place.name)} ${Math.floor(place.lat * BANDS_PER_DEGREE)}`;
+    const band = this.bands.get(key);
+    if (band) band.push({ place, item });
+    else this.bands.set(key, [{ place, item }]);
+  }
+
+  within(metres: number, of: NamedPoint): { item: T; distance: number }[] {
+    const name = foldName(of.name);
+    const band = Math.floor(of.lat * BANDS_PER_DEGREE);
+    return [band - 1, band, band + 1]
+      .flatMap((at) => this.bands.get(`${name} ${at}`) ?? [])
+      .map(({ place, item }) => ({ item, distance: distanceMetres(place, of) }))
+      .filter(({ distance }) => distance <= metres);
+  }
+}

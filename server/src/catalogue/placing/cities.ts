@@ -1,0 +1,64 @@
+import { distanceMetres, type Point } from "@pulse/domain/rules/geo";
+import { foldName } from "@pulse/domain/rules/names";
+import type { City } from "@pulse/domain/schemas/cities";
+
+/**
+ * In kilometres from the centre. A point within `core` is surely in the city. One within `reach`
+ * may be, and is accepted when the row or the command says so.
+ */
+interface Extent {
+  core: number;
+  reach: number;
+}
+
+const EXTENTS: Record<string, Extent> = {
+  istanbul: { core: 50, reach: 90 },
+  ankara: { core: 40, reach: 100 },
+  izmir: { core: 28, reach: 100 },
+  alacati: { core: 4, reach: 15 },
+  bodrum: { core: 18, reach: 35 },
+};
+const USUAL_EXTENT: Extent = { core: 15, reach: 50 };
+
+const kilometresFrom = (city: City, point: Point): number =>
+  distanceMetres({ lat: city.center_lat, lng: city.center_lng }, point) / 1000;
+
+const isWithin = (ring: keyof Extent, city: City, point: Point): boolean =>
+  kilometresFrom(city, point) <= (EXTENTS[city.slug] ?? USUAL_EXTENT)[ring];
+
+/** Looks a city up by slug or name. In "Alaçatı/İzmir" the first city named is meant. */
+export function cityFinder(cities: readonly City[]): (text: string) => City | undefined {
+  const byName = new Map(
+    cities.flatMap((city) => [city.slug, city.name].map((name) => [foldName(name), city] as const))
+  );
+  return (text) =>
+    [text, ...text.split(/[/,(-]/)].map((part) => byName.get(foldName(part))).find(Boolean);
+}
+
+export type Located = { city: City } | { problem: string };
+
+const SWAPPED: Located = { problem: "latitude and longitude are swapped" };
+
+/** Checks a point against the city named for it, or finds the only city that it can be in. */
+export function locate(point: Point, named: City | undefined, cities: readonly City[]): Located {
+  const swapped = { lat: point.lng, lng: point.lat };
+  const around = cities.filter((city) => isWithin("core", city, point));
+  const [surely] = around;
+
+  if (!named) {
+    if (surely && around.length === 1) return { city: surely };
+    if (!surely && cities.some((city) => isWithin("core", city, swapped))) return SWAPPED;
+    return { problem: "the coordinates do not tell the city; add a city column or --city" };
+  }
+  if (around.includes(named)) return { city: named };
+  if (isWithin("core", named, swapped)) return SWAPPED;
+  if (surely) {
+    return { problem: `the coordinates are outside ${named.name}, in the city of ${surely.name}` };
+  }
+  if (isWithin("reach", named, point)) return { city: named };
+  if (isWithin("reach", named, swapped)) return SWAPPED;
+  const distance = Math.round(kilometresFrom(named, point));
+  return {
+    problem: `the coordinates are far outside ${named.name}, ${distance} km from its centre`,
+  };
+}

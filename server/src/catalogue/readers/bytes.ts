@@ -1,0 +1,36 @@
+import { readFile, stat } from "node:fs/promises";
+import { ImportError } from "../import-error";
+import { IMPORT_LIMITS, MEGABYTE } from "../limits";
+
+export async function readBytes(path: string): Promise<Buffer> {
+  const file = await stat(path).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === "ENOENT" ? new ImportError("there is no such file") : error;
+  });
+  if (!file.isFile()) throw new ImportError("this is not a file");
+  if (file.size === 0) throw new ImportError("the file is empty");
+  if (file.size > IMPORT_LIMITS.fileBytes) {
+    throw new ImportError(
+      `the file is larger than the limit of ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB; split it`
+    );
+  }
+  return readFile(path);
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new ImportError(
+      'the file is not UTF-8 text; save it as UTF-8 (in Excel: Save As, "CSV UTF-8") or as .xlsx'
+    );
+  }
+}
+
+/** Puts the file's name before a refusal, since an import may read two files. */
+export async function naming<T>(path: string, read: () => Promise<T>): Promise<T> {
+  try {
+    return await read();
+  } catch (error) {
+    throw error instanceof ImportError ? new ImportError(`${path}: ${error.message}`) : error;
+  }
+}

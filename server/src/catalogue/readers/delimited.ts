@@ -1,0 +1,44 @@
+import Papa from "papaparse";
+import { ImportError } from "../import-error";
+import { IMPORT_LIMITS } from "../limits";
+import type { SourceRow } from "../rows/fields";
+import { bestHeader, isBlank, mostComplete, rowReader } from "./table";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+/** Excel obeys this first line and does not show it as a row. */
+const SEPARATOR_HINT = /^sep=.\n/i;
+/** Fast mode would split the whole text into lines, even for a preview. */
+const PARSING = { newline: "\n", fastMode: false } as const;
+
+/**
+ * Reads CSV or TSV, and returns its delimiter: the one that reveals a header.
+ * Counting delimiters instead would be misled by decimal commas and titles.
+ */
+export function readDelimited(source: string, onRow: (row: SourceRow) => void): string {
+  const text = source.replace(/\r\n?/g, "\n").replace(SEPARATOR_HINT, "");
+  const { delimiter, header } = mostComplete(
+    DELIMITERS.map((candidate) => {
+      const options = { ...PARSING, delimiter: candidate, preview: IMPORT_LIMITS.headerRow };
+      return { delimiter: candidate, header: bestHeader(Papa.parse<string[]>(text, options).data) };
+    })
+  );
+
+  const readRow = rowReader(header);
+  let index = 0;
+  Papa.parse<string[]>(text, {
+    ...PARSING,
+    delimiter,
+    step({ data: cells, errors }) {
+      // A stray quote swallows the rows after it, so none of them can be trusted.
+      if (errors.length > 0) {
+        throw new ImportError(
+          `row ${index + 1} has a misplaced or unclosed quote ("); inside a quoted cell, write it twice`
+        );
+      }
+      const row = readRow(cells, index++);
+      if (!row) return;
+      onRow(cells.slice(header.columns.length).every(isBlank) ? row : { ...row, misaligned: true });
+    },
+  });
+  return delimiter;
+}
