@@ -1,5 +1,5 @@
 import "intl-pluralrules";
-import { getLocales } from "expo-localization";
+import { getLocales, type Locale } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next, useTranslation } from "react-i18next";
 import { features } from "./features";
@@ -8,15 +8,15 @@ export const LANGUAGES = ["en", "tr"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** The first of the device's languages that the app speaks. */
-export function deviceLanguage(): Language {
-  const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
+export function spokenLanguage(locales: readonly Locale[]): Language {
+  const spoken = locales.map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
   return spoken.find(Boolean) ?? "en";
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  lng: deviceLanguage(),
+  lng: spokenLanguage(getLocales()),
   fallbackLng: "en",
   resources: {},
   initAsync: false,

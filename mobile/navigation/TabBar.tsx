@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { disabledLook, pressedLook } from "@/theme/tokens";
-import type { TabParams } from "./routes";
+import { browseTab } from "./routes";
 import { useStyles } from "./TabBar.styles";
 
 const TABS = [
@@ -22,8 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const route = state.routes[state.index];
-  const from = (route?.params as TabParams["Categories"] | undefined)?.from ?? "Discover";
-  const current = route?.name === "Categories" ? from : route?.name;
+  const current = route?.name === "Categories" ? browseTab(route.params) : route?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {

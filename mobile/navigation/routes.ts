@@ -6,6 +6,11 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 /** The tabs that are filtered by category. */
 export type BrowseTab = "Discover" | "Top10";
 
+/** Where a route's `from` leads. A link can put anything there. */
+export function browseTab(params?: { from?: string }): BrowseTab {
+  return params?.from === "Top10" ? "Top10" : "Discover";
+}
+
 export type TabParams = {
   Discover: undefined;
   Top10: undefined;

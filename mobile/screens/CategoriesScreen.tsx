@@ -1,5 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CategoriesGate } from "@/components/categories/CategoriesGate";
+import { CategoryTile } from "@/components/categories/CategoryTile";
+import { useShownCategories } from "@/components/categories/useCategoryLook";
+import { useFreshCategories } from "@/components/categories/useFreshCategories";
+import { useOpenCategory } from "@/components/categories/useOpenCategory";
+import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { browseTab, type TabScreenProps } from "@/navigation/routes";
+import { usePreferences } from "@/stores/preferences";
+import { useVotedCounts } from "@/stores/votes";
+import { styles } from "./CategoriesScreen.styles";
 
-export function CategoriesScreen() {
-  return <Screen />;
+export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
+  const { t } = useTranslation();
+  const from = browseTab(route.params);
+  const fresh = useFreshCategories();
+  const pull = usePullToRefresh(fresh.refresh);
+  const categories = useShownCategories();
+  const voted = useVotedCounts(usePreferences(({ city }) => city));
+  const openCategory = useOpenCategory();
+  return (
+    <Screen {...pull} header={<TabHeader title={t("categories.title")} searchFrom={from} />}>
+      <CategoriesGate {...fresh}>
+        <View style={styles.grid}>
+          {categories.map((category) => (
+            <View key={category.slug} style={styles.cell}>
+              <CategoryTile
+                category={category}
+                voted={voted[category.slug] ?? 0}
+                onPress={() => openCategory(category.slug, from)}
+              />
+            </View>
+          ))}
+        </View>
+        <Text variant="caption" tone="muted" centered>
+          {t("categories.legend")}
+        </Text>
+      </CategoriesGate>
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+import { ToastHost } from "./ToastHost";
 
 interface OverlayProps {
   visible: boolean;
@@ -44,6 +45,7 @@ export function Overlay({ visible, label, placement, onDismiss, children }: Over
           onPress={onDismiss}
           style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
         />
+        <ToastHost />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,0 +1,81 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { Chip } from "@/components/common/Chip";
+import { IconButton } from "@/components/common/IconButton";
+import type { BrowseTab } from "@/navigation/routes";
+import { CategoryArt } from "./CategoryArt";
+import { styles } from "./CategoryChips.styles";
+import { useShownCategories } from "./useCategoryLook";
+
+/** How much of the row stays in view to the left of the chosen chip. */
+const LEAD_IN = 130;
+
+interface CategoryChipsProps {
+  /** The tab that the overview returns to. */
+  from: BrowseTab;
+  /** A slug, or null for "All". */
+  selected: string | null;
+  onSelect: (slug: string | null) => void;
+  withAll?: boolean;
+  /** A figure for each slug, such as how many venues are left to swipe. */
+  counts?: Record<string, number>;
+}
+
+export function CategoryChips({ from, selected, onSelect, withAll, counts }: CategoryChipsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = useShownCategories();
+  const row = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const isFocused = useIsFocused();
+  const start = selected === null ? 0 : starts[selected];
+
+  // The overview, the search and the other tab also choose the category, so its chip may be out of view.
+  useEffect(() => {
+    if (isFocused && start !== undefined)
+      row.current?.scrollTo({ x: Math.max(0, start - LEAD_IN) });
+  }, [start, isFocused]);
+
+  const measure = (slug: string, { nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.width === 0) return;
+    setStarts((known) => (known[slug] === layout.x ? known : { ...known, [slug]: layout.x }));
+  };
+
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      <IconButton
+        icon="grid-outline"
+        label={t("categories.title")}
+        onPress={() => navigation.navigate("Tabs", { screen: "Categories", params: { from } })}
+      />
+      {withAll && (
+        <Chip
+          label={t("categories.all")}
+          selected={selected === null}
+          onPress={() => onSelect(null)}
+        />
+      )}
+      {categories.map((category) => (
+        <View key={category.slug} onLayout={(event) => measure(category.slug, event)}>
+          <Chip
+            testID={`chip-${category.slug}`}
+            label={category.name}
+            color={category.color}
+            count={counts?.[category.slug]}
+            selected={category.slug === selected}
+            leading={<CategoryArt category={category} size={30} style={styles.art} />}
+            onPress={() => onSelect(category.slug)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

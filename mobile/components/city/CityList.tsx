@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { Row } from "@/components/common/Row";
+import { SectionTitle } from "@/components/common/SectionTitle";
+import { Tag } from "@/components/common/Tag";
+import { useCatalogue } from "@/stores/catalogue";
+import { setCity } from "@/stores/preferences";
+import { styles } from "./CityList.styles";
+import { useCity } from "./useCity";
+
+export function CityList({ onChosen }: { onChosen?: () => void }) {
+  const { t } = useTranslation();
+  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const current = useCity();
+  const announced = cities.filter(({ status }) => status === "soon");
+  return (
+    <>
+      <Card rows>
+        {cities
+          .filter(({ status }) => status === "live")
+          .map(({ slug, name }) => {
+            const isCurrent = slug === current?.slug;
+            return (
+              <Row
+                key={slug}
+                title={name}
+                label={isCurrent ? t("city.current", { name }) : name}
+                icon={isCurrent ? "location" : "location-outline"}
+                tone={isCurrent ? "primary" : undefined}
+                trailing={isCurrent ? <Icon name="checkmark" tone="primary" /> : undefined}
+                onPress={() => {
+                  setCity(slug);
+                  onChosen?.();
+                }}
+              />
+            );
+          })}
+      </Card>
+      {announced.length > 0 && (
+        <>
+          <SectionTitle>{t("city.announced")}</SectionTitle>
+          <View style={styles.announced}>
+            {announced.map(({ slug, name }) => (
+              <Tag key={slug} label={name} icon="time-outline" />
+            ))}
+          </View>
+        </>
+      )}
+    </>
+  );
+}

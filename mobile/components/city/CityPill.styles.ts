@@ -1,0 +1,18 @@
+import { radius, space, TOUCH_TARGET } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    height: TOUCH_TARGET,
+    maxWidth: "42%",
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,28 @@
+import { COLUMN_WIDTH, radius, shadow, space } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  host: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.sm,
+    pointerEvents: "none",
+  },
+  toast: {
+    ...shadow,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    width: "100%",
+    maxWidth: COLUMN_WIDTH - 2 * space.sm,
+    minHeight: 52,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverse,
+  },
+  texts: { flex: 1 },
+}));

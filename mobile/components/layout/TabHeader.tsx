@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { CityPill } from "@/components/city/CityPill";
+import { IconButton } from "@/components/common/IconButton";
+import { Text } from "@/components/common/Text";
+import type { BrowseTab } from "@/navigation/routes";
+import { useSession } from "@/stores/session";
+import { styles } from "./Header.styles";
+
+const NARROW_WIDTH = 360;
+
+interface TabHeaderProps {
+  title: string;
+  /** Adds the search button. A category that is found there opens in this tab. */
+  searchFrom?: BrowseTab;
+  showCity?: boolean;
+  /** Icon buttons on the right. */
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, searchFrom, showCity = true, actions }: TabHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSample = useSession((session) => session.isSample);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isNarrow && styles.narrowTitle}
+        >
+          {title}
+        </Text>
+        {isSample && (
+          <Text variant="label" tone="warning" style={styles.sample}>
+            {t("common.sampleData")}
+          </Text>
+        )}
+      </View>
+      {showCity && <CityPill compact={isNarrow} />}
+      {searchFrom && (
+        <IconButton
+          icon="search-outline"
+          label={t("common.search")}
+          onPress={() => navigation.navigate("Search", { from: searchFrom })}
+        />
+      )}
+      {actions}
+    </View>
+  );
+}
