@@ -1,0 +1,70 @@
+/** The phone under the app. What it stores outlives `jest.resetModules`, as it would a restart. */
+export const device = (globalThis.testDevice ??= {
+  disk: new Map(),
+  keychain: new Map(),
+  isDiskFull: false,
+  isKeychainBroken: false,
+  /** Called before every read and write, and awaited. */
+  beforeAccess: null,
+});
+
+export function wipeDevice() {
+  device.disk.clear();
+  device.keychain.clear();
+  Object.assign(device, { isDiskFull: false, isKeychainBroken: false, beforeAccess: null });
+}
+
+let isKilled = false;
+const forever = new Promise(() => {});
+
+/** From now on this run of the app gets no answer from the disk or the network. */
+export function kill() {
+  isKilled = true;
+}
+
+export const unlessKilled = () => (isKilled ? forever : undefined);
+
+const access =
+  (kind, operation) =>
+  async (...args) => {
+    await unlessKilled();
+    await device.beforeAccess?.(kind, args[0]);
+    await unlessKilled();
+    return operation(...args);
+  };
+
+function store(entries) {
+  if (device.isDiskFull) throw new Error("database or disk is full");
+  for (const [key, value] of entries) device.disk.set(key, value);
+}
+
+export const asyncStorage = {
+  getItem: access("read", (key) => device.disk.get(key) ?? null),
+  multiGet: access("read", (keys) => keys.map((key) => [key, device.disk.get(key) ?? null])),
+  getAllKeys: access("read", () => [...device.disk.keys()].sort()),
+  setItem: access("write", (key, value) => store([[key, value]])),
+  multiSet: access("write", store),
+  multiRemove: access("write", (keys) => keys.forEach((key) => device.disk.delete(key))),
+};
+
+export const secureStore = {
+  getItemAsync: access("read", (key) => {
+    if (device.isKeychainBroken) throw new Error("Could not decrypt the value");
+    return device.keychain.get(key) ?? null;
+  }),
+  setItemAsync: access("write", (key, value) => void device.keychain.set(key, value)),
+};
+
+const networkListeners = new Set();
+
+export const netInfo = {
+  configure() {},
+  addEventListener(listener) {
+    networkListeners.add(listener);
+    return () => networkListeners.delete(listener);
+  },
+};
+
+export function announceNetwork(isConnected) {
+  networkListeners.forEach((listener) => listener({ isConnected }));
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { AnonymousRequest } from "@pulse/domain/schemas/profile";
+import { newUser, open, profileOf, Refused } from "./state";
+
+const CODE = "000000";
+const sessionOf = (user) => ({ token: user.token, profile: profileOf(user) });
+
+export const accountRoutes = {
+  "POST /auth/anonymous": open(({ server, body }) => {
+    AnonymousRequest.parse(body);
+    server.user = newUser(server.now());
+    return sessionOf(server.user);
+  }),
+
+  "POST /auth/email/start": open(() => ({ ok: true })),
+
+  // Set `server.takenEmail` to an address that another account is to have.
+  "POST /auth/email/verify": open(({ server, user, body: { email, code } }) => {
+    if (code !== CODE) throw new Refused(422, "wrong_code");
+    if (user && email === server.takenEmail) {
+      return { status: "existing_account", merge_token: randomUUID() };
+    }
+    if (user) return { status: "linked", profile: profileOf(Object.assign(user, { email })) };
+    if (server.user?.email !== email) throw new Refused(404, "no_account");
+    server.user.token = randomUUID();
+    return { status: "signed_in", ...sessionOf(server.user) };
+  }),
+
+  "POST /auth/merge": ({ server, user }) =>
+    sessionOf(
+      Object.assign(user, { id: randomUUID(), token: randomUUID(), email: server.takenEmail })
+    ),
+
+  "POST /auth/signout": ({ user }) => {
+    user.token = null;
+    return { ok: true };
+  },
+
+  "GET /me": ({ user }) => profileOf(user),
+
+  "DELETE /me": ({ server }) => {
+    server.user = null;
+    return { ok: true };
+  },
+
+  "POST /events": open(() => ({ ok: true })),
+};

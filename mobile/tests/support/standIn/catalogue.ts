@@ -1,0 +1,70 @@
+import { foldName } from "@pulse/domain/rules/names";
+import { breakdownOf } from "@pulse/domain/rules/pulse";
+import { MIN_VOTERS, TOP_SIZE } from "@pulse/domain/rules/ranking";
+import { isoTime } from "@pulse/domain/rules/time";
+import { CategoriesQuery } from "@pulse/domain/schemas/categories";
+import { Top10Query } from "@pulse/domain/schemas/top10";
+import { DeckQuery, SearchQuery } from "@pulse/domain/schemas/venues";
+import { listedVenue, listedVenues, open } from "./state";
+
+const pulseOf = (rank) => ({
+  rank,
+  score: rank ? 100 / rank : 0,
+  distinct_voters: rank ? MIN_VOTERS : 0,
+});
+
+export const catalogueRoutes = {
+  "GET /cities": open(({ server }) => ({
+    cities: server.cities,
+    database_id: server.databaseId,
+    is_sample: server.isSample,
+  })),
+
+  "GET /categories": open(({ server, query }) => ({
+    categories: server.categories.map((category) => {
+      const { city } = CategoriesQuery.parse(query);
+      const venues = listedVenues(server, { city, category: category.slug });
+      const first = venues.find(({ ranks }) => ranks.all_time === 1);
+      const leader = first ? { id: first.id, name: first.name } : null;
+      return { ...category, venue_count: venues.length, leader };
+    }),
+  })),
+
+  "GET /venues": ({ server, user, query }) => {
+    const { limit, exclude = [], ...filter } = DeckQuery.parse(query);
+    const isFresh = ({ id }) => !user.ballots.get(id)?.vote && !exclude.includes(id);
+    return { venues: listedVenues(server, filter).filter(isFresh).slice(0, limit) };
+  },
+
+  "GET /venues/search": open(({ server, query }) => {
+    const { q = "", limit, cursor = "0", ...filter } = SearchQuery.parse(query);
+    const found = listedVenues(server, filter).filter((v) =>
+      foldName(v.name).includes(foldName(q))
+    );
+    const end = Number(cursor) + limit;
+    return {
+      venues: found.slice(Number(cursor), end),
+      next_cursor: end < found.length ? String(end) : null,
+    };
+  }),
+
+  "GET /venues/:id": open(({ server, user, params }) => {
+    const venue = listedVenue(server, params.id);
+    const viewOf = (view) => ({ ...pulseOf(venue.ranks[view]), breakdown: breakdownOf([]) });
+    return {
+      ...venue,
+      my_vote: user?.ballots.get(venue.id)?.vote?.kind ?? null,
+      pulse: { trend: viewOf("trend"), all_time: viewOf("all_time") },
+      computed_at: isoTime(server.now()),
+    };
+  }),
+
+  "GET /top10": open(({ server, query }) => {
+    const { view, ...filter } = Top10Query.parse(query);
+    const entries = listedVenues(server, filter)
+      .map((venue) => ({ ...pulseOf(venue.ranks[view]), prev_rank: null, movement: 0, venue }))
+      .filter(({ rank }) => rank !== null && rank <= TOP_SIZE)
+      .sort((a, b) => a.rank - b.rank);
+    return { computed_at: isoTime(server.now()), entries, contenders: [] };
+  }),
+};

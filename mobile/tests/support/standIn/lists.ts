@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+import { distanceMetres } from "@pulse/domain/rules/geo";
+import { foldName } from "@pulse/domain/rules/names";
+import { isoTime } from "@pulse/domain/rules/time";
+import { listedVenues, open, Refused, venueOf } from "./state";
+import { cast } from "./voting";
+
+const venuesOf = (server, list) => list.venue_ids.map((id) => venueOf(server, id));
+const liveLists = (server) => server.user?.lists.filter(({ deleted }) => !deleted) ?? [];
+const listsAnswer = (server) => ({
+  lists: liveLists(server).map((list) => ({ ...list, venues: venuesOf(server, list) })),
+});
+
+function findList(server, matches) {
+  const list = liveLists(server).find(matches);
+  if (!list) throw new Refused(404, "not_found");
+  return list;
+}
+
+export const listRoutes = {
+  "GET /lists": ({ server }) => listsAnswer(server),
+
+  "PUT /lists": ({ server, user, body }) => {
+    for (const list of body.lists) {
+      const stored = user.lists.find(({ id }) => id === list.id);
+      if (stored && Date.parse(stored.updated_at) >= Date.parse(list.updated_at)) continue;
+      if (stored) Object.assign(stored, list);
+      else user.lists.push({ share_token: null, ...list });
+      const unsaved = list.venue_ids.filter((id) => !user.ballots.get(id)?.saved);
+      for (const id of unsaved) cast(server, id, "save", server.now());
+    }
+    return listsAnswer(server);
+  },
+
+  "POST /lists/:id/share": ({ server, params }) => {
+    const list = findList(server, ({ id }) => id === params.id);
+    list.share_token ??= randomUUID();
+    return { token: list.share_token, url: `https://pulse.example/s/${list.share_token}` };
+  },
+
+  "DELETE /lists/:id/share": ({ server, params }) => {
+    findList(server, ({ id }) => id === params.id).share_token = null;
+    return { ok: true };
+  },
+
+  "GET /shared/:token": open(({ server, params }) => {
+    const list = findList(server, ({ share_token }) => share_token === params.token);
+    return { title: list.title, venues: venuesOf(server, list) };
+  }),
+
+  "GET /curator-lists": open(({ server, query }) => ({
+    lists: server.curatorLists.filter(({ city }) => city === query.city),
+  })),
+
+  "POST /suggestions": ({ server, user, body: { name, city, category } }) => {
+    const twin = listedVenues(server, { city }).find((v) => foldName(v.name) === foldName(name));
+    if (twin) throw new Refused(409, "already_listed", { venue_id: twin.id });
+    const pending = { status: "pending", venue_id: null, created_at: isoTime(server.now()) };
+    user.suggestions.push({ id: randomUUID(), name, city, category, ...pending });
+    return { suggestion: user.suggestions.at(-1) };
+  },
+
+  "GET /route": ({ query }) => {
+    const points = query.stops
+      .split(";")
+      .map((stop) => stop.split(",").map(Number))
+      .map(([lat, lng]) => ({ lat, lng }));
+    const legs = points.slice(1).map((point, index) => distanceMetres(points[index], point));
+    return { kind: "straight", points, distance_m: legs.reduce((sum, leg) => sum + leg, 0) };
+  },
+};

@@ -1,0 +1,127 @@
+import { randomUUID } from "node:crypto";
+import { CHECK_IN, checkInRefusal } from "@pulse/domain/rules/check-in";
+import { OFFERS_AHEAD, pickPairs } from "@pulse/domain/rules/duels";
+import { distanceMetres } from "@pulse/domain/rules/geo";
+import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
+import { USER_POINTS } from "@pulse/domain/rules/points";
+import { isoTime } from "@pulse/domain/rules/time";
+import { castVote, EMPTY_BALLOT, removeBookmark, undoVote } from "@pulse/domain/rules/votes";
+import { signalWeight, Standing } from "@pulse/domain/rules/weight";
+import { CheckInRequest } from "@pulse/domain/schemas/check-ins";
+import { Queued } from "@pulse/domain/schemas/common";
+import { DuelRequest, OffersQuery } from "@pulse/domain/schemas/duels";
+import { UndoQuery, VoteRequest } from "@pulse/domain/schemas/votes";
+import { listedVenue, listedVenues, profileOf, Refused, timeOf, venueOf } from "./state";
+
+function changeBallot(user, venueId, change) {
+  user.ballots.set(venueId, change(user.ballots.get(venueId) ?? EMPTY_BALLOT));
+  return user.ballots.get(venueId);
+}
+
+export function cast(server, venueId, kind, at, actionId = null) {
+  const vote = { kind, at, standing: Standing.counted };
+  return changeBallot(server.user, venueId, (ballot) => castVote(ballot, vote, actionId));
+}
+
+const savedOf = (server) =>
+  [...server.user.ballots]
+    .filter(([, { saved }]) => saved)
+    .map(([id]) => venueOf(server, id))
+    .reverse();
+
+function openOffers(server, filter) {
+  const { offers } = server.user;
+  const venues = listedVenues(server, filter);
+  const stillOpen = () => offers.filter(({ isOpen, left }) => isOpen && venues.includes(left));
+  const numberOf = (venue) => server.venues.indexOf(venue);
+  const pairs = pickPairs({
+    duellists: venues.map((venue) => ({ venue: numberOf(venue), category: venue.category })),
+    offered: offers.map(({ left, right }) => [numberOf(left), numberOf(right)]),
+    count: OFFERS_AHEAD - stillOpen().length,
+  });
+  for (const [left, right] of pairs.map((pair) => pair.map((number) => server.venues[number]))) {
+    const expires_at = isoTime(server.now() + ACTION_LIFETIME);
+    offers.push({ id: randomUUID(), left, right, expires_at, isOpen: true });
+  }
+  return stillOpen().slice(0, OFFERS_AHEAD);
+}
+
+export const votingRoutes = {
+  "GET /votes": ({ server, user }) => ({
+    votes: [...user.ballots]
+      .map(([id, ballot]) => ({ ...ballot, venue: venueOf(server, id) }))
+      .filter(({ venue }) => venue.status === "active")
+      .map(({ venue, vote, beforeSave, saved, points, actedAt }) => ({
+        venue_id: venue.id,
+        city: venue.city,
+        category: venue.category,
+        kind: vote?.kind ?? null,
+        before_save: beforeSave?.kind ?? null,
+        saved,
+        points,
+        acted_at: isoTime(actedAt),
+      })),
+  }),
+
+  "PUT /votes": ({ server, user, body }) => {
+    const { venue_id, kind, action_id, acted_at } = VoteRequest.parse(body);
+    listedVenue(server, venue_id);
+    const { vote } = cast(server, venue_id, kind, timeOf(server, acted_at), action_id);
+    const weight = signalWeight({ isAnonymous: !user.email, trust: 1 }, Standing.counted);
+    return { vote: vote && { venue_id, kind: vote.kind, weight }, profile: profileOf(user) };
+  },
+
+  "DELETE /votes/:venue_id": ({ user, params, query }) => {
+    changeBallot(user, params.venue_id, (ballot) =>
+      undoVote(ballot, UndoQuery.parse(query).undoes)
+    );
+    return { profile: profileOf(user) };
+  },
+
+  "GET /saved": ({ server }) => ({ venues: savedOf(server) }),
+
+  "DELETE /saved/:venue_id": ({ server, user, params, query }) => {
+    const at = timeOf(server, Queued.parse(query).acted_at);
+    changeBallot(user, params.venue_id, (ballot) => removeBookmark(ballot, at));
+    return { venues: savedOf(server), profile: profileOf(user) };
+  },
+
+  "GET /duels/next": ({ server, user, query }) => ({
+    offers: openOffers(server, OffersQuery.parse(query)),
+    duels_left: DUELS_PER_DAY - user.duels.length,
+  }),
+
+  "POST /duels": ({ user, body }) => {
+    const { offer_id, winner_id } = DuelRequest.parse(body);
+    const offer = user.offers.find(({ id, isOpen }) => isOpen && id === offer_id);
+    if (!offer) throw new Refused(404, "unknown_offer");
+    if (winner_id) {
+      if (user.duels.length >= DUELS_PER_DAY) throw new Refused(422, "duel_limit");
+      const loser = offer.left.id === winner_id ? offer.right : offer.left;
+      user.duels.push({ winner_id, loser_id: loser.id });
+      user.otherPoints += USER_POINTS.duel;
+    }
+    offer.isOpen = false;
+    return { profile: profileOf(user) };
+  },
+
+  "POST /checkins": ({ server, user, body }) => {
+    const { venue_id, lat, lng, accuracy_m = null, mocked = false } = CheckInRequest.parse(body);
+    const distance_m = distanceMetres({ lat, lng }, listedVenue(server, venue_id));
+    const previous = user.checkIns.findLast((checkIn) => checkIn.venue_id === venue_id);
+    const previousAt = previous ? Date.parse(previous.created_at) : null;
+    const now = server.now();
+    const attempt = { distanceM: distance_m, accuracyM: accuracy_m, isMocked: mocked };
+    const reason = checkInRefusal({ ...attempt, previousAt, now });
+    const details = {
+      too_far: { distance_m },
+      too_soon: { retry_at: isoTime(previousAt + CHECK_IN.cooldown) },
+    };
+    if (reason) throw new Refused(422, reason, details[reason]);
+    const place = { venue_id, lat, lng, accuracy_m, distance_m };
+    const checkin = { id: randomUUID(), user_id: user.id, ...place, created_at: isoTime(now) };
+    user.checkIns.push(checkin);
+    user.otherPoints += USER_POINTS.checkin;
+    return { checkin, profile: profileOf(user) };
+  },
+};
