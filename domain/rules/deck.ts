@@ -6,8 +6,8 @@ import type { Random } from "./random";
 const PRIOR = { votes: 4, likes: 1.6 } as const;
 /** The benefit of the doubt that a venue gets, in standard deviations of its like rate. */
 const OPTIMISM = 3;
-/** A promising card is one of this many best that remain, so that no two people get the same hand. */
-const SHORTLIST = 24;
+/** A promising card is one of this many best that remain, so that people get different hands. */
+const SHORTLIST = 16;
 const CARDS_PER_NEGLECTED_CARD = 4;
 /** Neglected cards come from this share of a pile, since many people draw on one arrangement. */
 const NEGLECTED_SHARE = 0.2;
@@ -53,7 +53,7 @@ export function arrangePile(cards: readonly Card[], random: Random): Pile {
   return { promising, neglected: venuesInOrder() };
 }
 
-/** Reads the most promising first, loosely: half of the draws take one of the six best left. */
+/** Reads the most promising first, loosely: half of the draws take one of the four best left. */
 function* drawPromising({ promising }: Pile, { canDeal, random }: DealRequest): Generator<number> {
   const shortlist: number[] = [];
   const draw = () => shortlist.splice(Math.floor(random() ** 2 * shortlist.length), 1);

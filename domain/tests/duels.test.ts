@@ -1,0 +1,92 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { OFFERS_AHEAD, pairKey, pickPairs, REMATCH_AFTER, SWIPES_PER_DUEL } from "../rules/duels";
+
+const range = (length) => [...Array(length).keys()];
+const oneCategory = (size) => range(size).map((venue) => ({ venue, category: 0 }));
+const pick = (duellists, count, offered = []) => pickPairs({ duellists, offered, count });
+
+it("offers five duels ahead, one to eight swipes, and a rematch after seven days", () => {
+  expect([OFFERS_AHEAD, SWIPES_PER_DUEL, REMATCH_AFTER]).toEqual([5, 8, 604_800_000]);
+});
+
+it("keys a pair the same in both orders, and apart from other pairs", () => {
+  expect([pairKey([2, 13]), pairKey([13, 2]), pairKey([21, 3])]).toEqual(["2:13", "2:13", "3:21"]);
+});
+
+describe("pickPairs", () => {
+  it("pairs the best-known venues first, each once while there are enough", () => {
+    expect(pick(oneCategory(20), 3).map(pairKey)).toEqual(["0:1", "2:3", "4:5"]);
+  });
+
+  it("reuses venues when a category is small", () => {
+    expect(pick(oneCategory(3), 5).map(pairKey).sort()).toEqual(["0:1", "0:2", "1:2"]);
+  });
+
+  it("finds no pair across categories or in one venue listed twice", () => {
+    const duellists = [0, 1, 1].map((venue) => ({ venue, category: venue }));
+    expect(pick(duellists, 5)).toEqual([]);
+  });
+
+  it("does not offer a pair again, in either order", () => {
+    expect(pick(oneCategory(2), 1, [[0, 1]])).toEqual([]);
+    expect(pick(oneCategory(2), 1, [[1, 0]])).toEqual([]);
+  });
+
+  it("offers a venue a third time but not a fourth", () => {
+    const offers = (times) => range(times).map((index) => [0, 100 + index]);
+    expect(pick(oneCategory(2), 1, offers(2))).toEqual([[0, 1]]);
+    expect(pick(oneCategory(2), 1, offers(3))).toEqual([]);
+  });
+
+  it("stops reading once it has enough pairs", () => {
+    let read = 0;
+    function* catalogue() {
+      for (; read < 1000; read++) yield { venue: read, category: 0 };
+    }
+    expect(pick(catalogue(), 5)).toHaveLength(5);
+    expect(read).toBeLessThanOrEqual(10);
+  });
+
+  it("reads 60 venues for pairs that share none, and then settles", () => {
+    const secondPairIfFourthIsAt = (position) => {
+      const loners = range(position - 4).map((index) => ({
+        venue: 100 + index,
+        category: index + 1,
+      }));
+      return pick([...oneCategory(3), ...loners, { venue: 3, category: 0 }], 2)[1].toSorted();
+    };
+    expect(secondPairIfFourthIsAt(60)).toEqual([2, 3]);
+    expect(secondPairIfFourthIsAt(61)).toEqual([0, 2]);
+  });
+
+  it("keeps every rule, and falls short only when no further pair is allowed", () => {
+    const request = fc.record({
+      categories: fc.array(fc.nat(2), { maxLength: 12 }),
+      offered: fc.uniqueArray(fc.uniqueArray(fc.nat(11), { minLength: 2, maxLength: 2 }), {
+        selector: pairKey,
+      }),
+      count: fc.nat(8),
+    });
+    const property = fc.property(request, ({ categories, offered, count }) => {
+      const isAllowed = ([a, b], earlier) =>
+        a !== b &&
+        categories[a] === categories[b] &&
+        !earlier.some((pair) => pair.includes(a) && pair.includes(b)) &&
+        [a, b].every((venue) => earlier.filter((pair) => pair.includes(venue)).length < 3);
+
+      const duellists = categories.map((category, venue) => ({ venue, category }));
+      const picked = pick(duellists, count, offered);
+      const all = [...offered];
+      for (const pair of picked) {
+        expect(isAllowed(pair, all)).toBe(true);
+        all.push(pair);
+      }
+      const venues = range(categories.length);
+      const isAnyLeft = venues.some((a) => venues.some((b) => isAllowed([a, b], all)));
+      if (isAnyLeft) expect(picked).toHaveLength(count);
+      else expect(picked.length).toBeLessThanOrEqual(count);
+    });
+    fc.assert(property, { seed: 1, numRuns: 400 });
+  });
+});

@@ -1,0 +1,127 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { castVote, EMPTY_BALLOT, isApproval, removeBookmark } from "../rules/votes";
+import { undoVote, VOTE_KINDS } from "../rules/votes";
+import { Standing } from "../rules/weight";
+
+const vote = (kind, at, standing = Standing.counted) => ({ kind, at, standing });
+
+/** Casts the votes at times 10, 20, …, as the actions "a10", "a20", … */
+const after = (...kinds) =>
+  kinds.reduce((ballot, kind, index) => {
+    const at = 10 * (index + 1);
+    return castVote(ballot, vote(kind, at), `a${at}`);
+  }, EMPTY_BALLOT);
+
+it("counts likes and saves as approval", () => {
+  expect(VOTE_KINDS.filter(isApproval)).toEqual(["like", "save"]);
+});
+
+describe("castVote", () => {
+  it("takes a first vote whatever its time", () => {
+    expect(castVote(EMPTY_BALLOT, vote("like", 0), "a")).toEqual({
+      vote: vote("like", 0),
+      beforeSave: null,
+      saved: false,
+      points: 1,
+      actedAt: 0,
+      actionId: "a",
+    });
+  });
+
+  it("ignores an older action, and lets the later arrival win a tie", () => {
+    const liked = after("like");
+    expect(castVote(liked, vote("skip", 9), "b")).toBe(liked);
+    expect(castVote(liked, vote("skip", 10), "b").vote.kind).toBe("skip");
+  });
+
+  it.each([
+    [["skip"], 1],
+    [["save"], 2],
+    [["like", "save"], 2],
+    [["save", "skip"], 2],
+    [["like", "skip", "like"], 1],
+  ])("pays %j once, at the highest kind: %d", (kinds, points) => {
+    expect(after(...kinds).points).toBe(points);
+  });
+
+  it("pays for a held vote but not for a void one, which still bookmarks", () => {
+    const saveAs = (standing) => castVote(EMPTY_BALLOT, vote("save", 1, standing), null);
+    expect(saveAs(Standing.held)).toMatchObject({ points: 2, saved: true });
+    expect(saveAs(Standing.void)).toMatchObject({ points: 0, saved: true });
+  });
+
+  it("keeps the bookmark through a later skip", () => {
+    expect(after("save", "skip")).toMatchObject({ saved: true, vote: { kind: "skip" } });
+  });
+
+  it("ends on the latest vote in whatever order the votes arrive", () => {
+    const arrivals = fc.uniqueArray(fc.tuple(fc.constantFrom(...VOTE_KINDS), fc.nat(50)), {
+      minLength: 1,
+      selector: ([, at]) => at,
+    });
+    const property = fc.property(arrivals, (votes) => {
+      const cast = (ballot, [kind, at]) => castVote(ballot, vote(kind, at), null);
+      const latest = votes.toSorted((a, b) => a[1] - b[1]).at(-1);
+      expect(votes.reduce(cast, EMPTY_BALLOT).vote).toEqual(vote(...latest));
+    });
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe("undoVote", () => {
+  it.each(VOTE_KINDS)("removes a %s with its bookmark and points", (kind) => {
+    expect(undoVote(after(kind), "a10")).toEqual({ ...EMPTY_BALLOT, actedAt: 10 });
+  });
+
+  it("undoes the present vote when no action is named", () => {
+    expect(undoVote(after("like"), undefined).vote).toBeNull();
+  });
+
+  it("does nothing once another action has replaced the named one", () => {
+    const replaced = after("like", "skip");
+    expect(undoVote(replaced, "a10")).toBe(replaced);
+  });
+
+  it("does nothing without a vote", () => {
+    expect(undoVote(EMPTY_BALLOT, undefined)).toBe(EMPTY_BALLOT);
+  });
+
+  it("leaves a bookmark that the undone swipe did not make", () => {
+    expect(undoVote(after("save", "like"), "a20")).toMatchObject({ vote: null, saved: true });
+  });
+});
+
+describe("removeBookmark", () => {
+  it.each([
+    [["save"], null],
+    [["like", "save"], vote("like", 10)],
+    [["skip", "save", "save"], vote("skip", 10)],
+    [["like", "save", "skip", "save"], vote("skip", 30)],
+  ])("turns the save of %j back into %j, and keeps the points", (kinds, restored) => {
+    expect(removeBookmark(after(...kinds), 99)).toEqual({
+      vote: restored,
+      beforeSave: null,
+      saved: false,
+      points: 2,
+      actedAt: 99,
+      actionId: null,
+    });
+  });
+
+  it("leaves a vote that came after the save", () => {
+    const ballot = after("save", "like");
+    expect(removeBookmark(ballot, 99)).toEqual({ ...ballot, saved: false, actedAt: 99 });
+  });
+
+  it("ignores a removal from before the latest action, but not one at the same time", () => {
+    const saved = after("save");
+    expect(removeBookmark(saved, 9)).toBe(saved);
+    expect(removeBookmark(saved, 10).saved).toBe(false);
+  });
+
+  it("does nothing without a bookmark", () => {
+    const liked = after("like");
+    expect(removeBookmark(liked, 99)).toBe(liked);
+  });
+});
