@@ -1,5 +1,69 @@
+import { VIEWS, type View } from "@pulse/domain/rules/pulse";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { fetchTop10 } from "@/api/top10";
+import { CategoriesGate } from "@/components/categories/CategoriesGate";
+import { CategoryChips } from "@/components/categories/CategoryChips";
+import { useShownCategories } from "@/components/categories/useCategoryLook";
+import { useFreshCategories } from "@/components/categories/useFreshCategories";
+import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { Ranking } from "@/components/top10/Ranking";
+import { useCachedResource } from "@/hooks/useCachedResource";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { setCategory, usePreferences } from "@/stores/preferences";
+
+function useTop10(city: string, category: string | undefined, view: View) {
+  return useCachedResource(category ? `top10/${city}/${category}/${view}` : null, () =>
+    fetchTop10({ city, category: category ?? "", view })
+  );
+}
 
 export function Top10Screen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const city = usePreferences((preferences) => preferences.city) ?? "";
+  const remembered = usePreferences(({ categoryByCity }) => categoryByCity[city]);
+  const fresh = useFreshCategories();
+  const categories = useShownCategories();
+  // There is no Top 10 of "All", so that opens the first category with a ranking.
+  const category =
+    categories.find(({ slug }) => slug === remembered) ??
+    categories.find(({ leader }) => leader) ??
+    categories[0];
+  const [view, setView] = useState<View>("trend");
+  // Both views load together, so that switching is instant and works offline.
+  const lists = {
+    trend: useTop10(city, category?.slug, "trend"),
+    all_time: useTop10(city, category?.slug, "all_time"),
+  };
+  const pull = usePullToRefresh(() =>
+    Promise.all([fresh.refresh(), ...VIEWS.map((each) => lists[each].refresh())])
+  );
+
+  const header = (
+    <>
+      <TabHeader title={t("common.tabs.Top10")} searchFrom="Top10" />
+      {category && (
+        <CategoryChips
+          from="Top10"
+          selected={category.slug}
+          onSelect={(slug) => setCategory(city, slug)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen {...pull} testID="top10-screen" header={header}>
+      <CategoriesGate {...fresh}>
+        <SegmentedControl
+          label={t("top10.view")}
+          options={VIEWS.map((value) => ({ value, label: t(`common.view.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        {category && <Ranking list={lists[view]} category={category} view={view} />}
+      </CategoriesGate>
+    </Screen>
+  );
 }

@@ -1,3 +1,41 @@
-export const en = {};
+export const en = {
+  view: "Ranking",
+  people_one: "{{count}} person",
+  people_other: "{{count}} people",
+  voters: "{{voters}} of {{needed}} people",
+  new: "New",
+  up_one: "Up {{count}} place",
+  up_other: "Up {{count}} places",
+  down_one: "Down {{count}} place",
+  down_other: "Down {{count}} places",
+  steady: "No change",
+  almostRanked: "Almost ranked",
+  waitingForVotes: "Waiting for votes",
+  vote: "Vote",
+  empty: { trend: "Nothing is trending yet", all_time: "This list is yours to start" },
+  emptyBody: "A venue is ranked once {{needed}} people have weighed in.",
+  swipe: "Start swiping",
+  offline: "Showing the saved list",
+  notForSale: "Rank cannot be bought",
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  view: "Sıralama",
+  people_one: "{{count}} kişi",
+  people_other: "{{count}} kişi",
+  voters: "{{voters}}/{{needed}} kişi",
+  new: "Yeni",
+  up_one: "{{count}} sıra yükseldi",
+  up_other: "{{count}} sıra yükseldi",
+  down_one: "{{count}} sıra düştü",
+  down_other: "{{count}} sıra düştü",
+  steady: "Yerini korudu",
+  almostRanked: "Listeye az kaldı",
+  waitingForVotes: "Oy bekleyenler",
+  vote: "Oy ver",
+  empty: { trend: "Henüz yükselen bir mekân yok", all_time: "Bu listeyi sen başlat" },
+  emptyBody: "Bir mekân, {{needed}} kişi oy verince sıralamaya girer.",
+  swipe: "Kaydırmaya başla",
+  offline: "Kayıtlı liste gösteriliyor",
+  notForSale: "Sıra satın alınamaz",
+};

@@ -1,0 +1,51 @@
+import { MIN_VOTERS } from "@pulse/domain/rules/ranking";
+import type { Contender } from "@pulse/domain/schemas/top10";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { SectionTitle } from "@/components/common/SectionTitle";
+import { Text } from "@/components/common/Text";
+import { detailLine, VenueRow } from "@/components/venue/VenueRow";
+import { useMyVote } from "@/stores/votes";
+import { useStyles } from "./Contenders.styles";
+import { VoteMark } from "./VoteMark";
+
+function ContenderRow({ contender: { venue, distinct_voters: voters } }: { contender: Contender }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const myVote = useMyVote(venue.id);
+  return (
+    <VenueRow
+      testID="contender-row"
+      venue={venue}
+      subtitle={detailLine(t("top10.voters", { voters, needed: MIN_VOTERS }), venue.district)}
+      trailing={
+        myVote ? (
+          <VoteMark kind={myVote} />
+        ) : (
+          <View style={styles.invitation}>
+            <Text variant="label">{t("top10.vote")}</Text>
+          </View>
+        )
+      }
+    />
+  );
+}
+
+/** The venues that lack only voters. Each row opens the venue, where the vote buttons are. */
+export function Contenders({ contenders }: { contenders: readonly Contender[] }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (contenders.length === 0) return null;
+  const isClose = contenders.some(({ distinct_voters }) => distinct_voters > MIN_VOTERS / 2);
+  return (
+    <>
+      <SectionTitle>{t(isClose ? "top10.almostRanked" : "top10.waitingForVotes")}</SectionTitle>
+      <Card rows style={styles.card}>
+        {contenders.map((contender) => (
+          <ContenderRow key={contender.venue.id} contender={contender} />
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { View as RankingView } from "@pulse/domain/rules/pulse";
+import type { Top10Entry } from "@pulse/domain/schemas/top10";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "@/components/common/Text";
+import { detailLine, VenueRow } from "@/components/venue/VenueRow";
+import { useMyVote } from "@/stores/votes";
+import { MovementMark } from "./MovementMark";
+import { styles } from "./RankedRow.styles";
+import { VoteMark } from "./VoteMark";
+
+const PODIUM = 3;
+
+export function RankedRow({ entry, view }: { entry: Top10Entry; view: RankingView }) {
+  const { t } = useTranslation();
+  const { rank, venue, movement, distinct_voters: count } = entry;
+  const myVote = useMyVote(venue.id);
+  return (
+    <VenueRow
+      testID="top10-row"
+      venue={venue}
+      subtitle={detailLine(venue.district, t("top10.people", { count }))}
+      leading={
+        <Text
+          variant="title"
+          tone={rank <= PODIUM ? "primary" : "neutral"}
+          allowFontScaling={false}
+          style={styles.rank}
+        >
+          {rank}
+        </Text>
+      }
+      trailing={
+        <View style={styles.marks}>
+          {myVote && <VoteMark kind={myVote} />}
+          {view === "trend" && <MovementMark movement={movement} />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { OfflineState } from "@/components/common/EmptyState";
+import { onDemand } from "@/components/common/onDemand";
+import { Sheet } from "@/components/common/Sheet";
+import type { SaveToListSheetProps } from "@/components/saved/SaveToListSheet";
+import { i18n } from "@/i18n";
+import { openRoute } from "@/services/mapApp";
+import { checkIn, type CheckInProblem } from "@/stores/checkIn";
+import { notify } from "@/stores/notices";
+import { CheckInNotice } from "./CheckInNotice";
+import { useStyles } from "./VenueActions.styles";
+
+const SaveToListSheet = onDemand<SaveToListSheetProps>(
+  async () => (await import("@/components/saved/SaveToListSheet")).SaveToListSheet,
+  {
+    failed: (retry, { visible, onClose }) => (
+      <Sheet visible={visible} title={i18n.t("venue.saveToList")} onClose={onClose}>
+        <OfflineState onRetry={retry} />
+      </Sheet>
+    ),
+  }
+);
+
+export function VenueActions({ venue }: { venue: Venue }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const [problem, setProblem] = useState<CheckInProblem | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const tryCheckIn = async () => {
+    setProblem(null);
+    setIsCheckingIn(true);
+    const outcome = await checkIn(venue.id);
+    setIsCheckingIn(false);
+    setProblem(outcome);
+  };
+  const showRoute = async () => {
+    if (!(await openRoute(venue))) notify({ key: "venue.noMapApp", tone: "error" });
+  };
+
+  return (
+    <>
+      {problem && <CheckInNotice problem={problem} />}
+      <Button
+        label={t("checkIn.action")}
+        icon="location-outline"
+        size="lg"
+        loading={isCheckingIn}
+        onPress={tryCheckIn}
+      />
+      <View style={styles.pair}>
+        <Button
+          label={t("venue.saveToList")}
+          variant="outline"
+          style={styles.half}
+          onPress={() => setIsSaving(true)}
+        />
+        <Button
+          label={t("venue.openRoute")}
+          variant="outline"
+          style={styles.half}
+          onPress={showRoute}
+        />
+      </View>
+      <SaveToListSheet venue={venue} visible={isSaving} onClose={() => setIsSaving(false)} />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import type { View as RankingView } from "@pulse/domain/rules/pulse";
+import type { Venue, VenueDetail } from "@pulse/domain/schemas/venues";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CategoryNote } from "@/components/categories/CategoryNote";
+import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { Text } from "@/components/common/Text";
+import { BackButton } from "@/components/layout/BackHeader";
+import { Screen } from "@/components/layout/Screen";
+import { PinMap } from "@/components/map/PinMap";
+import { useCatalogue } from "@/stores/catalogue";
+import { useMyVote } from "@/stores/votes";
+import { readableOn } from "@/theme/contrast";
+import { HowItWorksLink } from "./HowItWorksLink";
+import { OsmCredit } from "./OsmCredit";
+import { RankTiles } from "./RankTiles";
+import { VenueActions } from "./VenueActions";
+import { styles } from "./VenueDetails.styles";
+import { VenueGallery } from "./VenueGallery";
+import { detailLine } from "./VenueRow";
+import { VoteButtons } from "./VoteButtons";
+import { WhyItRanks } from "./WhyItRanks";
+
+/** With text larger than this, pinned buttons would leave little room for the page. */
+const LARGE_TEXT = 1.4;
+
+interface VenueDetailsProps {
+  venue: Venue;
+  pulse: VenueDetail["pulse"] | undefined;
+  isOffline: boolean;
+}
+
+export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
+  const category = useCategoryLook(venue.category);
+  const city = useCatalogue(({ cities }) => cities.find(({ slug }) => slug === venue.city));
+  const hasVoted = useMyVote(venue.id) !== null;
+  const [chosenView, setView] = useState<RankingView>();
+  const view = chosenView ?? (venue.ranks.trend === null ? "all_time" : "trend");
+  const place = [venue.district, city?.name].filter(Boolean).join(", ");
+  const actions = <VenueActions venue={venue} />;
+
+  const header = (
+    <View style={{ height: insets.top, backgroundColor: category.color }}>
+      {isFocused && (
+        <StatusBar style={readableOn(category.color) === "#ffffff" ? "light" : "dark"} />
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.back, { top: insets.top }]}>
+        <BackButton />
+      </View>
+      <Screen
+        testID="venue-screen"
+        underStatusBar
+        padded={false}
+        header={header}
+        footer={!hasLargeText && actions}
+      >
+        <VenueGallery venue={venue} />
+        <View style={styles.body}>
+          <View>
+            <Text variant="heading" role="heading">
+              {venue.name}
+            </Text>
+            <Text tone="muted">{detailLine(category.name, place)}</Text>
+          </View>
+          <VoteButtons venue={venue} />
+          {hasLargeText && actions}
+          <RankTiles ranks={venue.ranks} view={view} onChange={setView} />
+          <WhyItRanks view={view} pulse={pulse?.[view]} isOffline={isOffline} hasVoted={hasVoted} />
+          <PinMap
+            label={t("venue.map", { name: venue.name })}
+            pins={[{ id: venue.id, label: venue.name, lat: venue.lat, lng: venue.lng }]}
+            interactive={false}
+            style={styles.map}
+          />
+          <CategoryNote category={category} />
+          <HowItWorksLink />
+          <OsmCredit venues={[venue]} />
+        </View>
+      </Screen>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "@/components/common/IconButton";
+import { Text } from "@/components/common/Text";
+import { toggleState } from "@/components/common/toggleState";
+import { haptics } from "@/services/haptics";
+import { unsave, useIsSaved, useMyVote, vote } from "@/stores/votes";
+import { styles } from "./VenueDetails.styles";
+
+const BUTTONS = [
+  { kind: "skip", icon: "close", tone: "danger" },
+  { kind: "save", icon: "bookmark", tone: "primary" },
+  { kind: "like", icon: "heart", tone: "success" },
+] as const;
+
+export function VoteButtons({ venue }: { venue: Venue }) {
+  const { t } = useTranslation();
+  const myVote = useMyVote(venue.id);
+  const isSaved = useIsSaved(venue.id);
+  return (
+    <View style={styles.vote}>
+      <Text
+        aria-live="polite"
+        variant="strong"
+        tone={myVote ? "neutral" : "muted"}
+        style={styles.fill}
+      >
+        {t(myVote ? `venue.myVote.${myVote}` : "venue.noVote")}
+      </Text>
+      {BUTTONS.map(({ kind, icon, tone }) => {
+        // The bookmark outlives a later like or skip, so it can be on beside either.
+        const isOn = kind === "save" ? isSaved : kind === myVote;
+        const press = () => {
+          haptics.tap();
+          if (!isOn) void vote(venue, kind);
+          else if (kind === "save") void unsave(venue);
+        };
+        return (
+          <IconButton
+            key={kind}
+            label={t(`common.vote.${kind}`)}
+            icon={isOn ? icon : `${icon}-outline`}
+            variant={isOn ? "filled" : "outline"}
+            tone={tone}
+            size={48}
+            {...toggleState(isOn)}
+            onPress={press}
+          />
+        );
+      })}
+    </View>
+  );
+}
