@@ -1,7 +1,7 @@
 import { MAX_PHOTOS_PER_VENUE, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
-import type { City } from "@pulse/domain/schemas/cities";
 import { text } from "@pulse/domain/schemas/common";
+import type { CityRow } from "../services/guide/places";
 import { CategoryPlacer, type PlacingCategory, type Unplaced } from "./placing/categories";
 import { cityFinder, locate } from "./placing/cities";
 import { DistrictName, type DistrictFinder } from "./placing/districts";
@@ -11,19 +11,19 @@ import { parsePhotoUrls } from "./rows/photos";
 import { isOsmId, sourceIdOf, type NamedPoint } from "./rows/source-ids";
 import { quoted, type Skip, type SkipKind } from "./skips";
 
-export interface Surroundings {
-  cities: readonly City[];
+export interface JudgeSetup {
+  cities: readonly CityRow[];
   /** Those in use: a retired category places nothing. */
   categories: readonly PlacingCategory[];
   /** For rows that name no city. */
-  defaultCity?: City;
+  defaultCity?: CityRow;
   findDistrict?: DistrictFinder;
 }
 
 /** A row that describes a venue. */
 export interface Candidate extends NamedPoint {
   source: SourceRow;
-  city: City;
+  city: CityRow;
   /** Without one the row can update a venue that is listed already, but not add one. */
   category: PlacingCategory | undefined;
   district: string;
@@ -57,8 +57,6 @@ function valueProblem({ name = "", district, sourceId }: Fields): string | undef
   return undefined;
 }
 
-export const UNPLACED_REASON = "neither name nor tags tell the category; fill in the category";
-
 function placingReason(kind: Exclude<Unplaced, "unplaced">, fields: Fields): string {
   return kind === "not_food"
     ? "not a place to eat or drink; if it is one, fill in the category"
@@ -66,9 +64,9 @@ function placingReason(kind: Exclude<Unplaced, "unplaced">, fields: Fields): str
 }
 
 /** Gives the function that turns a row into a candidate or says why it is none. */
-export function rowJudge(surroundings: Surroundings): (source: SourceRow) => Candidate | Skip {
-  const { cities, defaultCity, findDistrict } = surroundings;
-  const placer = new CategoryPlacer(surroundings.categories);
+export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | Skip {
+  const { cities, defaultCity, findDistrict } = setup;
+  const placer = new CategoryPlacer(setup.categories);
   const findCity = cityFinder(cities);
 
   return (source) => {

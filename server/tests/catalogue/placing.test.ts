@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { CategoryPlacer } from "../../src/catalogue/placing/categories";
 import { STARTING_CATEGORIES } from "../../src/infrastructure/database/starting-categories";
 
-const starting = STARTING_CATEGORIES.map((category) => ({ ...category, id: category.slug }));
+const starting = STARTING_CATEGORIES;
 
 function placerOf(categories) {
   const placer = new CategoryPlacer(categories);
@@ -125,7 +125,7 @@ describe("by the category column", () => {
 });
 
 describe("categories are data", () => {
-  const added = (name, ...words) => ({ id: name, slug: name, name_tr: name, name_en: name, words });
+  const added = (name, ...words) => ({ slug: name, name_tr: name, name_en: name, words });
 
   test("a new one places venues by its words, with their endings", () => {
     const placeWith = placerOf([...starting, added("street", "kokoreç", "kumru")]);

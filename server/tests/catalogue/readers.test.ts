@@ -50,7 +50,7 @@ describe("workbooks", () => {
     const bytes = await workbookWith((xml) => xml + " ".repeat(IMPORT_LIMITS.unpackedBytes));
     expect(bytes.length).toBeLessThan(200_000);
     await expect(rowsOf(fileWith(bytes, "xlsx"))).rejects.toThrow("unpacks to more than");
-  }, 30_000);
+  });
 
   test("a stray cell in the far corner is refused before the gap is filled", async () => {
     const stray = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
@@ -114,5 +114,5 @@ describe("a file is refused whole", () => {
     const withRows = (count) => fileWith(`name,lat,lng\n${"a,1,2\n".repeat(count)}`);
     expect(await rowsOf(withRows(IMPORT_LIMITS.rows))).toHaveLength(IMPORT_LIMITS.rows);
     await expect(rowsOf(withRows(IMPORT_LIMITS.rows + 1))).rejects.toThrow("limit of 100000 rows");
-  }, 30_000);
+  });
 });

@@ -4,7 +4,9 @@ import type { Fields } from "../rows/fields";
 import * as known from "./known-words";
 import { Lexicon, type Mention } from "./lexicon";
 
-export type PlacingCategory = Pick<Category, "id" | "slug" | "name_tr" | "name_en" | "words">;
+export interface PlacingCategory extends Pick<Category, "slug" | "name_tr" | "name_en" | "words"> {
+  key: number;
+}
 export type Signs = Pick<Fields, "name" | "category" | "amenity" | "shop" | "cuisine" | "disused">;
 export type Unplaced = "unknown_category" | "not_food" | "unplaced";
 

@@ -34,7 +34,7 @@ export function* readFeatures(text: string): Generator<Feature> {
     try {
       parser.write(text.slice(start, end));
     } catch (error) {
-      const where = `after feature ${count + parsed.length}`;
+      const where = `near feature ${count + parsed.length + 1}`;
       throw new ImportError(`the file is not valid JSON ${where}: ${(error as Error).message}`);
     }
     count += parsed.length;

@@ -1,0 +1,83 @@
+import { randomUUID } from "node:crypto";
+import type { Clock } from "../infrastructure/clock";
+import { chunked } from "../infrastructure/collections";
+import type { Database, Queries } from "../infrastructure/database/database";
+import { writeInTurns } from "../infrastructure/database/turns";
+import { given } from "../infrastructure/database/values";
+import { nextRevision } from "../services/catalogue-changes";
+import type { Step } from "./plan";
+import { asVenue, IMPORTED_COLUMNS, revised, type Listed } from "./revise";
+
+/** Few enough that a vote waits only milliseconds for its turn. */
+const VENUES_PER_WRITE = 250;
+
+export const listedVenues = (db: Queries) =>
+  db.selectFrom("venues").select(["key", ...IMPORTED_COLUMNS]);
+
+async function add(tx: Queries, steps: Step[], revision: number, now: number): Promise<void> {
+  if (steps.length === 0) return;
+  const rows = steps.map(({ candidate, categoryKey }) => ({
+    id: randomUUID(),
+    revision,
+    created_at: now,
+    ...asVenue(candidate, categoryKey),
+  }));
+  await tx.insertInto("venues").values(rows).execute();
+}
+
+const COLUMN_TYPES = {
+  key: "bigint",
+  city_key: "bigint",
+  category_key: "bigint",
+  name: "text",
+  district: "text",
+  lat: "double precision",
+  lng: "double precision",
+  photo_urls: "text",
+  source_id: "text",
+  from_osm: "bigint",
+  edited: "text",
+} as const satisfies Record<keyof Listed, string>;
+
+/** Reads the venues again, since a reviewer may have edited one after the plan was made. */
+async function update(tx: Queries, steps: Step[], revision: number): Promise<void> {
+  if (steps.length === 0) return;
+  const candidates = new Map(steps.map(({ venueKey, candidate }) => [venueKey!, candidate]));
+  const venues = await listedVenues(tx)
+    .where("key", "in", [...candidates.keys()])
+    .execute();
+  const rows = venues.flatMap((venue) => revised(venue, candidates.get(venue.key)!) ?? []);
+  if (rows.length === 0) return;
+  await tx
+    .updateTable("venues")
+    .from(given<Listed>(COLUMN_TYPES, rows))
+    .set((eb) => ({
+      ...Object.fromEntries(IMPORTED_COLUMNS.map((name) => [name, eb.ref(`given.${name}`)])),
+      revision,
+    }))
+    .whereRef("venues.key", "=", "given.key")
+    .execute();
+}
+
+export async function writeSteps(
+  db: Database,
+  clock: Clock,
+  steps: readonly Step[],
+  onProgress?: (done: number, total: number) => void
+): Promise<void> {
+  const changes = steps.filter(({ outcome }) => outcome !== "unchanged");
+  function* batches(): Generator<Step[]> {
+    let done = 0;
+    for (const batch of chunked(changes, VENUES_PER_WRITE)) {
+      yield batch;
+      done += batch.length;
+      onProgress?.(done, changes.length);
+    }
+  }
+  await writeInTurns(db, batches(), async (tx, batch) => {
+    const revision = await nextRevision(tx);
+    const having = (wanted: Step["outcome"]) => batch.filter(({ outcome }) => outcome === wanted);
+    await add(tx, having("added"), revision, clock.now());
+    await update(tx, having("updated"), revision);
+  });
+}
