@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { inkOf, type TextTone } from "@/theme/tones";
 import { useTheme } from "@/theme/useTheme";
 
+/** Write a name out whole, or add only "-outline": the web build keeps just the icons it finds. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {

@@ -26,7 +26,7 @@ export function MovementMark({ movement }: { movement: Movement }) {
       aria-label={t(`top10.${direction}`, { count })}
       style={styles.arrow}
     >
-      <Icon name={`caret-${direction}`} size={14} tone={tone} />
+      <Icon name={movement > 0 ? "caret-up" : "caret-down"} size={14} tone={tone} />
       <Text variant="label" tone={tone}>
         {count}
       </Text>
