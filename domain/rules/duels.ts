@@ -20,7 +20,7 @@ export interface Duellist {
 export interface PairingRequest {
   /** The venues to draw on, those the user knows best first. Read only as far as needed. */
   duellists: Iterable<Duellist>;
-  /** The pairs offered to this user in the last seven days, and older ones that are still open. */
+  /** The pairs offered to this user in the last seven days. */
   offered: readonly Pair[];
   count: number;
 }

@@ -1,0 +1,19 @@
+// Exports the app for the web into dist/web, or the folder given, with compressed copies to serve.
+import { execSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { gzipSync } from "node:zlib";
+
+const folder = resolve(process.argv[2] ?? "dist/web");
+
+execSync(`npx expo export --platform web --output-dir "${folder}"`, {
+  cwd: "mobile",
+  stdio: "inherit",
+  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+});
+
+for (const name of readdirSync(folder, { recursive: true })) {
+  if (!/\.(js|css|html|ttf)$/.test(name)) continue;
+  const file = join(folder, name);
+  writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+}

@@ -1,0 +1,50 @@
+import { DAY } from "@pulse/domain/rules/time";
+import { createContext, type Surroundings } from "../../services/context";
+import { recompute } from "../../services/recompute";
+import { createUser } from "../../services/users";
+import { seededDice } from "./dice";
+import { inventVisit, type Town } from "./people";
+import { inventVenues } from "./venues";
+
+const SEED = 35;
+const REVIEWER = "reviewer@example.com";
+const DAYS = 20;
+const VISITS_PER_DAY = 4;
+
+/** The ranking is first computed this many days before the end, so that the last run has arrows. */
+const DAYS_OF_MOVEMENT = 2;
+
+export async function fillSample(
+  surroundings: Omit<Surroundings, "clock" | "isSample">,
+  end: number
+): Promise<void> {
+  let now = end - DAYS * DAY;
+  const ctx = await createContext({ ...surroundings, clock: { now: () => now }, isSample: true });
+  const dice = seededDice(SEED);
+  await inventVenues(ctx, dice);
+
+  const { places } = await ctx.guide.current();
+  const towns = places.cities
+    .filter((city) => city.status === "live")
+    .map((city): Town => {
+      const venues = [...places.named(city, "")];
+      const qualityOf = (name: string) => (name === "Kordon Meze" ? 3 : dice.spread());
+      return { city, venues, quality: new Map(venues.map((v) => [v.id, qualityOf(v.name)])) };
+    });
+
+  let people = 0;
+  for (let daysLeft = DAYS; daysLeft > 0; daysLeft--) {
+    if (daysLeft === DAYS_OF_MOVEMENT) await recompute(ctx);
+    for (let visit = 0; visit < VISITS_PER_DAY; visit++) {
+      for (const town of towns) await inventVisit(ctx, dice, town, ++people);
+      now += DAY / VISITS_PER_DAY;
+    }
+  }
+  await recompute(ctx);
+
+  await ctx.db.write(async (tx) => {
+    const address = { email: REVIEWER, mailbox: REVIEWER, email_linked_at: now };
+    await createUser(tx, { ...address, is_anonymous: 0, role: "reviewer", created_at: now });
+    await tx.updateTable("meta").set({ sample_dated_at: now }).execute();
+  });
+}

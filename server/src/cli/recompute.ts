@@ -1,0 +1,13 @@
+import { Option } from "commander";
+import { runUpkeep } from "../jobs/upkeep";
+import { databaseCommand, withContext, type DatabaseOptions } from "./command";
+
+export const recomputeCommand = databaseCommand("recompute")
+  .description("recompute Pulse now, after any run that is under way")
+  .addOption(new Option("--replacing <generation>").argParser(Number).hideHelp())
+  .action((options: DatabaseOptions & { replacing?: number }) =>
+    withContext(options, async (ctx) => {
+      const outcome = await runUpkeep(ctx, options.replacing);
+      console.log(outcome === "skipped" ? "Already recomputed." : `Recomputed ${outcome} scores.`);
+    })
+  );

@@ -1,0 +1,49 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import type { AddressInfo } from "node:net";
+import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { scheduleRecomputes } from "../jobs/schedule";
+import { recomputeInWorker } from "../jobs/worker";
+import type { Context } from "../services/context";
+import { databaseCommand, withContext, type DatabaseOptions } from "./command";
+
+/** Where `npm run build` puts the web app, seen from the built server. */
+const BUILT_WEB_APP = join(import.meta.dirname, "../web");
+
+/** A small database is ranked before the first request; a large one is served meanwhile. */
+const FIRST_RUN_PATIENCE = 3000;
+
+async function serve(ctx: Context): Promise<void> {
+  const { HOST, PORT, PULSE_WEB_DIR } = ctx.settings;
+  const stopping = new AbortController();
+  const stopped = once(stopping.signal, "abort");
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stopping.abort());
+  const schedule = scheduleRecomputes(ctx, (generation) =>
+    recomputeInWorker(generation, ctx.isSample, stopping.signal)
+  );
+
+  try {
+    // Loaded here so that the other commands start without it.
+    const { buildApp } = await import("../http/app");
+    const webDir = PULSE_WEB_DIR ?? (existsSync(BUILT_WEB_APP) ? BUILT_WEB_APP : undefined);
+    const app = await buildApp(ctx, webDir);
+    await ctx.guide.settled();
+    await Promise.race([schedule.firstRun, sleep(FIRST_RUN_PATIENCE, null, { ref: false })]);
+    await app.listen({ host: HOST, port: PORT });
+
+    const { address, family, port } = app.server.address() as AddressInfo;
+    const url = `http://${family === "IPv6" ? `[${address}]` : address}:${port}/`;
+    console.log(`Pulse is running${ctx.isSample ? " on sample data" : ""} at ${url}`);
+    await stopped;
+    await app.close();
+  } finally {
+    const ended = schedule.stop();
+    stopping.abort();
+    await ended;
+  }
+}
+
+export const serveCommand = databaseCommand("serve")
+  .description("serve the API and the web app, and recompute Pulse every 15 minutes")
+  .action((options: DatabaseOptions) => withContext(options, serve));

@@ -1,0 +1,47 @@
+import Fastify, { type FastifyError, type FastifyInstance } from "fastify";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { ROUTES } from "../routes";
+import type { Context } from "../services/context";
+import { Refusal } from "../services/refusal";
+import { guardRoutes } from "./access";
+import { answerError } from "./errors";
+import { addHeaders } from "./headers";
+import { describeRoutes } from "./openapi";
+import { serveWebApp } from "./web-app";
+
+/** Routes that take more, such as lists and photos, name their own limit. */
+const BODY_LIMIT = 64 * 1024;
+const REQUEST_TIMEOUT = 60_000;
+
+export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT,
+    // A request that reaches a stopping server is still answered, on a connection that then closes.
+    return503OnClosing: false,
+    trustProxy: ctx.settings.TRUST_PROXY > 0 && ((_, hop) => hop < ctx.settings.TRUST_PROXY),
+    frameworkErrors: (error, request, reply) => answerError(ctx, error, request, reply),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are checked against their schemas by the compiler and in the tests, not on each request.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler<FastifyError>((error, request, reply) =>
+    answerError(ctx, error, request, reply)
+  );
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, "not_found", "There is no such route.");
+  });
+  if (ctx.log.isLevelEnabled("debug")) {
+    app.addHook("onResponse", async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+      const ms = Math.round(elapsedTime);
+      ctx.log.debug({ method, route: routeOptions.url, status: statusCode, ms }, "request");
+    });
+  }
+
+  await addHeaders(app, ctx);
+  guardRoutes(app, ctx);
+  await describeRoutes(app);
+  for (const addRoutes of ROUTES) await addRoutes(app.withTypeProvider<ZodTypeProvider>(), ctx);
+  if (webDir) await serveWebApp(app, webDir);
+  return app;
+}

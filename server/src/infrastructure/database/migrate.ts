@@ -1,0 +1,43 @@
+import { Migrator, type Migration } from "kysely";
+import type { Database, Engine, Queries } from "./database";
+import { createFirstRelease } from "./migrations/first-release";
+
+export const MIGRATION_TABLE = "kysely_migration";
+
+/** In order. A released migration is never edited: a change is a new entry. */
+const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>> = {
+  "0001-first-release": createFirstRelease,
+};
+
+async function appliedMigrations(db: Queries): Promise<string[]> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some((table) => table.name === MIGRATION_TABLE)) return [];
+  const rows = await db
+    .withTables<{ [MIGRATION_TABLE]: { name: string } }>()
+    .selectFrom(MIGRATION_TABLE)
+    .select("name")
+    .execute();
+  return rows.map((row) => row.name);
+}
+
+export async function migrate(db: Database): Promise<void> {
+  const applied = await appliedMigrations(db.read);
+  const unknown = applied.find((name) => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new Error(
+      `This database comes from a newer release (migration ${unknown}). Upgrade Pulse to open it.`
+    );
+  }
+  if (applied.length === Object.keys(MIGRATIONS).length) return;
+
+  const migrations = Object.entries(MIGRATIONS).map(([name, up]): [string, Migration] => [
+    name,
+    { up: (tx) => up(tx, db.engine) },
+  ]);
+  const migrator = new Migrator({
+    db: db.writer,
+    provider: { getMigrations: async () => Object.fromEntries(migrations) },
+  });
+  const { error } = await db.exclusively("migrate", () => migrator.migrateToLatest());
+  if (error) throw error;
+}

@@ -1,0 +1,67 @@
+import { mkdirSync, statSync } from "node:fs";
+import { dirname } from "node:path";
+import BetterSqlite from "better-sqlite3";
+import { Kysely } from "kysely";
+import { DatabaseUnavailable, type Database } from "./database";
+import { beginWriting, reportingOutages, sqliteDialect, type Connection } from "./sqlite-driver";
+import type { Tables } from "./tables";
+
+/** Under the phone's own timeout, so that it hears a 503 and not silence. */
+const WRITE_PATIENCE = 8000;
+
+function connectWriter(file: string): Connection {
+  const connection = new BetterSqlite(file, { fileMustExist: true });
+  connection.pragma("journal_mode = WAL");
+  // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered writes.
+  connection.pragma("synchronous = FULL");
+  connection.pragma("secure_delete = FAST");
+  connection.pragma("busy_timeout = 0");
+  return connection;
+}
+
+export function openSqlite(file: string): Database {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const reader = reportingOutages(() => new BetterSqlite(file));
+  const { ino } = statSync(file);
+  const beginReading = async (connection: Connection) => connection.exec("begin");
+
+  const read = new Kysely<Tables>({ dialect: sqliteDialect(() => reader, beginReading) });
+  const snapshots = new Kysely<Tables>({
+    dialect: sqliteDialect(() => new BetterSqlite(file, { fileMustExist: true }), beginReading),
+  });
+  const writer = new Kysely<Tables>({
+    dialect: sqliteDialect(
+      () => connectWriter(file),
+      (connection) => beginWriting(connection, WRITE_PATIENCE)
+    ),
+  });
+
+  return {
+    engine: "sqlite",
+    read,
+    writer,
+    async write(work) {
+      // SQLite would go on writing to a deleted file, and all of it would vanish at the next start.
+      if (statSync(file, { throwIfNoEntry: false })?.ino !== ino) {
+        throw new DatabaseUnavailable("its file was moved or deleted");
+      }
+      return writer.transaction().execute(work);
+    },
+    snapshot: (work) => snapshots.transaction().execute(work),
+    lock: async () => {},
+    async exclusively(name, work) {
+      const holder = new BetterSqlite(`${file}.${name}.lock`, { timeout: 0 });
+      try {
+        await beginWriting(holder, Infinity);
+        return await work();
+      } finally {
+        holder.close();
+      }
+    },
+    async close() {
+      await Promise.all([read.destroy(), snapshots.destroy()]);
+      reader.close();
+      await writer.destroy();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { View } from "@pulse/domain/rules/pulse";
+import type { Generated } from "kysely";
+
+export interface CatalogueTables {
+  /** One row. */
+  meta: {
+    database_id: string;
+    /** The key of every keyed hash. */
+    secret: string;
+    /** Rises with each change to cities, categories or venues. */
+    catalogue_revision: Generated<number>;
+    /** Which generation of `pulse_scores` is the ranking. */
+    generation: Generated<number>;
+    computed_at: number | null;
+    /** A recompute is wanted while `recomputes_asked` is above `recomputes_served`. */
+    recomputes_asked: Generated<number>;
+    recomputes_served: Generated<number>;
+    /** In the sample database only: when its invented signals were last dated. */
+    sample_dated_at: number | null;
+  };
+  cities: {
+    key: Generated<number>;
+    id: string;
+    slug: string;
+    name: string;
+    status: "live" | "soon";
+    center_lat: number;
+    center_lng: number;
+  };
+  categories: {
+    key: Generated<number>;
+    id: string;
+    slug: string;
+    name_tr: string;
+    name_en: string;
+    description_tr: string;
+    description_en: string;
+    color: string;
+    /** A JSON array of strings. */
+    words: string;
+    sort: number;
+    retired: Generated<number>;
+  };
+  /** Venues are hidden, never deleted. */
+  venues: {
+    key: Generated<number>;
+    id: string;
+    city_key: number;
+    category_key: number;
+    name: string;
+    district: string;
+    lat: number;
+    lng: number;
+    /** A JSON array of strings. */
+    photo_urls: Generated<string>;
+    status: Generated<"active" | "hidden">;
+    source_id: string | null;
+    from_osm: Generated<number>;
+    /** A JSON array of the columns that a reviewer has changed, which imports leave alone. */
+    edited: Generated<string>;
+    /** The catalogue revision that last wrote this row. */
+    revision: number;
+    created_at: number;
+  };
+  /** Only for venues with a signal in the view. */
+  pulse_scores: {
+    generation: number;
+    venue_key: number;
+    view: View;
+    city_key: number;
+    category_key: number;
+    score: number;
+    rank: number | null;
+    prev_rank: number | null;
+    distinct_voters: number;
+    /** `VenueScore.parts` as JSON. */
+    parts: string;
+    /** The most points that any one user gave. */
+    largest_share: number;
+    entered_at: number;
+    moved_by: number;
+    moved_at: number;
+    /** What the deck learns from: counted votes on dealt cards. */
+    dealt_votes: number;
+    dealt_likes: number;
+  };
+}

@@ -1,0 +1,17 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Database, Queries } from "./database";
+
+/** Longer than the interval at which a waiting writer tries again, so that it gets its turn. */
+const PAUSE = 2;
+
+/** A long job as many short transactions, since SQLite has one writer and votes must not wait. */
+export async function writeInTurns<Piece>(
+  db: Database,
+  pieces: Iterable<Piece> | AsyncIterable<Piece>,
+  write: (tx: Queries, piece: Piece) => Promise<unknown>
+): Promise<void> {
+  for await (const piece of pieces) {
+    await db.write((tx) => write(tx, piece));
+    await sleep(PAUSE);
+  }
+}

@@ -1,0 +1,51 @@
+import { resolve } from "node:path";
+import { z } from "zod";
+
+const whole = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+};
+const limit = (usual: number) => whole(1, 1_000_000_000).default(usual);
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+const webAddress = (example: string) =>
+  address(/^https?$/, example).transform((url) => url.replace(/\/+$/, ""));
+
+const Settings = z.object({
+  PORT: whole(0, 65535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  PULSE_DATA_DIR: z
+    .string()
+    .default("data")
+    .transform((path) => resolve(path)),
+  PULSE_WEB_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must be an address such as postgres://pulse@localhost/pulse")
+    .optional(),
+  SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
+  MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
+  PUBLIC_URL: webAddress("https://pulse.example.com").optional(),
+  ROUTER_URL: webAddress("http://localhost:5000").optional(),
+  TRUST_PROXY: whole(0, 10).default(0),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  REQUESTS_PER_IDENTITY_MINUTE: limit(1200),
+  REQUESTS_PER_ADDRESS_MINUTE: limit(30_000),
+  IDENTITIES_PER_ADDRESS_HOUR: limit(300),
+  CODES_PER_ADDRESS_HOUR: limit(300),
+  CODES_PER_MAILBOX_HOUR: limit(5),
+  WRONG_CODES_PER_MAILBOX_DAY: limit(20),
+});
+export type Settings = z.infer<typeof Settings>;
+
+/** An empty variable counts as unset. The error names the setting and never repeats its value. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = Settings.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const issue = result.error.issues[0]!;
+  throw new Error(`Bad setting ${issue.path.join(".")}: ${issue.message}`);
+}

@@ -1,0 +1,40 @@
+import { ACTION_LIFETIME, ADDRESS_CROWD } from "@pulse/domain/rules/limits";
+import { calendarDay } from "@pulse/domain/rules/time";
+import { sql } from "kysely";
+import type { Database } from "../infrastructure/database/database";
+import type { Tables } from "../infrastructure/database/tables";
+import { writeInTurns } from "../infrastructure/database/turns";
+
+const ROWS_PER_TURN = 500;
+
+/** Each table that holds something for a while: its column of age, and the value below which rows go. */
+function expiries(now: number): [table: keyof Tables, column: string, before: number][] {
+  return [
+    ["actions", "created_at", now - ACTION_LIFETIME],
+    ["duel_offers", "created_at", now - ACTION_LIFETIME],
+    ["deals", "created_at", now - ACTION_LIFETIME],
+    ["allowances", "day", calendarDay(now - ACTION_LIFETIME)],
+    ["address_marks", "created_at", now - ADDRESS_CROWD.window],
+    ["rate_hits", "expires_at", now],
+  ];
+}
+
+/** Rising cut-offs, each some rows past the last, until nothing is left below `before`. */
+async function* cutOffs(db: Database, table: string, column: string, before: number) {
+  const age = sql.ref(column);
+  for (;;) {
+    const { rows } = await sql<{ age: number }>`
+      select ${age} as age from ${sql.table(table)} where ${age} < ${before}
+      order by ${age} limit ${ROWS_PER_TURN}`.execute(db.read);
+    if (rows.length === 0) return;
+    yield rows.at(-1)!.age;
+  }
+}
+
+export async function prune(db: Database, now: number): Promise<void> {
+  for (const [table, column, before] of expiries(now)) {
+    await writeInTurns(db, cutOffs(db, table, column, before), (tx, cutOff) =>
+      sql`delete from ${sql.table(table)} where ${sql.ref(column)} <= ${cutOff}`.execute(tx)
+    );
+  }
+}

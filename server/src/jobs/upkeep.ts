@@ -1,0 +1,14 @@
+import { redateSample } from "../catalogue/sample/redate";
+import type { Context } from "../services/context";
+import { recompute } from "../services/recompute";
+import { prune } from "./prune";
+
+/** What `pulse recompute` does, whether an operator or the schedule starts it. */
+export async function runUpkeep(ctx: Context, unlessPast?: number): Promise<number | "skipped"> {
+  const outcome = await recompute(ctx, {
+    unlessPast,
+    prepare: ctx.isSample ? (now) => redateSample(ctx.db, now) : undefined,
+  });
+  if (outcome !== "skipped") await prune(ctx.db, ctx.clock.now());
+  return outcome;
+}

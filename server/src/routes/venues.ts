@@ -1,0 +1,52 @@
+import { IdParams } from "@pulse/domain/schemas/common";
+import {
+  DeckQuery,
+  SearchAnswer,
+  SearchQuery,
+  VenueDetail,
+  VenuesAnswer,
+} from "@pulse/domain/schemas/venues";
+import { dealCards } from "../services/deck";
+import { describeVenue, searchVenues } from "../services/venues";
+import type { Routes } from "./api";
+
+export const venuesRoutes: Routes = (api, ctx) => {
+  api.get(
+    "/venues",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Deal me cards that I have not voted on",
+        querystring: DeckQuery,
+        response: { 200: VenuesAnswer },
+      },
+    },
+    ({ caller, query }) => dealCards(ctx, caller, query)
+  );
+
+  api.get(
+    "/venues/search",
+    {
+      config: { access: "public" },
+      schema: {
+        summary: "Find a city's venues by name, or page through them all",
+        querystring: SearchQuery,
+        response: { 200: SearchAnswer },
+      },
+    },
+    ({ query }) => searchVenues(ctx, query)
+  );
+
+  api.get(
+    "/venues/:id",
+    {
+      config: { access: "optional" },
+      schema: {
+        summary: "A venue, why it ranks, and my vote",
+        params: IdParams,
+        response: { 200: VenueDetail },
+      },
+    },
+    ({ maybeCaller, params }) => describeVenue(ctx, maybeCaller, params.id)
+  );
+};

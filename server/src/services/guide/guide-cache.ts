@@ -1,0 +1,98 @@
+import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
+import type { CompiledQuery } from "kysely";
+import { batched } from "../../infrastructure/batching";
+import type { Database, Queries } from "../../infrastructure/database/database";
+import type { Log } from "../../infrastructure/log";
+import { Guide } from "./guide";
+import { Places } from "./places";
+import { NO_SCORES, readScores } from "./scores";
+
+const VENUES_PER_PAGE = 500;
+
+/** A ranking that takes longer than this to load does so behind the requests, which see the old one. */
+const RANKING_PATIENCE = 50;
+
+/**
+ * Keeps the guide in memory and asks the database, once for all requests that wait, whether it has
+ * changed. So a command or another server needs no way to tell this one.
+ */
+export class GuideCache {
+  private readonly db: Database;
+  private readonly log: Log;
+  private readonly versions: CompiledQuery<{ catalogue_revision: number; generation: number }>;
+  private readonly places = new Places();
+  private guide = new Guide(this.places, NO_SCORES);
+  private revision = -1;
+  private loadingScores: Promise<void> | undefined;
+
+  constructor(db: Database, log: Log) {
+    this.db = db;
+    this.log = log;
+    this.versions = db.read
+      .selectFrom("meta")
+      .select(["catalogue_revision", "generation"])
+      .compile();
+  }
+
+  /** Call before a transaction, not inside one. */
+  current(): Promise<Guide> {
+    return this.check(true);
+  }
+
+  /** Like `current`, but waits for a new ranking however long it takes to load. */
+  async settled(): Promise<Guide> {
+    await this.loadingScores;
+    await this.current();
+    await this.loadingScores;
+    return this.guide;
+  }
+
+  private readonly check = batched(async (callers: readonly true[]) => {
+    const { rows } = await this.db.read.executeQuery(this.versions);
+    const { catalogue_revision, generation } = rows[0]!;
+    if (catalogue_revision !== this.revision)
+      await this.loadPlaces(this.db.read, catalogue_revision);
+    if (generation !== this.guide.scores.generation && !this.loadingScores) {
+      this.loadingScores = this.loadScores().finally(() => (this.loadingScores = undefined));
+      await Promise.race([this.loadingScores, sleep(RANKING_PATIENCE)]);
+    }
+    return callers.map(() => this.guide);
+  });
+
+  private async loadScores(): Promise<void> {
+    try {
+      this.guide = new Guide(this.places, await this.db.snapshot(readScores));
+    } catch (err) {
+      this.log.error({ err }, "could not load the new ranking");
+    }
+  }
+
+  /** Rows written after `revision` wait for the next check, which also reads their city and category. */
+  private async loadPlaces(db: Queries, revision: number): Promise<void> {
+    const { places } = this;
+    places.cities = await db.selectFrom("cities").selectAll().orderBy("key").execute();
+    places.categories = await db
+      .selectFrom("categories")
+      .selectAll()
+      .orderBy("sort")
+      .orderBy("key")
+      .execute();
+    let after = { revision: this.revision + 1, key: 0 };
+    for (;;) {
+      const page = await db
+        .selectFrom("venues")
+        .selectAll()
+        .where((eb) => eb(eb.refTuple("revision", "key"), ">", eb.tuple(after.revision, after.key)))
+        .where("revision", "<=", revision)
+        .orderBy("revision")
+        .orderBy("key")
+        .limit(VENUES_PER_PAGE)
+        .execute();
+      for (const row of page) places.put(row);
+      if (page.length < VENUES_PER_PAGE) break;
+      after = page.at(-1)!;
+      await letOthersRun();
+    }
+    this.revision = revision;
+  }
+}

@@ -1,0 +1,76 @@
+import { foldName } from "@pulse/domain/rules/names";
+import { breakdownOf, type View } from "@pulse/domain/rules/pulse";
+import { isoTime } from "@pulse/domain/rules/time";
+import type {
+  SearchAnswer,
+  SearchQuery,
+  VenueDetail,
+  ViewPulse,
+} from "@pulse/domain/schemas/venues";
+import type { Context } from "./context";
+import type { Place } from "./guide/places";
+import type { Caller } from "./sessions";
+
+/** One page of the places that pass a test. A cursor is the number of matches already given. */
+export function pageOfPlaces(
+  candidates: Iterable<Place>,
+  isWanted: (place: Place) => boolean,
+  { limit, cursor }: { limit: number; cursor?: string }
+): { page: Place[]; next_cursor: string | null } {
+  const start = Number(cursor ?? 0);
+  const page: Place[] = [];
+  let matches = 0;
+  for (const place of candidates) {
+    if (!isWanted(place) || matches++ < start) continue;
+    if (page.length === limit) return { page, next_cursor: String(start + limit) };
+    page.push(place);
+  }
+  return { page, next_cursor: null };
+}
+
+export async function searchVenues(ctx: Context, query: SearchQuery): Promise<SearchAnswer> {
+  const guide = await ctx.guide.current();
+  const city = guide.places.liveCity(query.city);
+  const category = query.category && guide.places.category(query.category);
+  const isOnlyPunctuation = query.q && !foldName(query.q);
+  const { page, next_cursor } = pageOfPlaces(
+    isOnlyPunctuation ? [] : guide.places.named(city, query.q ?? ""),
+    (place) => place.status === "active" && (!category || place.category_key === category.key),
+    query
+  );
+  return { venues: page.map((place) => guide.present(place)), next_cursor };
+}
+
+export async function describeVenue(
+  ctx: Context,
+  caller: Caller | undefined,
+  id: string
+): Promise<VenueDetail> {
+  const guide = await ctx.guide.current();
+  const place = guide.places.listedVenue(id);
+  const venue = guide.present(place);
+  const pulseIn = (view: View): ViewPulse => {
+    const row = guide.scores[view].get(place.key);
+    return {
+      score: row?.score ?? 0,
+      rank: venue.ranks[view],
+      distinct_voters: row?.distinct_voters ?? 0,
+      breakdown: breakdownOf(row ? JSON.parse(row.parts) : []),
+    };
+  };
+  const vote =
+    caller &&
+    (await ctx.db.read
+      .selectFrom("votes")
+      .select("kind")
+      .where("user_key", "=", caller.key)
+      .where("venue_key", "=", place.key)
+      .executeTakeFirst());
+  const { computedAt } = guide.scores;
+  return {
+    ...venue,
+    my_vote: vote?.kind ?? null,
+    pulse: { trend: pulseIn("trend"), all_time: pulseIn("all_time") },
+    computed_at: computedAt === null ? null : isoTime(computedAt),
+  };
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: [
+      "domain/tests/**/*.test.ts",
+      "server/tests/**/*.test.ts",
+      "mobile/tests/contract/**/*.test.ts",
+    ],
+    alias: { "@": new URL("mobile", import.meta.url).pathname },
+    // Generous, since some tests start real processes and a test never judges speed.
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
+  },
+});
