@@ -15,7 +15,7 @@ export const useOutbox = create<{ actions: Entry[] }>(() => ({ actions: [] }));
 /** An action leaves the device only after every listener has stored what followed from it. */
 export const actionAccepted = createSignal<[Action, Profile], Promise<unknown>>();
 export const actionRefused = createSignal<[Action, reason: string]>();
-export const actionQueued = createSignal();
+export const actionQueued = createSignal<[Action]>();
 
 const FOLDER = "outbox/";
 const keyOf = (prefix: string, action: Action): string => prefix + FOLDER + action.id;
@@ -54,7 +54,7 @@ export function enqueue<A extends Action>(describe: () => A | null): Promise<A |
     }
     if (prefix !== openPrefix) return null;
     useOutbox.setState(({ actions }) => ({ actions: [...actions, entry] }));
-    actionQueued.emit();
+    actionQueued.emit(action);
     return action;
   });
 }

@@ -71,7 +71,7 @@ export function startSync(): void {
   stopWatching = [
     () => clearInterval(interval),
     () => foreground.remove(),
-    actionQueued.listen(syncNow),
+    actionQueued.listen(() => syncNow()),
     watchNetwork((isConnected) => (isConnected ? void wakeUp() : reportReachable(false))),
     // The gap keeps one failing route beside a working one from waking the app without end.
     useConnectivity.subscribe(({ isOnline }) => {

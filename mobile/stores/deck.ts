@@ -3,7 +3,7 @@ import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { create } from "zustand";
-import type { Stamp } from "@/services/actions";
+import { actionQueued } from "@/services/outbox";
 import { useOwner } from "@/services/scope";
 import { onInterval, onSync, onWake } from "@/services/sync";
 import { countSwipe, stockOffers, uncountSwipe, useDuelTurn } from "./duels";
@@ -83,24 +83,33 @@ export function supplyDeck(filter: Filter): () => void {
 }
 
 /**
- * Votes on the card that the user saw, never on "whichever is on top". Resolves to null, with
- * nothing done, if that card has been swiped already or the vote could not be stored.
+ * Votes on the card that the user saw, never on "whichever is on top". Resolves to false, with
+ * nothing done, if that card has been swiped already or the vote could not be stored. `onStored`
+ * runs at the very moment the card leaves the hand, so that the screen changes in one step.
  */
-export async function swipe(filter: Filter, venue: Venue, kind: VoteKind): Promise<Stamp | null> {
-  if (beingStored.has(venue.id) || useVotes.getState().ballots[venue.id]?.vote) return null;
+export async function swipe(
+  filter: Filter,
+  venue: Venue,
+  kind: VoteKind,
+  onStored?: () => void
+): Promise<boolean> {
+  if (beingStored.has(venue.id) || useVotes.getState().ballots[venue.id]?.vote) return false;
   beingStored.add(venue.id);
+  const stop = actionQueued.listen((action) => {
+    if (action.type !== "vote" || action.venue !== venue) return;
+    useSwipes.setState(({ swipes }) => ({
+      swipes: [...swipes, { venue, kind, actionId: action.id }].slice(-UNDO_DEPTH),
+    }));
+    countSwipe(filter);
+    needsOffers ||= useDuelTurn.getState().swipes === SWIPES_PER_DUEL - OFFERS_LEAD;
+    markHintSeen();
+    onStored?.();
+  });
   const action = await vote(venue, kind);
+  stop();
   beingStored.delete(venue.id);
-  if (!action) return null;
-
-  useSwipes.setState(({ swipes }) => ({
-    swipes: [...swipes, { venue, kind, actionId: action.id }].slice(-UNDO_DEPTH),
-  }));
-  countSwipe(filter);
-  needsOffers ||= useDuelTurn.getState().swipes === SWIPES_PER_DUEL - OFFERS_LEAD;
-  markHintSeen();
-  void refill(filter);
-  return action;
+  if (action) void refill(filter);
+  return action !== null;
 }
 
 /** Takes a swipe back and returns its card to the top. Resolves to whether it did. */

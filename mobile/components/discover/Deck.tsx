@@ -1,0 +1,72 @@
+import type { VoteKind } from "@pulse/domain/rules/votes";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { OfflineState } from "@/components/common/EmptyState";
+import { Skeleton } from "@/components/common/Skeleton";
+import { DuelCard } from "@/components/duel/DuelCard";
+import { useOpenVenue } from "@/components/venue/useOpenVenue";
+import { prepareDeck } from "@/stores/deck";
+import { useDuelTurn } from "@/stores/duels";
+import { CARDS_IN_VIEW, type Filter } from "@/stores/hands";
+import { radius } from "@/theme/tokens";
+import { CardStack } from "./CardStack";
+import { styles } from "./Deck.styles";
+import { DeckButtons } from "./DeckButtons";
+import { Finished } from "./Finished";
+import { useArrowKeys } from "./useArrowKeys";
+import { useHand, type HandView } from "./useHand";
+import { useSwiping } from "./useSwiping";
+
+function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
+  const { t } = useTranslation();
+  if (lack === "loading") {
+    return (
+      <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.fill}>
+        <Skeleton rounding={radius.card} style={styles.fill} />
+      </View>
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.fill}>
+      {lack === "offline" ? (
+        <OfflineState onRetry={() => void prepareDeck(filter)} />
+      ) : (
+        <Finished filter={filter} />
+      )}
+    </ScrollView>
+  );
+}
+
+export function Deck({ filter }: { filter: Filter }) {
+  const { cards, lack } = useHand(filter);
+  const duel = useDuelTurn(({ due }) => (due?.left.city === filter.city ? due : null));
+  const { flights, returning, cast, undo } = useSwiping(filter);
+  const openVenue = useOpenVenue();
+
+  const inView = duel ? [] : cards.slice(0, CARDS_IN_VIEW);
+  const [top] = inView;
+  // Bound to the card that is drawn, so that a press can never reach one the user has not seen.
+  const vote = top && ((kind: VoteKind) => void cast(top, kind));
+  useArrowKeys({
+    left: vote && (() => vote("skip")),
+    right: vote && (() => vote("like")),
+    up: vote && (() => vote("save")),
+    down: undo,
+  });
+
+  return (
+    <>
+      <View style={styles.stage}>
+        {duel && <DuelCard key={duel.id} offer={duel} />}
+        {!duel && !top && <NoCards filter={filter} lack={lack} />}
+        <CardStack cards={inView} flights={flights} returning={returning} onSwipe={cast} />
+      </View>
+      <DeckButtons
+        undoOnly={duel !== null || (!top && lack !== "loading")}
+        onVote={vote}
+        onUndo={undo}
+        onDetails={top && (() => openVenue(top))}
+      />
+    </>
+  );
+}

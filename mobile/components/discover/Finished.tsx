@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useShownCategories } from "@/components/categories/useCategoryLook";
+import { EmptyState } from "@/components/common/EmptyState";
+import type { Filter } from "@/stores/hands";
+import { setCategory } from "@/stores/preferences";
+import { useCardsLeft } from "./useCardsLeft";
+
+/** The end of a deck, which leads on to the next category that still has cards. */
+export function Finished({ filter }: { filter: Filter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = useShownCategories();
+  const left = useCardsLeft(filter.city);
+  const here = categories.findIndex(({ slug }) => slug === filter.category);
+  const others = here < 0 ? [] : [...categories.slice(here + 1), ...categories.slice(0, here)];
+  const next = others.find(({ slug }) => left[slug]);
+  const suggest = { label: t("categories.suggest"), onPress: () => navigation.navigate("Suggest") };
+
+  if (!next)
+    return <EmptyState icon="checkmark-done" title={t("discover.finished")} action={suggest} />;
+  return (
+    <EmptyState
+      icon="checkmark-done"
+      title={t("discover.finished")}
+      action={{
+        label: t("discover.next", { category: next.name }),
+        onPress: () => setCategory(filter.city, next.slug),
+      }}
+      secondaryAction={suggest}
+    />
+  );
+}

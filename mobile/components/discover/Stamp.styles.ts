@@ -1,0 +1,28 @@
+import { radius, space } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  stamp: {
+    position: "absolute",
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    // The rim sets a red stamp off from a red picture.
+    borderWidth: 3,
+    borderColor: colors.onFill,
+  },
+  like: {
+    top: space.xl,
+    left: space.lg,
+    backgroundColor: colors.success,
+    transform: [{ rotate: "-12deg" }],
+  },
+  skip: {
+    top: 2 * space.xxl,
+    right: space.lg,
+    backgroundColor: colors.danger,
+    transform: [{ rotate: "12deg" }],
+  },
+  save: { bottom: space.xl, alignSelf: "center", backgroundColor: colors.primary },
+  word: { letterSpacing: 1 },
+}));

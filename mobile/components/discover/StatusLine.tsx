@@ -1,0 +1,92 @@
+import { SECOND } from "@pulse/domain/rules/time";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { useLanguage } from "@/i18n";
+import { formatNumber } from "@/i18n/format";
+import { useConnectivity } from "@/services/connectivity";
+import { actionQueued } from "@/services/outbox";
+import { useSession } from "@/stores/session";
+import { useStyles } from "./StatusLine.styles";
+
+/** A vote that is sent within this time was never worth a mention. */
+const PATIENCE = 3 * SECOND;
+const REWARD_SHOWN = 2 * SECOND;
+
+function Waiting() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const count = useSession(({ waiting }) => waiting);
+  const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
+  const [isSlow, setIsSlow] = useState(false);
+  const isWaiting = count > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setIsSlow(true), PATIENCE);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isWaiting]);
+
+  if (isOnline && !(isWaiting && isSlow)) return null;
+  return (
+    <View testID="waiting-line" style={styles.part}>
+      <Icon
+        name={isOnline ? "cloud-upload-outline" : "cloud-offline-outline"}
+        size={14}
+        tone="muted"
+      />
+      <Text variant="caption" tone="muted" numberOfLines={1} style={styles.words}>
+        {isWaiting ? t("sync.waiting", { count }) : t("sync.offline")}
+      </Text>
+    </View>
+  );
+}
+
+function Reward() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [reward, setReward] = useState<{ points: number; total: number } | null>(null);
+
+  useEffect(
+    () =>
+      actionQueued.listen(({ points }) => {
+        const total = useSession.getState().profile?.points ?? points;
+        setReward(points > 0 ? { points, total } : null);
+      }),
+    []
+  );
+  useEffect(() => {
+    if (!reward) return;
+    const timer = setTimeout(() => setReward(null), REWARD_SHOWN);
+    return () => clearTimeout(timer);
+  }, [reward]);
+
+  if (!reward) return null;
+  return (
+    <View testID="reward" style={styles.reward}>
+      <Text variant="label" tone="success">
+        {t("discover.earned", { points: reward.points })}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t("discover.total", { total: formatNumber(reward.total, language) })}
+      </Text>
+    </View>
+  );
+}
+
+/** The points just earned and the votes not yet sent. It keeps its height, so that nothing jumps. */
+export function StatusLine() {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Reward />
+      <Waiting />
+    </View>
+  );
+}

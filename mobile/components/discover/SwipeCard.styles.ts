@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { radius } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  card: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: "0 2px 10px rgba(0,0,0,0.16)",
+  },
+  outOfPlay: { pointerEvents: "none" },
+  buried: { boxShadow: "none" },
+}));

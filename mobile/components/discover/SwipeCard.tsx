@@ -1,0 +1,72 @@
+import { VOTE_KINDS, type VoteKind } from "@pulse/domain/rules/votes";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { memo, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, Platform, type AccessibilityActionEvent } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { CardFace, useCardWords } from "./CardFace";
+import { Stamp } from "./Stamp";
+import { useStyles } from "./SwipeCard.styles";
+import { SwipeHint } from "./SwipeHint";
+import { useCardMotion, type CardMotion } from "./useCardMotion";
+
+interface SwipeCardProps extends Omit<CardMotion, "id" | "onSwipe" | "onTap"> {
+  venue: Venue;
+  onSwipe: (venue: Venue, kind: VoteKind) => Promise<boolean>;
+  onOpen: (venue: Venue) => void;
+}
+
+/** One venue's card for as long as it lives: it is never reused for another. */
+export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
+  const { venue, depth, nextId, lift, leavesAs, returnsFrom, onSwipe, onOpen } = props;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { place, rank } = useCardWords(venue);
+  const { gesture, style, x, y } = useCardMotion({
+    id: venue.id,
+    nextId,
+    depth,
+    lift,
+    leavesAs,
+    returnsFrom,
+    onSwipe: (kind) => onSwipe(venue, kind),
+    onTap: () => onOpen(venue),
+  });
+  const isTop = depth === 0 && !leavesAs;
+  const label = [venue.name, place, rank].filter(Boolean).join(", ");
+
+  useEffect(() => {
+    // Elsewhere the stack is a live region.
+    if (isTop && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(label);
+  }, [isTop, label]);
+
+  const act = ({ nativeEvent }: AccessibilityActionEvent) => {
+    const kind = VOTE_KINDS.find((name) => name === nativeEvent.actionName);
+    if (kind) void onSwipe(venue, kind);
+    else onOpen(venue);
+  };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={isTop ? "top-card" : undefined}
+        accessible={isTop}
+        role="group"
+        aria-hidden={!isTop}
+        aria-label={label}
+        accessibilityActions={[
+          { name: "activate", label: t("discover.details") },
+          ...VOTE_KINDS.map((name) => ({ name, label: t(`common.vote.${name}`) })),
+        ]}
+        onAccessibilityAction={act}
+        style={[styles.card, !isTop && styles.outOfPlay, depth > 1 && styles.buried, style]}
+      >
+        <CardFace venue={venue} isTop={isTop}>
+          {isTop && <SwipeHint />}
+          {depth === 0 && VOTE_KINDS.map((kind) => <Stamp key={kind} kind={kind} x={x} y={y} />)}
+        </CardFace>
+      </Animated.View>
+    </GestureDetector>
+  );
+});

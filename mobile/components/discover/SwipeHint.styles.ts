@@ -1,0 +1,19 @@
+import { radius, space } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  hint: {
+    position: "absolute",
+    bottom: space.md,
+    alignSelf: "center",
+    maxWidth: "94%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.inverse,
+  },
+  words: { flexShrink: 1 },
+}));

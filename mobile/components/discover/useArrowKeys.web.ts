@@ -1,0 +1,30 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import type { ArrowHandlers } from "./useArrowKeys";
+
+const ARROWS: Record<string, keyof ArrowHandlers> = {
+  ArrowLeft: "left",
+  ArrowRight: "right",
+  ArrowUp: "up",
+  ArrowDown: "down",
+};
+
+/** Listens while the screen is in focus and no dialog covers it. A held key counts once. */
+export function useArrowKeys(handlers: ArrowHandlers): void {
+  const isFocused = useIsFocused();
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const arrow = ARROWS[event.key];
+    const handler = arrow && handlers[arrow];
+    const isShortcut = event.altKey || event.ctrlKey || event.metaKey || event.shiftKey;
+    if (!handler || isShortcut || document.querySelector("[aria-modal=true]")) return;
+    event.preventDefault();
+    if (!event.repeat) handler();
+  });
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const listener = (event: KeyboardEvent) => onKey(event);
+    document.addEventListener("keydown", listener);
+    return () => document.removeEventListener("keydown", listener);
+  }, [isFocused]);
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+import { radius, space } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  duel: { flexGrow: 1, justifyContent: "center", gap: space.md },
+  eyebrow: { letterSpacing: 1 },
+  ring: { flexGrow: 1, maxHeight: 340, flexDirection: "row", gap: space.md },
+  middle: {
+    ...StyleSheet.absoluteFill,
+    bottom: 64,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  versus: {
+    width: 44,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: colors.page,
+    backgroundColor: colors.inverse,
+  },
+  undecided: { alignSelf: "center", minWidth: 140 },
+}));

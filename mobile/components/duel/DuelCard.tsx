@@ -1,0 +1,77 @@
+import type { DuelOffer } from "@pulse/domain/schemas/duels";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
+import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { Button } from "@/components/common/Button";
+import { Text } from "@/components/common/Text";
+import { useArrowKeys } from "@/components/discover/useArrowKeys";
+import { useLanguage } from "@/i18n";
+import { haptics } from "@/services/haptics";
+import { answerDuel } from "@/stores/duels";
+import { useTheme } from "@/theme/useTheme";
+import { useStyles } from "./DuelCard.styles";
+import { Duellist } from "./Duellist";
+
+/** A run of key presses meant for cards must not decide a duel that nobody has read yet. */
+const KEYS_WAIT_MS = 600;
+
+export function DuelCard({ offer }: { offer: DuelOffer }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { name } = useCategoryLook(offer.left.category);
+  // In English the category falls in mid-sentence.
+  const category = useLanguage() === "en" ? name.toLowerCase() : name;
+  const question = t("duel.question", { category });
+  const [takesKeys, setTakesKeys] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(question);
+    const timer = setTimeout(() => setTakesKeys(true), KEYS_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [question]);
+
+  const answer = async (winner: Venue | null) => {
+    if ((await answerDuel(offer, winner)) && winner) haptics.success();
+  };
+  const pickLeft = () => void answer(offer.left);
+  const pickRight = () => void answer(offer.right);
+  useArrowKeys(takesKeys ? { left: pickLeft, right: pickRight } : {});
+
+  return (
+    <ScrollView testID="duel" contentContainerStyle={styles.duel}>
+      <View aria-live="polite">
+        <Text variant="label" tone="primary" centered style={styles.eyebrow}>
+          {t("duel.eyebrow")}
+        </Text>
+        <Text variant="title" role="heading" aria-level={2} centered>
+          {question}
+        </Text>
+      </View>
+      <View style={styles.ring}>
+        <Duellist testID="duel-left" venue={offer.left} onPick={pickLeft} />
+        <Duellist testID="duel-right" venue={offer.right} onPick={pickRight} />
+        <View aria-hidden style={styles.middle}>
+          <View style={styles.versus}>
+            <Text variant="label" color={colors.onInverse} allowFontScaling={false}>
+              {t("duel.versus")}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {(offer.left.from_osm || offer.right.from_osm) && (
+        <Text variant="caption" tone="muted" centered>
+          {t("common.osmCredit")}
+        </Text>
+      )}
+      <Button
+        variant="outline"
+        label={t("duel.undecided")}
+        onPress={() => void answer(null)}
+        style={styles.undecided}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,18 @@
+import { radius, space } from "@/theme/tokens";
+import { themedStyles } from "@/theme/useTheme";
+
+export const useStyles = themedStyles((colors) => ({
+  side: {
+    flex: 1,
+    overflow: "hidden",
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  pressed: { borderColor: colors.primary, transform: [{ scale: 0.97 }] },
+  picture: { flexGrow: 1, minHeight: 72 },
+  vote: { position: "absolute", top: space.sm, left: space.sm },
+  // Room for a name on two lines, so that both pictures end at the same height.
+  caption: { minHeight: 78, justifyContent: "center", paddingHorizontal: space.md },
+}));

@@ -1,0 +1,52 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Tag } from "@/components/common/Tag";
+import { Text } from "@/components/common/Text";
+import { VenuePicture } from "@/components/venue/VenuePicture";
+import { useMyVote } from "@/stores/votes";
+import { useStyles } from "./Duellist.styles";
+
+const VOTE_TAGS = {
+  like: { icon: "heart", tone: "success" },
+  save: { icon: "bookmark", tone: "primary" },
+  skip: { icon: "close", tone: "neutral" },
+} as const;
+
+interface DuellistProps {
+  venue: Venue;
+  onPick: () => void;
+  testID: string;
+}
+
+/** One side of a duel. It shows no rank, which would answer the question for the user. */
+export function Duellist({ venue, onPick, testID }: DuellistProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const vote = useMyVote(venue.id);
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={[venue.name, venue.district].filter(Boolean).join(", ")}
+      accessibilityHint={t("duel.pickHint")}
+      onPress={onPick}
+      style={({ pressed }) => [styles.side, pressed && styles.pressed]}
+    >
+      <VenuePicture venue={venue} style={styles.picture} />
+      {vote && (
+        <View style={styles.vote}>
+          <Tag label={t(`duel.yourVote.${vote}`)} {...VOTE_TAGS[vote]} />
+        </View>
+      )}
+      <View style={styles.caption}>
+        <Text variant="strong" numberOfLines={2}>
+          {venue.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {venue.district}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
