@@ -5,7 +5,7 @@ import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
 import { text } from "@pulse/domain/schemas/common";
 import { ImportError } from "../import-error";
-import { decodeUtf8, naming, readBytes } from "../readers/bytes";
+import { naming, readUtf8 } from "../readers/bytes";
 import { readFeatures, type Feature } from "../readers/geojson";
 
 export type DistrictFinder = (point: Point) => string | undefined;
@@ -33,7 +33,7 @@ function nameOf({ properties }: Feature): string | undefined {
   return DistrictName.safeParse(name?.split(",")[0]).data;
 }
 
-export function districtFinder(features: readonly Feature[]): DistrictFinder {
+function districtFinder(features: readonly Feature[]): DistrictFinder {
   const areas = features.filter(({ geometry }) => String(geometry.type).endsWith("Polygon"));
   const atLevel = areas.filter((area) => String(area.properties.admin_level) === DISTRICT_LEVEL);
   const boundaries = (atLevel.length > 0 ? atLevel : areas).map((area) => {
@@ -57,5 +57,10 @@ export function districtFinder(features: readonly Feature[]): DistrictFinder {
   };
 }
 
-export const readDistricts = (path: string): Promise<DistrictFinder> =>
-  naming(path, async () => districtFinder([...readFeatures(decodeUtf8(await readBytes(path)))]));
+export function readDistricts(path: string): Promise<DistrictFinder> {
+  return naming(path, async () => {
+    const features: Feature[] = [];
+    await readFeatures(readUtf8(path), (feature) => features.push(feature));
+    return districtFinder(features);
+  });
+}

@@ -18,7 +18,7 @@ export const RESTAURANT_WORDS = list(
 
 /** Trades that no starting category covers. They stop a weaker sign from placing the venue. */
 export const OTHER_TRADES = list(
-  `çiğ köfte, içli köfte, kokoreç, mantı, gözleme, kumpir, sushi, suşi, steak, steakhouse, et lokantası, makarna,
+  `çiğ köfte, içli köfte, kokoreç, mantı, gözleme, kumpir, kumrucu, söğüş, sushi, suşi, steak, steakhouse, et lokantası, makarna,
    noodle, ramen, wok, taco, falafel, chinese, japanese, thai, indian, mexican, korean, asian, turşu`
 );
 

@@ -1,8 +1,9 @@
+import { createReadStream } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS, MEGABYTE } from "../limits";
 
-export async function readBytes(path: string): Promise<Buffer> {
+async function checkSize(path: string): Promise<void> {
   const file = await stat(path).catch((error: NodeJS.ErrnoException) => {
     throw error.code === "ENOENT" ? new ImportError("there is no such file") : error;
   });
@@ -13,13 +14,22 @@ export async function readBytes(path: string): Promise<Buffer> {
       `the file is larger than the limit of ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB; split it`
     );
   }
+}
+
+export async function readBytes(path: string): Promise<Buffer> {
+  await checkSize(path);
   return readFile(path);
 }
 
-export function decodeUtf8(bytes: Uint8Array): string {
+/** The file's text, piece by piece. */
+export async function* readUtf8(path: string): AsyncGenerator<string> {
+  await checkSize(path);
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
+    yield* ReadableStream.from(createReadStream(path)).pipeThrough(
+      new TextDecoderStream("utf-8", { fatal: true })
+    );
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "ERR_ENCODING_INVALID_ENCODED_DATA") throw error;
     throw new ImportError(
       'the file is not UTF-8 text; save it as UTF-8 (in Excel: Save As, "CSV UTF-8") or as .xlsx'
     );

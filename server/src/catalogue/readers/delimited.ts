@@ -7,8 +7,8 @@ import { bestHeader, isBlank, mostComplete, rowReader } from "./table";
 const DELIMITERS = [",", ";", "\t", "|"];
 /** Excel obeys this first line and does not show it as a row. */
 const SEPARATOR_HINT = /^sep=.\n/i;
-/** Fast mode would split the whole text into lines, even for a preview. */
-const PARSING = { newline: "\n", fastMode: false } as const;
+/** Where the header is looked for. With a wrong delimiter, one quoted cell can span all the text. */
+const OPENING_LENGTH = 100_000;
 
 /**
  * Reads CSV or TSV, and returns its delimiter: the one that reveals a header.
@@ -16,17 +16,21 @@ const PARSING = { newline: "\n", fastMode: false } as const;
  */
 export function readDelimited(source: string, onRow: (row: SourceRow) => void): string {
   const text = source.replace(/\r\n?/g, "\n").replace(SEPARATOR_HINT, "");
+  const opening = text.slice(0, OPENING_LENGTH);
   const { delimiter, header } = mostComplete(
     DELIMITERS.map((candidate) => {
-      const options = { ...PARSING, delimiter: candidate, preview: IMPORT_LIMITS.headerRow };
-      return { delimiter: candidate, header: bestHeader(Papa.parse<string[]>(text, options).data) };
+      const options = { newline: "\n", delimiter: candidate, preview: IMPORT_LIMITS.headerRow };
+      return {
+        delimiter: candidate,
+        header: bestHeader(Papa.parse<string[]>(opening, options).data),
+      };
     })
   );
 
   const readRow = rowReader(header);
   let index = 0;
   Papa.parse<string[]>(text, {
-    ...PARSING,
+    newline: "\n",
     delimiter,
     step({ data: cells, errors }) {
       // A stray quote swallows the rows after it, so none of them can be trusted.

@@ -9,8 +9,6 @@ export interface Feature {
   geometry: Record<string, unknown>;
 }
 
-const CHUNK_LENGTH = 1 << 16;
-
 const asObject = (value: unknown): Record<string, unknown> =>
   typeof value === "object" && value !== null ? (value as Record<string, unknown>) : {};
 
@@ -18,28 +16,34 @@ function toFeature(value: unknown): Feature {
   const { id, properties, geometry } = asObject(value);
   const own = asObject(properties);
   // Some converters keep OpenStreetMap's tags one level down.
-  return { id, properties: { ...own, ...asObject(own.tags) }, geometry: asObject(geometry) };
+  return {
+    id,
+    properties: own.tags ? { ...own, ...asObject(own.tags) } : own,
+    geometry: asObject(geometry),
+  };
 }
 
 /** One feature at a time: the parsed tree of a whole export is many times the size of its file. */
-export function* readFeatures(text: string): Generator<Feature> {
+export async function readFeatures(
+  text: AsyncIterable<string>,
+  onFeature: (feature: Feature) => void
+): Promise<void> {
   const parser = new JSONParser({ paths: ["$.features.*"], keepStack: false });
   const parsed: unknown[] = [];
-  parser.onValue = ({ value }) => parsed.push(value);
-
   let count = 0;
-  for (let start = 0; start < text.length;) {
-    let end = start + CHUNK_LENGTH;
-    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
+  parser.onValue = ({ value }) => {
+    parsed.push(value);
+    count++;
+  };
+
+  for await (const piece of text) {
     try {
-      parser.write(text.slice(start, end));
+      parser.write(piece);
     } catch (error) {
-      const where = `near feature ${count + parsed.length + 1}`;
+      const where = `near feature ${count + 1}`;
       throw new ImportError(`the file is not valid JSON ${where}: ${(error as Error).message}`);
     }
-    count += parsed.length;
-    yield* parsed.splice(0).map(toFeature);
-    start = end;
+    for (const value of parsed.splice(0)) onFeature(toFeature(value));
   }
   if (!parser.isEnded) throw new ImportError("the JSON stops halfway; export the file again");
   if (count === 0) {
@@ -68,7 +72,10 @@ function centreOf(coordinates: unknown): Point | undefined {
   return Number.isFinite(centre.lat + centre.lng) ? centre : undefined;
 }
 
-export function readGeoJson(text: string, onRow: (row: SourceRow) => void): void {
+export function readGeoJson(
+  text: AsyncIterable<string>,
+  onRow: (row: SourceRow) => void
+): Promise<void> {
   const columns = new Map<string, Column | undefined>();
   const cachedColumn = (key: string): Column | undefined => {
     if (!columns.has(key)) columns.set(key, columnFor(key));
@@ -76,7 +83,7 @@ export function readGeoJson(text: string, onRow: (row: SourceRow) => void): void
   };
 
   let row = 0;
-  for (const { id, properties, geometry } of readFeatures(text)) {
+  return readFeatures(text, ({ id, properties, geometry }) => {
     const fields = pickFields([...Object.keys(properties), "id"].map(cachedColumn), [
       ...Object.values(properties),
       id,
@@ -84,5 +91,5 @@ export function readGeoJson(text: string, onRow: (row: SourceRow) => void): void
     const centre = centreOf(geometry.coordinates);
     if (centre) Object.assign(fields, { lat: String(centre.lat), lng: String(centre.lng) });
     onRow({ row: ++row, fields });
-  }
+  });
 }

@@ -1,8 +1,9 @@
 import { extname } from "node:path";
+import { text } from "node:stream/consumers";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS } from "../limits";
 import type { SourceRow } from "../rows/fields";
-import { decodeUtf8, naming, readBytes } from "./bytes";
+import { naming, readBytes, readUtf8 } from "./bytes";
 import { readDelimited } from "./delimited";
 import { readGeoJson } from "./geojson";
 import { readWorkbook } from "./workbook";
@@ -31,9 +32,9 @@ export function readVenueFile(path: string, sheet?: string): Promise<VenueFile> 
     if ([".xlsx", ".xlsm"].includes(extension)) {
       await readWorkbook(await readBytes(path), sheet, keep);
     } else if ([".geojson", ".json"].includes(extension)) {
-      readGeoJson(decodeUtf8(await readBytes(path)), keep);
+      await readGeoJson(readUtf8(path), keep);
     } else {
-      delimiter = readDelimited(decodeUtf8(await readBytes(path)), keep);
+      delimiter = readDelimited(await text(readUtf8(path)), keep);
     }
     return { rows, usesSemicolons: delimiter === ";" };
   });

@@ -24,7 +24,9 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_tr: "Peynir, zeytin, yumurta, reçel ve bitmeyen çayla kurulan uzun sabah sofrası.",
     description_en: "A long morning table of cheeses, olives, eggs and jams, with endless tea.",
     color: "#B87D0A",
-    words: words("kahvaltı, breakfast, brunch, menemenci, kuymak, börek, simit, boyoz, poğaça"),
+    words: words(
+      "kahvaltı, breakfast, brunch, menemenci, kuymak, börek, simit, gevrek, boyoz, poğaça"
+    ),
   },
   {
     slug: "kebab",
@@ -36,7 +38,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     color: "#B92F2A",
     words: words(
       `kebap, kebab, ocakbaşı, döner, dürüm, iskender, tantuni, ciğer, çöp şiş, mangal,
-       shawarma, şavurma`
+       aspava, shawarma, şavurma`
     ),
   },
   {
@@ -128,7 +130,7 @@ export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
     description_en: "An everyday eatery where you pick the day's soups and stews from the counter.",
     color: "#5B6B1F",
     words: words(
-      "lokanta, ev yemekleri, ev yemeği, sulu yemek, çorba, işkembe, kelle paça, kuru fasulye, pilav, soup"
+      "lokanta, ev yemekleri, ev yemeği, sulu yemek, çorba, işkembe, kelle paça, beyran, kuru fasulye, pilav, soup"
     ),
   },
 ];
