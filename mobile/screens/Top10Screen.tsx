@@ -54,7 +54,7 @@ export function Top10Screen() {
     </>
   );
   return (
-    <Screen {...pull} testID="top10-screen" header={header}>
+    <Screen {...pull} testID="top10-screen" scrollKey={`${city}/${category?.slug}`} header={header}>
       <CategoriesGate {...fresh}>
         <SegmentedControl
           label={t("top10.view")}

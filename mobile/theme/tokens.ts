@@ -5,6 +5,8 @@ const light = {
   card: "#ffffff",
   /** Recessed surfaces: tracks, skeletons, a pressed row. */
   well: "#e4e7eb",
+  /** What stands out of a well: the chosen segment. */
+  raised: "#ffffff",
   border: "#dcdfe4",
   /** The outline of a field, which must stand out at 3:1. */
   outline: "#7b8491",
@@ -35,6 +37,7 @@ const dark: Colors = {
   page: "#111214",
   card: "#1e2022",
   well: "#2c2f33",
+  raised: "#484c53",
   border: "#383b40",
   scrim: "rgba(0,0,0,0.7)",
   text: "#ffffff",

@@ -71,7 +71,7 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
             color={category.color}
             count={counts?.[category.slug]}
             selected={category.slug === selected}
-            leading={<CategoryArt category={category} size={30} style={styles.art} />}
+            leading={<CategoryArt category={category} size={30} scale={0.9} style={styles.art} />}
             onPress={() => onSelect(category.slug)}
           />
         </View>

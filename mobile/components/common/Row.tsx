@@ -30,11 +30,11 @@ export function Row(props: RowProps) {
       {icon && <Icon name={icon} size={22} tone={tone ?? "muted"} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="strong" tone={tone} numberOfLines={2}>
+        <Text variant="strong" tone={tone} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
+          <Text variant="caption" tone="muted">
             {subtitle}
           </Text>
         ) : null}

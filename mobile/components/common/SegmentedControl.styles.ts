@@ -10,5 +10,5 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.control - 1,
   },
-  chosen: { backgroundColor: colors.card, boxShadow: "0 1px 2px rgba(0,0,0,0.12)" },
+  chosen: { backgroundColor: colors.raised, boxShadow: "0 1px 2px rgba(0,0,0,0.12)" },
 }));

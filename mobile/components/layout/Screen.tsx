@@ -21,11 +21,12 @@ interface ScreenProps {
   scroll?: boolean;
   /** False for content that runs from edge to edge. */
   padded?: boolean;
-  /** For a picture that runs under the status bar. */
-  underStatusBar?: boolean;
   /** Turns on pull to refresh. */
   onRefresh?: () => void;
   refreshing?: boolean;
+  /** The content goes back to its top whenever this changes. */
+  scrollKey?: string;
+  onScroll?: (offset: number) => void;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
   testID?: string;
@@ -36,9 +37,10 @@ export function Screen({
   footer,
   scroll = true,
   padded = true,
-  underStatusBar = false,
   onRefresh,
   refreshing = false,
+  scrollKey,
+  onScroll,
   contentStyle,
   children,
   testID,
@@ -48,7 +50,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
-    paddingTop: underStatusBar ? 0 : insets.top,
+    paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
   };
   const content = [padded && styles.padded, contentStyle];
@@ -58,7 +60,10 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            key={scrollKey}
             tabIndex={0}
+            scrollEventThrottle={50}
+            onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrolled, content]}
             refreshControl={

@@ -4,11 +4,12 @@ import { themedStyles } from "@/theme/useTheme";
 
 const CAPTION_WIDTH = 150;
 
-export function paper({ card, well }: Colors): CSSProperties {
+export function paper({ card, well, muted }: Colors): CSSProperties {
   const rules = (angle: number) => `linear-gradient(${angle}deg, ${well} 1px, transparent 1px)`;
   return {
     position: "absolute",
     inset: 0,
+    color: muted,
     backgroundColor: card,
     backgroundImage: `${rules(0)}, ${rules(90)}`,
     backgroundSize: "28px 28px",

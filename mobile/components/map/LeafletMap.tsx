@@ -1,4 +1,5 @@
 import "leaflet/dist/leaflet.css";
+import "./LeafletMap.css";
 import { control, map as createMap, polyline, type Map } from "leaflet";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -79,7 +80,7 @@ export function LeafletMap({ pins, user, route, interactive = true }: PinMapProp
 
   return (
     <>
-      <div ref={element} style={paper(colors)} />
+      <div ref={element} data-map-paper style={paper(colors)} />
       {map &&
         pins.map((pin) => (
           <LeafletMarker key={pin.id} map={map} at={pin} size={TOUCH_TARGET} anchor={1}>

@@ -3,7 +3,8 @@ import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  back: { position: "absolute", zIndex: 1, left: space.lg, marginTop: 10 },
+  topBar: { position: "absolute", zIndex: 1, top: 0, left: 0, right: 0, pointerEvents: "box-none" },
+  seeThrough: { pointerEvents: "box-none" },
   body: { gap: space.md, padding: space.lg },
   vote: { flexDirection: "row", alignItems: "center", gap: space.sm },
   map: { height: 140 },

@@ -1,20 +1,15 @@
 import type { View as RankingView } from "@pulse/domain/rules/pulse";
 import type { Venue, VenueDetail } from "@pulse/domain/schemas/venues";
-import { useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Text } from "@/components/common/Text";
-import { BackButton } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { PinMap } from "@/components/map/PinMap";
 import { useCatalogue } from "@/stores/catalogue";
 import { useMyVote } from "@/stores/votes";
-import { readableOn } from "@/theme/contrast";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
 import { RankTiles } from "./RankTiles";
@@ -22,11 +17,14 @@ import { VenueActions } from "./VenueActions";
 import { styles } from "./VenueDetails.styles";
 import { VenueGallery } from "./VenueGallery";
 import { detailLine } from "./VenueRow";
+import { VenueTopBar } from "./VenueTopBar";
 import { VoteButtons } from "./VoteButtons";
 import { WhyItRanks } from "./WhyItRanks";
 
 /** With text larger than this, pinned buttons would leave little room for the page. */
 const LARGE_TEXT = 1.4;
+/** How far the page scrolls before the picture has left the back button. */
+const SOLID_BAR_FROM = 120;
 
 interface VenueDetailsProps {
   venue: Venue;
@@ -36,8 +34,7 @@ interface VenueDetailsProps {
 
 export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const category = useCategoryLook(venue.category);
   const city = useCatalogue(({ cities }) => cities.find(({ slug }) => slug === venue.city));
@@ -47,23 +44,13 @@ export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
   const place = [venue.district, city?.name].filter(Boolean).join(", ");
   const actions = <VenueActions venue={venue} />;
 
-  const header = (
-    <View style={{ height: insets.top, backgroundColor: category.color }}>
-      {isFocused && (
-        <StatusBar style={readableOn(category.color) === "#ffffff" ? "light" : "dark"} />
-      )}
-    </View>
-  );
   return (
     <View style={styles.fill}>
-      <View style={[styles.back, { top: insets.top }]}>
-        <BackButton />
-      </View>
+      <VenueTopBar name={venue.name} color={category.color} isSolid={isScrolled} />
       <Screen
         testID="venue-screen"
-        underStatusBar
         padded={false}
-        header={header}
+        onScroll={(offset) => setIsScrolled(offset > SOLID_BAR_FROM)}
         footer={!hasLargeText && actions}
       >
         <VenueGallery venue={venue} />

@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "@/App";
+import { navigationRef } from "@/navigation/navigationRef";
+import { openApp, settle } from "../support/app";
+import { createStandIn } from "../support/standIn";
+
+jest.mock("expo-localization", () => {
+  const locales = () => [{ languageCode: "de" }, { languageCode: "en" }];
+  return { getLocales: locales, useLocales: locales };
+});
+jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync() {}, hide() {} }));
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Marker: "Marker",
+  Polyline: "Polyline",
+}));
+
+/** Renders the whole app on a new stand-in, which it returns. */
+export async function launch({ city = "izmir", routes = {}, ...fields } = {}) {
+  const server = createStandIn(fields);
+  Object.assign(server.routes, routes);
+  await openApp({ server, city });
+  render(<App />);
+  await settle();
+  return server;
+}
+
+export async function press(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+  // The tab navigator sets state from a short timer after each switch.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
+export async function go(route, params) {
+  await act(async () => navigationRef.navigate(route, params));
+  await settle();
+}
