@@ -89,6 +89,15 @@ describe("deal", () => {
     expect(Math.abs(share(openers, (venue) => venue < 4) - 0.5)).toBeLessThan(0.03);
   });
 
+  it("draws each card anew, so that neighbours in the pile do not travel together", () => {
+    const openings = hands([MATURE], 500, 2).filter((hand) => !hand.some(isNeglected));
+    expect(share(openings, ([first, second]) => second === first + 1)).toBeLessThan(0.2);
+  });
+
+  it("deals a pile to its end and no further", () => {
+    for (const hand of hands([unvoted(3), []], 50, 20)) expect(hand.toSorted()).toEqual([0, 1, 2]);
+  });
+
   it("gives different people different hands", () => {
     const openings = hands([unvoted(3400)], 50, 5).map(String);
     expect(new Set(openings).size).toBe(50);
@@ -134,6 +143,11 @@ describe("mixing categories", () => {
       const actual = share(dealt, (venue) => categoryOf(venue) === category);
       expect(Math.abs(actual - expected)).toBeLessThan(0.02);
     });
+  });
+
+  it("gives two categories of one venue the same chance to open", () => {
+    const openers = hands([unvoted(1), unvoted(1, 1000)], 2000, 1).flat();
+    expect(Math.abs(share(openers, (venue) => venue === 0) - 0.5)).toBeLessThan(0.04);
   });
 
   it("spreads them through every hand, with no long runs", () => {

@@ -60,6 +60,12 @@ describe("pickPairs", () => {
     expect(secondPairIfFourthIsAt(61)).toEqual([0, 2]);
   });
 
+  it("does not count a venue listed again toward those 60", () => {
+    const repeats = Array(100).fill({ venue: 2, category: 0 });
+    const picked = pick([...oneCategory(3), ...repeats, { venue: 3, category: 0 }], 2);
+    expect(picked.map(pairKey)).toEqual(["0:1", "2:3"]);
+  });
+
   it("keeps every rule, and falls short only when no further pair is allowed", () => {
     const request = fc.record({
       categories: fc.array(fc.nat(2), { maxLength: 12 }),

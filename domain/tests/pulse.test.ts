@@ -44,6 +44,11 @@ it.each([
   );
 });
 
+it("keeps the order in which a score's parts are stored", () => {
+  const { parts } = pulseOf([{ votes: [vote("save")], duels: [duel(0, 1), duel(2, 1)] }]);
+  expect(parts).toEqual([0, 0, 1, 1.5, 0, 0, 0, 0, 2, -0.8, 0, 0]);
+});
+
 it("has no score without a signal, and a breakdown of zeros", () => {
   expect(pulseOf([{ votes: [vote("like", { venue: 2 })] }])).toBeNull();
   expect(Object.values(breakdownOf([]))).toEqual(Array(6).fill({ count: 0, points: 0 }));
@@ -107,5 +112,22 @@ describe("distinct users", () => {
       checkIns: [checkIn({ standing })],
     };
     expect(pulseOf([{ ...voter, ...signals }])).toBeNull();
+  });
+});
+
+describe("the largest share", () => {
+  const liker = { votes: [vote("like")] };
+  const skipper = { votes: [vote("skip")] };
+  const regular = { votes: [vote("like")], checkIns: [checkIn({ at: NOW - 3 * DAY })] };
+
+  it.each([0, 1, 2])("is all that one user gave, with %d users before them", (position) => {
+    const users = [liker, liker].toSpliced(position, 0, regular);
+    expect(pulseOf(users).largestShare).toBe(4);
+    expect(pulseOf(users, "trend").largestShare).toBe(3);
+  });
+
+  it("is net of the user's losses, and never below zero", () => {
+    expect(pulseOf([{ ...liker, duels: [duel(2, 1)] }, skipper]).largestShare).toBe(0.6);
+    expect(pulseOf([skipper, skipper]).largestShare).toBe(0);
   });
 });

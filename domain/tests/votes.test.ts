@@ -17,6 +17,10 @@ it("counts likes and saves as approval", () => {
   expect(VOTE_KINDS.filter(isApproval)).toEqual(["like", "save"]);
 });
 
+it("starts with no points and no action", () => {
+  expect(EMPTY_BALLOT).toMatchObject({ vote: null, saved: false, points: 0, actedAt: 0 });
+});
+
 describe("castVote", () => {
   it("takes a first vote whatever its time", () => {
     expect(castVote(EMPTY_BALLOT, vote("like", 0), "a")).toEqual({
