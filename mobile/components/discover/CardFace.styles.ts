@@ -2,7 +2,7 @@ import { radius, space } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
 export const useStyles = themedStyles((colors) => ({
-  face: { flex: 1, overflow: "hidden", borderRadius: radius.card, pointerEvents: "none" },
+  face: { flex: 1, overflow: "hidden", borderRadius: radius.card - 1, pointerEvents: "none" },
   top: { flex: 1 },
   picture: { flex: 1 },
   rank: {

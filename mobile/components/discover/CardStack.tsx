@@ -3,6 +3,7 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
+import { claimTouches } from "./claimTouches";
 import { styles } from "./Deck.styles";
 import { SwipeCard } from "./SwipeCard";
 import type { Flight } from "./useSwiping";
@@ -28,7 +29,7 @@ export function CardStack({ cards, flights, returning, onSwipe }: CardStackProps
   ].reverse();
 
   return (
-    <View aria-live="polite" style={styles.stack}>
+    <View ref={claimTouches} aria-live="polite" style={styles.stack}>
       {layers.map((layer) => (
         <SwipeCard
           key={layer.venue.id}

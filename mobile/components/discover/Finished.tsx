@@ -1,15 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
 import { EmptyState } from "@/components/common/EmptyState";
 import type { Filter } from "@/stores/hands";
 import { setCategory } from "@/stores/preferences";
 import { useCardsLeft } from "./useCardsLeft";
 
+/** Below this height, the buttons need the room that the icon would take. */
+const SHORT_PHONE = 640;
+
 /** The end of a deck, which leads on to the next category that still has cards. */
 export function Finished({ filter }: { filter: Filter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const categories = useShownCategories();
   const left = useCardsLeft(filter.city);
   const here = categories.findIndex(({ slug }) => slug === filter.category);
@@ -17,17 +22,16 @@ export function Finished({ filter }: { filter: Filter }) {
   const next = others.find(({ slug }) => left[slug]);
   const suggest = { label: t("categories.suggest"), onPress: () => navigation.navigate("Suggest") };
 
-  if (!next)
-    return <EmptyState icon="checkmark-done" title={t("discover.finished")} action={suggest} />;
+  const onward = next && {
+    label: t("discover.next", { category: next.name }),
+    onPress: () => setCategory(filter.city, next.slug),
+  };
   return (
     <EmptyState
-      icon="checkmark-done"
+      icon={height / fontScale < SHORT_PHONE ? undefined : "checkmark-done"}
       title={t("discover.finished")}
-      action={{
-        label: t("discover.next", { category: next.name }),
-        onPress: () => setCategory(filter.city, next.slug),
-      }}
-      secondaryAction={suggest}
+      action={onward ?? suggest}
+      secondaryAction={onward && suggest}
     />
   );
 }

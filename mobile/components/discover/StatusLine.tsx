@@ -20,19 +20,18 @@ function Waiting() {
   const { t } = useTranslation();
   const count = useSession(({ waiting }) => waiting);
   const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
-  const [isSlow, setIsSlow] = useState(false);
+  // Once a queue has been mentioned, it counts down to the end.
+  const [isBacklog, setIsBacklog] = useState(false);
   const isWaiting = count > 0;
+  if (isBacklog ? !isWaiting : isWaiting && !isOnline) setIsBacklog(isWaiting);
 
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(() => setIsSlow(true), PATIENCE);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
+    const timer = setTimeout(() => setIsBacklog(true), PATIENCE);
+    return () => clearTimeout(timer);
   }, [isWaiting]);
 
-  if (isOnline && !(isWaiting && isSlow)) return null;
+  if (isOnline && !isBacklog) return null;
   return (
     <View testID="waiting-line" style={styles.part}>
       <Icon

@@ -6,6 +6,9 @@ export const useStyles = themedStyles((colors) => ({
   card: {
     ...StyleSheet.absoluteFill,
     borderRadius: radius.card,
+    // Without an edge, a card melts into one of the same colour beneath it.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: "0 2px 10px rgba(0,0,0,0.16)",
   },

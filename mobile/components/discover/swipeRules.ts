@@ -1,7 +1,7 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 
 /** How far a card must be carried to count, in points. */
-export const COMMIT_DISTANCE = 96;
+export const COMMIT_DISTANCE = 84;
 /** A throw this fast (points a second) counts after only this short a way. */
 export const FLICK = { speed: 800, distance: 32 } as const;
 

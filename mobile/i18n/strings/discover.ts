@@ -6,7 +6,7 @@ export const en = {
   finished: "You've seen every venue here. Try another category or suggest a place.",
   next: "Next: {{category}}",
   earned: "+{{points}}",
-  total: "{{total}} pts",
+  total: "Total {{total}}",
 };
 
 export const tr: typeof en = {
@@ -17,5 +17,5 @@ export const tr: typeof en = {
   finished: "Buradaki tüm mekânları gördün. Başka bir kategori dene ya da bir mekân öner.",
   next: "Sıradaki: {{category}}",
   earned: "+{{points}}",
-  total: "{{total}} puan",
+  total: "Toplam {{total}}",
 };

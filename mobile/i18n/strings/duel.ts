@@ -1,6 +1,6 @@
 export const en = {
   eyebrow: "DUEL",
-  question: "Which {{category}} place wins?",
+  question: "Which {{category}} wins?",
   versus: "VS",
   pickHint: "Picks this venue as the winner",
   undecided: "Can't decide",

@@ -1,0 +1,159 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, launch, openTab, test } from "./support";
+import {
+  button,
+  dealWith,
+  drag,
+  holdByMouse,
+  holdByTouch,
+  press,
+  topName,
+  votesOf,
+  WAYS,
+} from "./support/deck";
+
+test("acceptance 1: Fresh start", { tag: "@smoke" }, async ({ page, world }) => {
+  await world.addVenues([{ name: "Kordon Meze" }, { name: "Kordon Kahve" }]);
+  await world.addVenues(30, { city: "istanbul" });
+  await launch(page, world, "İzmir");
+  await expect(topName(page)).toHaveText(/^Kordon/);
+  await expect(page.getByTestId("chip-cafe")).toHaveText("Café2");
+
+  await openTab(page, "Profile");
+  await expect(page.getByText("Neighbourhood Explorer").first()).toBeVisible();
+  await expect(page.getByText(/^0 points/)).toBeVisible();
+});
+
+test("acceptance 2: Liking a venue", { tag: "@smoke" }, async ({ page, world }) => {
+  const venues = await world.addVenues(5);
+  const user = await launch(page, world);
+  const liked = await drag(page, "like");
+
+  await expect(page.getByTestId("reward")).toHaveText(/^\+1\s*Total 1$/);
+  const { id } = venues.find(({ name }) => name === liked);
+  await expect
+    .poll(async () => (await user.export()).votes)
+    .toMatchObject([{ venue_id: id, kind: "like", weight: 0.4 }]);
+  expect((await user.me()).points).toBe(1);
+});
+
+for (const [input, hold] of Object.entries({ mouse: holdByMouse, touch: holdByTouch })) {
+  test.describe(`by ${input}`, () => {
+    test.use({ hasTouch: input === "touch" });
+
+    test("each direction shows its stamp and casts its vote", async ({ page, world }) => {
+      const venues = await world.addVenues(5);
+      const user = await launch(page, world);
+      const cast = {};
+      for (const [kind, way] of Object.entries(WAYS)) {
+        const name = await dealWith(page, async () => {
+          const release = await hold(page, way);
+          const stamp = page.getByTestId("top-card").getByTestId(`stamp-${kind}`);
+          await expect(stamp).toHaveCSS("opacity", "1");
+          await release();
+        });
+        cast[name] = kind;
+      }
+      await expect.poll(() => votesOf(user, venues)).toEqual(cast);
+    });
+
+    test("a short drag springs back, and a tap opens the venue", async ({ page, world }) => {
+      const [venue] = await world.addVenues(1);
+      const user = await launch(page, world);
+      const card = page.getByTestId("top-card");
+      const left = async () => Math.round((await card.boundingBox()).x);
+      const home = await left();
+      const release = await hold(page, [30, 0]);
+      await expect.poll(left).not.toBe(home);
+      await release();
+      await expect.poll(left).toBe(home);
+      await expect(page).not.toHaveURL(new RegExp(venue.id));
+
+      await (input === "touch" ? card.tap() : card.click());
+      await expect(page).toHaveURL(new RegExp(venue.id));
+      expect((await user.export()).votes).toEqual([]);
+    });
+  });
+}
+
+test("the arrow keys vote and undo, on this screen only", async ({ page, world }) => {
+  const venues = await world.addVenues(6);
+  const user = await launch(page, world);
+  const key = (name) => dealWith(page, () => page.keyboard.press(name));
+  const cast = { [await key("ArrowRight")]: "like", [await key("ArrowLeft")]: "skip" };
+  const saved = await key("ArrowUp");
+  await expect.poll(() => votesOf(user, venues)).toEqual({ ...cast, [saved]: "save" });
+  await key("ArrowDown");
+  await expect(topName(page)).toHaveText(saved);
+
+  await openTab(page, "Top 10");
+  await page.keyboard.press("ArrowRight");
+  await openTab(page, "Discover");
+  await expect(topName(page)).toHaveText(saved);
+  await expect.poll(() => votesOf(user, venues)).toEqual(cast);
+});
+
+test("taps a frame apart each vote on the card then shown", async ({ page, world }) => {
+  const venues = await world.addVenues(20);
+  const user = await launch(page, world);
+  await expect(topName(page)).toBeVisible();
+  const cast = await page.evaluate(async () => {
+    const shown = {};
+    for (const label of ["Like", "Skip", "Save", "Like", "Like", "Skip", "Skip"]) {
+      shown[document.querySelector("[data-testid=top-card-name]").textContent] =
+        label.toLowerCase();
+      document.querySelector(`[aria-label=${label}]`).click();
+      await new Promise(requestAnimationFrame);
+    }
+    return shown;
+  });
+  expect(Object.keys(cast)).toHaveLength(7);
+  await expect.poll(() => votesOf(user, venues)).toEqual(cast);
+});
+
+test("a chip counts down, and a finished category offers the next", async ({ page, world }) => {
+  await world.addVenues(2, { category: "burger" });
+  await world.addVenue({ name: "Taş Fırın", category: "pizza" });
+  await launch(page, world);
+  const chip = page.getByTestId("chip-burger");
+  await chip.click();
+  await expect(chip).toHaveText("Burger2");
+  await press(page, "Like");
+  await expect(chip).toHaveText("Burger1");
+  await press(page, "Like");
+  await expect(
+    page.getByText("You've seen every venue here. Try another category or suggest a place.")
+  ).toBeVisible();
+  await button(page, "Next: Pizza").click();
+  await expect(topName(page)).toHaveText("Taş Fırın");
+});
+
+test("a card shows its rank, its source, and a drawing for a broken photo", async ({
+  page,
+  world,
+}) => {
+  const venue = await world.addVenue({ from_osm: 1, photo_urls: ["/photos/missing.jpg"] });
+  await world.addVotes(venue, 5);
+  await world.recompute();
+  await launch(page, world);
+  const card = page.getByTestId("top-card");
+  await expect(card).toContainText("#1 All Time");
+  await expect(card).toContainText("OpenStreetMap");
+  await expect(card.locator("img")).toHaveCount(0);
+  await expect(card.locator("svg")).toBeVisible();
+});
+
+test.describe("with reduced motion", () => {
+  test.use({ reducedMotion: "reduce" });
+
+  test("swipes work, and cards and duels pass the accessibility rules", async ({ page, world }) => {
+    await world.addVenues(20);
+    await launch(page, world);
+    const faults = async () => (await new AxeBuilder({ page }).analyze()).violations;
+    await expect(topName(page)).toBeVisible();
+    expect(await faults()).toEqual([]);
+    for (let swipes = 0; swipes < 8; swipes++) await drag(page, "like");
+    await expect(page.getByTestId("duel")).toBeVisible();
+    expect(await faults()).toEqual([]);
+  });
+});
