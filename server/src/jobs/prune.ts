@@ -16,6 +16,8 @@ function expiries(now: number): [table: keyof Tables, column: string, before: nu
     ["allowances", "day", calendarDay(now - ACTION_LIFETIME)],
     ["address_marks", "created_at", now - ADDRESS_CROWD.window],
     ["rate_hits", "expires_at", now],
+    ["email_codes", "expires_at", now],
+    ["merge_tokens", "expires_at", now],
   ];
 }
 

@@ -1,0 +1,8 @@
+import { z } from "zod";
+import { SCREENS } from "../rules/screens";
+
+export const ScreenView = z.object({
+  screen: z.enum(SCREENS),
+  session_id: z.string().regex(/^[\w-]{1,64}$/),
+});
+export type ScreenView = z.infer<typeof ScreenView>;

@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import type { Done } from "@pulse/domain/schemas/common";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Context } from "../context";
+import { askForRecompute } from "../recompute";
+import type { Caller } from "../sessions";
+import { lockUser, type User } from "../users";
+import { mailboxOf } from "./mailbox";
+
+/** The columns of a profile that make it an account. */
+export const linkedTo = (email: string, now: number) => ({
+  is_anonymous: 0,
+  email: email.trim(),
+  mailbox: mailboxOf(email),
+  email_linked_at: now,
+});
+
+/** The account of an address, locked. */
+export async function findAccount(tx: Queries, email: string): Promise<User | undefined> {
+  const row = await tx
+    .selectFrom("profiles")
+    .select("key")
+    .where("mailbox", "=", mailboxOf(email))
+    .forUpdate()
+    .executeTakeFirst();
+  return row && lockUser(tx, row.key);
+}
+
+/** The account of an address, locked. A new one has no session until its owner signs in. */
+export async function findOrCreateAccount(tx: Queries, email: string, now: number): Promise<User> {
+  await tx
+    .insertInto("profiles")
+    .values({ ...linkedTo(email, now), user_id: randomUUID(), created_at: now })
+    .onConflict((conflict) => conflict.column("mailbox").doNothing())
+    .execute();
+  return (await findAccount(tx, email))!;
+}
+
+export function addReviewer(ctx: Context, email: string): Promise<void> {
+  return ctx.db.write(async (tx) => {
+    const { key } = await findOrCreateAccount(tx, email, ctx.clock.now());
+    await tx.updateTable("profiles").set({ role: "reviewer" }).where("key", "=", key).execute();
+    // A user has one role, and only a curator's lists may be public.
+    await tx
+      .updateTable("curator_lists")
+      .set({ status: "draft", published_at: null })
+      .where("user_key", "=", key)
+      .execute();
+  });
+}
+
+export async function signOut(ctx: Context, caller: Caller): Promise<Done> {
+  await ctx.db.write((tx) =>
+    tx.deleteFrom("sessions").where("token_hash", "=", caller.tokenHash).execute()
+  );
+  return { ok: true };
+}
+
+/** All other rows about the user go with the profile, by their foreign keys. */
+export function deleteUser(ctx: Context, caller: Caller): Promise<Done> {
+  return ctx.db.write(async (tx) => {
+    const { key, mailbox } = await lockUser(tx, caller.key);
+    if (mailbox) await tx.deleteFrom("email_codes").where("mailbox", "=", mailbox).execute();
+    await tx.deleteFrom("profiles").where("key", "=", key).execute();
+    await askForRecompute(tx);
+    return { ok: true };
+  });
+}

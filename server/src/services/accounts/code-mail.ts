@@ -1,0 +1,51 @@
+import { CODE } from "@pulse/domain/rules/codes";
+import { MINUTE } from "@pulse/domain/rules/time";
+import { sendMail } from "../../infrastructure/mail";
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+
+const MINUTES = CODE.lifetime / MINUTE;
+
+const WORDING = {
+  en: (code: string) => ({
+    subject: "Your Pulse code",
+    text:
+      `Your Pulse code is ${code}\n\n` +
+      `Enter it in the app within ${MINUTES} minutes, and give it to nobody else. ` +
+      "If you did not ask for it, you can ignore this message.\n",
+  }),
+  tr: (code: string) => ({
+    subject: "Pulse doğrulama kodun",
+    text:
+      `Pulse doğrulama kodun: ${code}\n\n` +
+      `Kodu ${MINUTES} dakika içinde uygulamaya gir ve kimseyle paylaşma. ` +
+      "Kodu sen istemediysen bu e-postayı dikkate almana gerek yok.\n",
+  }),
+};
+
+export type MailLanguage = keyof typeof WORDING;
+export const MAIL_LANGUAGES = Object.keys(WORDING) as MailLanguage[];
+
+const mailUnavailable = () =>
+  new Refusal(503, "mail_unavailable", "E-mail cannot be sent just now. Try again later.");
+
+export async function mailCode(
+  ctx: Context,
+  to: string,
+  code: string,
+  language: MailLanguage
+): Promise<void> {
+  const { SMTP_URL, MAIL_FROM, PUBLIC_URL = "http://localhost" } = ctx.settings;
+  if (!SMTP_URL) {
+    if (!ctx.isSample) throw mailUnavailable();
+    console.log(`Sign-in code for ${to}: ${code}`);
+    return;
+  }
+  const from = MAIL_FROM ?? `Pulse <no-reply@${new URL(PUBLIC_URL).hostname}>`;
+  try {
+    await sendMail(SMTP_URL, { from, to, ...WORDING[language](code) });
+  } catch (error) {
+    ctx.log.error({ cause: (error as Error).message }, "mail not sent");
+    throw mailUnavailable();
+  }
+}

@@ -1,0 +1,92 @@
+import { MERGE_TOKEN_LIFETIME } from "@pulse/domain/rules/merge";
+import type { SessionAnswer } from "@pulse/domain/schemas/profile";
+import type { Queries } from "../../infrastructure/database/database";
+import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
+import type { Context } from "../context";
+import { Refusal, unauthorized } from "../refusal";
+import { findCaller, type Caller } from "../sessions";
+import { lockUsers, presentProfile, readUser, type User } from "../users";
+import { mergeUsers } from "./merge";
+
+export async function issueMergeToken(
+  tx: Queries,
+  guest: Caller,
+  account: User,
+  now: number
+): Promise<string> {
+  const token = randomToken();
+  await tx
+    .insertInto("merge_tokens")
+    .values({
+      token_hash: hashToken(token),
+      user_key: account.key,
+      guest_key: guest.key,
+      guest_session: guest.tokenHash,
+      expires_at: now + MERGE_TOKEN_LIFETIME,
+    })
+    .execute();
+  return token;
+}
+
+const tokensOf = (db: Queries, sessionToken: string, now: number) =>
+  db
+    .selectFrom("merge_tokens")
+    .selectAll()
+    .where("guest_session", "=", hashToken(sessionToken))
+    .where("expires_at", ">=", now);
+
+/** A session may ask for a merge while it lives, and ask again for the one that ended it. */
+export async function mayAskToMerge(ctx: Context, sessionToken: string): Promise<boolean> {
+  if (await findCaller(ctx, sessionToken)) return true;
+  const merged = tokensOf(ctx.db.read, sessionToken, ctx.clock.now()).where(
+    "guest_key",
+    "is",
+    null
+  );
+  return (await merged.executeTakeFirst()) !== undefined;
+}
+
+export function redeemMergeToken(
+  ctx: Context,
+  sessionToken: string,
+  mergeToken: string
+): Promise<SessionAnswer> {
+  // Derived from the random merge token, so that a retry gets the same answer with none stored.
+  const token = keyedHash(ctx.secret, `session ${mergeToken}`);
+  const thisToken = ["token_hash", "=", hashToken(mergeToken)] as const;
+  const expired = () =>
+    new Refusal(422, "merge_expired", "This merge token is old or not yours. Ask for a new code.");
+
+  return ctx.db.write(async (tx) => {
+    const now = ctx.clock.now();
+    const offer = await tokensOf(tx, sessionToken, now)
+      .where(...thisToken)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!offer) throw expired();
+
+    if (offer.guest_key === null) {
+      const session = await tx
+        .selectFrom("sessions")
+        .select("user_key")
+        .where("token_hash", "=", hashToken(token))
+        .executeTakeFirst();
+      if (!session) throw unauthorized();
+    } else {
+      const users = await lockUsers(tx, [offer.guest_key, offer.user_key]);
+      const [guest, account] = [users.get(offer.guest_key), users.get(offer.user_key)];
+      if (!guest?.isAnonymous || !account) throw expired();
+      await tx
+        .updateTable("merge_tokens")
+        .set({ guest_key: null, expires_at: now + MERGE_TOKEN_LIFETIME })
+        .where(...thisToken)
+        .execute();
+      await mergeUsers(tx, { account, guest }, now);
+      await tx
+        .insertInto("sessions")
+        .values({ token_hash: hashToken(token), user_key: account.key, created_at: now })
+        .execute();
+    }
+    return { token, profile: presentProfile(await readUser(tx, offer.user_key)) };
+  });
+}

@@ -1,0 +1,55 @@
+import type { EmailVerifyAnswer, EmailVerifyRequest } from "@pulse/domain/schemas/accounts";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+import { openSession, type Caller } from "../sessions";
+import { lockUser, presentProfile, readUser } from "../users";
+import { findAccount, linkedTo } from "./accounts";
+import { codeExpired, redeemCode } from "./codes";
+import { mailboxOf } from "./mailbox";
+import { issueMergeToken } from "./merge-tokens";
+
+async function verify(
+  ctx: Context,
+  tx: Queries,
+  caller: Caller | undefined,
+  request: EmailVerifyRequest
+): Promise<EmailVerifyAnswer | Refusal> {
+  const user = caller && (await lockUser(tx, caller.key));
+  if (user && !user.isAnonymous && user.mailbox !== mailboxOf(request.email)) {
+    return new Refusal(409, "already_linked", "This account has another address. Sign out first.");
+  }
+  const proven = await redeemCode(ctx, tx, request);
+  if (proven instanceof Refusal) return proven;
+
+  const now = ctx.clock.now();
+  const account = await findAccount(tx, proven);
+  // The account was made after the code went out, and what passes for an alias may be a stranger's.
+  if (account && account.email!.toLowerCase() !== proven.toLowerCase()) return codeExpired();
+  if (!caller) {
+    if (!account) return new Refusal(404, "no_account", "No account has this address.");
+    return { status: "signed_in", ...(await openSession(tx, account, now)) };
+  }
+  if (!account) {
+    await tx
+      .updateTable("profiles")
+      .set(linkedTo(proven, now))
+      .where("key", "=", caller.key)
+      .execute();
+  } else if (account.key !== caller.key) {
+    const merge_token = await issueMergeToken(tx, caller, account, now);
+    return { status: "existing_account", merge_token };
+  }
+  return { status: "linked", profile: presentProfile(await readUser(tx, caller.key)) };
+}
+
+/** Links the caller, offers them a merge, or with no caller, signs in. */
+export async function verifyEmail(
+  ctx: Context,
+  caller: Caller | undefined,
+  request: EmailVerifyRequest
+): Promise<EmailVerifyAnswer> {
+  const outcome = await ctx.db.write((tx) => verify(ctx, tx, caller, request));
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from "node:crypto";
+import { foldName } from "@pulse/domain/rules/names";
+import { isSameSuggestion, MAX_PENDING_SUGGESTIONS } from "@pulse/domain/rules/suggestions";
+import { isoTime } from "@pulse/domain/rules/time";
+import type {
+  Suggestion,
+  SuggestionAnswer,
+  SuggestionRequest,
+  SuggestionsAnswer,
+} from "@pulse/domain/schemas/suggestions";
+import type { Selectable } from "kysely";
+import type { Queries } from "../infrastructure/database/database";
+import type { Tables } from "../infrastructure/database/tables";
+import { performOnce } from "./actions";
+import type { Context } from "./context";
+import type { CityRow, Places } from "./guide/places";
+import { Refusal } from "./refusal";
+import type { Caller } from "./sessions";
+
+type SuggestionRow = Selectable<Tables["suggestions"]>;
+
+function presentSuggestion(places: Places, row: SuggestionRow): Suggestion {
+  return {
+    id: row.id,
+    name: row.name,
+    city: places.cityAt(row.city_key).slug,
+    category: places.categoryAt(row.category_key).slug,
+    status: row.status,
+    venue_id: row.venue_key === null ? null : places.venueAt(row.venue_key)!.id,
+    created_at: isoTime(row.created_at),
+  };
+}
+
+const suggestionsOf = (db: Queries, userKey: number) =>
+  db.selectFrom("suggestions").selectAll().where("user_key", "=", userKey);
+
+export function pendingSuggestions(db: Queries, userKey: number): Promise<SuggestionRow[]> {
+  return suggestionsOf(db, userKey).where("status", "=", "pending").execute();
+}
+
+function refuseIfListed(places: Places, city: CityRow, name: string): void {
+  const folded = foldName(name);
+  for (const { id, foldedName, status } of places.named(city, name)) {
+    if (foldedName === folded && status === "active") {
+      throw new Refusal(409, "already_listed", "Already listed.", { venue_id: id });
+    }
+  }
+}
+
+export async function suggestVenue(
+  ctx: Context,
+  caller: Caller,
+  request: SuggestionRequest
+): Promise<SuggestionAnswer> {
+  const { places } = await ctx.guide.current();
+  const action = { kind: "suggestion", actionId: request.action_id } as const;
+  return performOnce(ctx, caller, action, async (tx, user, now) => {
+    const city = places.liveCity(request.city);
+    const row: SuggestionRow = {
+      id: randomUUID(),
+      user_key: user.key,
+      name: request.name,
+      city_key: city.key,
+      category_key: places.category(request.category).key,
+      status: "pending",
+      venue_key: null,
+      created_at: now,
+    };
+    refuseIfListed(places, city, row.name);
+
+    const pending = await pendingSuggestions(tx, user.key);
+    const earlier = pending.find((other) => isSameSuggestion(row, other));
+    if (earlier) return { suggestion: presentSuggestion(places, earlier) };
+    if (pending.length >= MAX_PENDING_SUGGESTIONS) {
+      const message = `At most ${MAX_PENDING_SUGGESTIONS} of your suggestions can wait for review.`;
+      throw new Refusal(422, "suggestion_limit", message);
+    }
+    await tx.insertInto("suggestions").values(row).execute();
+    return { suggestion: presentSuggestion(places, row) };
+  });
+}
+
+export async function listMySuggestions(ctx: Context, caller: Caller): Promise<SuggestionsAnswer> {
+  const rows = await suggestionsOf(ctx.db.read, caller.key)
+    .orderBy("created_at", "desc")
+    .orderBy("id")
+    .execute();
+  const { places } = await ctx.guide.current();
+  return { suggestions: rows.map((row) => presentSuggestion(places, row)) };
+}

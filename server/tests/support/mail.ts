@@ -1,0 +1,39 @@
+import { once } from "node:events";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+/**
+ * A real SMTP server on loopback. Give `env` to the server under test, and `close` it afterwards.
+ * Set `mood` to "refusing" to have recipients turned down, or to "silent" to have no greeting sent.
+ */
+export async function startMailServer() {
+  const mail = { messages: [], mood: "working" };
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 10,
+    onConnect: (_, greet) => mail.mood !== "silent" && greet(),
+    onRcptTo: ({ address }, _, answer) =>
+      answer(mail.mood === "refusing" ? new Error(`<${address}> is unknown here`) : null),
+    async onData(stream, { envelope }, accept) {
+      const { from, subject, text } = await simpleParser(stream);
+      const to = envelope.rcptTo.map(({ address }) => address).join();
+      mail.messages.push({ from: from.value[0].address, to, subject, text });
+      accept();
+    },
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  const url = `smtp://127.0.0.1:${server.server.address().port}`;
+
+  return Object.assign(mail, {
+    url,
+    env: { SMTP_URL: url },
+    /** The code in the latest mail to an address, or undefined. */
+    codeFor: (address) =>
+      mail.messages
+        .findLast(({ to }) => to.toLowerCase() === address.toLowerCase())
+        ?.text.match(/\d{6}/)[0],
+    close: () => new Promise((resolve) => server.close(resolve)),
+  });
+}
