@@ -1,0 +1,95 @@
+import { CODE, CODE_PATTERN, EMAIL_PATTERN, MAX_EMAIL_LENGTH } from "@pulse/domain/rules/codes";
+import { MINUTE } from "@pulse/domain/rules/time";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { string } from "yup";
+import { requestCode } from "@/api/accounts";
+import type { Failure } from "@/api/client";
+import { Button } from "@/components/common/Button";
+import { Text } from "@/components/common/Text";
+import { space } from "@/theme/tokens";
+import { FailureNote } from "./FailureNote";
+import { OneFieldForm } from "./OneFieldForm";
+
+const EMAIL_RULE = string()
+  .defined()
+  .trim()
+  .max(MAX_EMAIL_LENGTH, "account.badEmail")
+  .matches(EMAIL_PATTERN, "account.badEmail");
+const CODE_RULE = string()
+  .defined()
+  .transform((typed: string) => typed.replace(/\s/g, ""))
+  .matches(CODE_PATTERN, "account.badCode");
+
+interface EmailCodeFormProps {
+  /** Shown above the address field. */
+  intro?: string;
+  /** Checks the code with the server. Resolves to the failure to show, or null on success. */
+  onCode: (email: string, code: string) => Promise<Failure | null>;
+}
+
+/** Asks for an address, has a code mailed to it, and asks for that code. */
+export function EmailCodeForm({ intro, onCode }: EmailCodeFormProps) {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState("");
+  const [codesSent, setCodesSent] = useState(0);
+  const [isResending, setIsResending] = useState(false);
+  const [resendFailure, setResendFailure] = useState<Failure | null>(null);
+
+  const send = async (address: string): Promise<Failure | null> => {
+    const result = await requestCode(address);
+    if (!result.ok) return result.failure;
+    setEmail(address);
+    setCodesSent((count) => count + 1);
+    setResendFailure(null);
+    return null;
+  };
+  const resend = async () => {
+    setIsResending(true);
+    setResendFailure(await send(email));
+    setIsResending(false);
+  };
+
+  if (codesSent === 0) {
+    return (
+      <View style={{ gap: space.md }}>
+        {intro ? <Text tone="muted">{intro}</Text> : null}
+        <OneFieldForm
+          label={t("account.email")}
+          defaultValue={email}
+          inputMode="email"
+          autoComplete="email"
+          rule={EMAIL_RULE}
+          submitLabel={t("account.sendCode")}
+          onSubmit={send}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={{ gap: space.md }}>
+      <Text role="status">
+        {t(codesSent > 1 ? "account.sentAgain" : "account.sent", { email })}
+      </Text>
+      <OneFieldForm
+        key={codesSent}
+        label={t("account.code")}
+        hint={t("account.codeHint", { digits: CODE.digits, minutes: CODE.lifetime / MINUTE })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        rule={CODE_RULE}
+        submitLabel={t("account.verify")}
+        onSubmit={(code) => onCode(email, code)}
+      />
+      <Button
+        label={t("account.resend")}
+        variant="outline"
+        loading={isResending}
+        onPress={resend}
+      />
+      <FailureNote failure={resendFailure} />
+      <Button label={t("account.changeEmail")} variant="ghost" onPress={() => setCodesSent(0)} />
+    </View>
+  );
+}
