@@ -52,9 +52,19 @@ describe("workbooks", () => {
     await expect(rowsOf(fileWith(bytes, "xlsx"))).rejects.toThrow("unpacks to more than");
   });
 
-  test("a stray cell in the far corner is refused before the gap is filled", async () => {
-    const stray = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
-    const bytes = await workbookWith((xml) => xml.replace("</sheetData>", stray));
+  test("one that understates its size is not unpacked past it", async () => {
+    const padding = " ".repeat(1_000_000);
+    const bytes = Buffer.from(await workbookWith((xml) => xml.replace("<row", `${padding}<row`)));
+    const directoryEntry = bytes.lastIndexOf("xl/worksheets/sheet1.xml") - 46;
+    bytes.writeUInt32LE(1000, directoryEntry + 24);
+    await expect(rowsOf(fileWith(bytes, "xlsx"))).rejects.toThrow("workbook cannot be read");
+  });
+
+  test.each([
+    '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+    '<row r="2000000000"></row>',
+  ])("the gap up to %s is not filled", async (stray) => {
+    const bytes = await workbookWith((xml) => xml.replace("</sheetData>", `${stray}</sheetData>`));
     await expect(rowsOf(fileWith(bytes, "xlsx"))).rejects.toThrow("delete stray cells");
   });
 });

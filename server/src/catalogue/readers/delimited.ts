@@ -19,7 +19,11 @@ export function readDelimited(source: string, onRow: (row: SourceRow) => void): 
   const opening = text.slice(0, OPENING_LENGTH);
   const { delimiter, header } = mostComplete(
     DELIMITERS.map((candidate) => {
-      const options = { newline: "\n", delimiter: candidate, preview: IMPORT_LIMITS.headerRow };
+      const options = {
+        newline: "\n" as const,
+        delimiter: candidate,
+        preview: IMPORT_LIMITS.headerRow,
+      };
       return {
         delimiter: candidate,
         header: bestHeader(Papa.parse<string[]>(opening, options).data),

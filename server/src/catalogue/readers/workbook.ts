@@ -7,6 +7,8 @@ import { bestHeader, mostComplete, rowReader } from "./table";
 
 /** The opening tag of a cell that has content, with its column letters and row number. */
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+/** No spreadsheet has such a row, and the parser would count up to it even if it is empty. */
+const IMPOSSIBLE_ROW = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br=["'][A-Z]*\d{8}/;
 
 /** Each part is unpacked into a buffer of its declared size, so a false size gains nothing. */
 function unpack(bytes: Uint8Array): Unzipped {
@@ -27,6 +29,7 @@ function unpack(bytes: Uint8Array): Unzipped {
 
 function cellsSpanned(part: Uint8Array): number {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString("latin1");
+  if (IMPOSSIBLE_ROW.test(xml)) return Infinity;
   let rows = 0;
   let columns = 0;
   for (const [, letters = "", row] of xml.matchAll(FILLED_CELL)) {
