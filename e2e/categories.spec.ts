@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import { changeCatalogue } from "../server/src/services/catalogue-changes";
+import { expect, launch, openTab, test } from "./support";
+import { seriousViolations } from "./support/accessibility";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+
+test.beforeEach(async ({ world }) => {
+  const [leader] = await world.addVenues([{ name: "İmbat" }, {}, {}], { category: "meyhane" });
+  await world.addVenue({ name: "Gevrek Evi", category: "breakfast" });
+  await world.addVenue({ name: "Levrek", category: "seafood" });
+  await world.addVenue({ name: "Kule", category: "burger", city: "ankara" });
+  await world.addVotes(leader, 5);
+  await world.recompute();
+});
+
+test("the overview shows leaders and progress, and opens a category", async ({ page, world }) => {
+  await launch(page, world);
+  await shown(page, "chip-meyhane").click();
+  await expect(page.getByTestId("top-card-name")).toHaveText(/İmbat|Venue/);
+  await button(page, "Like").click();
+  await expect(shown(page, "chip-meyhane")).toHaveText("Meyhane2");
+  await button(page, "Categories").click();
+
+  await expect(shown(page, /^category-/)).toHaveText([
+    "Breakfast0 of 1Needs votes",
+    "Meyhane1 of 3#1 İmbat",
+    "Seafood0 of 1Needs votes",
+  ]);
+  expect(await seriousViolations(page)).toEqual([]);
+  await page.getByTestId("category-seafood").click();
+  await expect(page.getByTestId("top-card-name")).toHaveText("Levrek");
+  await expect(shown(page, "chip-seafood")).toBeInViewport({ ratio: 0.95 });
+});
+
+test("the chosen chip is remembered for each city, across a restart", async ({ page, world }) => {
+  await launch(page, world);
+  await openTab(page, "Top 10");
+  await shown(page, "chip-breakfast").click();
+  await button(page, "İzmir, change city").click();
+  await button(page, "Ankara").click();
+  await expect(shown(page, /^chip-/)).toHaveText(["Burger"]);
+
+  await page.reload();
+  await button(page, "Ankara, change city").click();
+  await button(page, "İzmir").click();
+  await expect(shown(page, "chip-breakfast")).toHaveAttribute("aria-pressed", "true");
+  await expect(page.getByTestId("contender-row")).toContainText("Gevrek Evi");
+});
+
+test("a category added while the app is open appears in it", async ({ page, world }) => {
+  await launch(page, world);
+  await expect(shown(page, /^chip-/)).toHaveCount(3);
+  const manti = {
+    id: randomUUID(),
+    slug: "manti",
+    name_en: "Dumplings",
+    name_tr: "Mantı",
+    description_en: "Tiny dumplings under garlic yoghurt.",
+    description_tr: "Sarımsaklı yoğurtla gelen küçük hamurlar.",
+    color: "#FFE066",
+    words: "[]",
+    sort: 99,
+  };
+  await changeCatalogue(world.db, (tx) => tx.insertInto("categories").values(manti).execute());
+  await world.addVenue({ name: "Kaşık", category: "manti" });
+
+  await button(page, "Categories").click();
+  const tile = page.getByTestId("category-manti");
+  await expect(tile).toContainText("Dumplings");
+  await expect(tile.locator("svg path").first()).toBeVisible();
+  await tile.click();
+  await expect(page.getByTestId("top-card-name")).toHaveText("Kaşık");
+  await expect(shown(page, "chip-manti").getByText("Dumplings")).toHaveCSS("color", "rgb(0, 0, 0)");
+});
+
+test("search finds a category in either language", async ({ page, world }) => {
+  await launch(page, world);
+  await openTab(page, "Top 10");
+  await button(page, "Search").click();
+  const searches = {
+    kahvaltı: /^Breakfast/,
+    balik: /^Seafood/,
+    breakfast: /^BreakfastA long morning/,
+  };
+  for (const [query, category] of Object.entries(searches)) {
+    await page.getByPlaceholder("Venue or category").fill(query);
+    await expect(shown(page, "category-row").first()).toHaveText(category);
+  }
+  await shown(page, "category-row").click();
+  await expect(page).toHaveURL(/\/app\/top10$/);
+  await expect(page.getByTestId("contender-row")).toContainText("Gevrek Evi");
+});
+
+test.describe("on a Turkish device", () => {
+  test.use({ locale: "tr-TR" });
+
+  test("categories have their Turkish names", async ({ page, world }) => {
+    await launch(page, world);
+    await expect(shown(page, /^chip-/)).toHaveText([/^Kahvaltı/, /^Meyhane/, /^Balık/]);
+    await expect(page.locator("html")).toHaveAttribute("lang", "tr");
+  });
+});

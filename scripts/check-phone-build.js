@@ -1,0 +1,127 @@
+// Checks what can be checked of the phone app without a phone SDK: the native projects that Expo
+// generates, and the iOS and Android bundles.
+import { deepStrictEqual, match, ok } from "node:assert";
+import { execFileSync } from "node:child_process";
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+const root = fileURLToPath(new URL("..", import.meta.url));
+const mobile = join(root, "mobile");
+const scratch = mkdtempSync(join(tmpdir(), "pulse-phone-"));
+
+const SETTINGS = {
+  EXPO_PUBLIC_API_URL: "https://api.pulse.example",
+  GOOGLE_MAPS_API_KEY: "maps-key-for-this-check",
+};
+const ANDROID_PERMISSIONS = [
+  "ACCESS_COARSE_LOCATION",
+  "ACCESS_FINE_LOCATION",
+  "INTERNET",
+  "VIBRATE",
+];
+const IOS_PERMISSION = "NSLocationWhenInUseUsageDescription";
+const NOT_FOR_PHONES = /\/mobile\/(admin|tests)\/|\/node_modules\/(leaflet|react-native-web|zod)\//;
+
+const read = (...path) => readFileSync(join(...path), "utf8");
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true }).map((file) => join(folder, file));
+
+function expo(cwd, ...args) {
+  const env = { ...process.env, ...SETTINGS, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" };
+  const cli = join(root, "node_modules/expo/bin/cli");
+  execFileSync(process.execPath, [cli, ...args], {
+    cwd,
+    env,
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+}
+
+/** Prebuild rewrites package.json, so it works on a copy. */
+function prebuild() {
+  const copy = join(scratch, "app");
+  for (const entry of ["package.json", "app.config.ts", "index.ts", "assets"]) {
+    cpSync(join(mobile, entry), join(copy, entry), { recursive: true });
+  }
+  symlinkSync(join(root, "node_modules"), join(copy, "node_modules"), "junction");
+  expo(copy, "prebuild", "--no-install");
+  return copy;
+}
+
+function checkAndroid(project) {
+  const main = join(project, "android/app/src/main");
+  const manifest = read(main, "AndroidManifest.xml");
+  const permissions = manifest
+    .match(/<uses-permission [^>]*>/g)
+    .filter((tag) => !tag.includes('tools:node="remove"'))
+    .map((tag) => /permission\.(\w+)/.exec(tag)[1]);
+  deepStrictEqual(permissions.sort(), ANDROID_PERMISSIONS);
+  ok(manifest.includes('android:scheme="pulse"'), "Android lacks the pulse:// links");
+  ok(manifest.includes(SETTINGS.GOOGLE_MAPS_API_KEY), "Android lacks the Google Maps key");
+  match(read(main, "res/values/strings.xml"), /name="app_name">Pulse</);
+  for (const picture of ["ic_launcher_foreground", "splashscreen_logo"]) {
+    ok(
+      filesIn(main).some((file) => file.includes(picture)),
+      `Android lacks ${picture}`
+    );
+  }
+}
+
+function checkIos(project) {
+  const app = join(project, "ios/Pulse");
+  const info = read(app, "Info.plist");
+  deepStrictEqual(info.match(/NS\w+UsageDescription/g), [IOS_PERMISSION]);
+  ok(info.includes("<string>pulse</string>"), "iOS lacks the pulse:// links");
+  match(read(app, "Supporting/en.lproj/InfoPlist.strings"), RegExp(`${IOS_PERMISSION}.*location`));
+  match(read(app, "Supporting/tr.lproj/InfoPlist.strings"), RegExp(`${IOS_PERMISSION}.*konum`));
+  for (const picture of ["AppIcon.appiconset", "SplashScreenLogo.imageset"]) {
+    ok(existsSync(join(app, "Images.xcassets", picture)), `iOS lacks ${picture}`);
+  }
+}
+
+function checkBundle(output, platform) {
+  const files = filesIn(join(output, "_expo/static/js", platform));
+  const sources = files
+    .filter((file) => file.endsWith(".map"))
+    .flatMap((map) => JSON.parse(read(map)).sources);
+  ok(
+    sources.some((file) => file.endsWith("/mobile/App.tsx")),
+    `${platform}: no app in the bundle`
+  );
+  deepStrictEqual(
+    sources.filter((file) => NOT_FOR_PHONES.test(file)),
+    []
+  );
+  const code = files
+    .filter((file) => file.endsWith(".js"))
+    .map((file) => read(file))
+    .join("");
+  ok(code.includes(SETTINGS.EXPO_PUBLIC_API_URL), `${platform}: the API address was not built in`);
+  console.log(`${platform}: ${sources.length} modules, ${(code.length / 1e6).toFixed(1)} MB`);
+}
+
+try {
+  const project = prebuild();
+  checkAndroid(project);
+  checkIos(project);
+  console.log("Native projects: name, pictures, links and permissions are right.");
+
+  // Metro caches the API address with the code, so this export keeps a cache of its own.
+  process.env.TMPDIR = scratch;
+  const output = join(scratch, "bundles");
+  // Hermes's compiler has no build for Arm Linux, and bytecode would hide the strings checked here.
+  const flags = ["--no-bytecode", "--source-maps", "--output-dir", output];
+  expo(mobile, "export", "-p", "ios", "-p", "android", ...flags);
+  for (const platform of ["ios", "android"]) checkBundle(output, platform);
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
