@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { changeCatalogue } from "../server/src/services/catalogue-changes";
 import { expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
 
@@ -53,17 +51,16 @@ test("a category added while the app is open appears in it", async ({ page, worl
   await launch(page, world);
   await expect(shown(page, /^chip-/)).toHaveCount(3);
   const manti = {
-    id: randomUUID(),
     slug: "manti",
     name_en: "Dumplings",
     name_tr: "Mantı",
     description_en: "Tiny dumplings under garlic yoghurt.",
     description_tr: "Sarımsaklı yoğurtla gelen küçük hamurlar.",
     color: "#FFE066",
-    words: "[]",
-    sort: 99,
+    words: [],
   };
-  await changeCatalogue(world.db, (tx) => tx.insertInto("categories").values(manti).execute());
+  const reviewer = await world.reviewer();
+  expect((await reviewer.post("/review/categories", manti)).status).toBe(200);
   await world.addVenue({ name: "Kaşık", category: "manti" });
 
   await button(page, "Categories").click();

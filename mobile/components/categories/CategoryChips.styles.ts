@@ -2,12 +2,13 @@ import { StyleSheet } from "react-native";
 import { radius, space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: {
+  bar: {
+    flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.lg,
     paddingBottom: space.sm,
   },
+  chips: { alignItems: "center", gap: space.sm, paddingRight: space.lg },
   art: { borderRadius: radius.round },
 });

@@ -10,7 +10,7 @@ import { styles } from "./CategoryChips.styles";
 import { useShownCategories } from "./useCategoryLook";
 
 /** How much of the row stays in view to the left of the chosen chip. */
-const LEAD_IN = 130;
+const LEAD_IN = 76;
 
 interface CategoryChipsProps {
   /** The tab that the overview returns to. */
@@ -44,38 +44,39 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
   };
 
   return (
-    <ScrollView
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.bar}>
       <IconButton
         icon="grid-outline"
         label={t("categories.title")}
         onPress={() => navigation.navigate("Tabs", { screen: "Categories", params: { from } })}
       />
-      {withAll && (
-        <Chip
-          label={t("categories.all")}
-          selected={selected === null}
-          onPress={() => onSelect(null)}
-        />
-      )}
-      {categories.map((category) => (
-        <View key={category.slug} onLayout={(event) => measure(category.slug, event)}>
+      <ScrollView
+        ref={row}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {withAll && (
           <Chip
-            testID={`chip-${category.slug}`}
-            label={category.name}
-            color={category.color}
-            count={counts?.[category.slug]}
-            selected={category.slug === selected}
-            leading={<CategoryArt category={category} size={30} scale={0.9} style={styles.art} />}
-            onPress={() => onSelect(category.slug)}
+            label={t("categories.all")}
+            selected={selected === null}
+            onPress={() => onSelect(null)}
           />
-        </View>
-      ))}
-    </ScrollView>
+        )}
+        {categories.map((category) => (
+          <View key={category.slug} onLayout={(event) => measure(category.slug, event)}>
+            <Chip
+              testID={`chip-${category.slug}`}
+              label={category.name}
+              color={category.color}
+              count={counts?.[category.slug]}
+              selected={category.slug === selected}
+              leading={<CategoryArt category={category} size={30} scale={0.9} style={styles.art} />}
+              onPress={() => onSelect(category.slug)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -25,6 +25,7 @@ import { WhyItRanks } from "./WhyItRanks";
 const LARGE_TEXT = 1.4;
 /** How far the page scrolls before the picture has left the back button. */
 const SOLID_BAR_FROM = 120;
+const LONG_NAME = 40;
 
 interface VenueDetailsProps {
   venue: Venue;
@@ -56,7 +57,7 @@ export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
         <VenueGallery venue={venue} />
         <View style={styles.body}>
           <View>
-            <Text variant="heading" role="heading">
+            <Text variant={venue.name.length > LONG_NAME ? "title" : "heading"} role="heading">
               {venue.name}
             </Text>
             <Text tone="muted">{detailLine(category.name, place)}</Text>
