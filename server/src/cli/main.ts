@@ -1,11 +1,20 @@
 import { Command } from "commander";
+import { backupCommand } from "./backup";
 import { importCommand } from "./import";
+import { moveCommand } from "./move-to-postgres";
 import { recomputeCommand } from "./recompute";
 import { reviewerCommand } from "./reviewer";
 import { serveCommand } from "./serve";
 
 const program = new Command("pulse").description("A city guide ranked by real people's votes.");
-for (const command of [serveCommand, importCommand, recomputeCommand, reviewerCommand]) {
+for (const command of [
+  serveCommand,
+  importCommand,
+  recomputeCommand,
+  reviewerCommand,
+  backupCommand,
+  moveCommand,
+]) {
   program.addCommand(command.showSuggestionAfterError(false));
 }
 

@@ -19,9 +19,8 @@ async function serve(ctx: Context): Promise<void> {
   const stopping = new AbortController();
   const stopped = once(stopping.signal, "abort");
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stopping.abort());
-  const schedule = scheduleRecomputes(ctx, (generation) =>
-    recomputeInWorker(generation, ctx.isSample, stopping.signal)
-  );
+  const run = (generation: number) => recomputeInWorker(generation, ctx.isSample, stopping.signal);
+  const schedule = scheduleRecomputes(ctx, run, stopping.signal);
 
   try {
     // Loaded here so that the other commands start without it.
@@ -36,11 +35,12 @@ async function serve(ctx: Context): Promise<void> {
     const url = `http://${family === "IPv6" ? `[${address}]` : address}:${port}/`;
     console.log(`Pulse is running${ctx.isSample ? " on sample data" : ""} at ${url}`);
     await stopped;
+    // A kept-alive connection that was busy at the signal would hold the process for another minute.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
     await app.close();
   } finally {
-    const ended = schedule.stop();
     stopping.abort();
-    await ended;
+    await schedule.ended;
   }
 }
 

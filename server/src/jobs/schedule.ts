@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
 import { SECOND } from "@pulse/domain/rules/time";
 import type { Context } from "../services/context";
@@ -6,48 +7,41 @@ import { readRecomputeState } from "../services/recompute";
 /** Also the least time between two runs that deletions ask for, and before a failed one is retried. */
 const LOOK_INTERVAL = 10 * SECOND;
 
-export interface Schedule {
-  /** Settles when the run at start has ended, however it went. */
-  firstRun: Promise<void>;
-  stop(): Promise<void>;
-}
+/** Is told the generation that it should replace. */
+type Run = (generation: number) => Promise<unknown>;
 
 /**
- * Recomputes now, when asked to, and 15 minutes after the last run by whichever server or command.
- * `run` is told the generation that it should replace.
+ * Gives a function that recomputes if that is due: the first time, when it was asked for, and 15
+ * minutes after the last run by whichever server or command. It takes the time on a steady clock.
  */
+export function recomputeWhenDue(ctx: Context, run: Run): (at: number) => Promise<void> {
+  let lastSeen: { generation: number; at: number } | undefined;
+  return async (at) => {
+    const { generation, isAsked } = await readRecomputeState(ctx.db);
+    if (lastSeen && lastSeen.generation !== generation) lastSeen = { generation, at };
+    if (!lastSeen || isAsked || at - lastSeen.at >= RECOMPUTE_INTERVAL) {
+      await run(generation);
+      lastSeen = { generation: generation + 1, at };
+      ctx.log.info({ generation: lastSeen.generation }, "recomputed");
+    }
+    await ctx.guide.settled();
+  };
+}
+
+/** `firstRun` settles when the run at start has ended, however it went; `ended`, after the signal. */
 export function scheduleRecomputes(
   ctx: Context,
-  run: (generation: number) => Promise<unknown>
-): Schedule {
-  let lastSeen: { generation: number; at: number } | undefined;
-  let timer: NodeJS.Timeout;
-  let isStopped = false;
-
-  async function look(): Promise<void> {
-    try {
-      const { generation, isAsked } = await readRecomputeState(ctx.db);
-      const at = performance.now();
-      if (lastSeen && lastSeen.generation !== generation) lastSeen = { generation, at };
-      if (!lastSeen || isAsked || at - lastSeen.at >= RECOMPUTE_INTERVAL) {
-        await run(generation);
-        lastSeen = { generation: generation + 1, at };
-        ctx.log.info({ ms: Math.round(performance.now() - at) }, "recomputed");
-      }
-      await ctx.guide.settled();
-    } catch (err) {
-      if (!isStopped) ctx.log.error({ err }, "recompute failed");
-    }
-    if (!isStopped) timer = setTimeout(() => (looking = look()), LOOK_INTERVAL);
-  }
-
-  let looking = look();
-  return {
-    firstRun: looking,
-    async stop() {
-      isStopped = true;
-      clearTimeout(timer);
-      await looking;
-    },
-  };
+  run: Run,
+  signal: AbortSignal
+): { firstRun: Promise<void>; ended: Promise<void> } {
+  const ifDue = recomputeWhenDue(ctx, run);
+  const look = () =>
+    ifDue(performance.now()).catch((err) => {
+      if (!signal.aborted) ctx.log.error({ err }, "recompute failed");
+    });
+  const firstRun = look();
+  const ended = firstRun.then(async () => {
+    while (await sleep(LOOK_INTERVAL, true, { signal }).catch(() => false)) await look();
+  });
+  return { firstRun, ended };
 }

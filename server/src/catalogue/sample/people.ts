@@ -12,6 +12,7 @@ import type { Dice } from "./dice";
 import { SAMPLE_INSTALL } from "./redate";
 
 const SWIPES_PER_VISIT = 10 * SWIPES_PER_DUEL;
+const DUELS_PER_VISIT = 2;
 const LINKED_SHARE = 0.35;
 const CHECK_IN_SHARE = 0.6;
 const HERE = networkOf("127.0.0.1");
@@ -24,7 +25,7 @@ export interface Town {
 }
 
 function judge(dice: Dice, quality: number): VoteKind {
-  if (dice.roll() > 1 / (1 + Math.exp(-0.5 - 1.1 * quality))) return "skip";
+  if (dice.roll() > 1 / (1 + Math.exp(-0.8 - quality))) return "skip";
   return dice.roll() < 0.2 ? "save" : "like";
 }
 
@@ -54,7 +55,9 @@ export async function inventVisit(ctx: Context, dice: Dice, town: Town, number: 
 
   const { offers } = await offerDuels(ctx, caller, { city: town.city.slug });
   const luck = dice.spread();
-  for (const { id, left, right } of offers) {
+  // Offers come in the order of their random ids, and the sample must be the same each time.
+  offers.sort((a, b) => a.left.lat - b.left.lat);
+  for (const { id, left, right } of offers.slice(0, DUELS_PER_VISIT)) {
     const lead = town.quality.get(left.id)! - town.quality.get(right.id)! + luck;
     await answerDuel(ctx, caller, { offer_id: id, winner_id: (lead > 0 ? left : right).id });
   }

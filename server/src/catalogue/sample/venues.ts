@@ -4,7 +4,7 @@ import type { Context } from "../../services/context";
 import type { Dice } from "./dice";
 import { ANNOUNCED_CITIES, DISTRICTS, FIRST_WORDS, SECOND_WORDS } from "./words";
 
-const VENUES_PER_BOARD = { least: 14, most: 22 };
+const VENUES_PER_BOARD = { least: 17, most: 22 };
 const SCATTER_DEGREES = 0.004;
 
 export async function inventVenues(ctx: Context, dice: Dice): Promise<void> {

@@ -33,7 +33,8 @@ export async function beginWriting(connection: Connection, patience: number): Pr
       return;
     } catch (error) {
       const waited = performance.now() - started;
-      const isBusy = error instanceof BetterSqlite.SqliteError && /^SQLITE_BUSY/.test(error.code);
+      const isBusy =
+        error instanceof BetterSqlite.SqliteError && error.code.startsWith("SQLITE_BUSY");
       if (!isBusy || waited > patience) {
         return reportingOutages(() => {
           throw error;

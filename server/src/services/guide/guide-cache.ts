@@ -20,7 +20,7 @@ export class GuideCache {
   private readonly db: Database;
   private readonly log: Log;
   private readonly versions: CompiledQuery<{ catalogue_revision: number; generation: number }>;
-  private readonly places = new Places();
+  private places = new Places();
   private guide = new Guide(this.places, NO_SCORES);
   private revision = -1;
   private loadingScores: Promise<void> | undefined;
@@ -50,6 +50,7 @@ export class GuideCache {
   private readonly check = batched(async (callers: readonly true[]) => {
     const { rows } = await this.db.read.executeQuery(this.versions);
     const { catalogue_revision, generation } = rows[0]!;
+    if (catalogue_revision < this.revision) this.forget();
     if (catalogue_revision !== this.revision)
       await this.loadPlaces(this.db.read, catalogue_revision);
     if (generation !== this.guide.scores.generation && !this.loadingScores) {
@@ -59,9 +60,17 @@ export class GuideCache {
     return callers.map(() => this.guide);
   });
 
+  /** The database has gone back in time: a restored backup, or a standby that took over. */
+  private forget(): void {
+    this.places = new Places();
+    this.guide = new Guide(this.places, NO_SCORES);
+    this.revision = -1;
+  }
+
   private async loadScores(): Promise<void> {
     try {
-      this.guide = new Guide(this.places, await this.db.snapshot(readScores));
+      const scores = await this.db.snapshot(readScores);
+      this.guide = new Guide(this.places, scores);
     } catch (err) {
       this.log.error({ err }, "could not load the new ranking");
     }

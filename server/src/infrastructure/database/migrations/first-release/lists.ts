@@ -7,7 +7,6 @@ import {
   refersTo,
   required,
   startsAt,
-  unique,
   withOwner,
   withVenue,
 } from "../columns";

@@ -1,0 +1,62 @@
+import { DAY, MINUTE } from "@pulse/domain/rules/time";
+import { expect, test } from "vitest";
+import { recomputeWhenDue } from "../../src/jobs/schedule";
+import { runUpkeep } from "../../src/jobs/upkeep";
+import { askForRecompute } from "../../src/services/recompute";
+import { startWorld } from "../support";
+
+test("action ids, offers and dealt cards are pruned after 30 days, and votes never", async () => {
+  const world = await startWorld();
+  const [me, venues] = [await world.visitor(), await world.addVenues(2)];
+  await Promise.all(["/venues", "/duels/next"].map((path) => me.get(path, { city: "izmir" })));
+  await me.vote(venues[0]);
+  const countsAfter = async (ms) => {
+    world.clock.advance(ms);
+    await world.recompute();
+    const tables = ["actions", "duel_offers", "deals", "rate_hits", "votes"];
+    return Promise.all(tables.map(async (table) => (await world.rows(table)).length));
+  };
+  expect(await countsAfter(30 * DAY)).toEqual([1, 1, 2, 0, 1]);
+  expect(await countsAfter(1)).toEqual([0, 0, 0, 0, 1]);
+});
+
+function steppedSchedule(world, run = (last) => runUpkeep(world.ctx, last)) {
+  const ifDue = recomputeWhenDue(world.ctx, run);
+  let elapsed = 0;
+  return async (ms) => {
+    await ifDue((elapsed += ms));
+    return (await world.rows("meta"))[0].generation;
+  };
+}
+
+test("the schedule runs at start, every 15 minutes, and soon after it is asked", async () => {
+  const world = await startWorld();
+  const generationAfter = steppedSchedule(world);
+  expect(await generationAfter(0)).toBe(1);
+  expect(await generationAfter(15 * MINUTE - 1)).toBe(1);
+  expect(await generationAfter(1)).toBe(2);
+  await world.db.write(askForRecompute);
+  expect(await generationAfter(0)).toBe(3);
+  expect(await generationAfter(0)).toBe(3);
+});
+
+test("a run by another server restarts the quarter of an hour", async () => {
+  const world = await startWorld();
+  const generationAfter = steppedSchedule(world);
+  await generationAfter(0);
+  await world.recompute();
+  await generationAfter(10 * MINUTE);
+  expect(await generationAfter(14 * MINUTE)).toBe(2);
+  expect(await runUpkeep(world.ctx, 1)).toBe("skipped");
+});
+
+test("a failed run is tried again", async () => {
+  const world = await startWorld();
+  let runs = 0;
+  const generationAfter = steppedSchedule(world, async (last) => {
+    if (++runs === 1) throw new Error("out of memory");
+    await runUpkeep(world.ctx, last);
+  });
+  await expect(generationAfter(0)).rejects.toThrow("out of memory");
+  expect(await generationAfter(0)).toBe(1);
+});

@@ -1,0 +1,132 @@
+import { DAY, isoTime, MINUTE } from "@pulse/domain/rules/time";
+import { expect, test } from "vitest";
+import { startWorld, times } from "../support";
+
+const order = ({ entries }) => entries.map(({ rank, venue }) => [rank, venue.name]);
+
+/** Venues named A, B, C… with the given numbers of linked likes. */
+async function ranked(...likes) {
+  const world = await startWorld();
+  const venues = await world.addVenues(likes.map((_, n) => ({ name: "ABCDEFGHIJKL"[n] })));
+  for (const [n, venue] of venues.entries()) await world.addVotes(venue, likes[n]);
+  await world.recompute();
+  return { world, venues };
+}
+
+test("a venue is a contender with four people and ranked with the fifth", async () => {
+  const { world, venues } = await ranked(4, 0, 2);
+  const before = await world.top10();
+  expect(before.entries).toEqual([]);
+  const contenders = before.contenders.map((one) => [one.venue.name, one.distinct_voters]);
+  expect(contenders).toEqual([
+    ["A", 4],
+    ["C", 2],
+    ["B", 0],
+  ]);
+
+  await world.addVotes(venues[0], 1);
+  expect((await world.top10()).entries).toEqual([]);
+  await world.recompute();
+  expect(await world.top10()).toMatchObject({
+    computed_at: isoTime(world.clock.now()),
+    entries: [{ rank: 1, prev_rank: null, movement: "new", score: 5, distinct_voters: 5 }],
+  });
+});
+
+test("ten are shown, and ranks go on past ten", async () => {
+  const { world, venues } = await ranked(...Array(10).fill(6), 5);
+  const { entries, contenders } = await world.top10();
+  expect([entries.length, contenders]).toEqual([10, []]);
+  const { body } = await world.nobody.get(`/venues/${venues[10].id}`);
+  expect(body.ranks).toEqual({ trend: 11, all_time: 11 });
+});
+
+test("an arrow outlives prev_rank and stays for 24 hours", async () => {
+  const { world, venues } = await ranked(6, 5);
+  const after = async (ms) => {
+    world.clock.advance(ms);
+    await world.recompute();
+    return (await world.top10()).entries.map((entry) => [entry.prev_rank, entry.movement]);
+  };
+  await world.addVotes(venues[1], 2);
+  expect(await after(2 * DAY)).toEqual([
+    [2, 1],
+    [1, -1],
+  ]);
+  expect(await after(15 * MINUTE)).toEqual([
+    [1, 1],
+    [2, -1],
+  ]);
+  expect(await after(DAY)).toEqual([
+    [1, 0],
+    [2, 0],
+  ]);
+});
+
+test("a quiet venue leaves Trend by itself and stays in All Time", async () => {
+  const { world } = await ranked(5);
+  world.clock.advance(14 * DAY);
+  await world.recompute();
+  expect((await world.top10("trend")).entries[0].score).toBeCloseTo(5 * 0.5 ** (14 / 3), 6);
+  world.clock.advance(1);
+  await world.recompute();
+  expect([order(await world.top10("trend")), order(await world.top10())]).toEqual([[], [[1, "A"]]]);
+});
+
+test("a hidden venue leaves at once and leaves no gap; a moved one ranks anew at the next run", async () => {
+  const { world, venues } = await ranked(7, 6, 5);
+  await world.changeVenue(venues[0], { status: "hidden" });
+  expect(order(await world.top10())).toEqual([
+    [1, "B"],
+    [2, "C"],
+  ]);
+  expect((await world.nobody.get(`/venues/${venues[0].id}`)).status).toBe(404);
+
+  const { places } = await world.ctx.guide.current();
+  await world.changeVenue(venues[2], { category_key: places.category("pide").key });
+  await world.recompute();
+  const pide = await world.top10("all_time", { category: "pide" });
+  expect(pide.entries).toMatchObject([{ rank: 1, prev_rank: null, score: 5 }]);
+});
+
+test("categories tell each city's venue count and leader", async () => {
+  const { world, venues } = await ranked(5, 6);
+  const cafesIn = async (city) =>
+    (await world.nobody.get("/categories", { city })).body.categories.find(
+      (c) => c.slug === "cafe"
+    );
+  const leader = { id: venues[1].id, name: "B" };
+  expect(await cafesIn("izmir")).toMatchObject({ venue_count: 2, leader });
+  expect(await cafesIn("alacati")).toMatchObject({ venue_count: 0, leader: null });
+});
+
+test("a venue without signals has zeros in both views", async () => {
+  const { world, venues } = await ranked(0);
+  const { pulse, my_vote } = (await world.nobody.get(`/venues/${venues[0].id}`)).body;
+  const nothing = { score: 0, rank: null, distinct_voters: 0, breakdown: { like: { count: 0 } } };
+  expect({ ...pulse, my_vote }).toMatchObject({ trend: nothing, all_time: nothing, my_vote: null });
+});
+
+test("recomputes on two servers at once take turns", async () => {
+  const { world } = await ranked(5);
+  const other = await startWorld({ beside: world });
+  await times(4, (n) => (n % 2 ? world : other).recompute());
+  expect((await world.rows("meta"))[0].generation).toBe(5);
+  expect(order(await other.top10())).toEqual([[1, "A"]]);
+});
+
+test.each([1, 2, 3])("a run that dies at write %d leaves the old ranking whole", async (fatal) => {
+  const { world, venues } = await ranked(6, 5);
+  await world.recompute();
+  const before = await world.top10();
+  await world.addVotes(venues[1], 2);
+
+  const { write } = world.db;
+  let writes = 0;
+  world.db.write = (work) =>
+    ++writes === fatal ? Promise.reject(new Error("killed")) : write(work);
+  await expect(world.recompute()).rejects.toThrow("killed");
+  expect(await (await startWorld({ beside: world })).top10()).toEqual(before);
+  await world.recompute();
+  expect((await world.top10()).entries.map((entry) => entry.prev_rank)).toEqual([2, 1]);
+});
