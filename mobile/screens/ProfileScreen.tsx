@@ -1,5 +1,41 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { OfflineState } from "@/components/common/EmptyState";
+import { SectionTitle } from "@/components/common/SectionTitle";
 import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { BadgeGrid } from "@/components/profile/BadgeGrid";
+import { LevelCard } from "@/components/profile/LevelCard";
+import { LinkCard } from "@/components/profile/LinkCard";
+import { MySuggestions } from "@/components/profile/MySuggestions";
+import { Settings } from "@/components/profile/Settings";
+import { OsmCredit } from "@/components/venue/OsmCredit";
+import { refreshProfile } from "@/stores/account";
+import { useSession } from "@/stores/session";
+
+/** A reviewer may have granted points or a role meanwhile. */
+const refresh = () => void refreshProfile();
 
 export function ProfileScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const profile = useSession((session) => session.profile);
+  useFocusEffect(refresh);
+  return (
+    <Screen header={<TabHeader title={t("common.tabs.Profile")} showCity={false} />}>
+      {profile ? (
+        <>
+          <LevelCard points={profile.points} />
+          <LinkCard profile={profile} />
+          <SectionTitle>{t("profile.badges")}</SectionTitle>
+          <BadgeGrid earned={profile.badges} />
+          <SectionTitle>{t("profile.suggestions")}</SectionTitle>
+          <MySuggestions />
+          <Settings isLinked={!profile.is_anonymous} />
+          <OsmCredit venues={[{ from_osm: true }]} />
+        </>
+      ) : (
+        <OfflineState onRetry={refresh} />
+      )}
+    </Screen>
+  );
 }

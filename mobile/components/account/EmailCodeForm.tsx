@@ -11,6 +11,7 @@ import { Text } from "@/components/common/Text";
 import { space } from "@/theme/tokens";
 import { FailureNote } from "./FailureNote";
 import { OneFieldForm } from "./OneFieldForm";
+import { useAttempt } from "./useAttempt";
 
 const EMAIL_RULE = string()
   .defined()
@@ -21,6 +22,22 @@ const CODE_RULE = string()
   .defined()
   .transform((typed: string) => typed.replace(/\s/g, ""))
   .matches(CODE_PATTERN, "account.badCode");
+
+function ResendButton({ send }: { send: () => Promise<Failure | null> }) {
+  const { t } = useTranslation();
+  const { isBusy, failure, attempt } = useAttempt();
+  return (
+    <>
+      <Button
+        label={t("account.resend")}
+        variant="outline"
+        loading={isBusy}
+        onPress={() => attempt(send)}
+      />
+      <FailureNote failure={failure} />
+    </>
+  );
+}
 
 interface EmailCodeFormProps {
   /** Shown above the address field. */
@@ -34,21 +51,13 @@ export function EmailCodeForm({ intro, onCode }: EmailCodeFormProps) {
   const { t } = useTranslation();
   const [email, setEmail] = useState("");
   const [codesSent, setCodesSent] = useState(0);
-  const [isResending, setIsResending] = useState(false);
-  const [resendFailure, setResendFailure] = useState<Failure | null>(null);
 
   const send = async (address: string): Promise<Failure | null> => {
     const result = await requestCode(address);
     if (!result.ok) return result.failure;
     setEmail(address);
     setCodesSent((count) => count + 1);
-    setResendFailure(null);
     return null;
-  };
-  const resend = async () => {
-    setIsResending(true);
-    setResendFailure(await send(email));
-    setIsResending(false);
   };
 
   if (codesSent === 0) {
@@ -82,13 +91,7 @@ export function EmailCodeForm({ intro, onCode }: EmailCodeFormProps) {
         submitLabel={t("account.verify")}
         onSubmit={(code) => onCode(email, code)}
       />
-      <Button
-        label={t("account.resend")}
-        variant="outline"
-        loading={isResending}
-        onPress={resend}
-      />
-      <FailureNote failure={resendFailure} />
+      <ResendButton send={() => send(email)} />
       <Button label={t("account.changeEmail")} variant="ghost" onPress={() => setCodesSent(0)} />
     </View>
   );

@@ -1,3 +1,33 @@
-export const en = {};
+export const en = {
+  title: "Suggest a venue",
+  intro: "Tell us what's missing. If the team adds it, you get {{points}} points.",
+  name: "Venue name",
+  badName: "Enter a name of {{min}} to {{max}} characters, with a letter or a digit.",
+  city: "City",
+  category: "Category",
+  noCategory: "Pick a category.",
+  send: "Send suggestion",
+  thanks: "Thanks, the team will review it.",
+  followUp: "You can follow its status in Profile.",
+  another: "Suggest another",
+  alreadyListed: "Already listed",
+  openVenue: "Open the venue",
+  limit: "You have {{limit}} suggestions waiting. Send more once the team has reviewed some.",
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  title: "Mekân öner",
+  intro: "Eksik bir yer varsa söyle. Ekip eklerse {{points}} puan kazanırsın.",
+  name: "Mekânın adı",
+  badName: "Harf ya da rakam içeren, {{min}}–{{max}} karakterlik bir ad yaz.",
+  city: "Şehir",
+  category: "Kategori",
+  noCategory: "Bir kategori seç.",
+  send: "Öneriyi gönder",
+  thanks: "Teşekkürler, ekip önerini inceleyecek.",
+  followUp: "Durumunu Profil'den takip edebilirsin.",
+  another: "Başka bir yer öner",
+  alreadyListed: "Zaten listede",
+  openVenue: "Mekânı aç",
+  limit: "Bekleyen {{limit}} önerin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
+};

@@ -1,0 +1,54 @@
+import type { Suggestion } from "@pulse/domain/schemas/suggestions";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { fetchSuggestions } from "@/api/suggestions";
+import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { Card } from "@/components/common/Card";
+import { Row } from "@/components/common/Row";
+import { Tag } from "@/components/common/Tag";
+import { useCachedResource } from "@/hooks/useCachedResource";
+import { useCatalogue } from "@/stores/catalogue";
+
+const TONES = { pending: "warning", added: "success", rejected: "neutral" } as const;
+
+function SuggestionRow({ name, city, category, status, venue_id }: Suggestion) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cityName = useCatalogue(({ cities }) => cities.find(({ slug }) => slug === city)?.name);
+  const look = useCategoryLook(category);
+  return (
+    <Row
+      title={name}
+      subtitle={[look.name, cityName].filter(Boolean).join(" · ")}
+      trailing={<Tag label={t(`profile.status.${status}`)} tone={TONES[status]} />}
+      onPress={venue_id ? () => navigation.navigate("Venue", { id: venue_id }) : undefined}
+    />
+  );
+}
+
+export function MySuggestions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, failure, refresh } = useCachedResource("suggestions", fetchSuggestions, "identity");
+  return (
+    <Card rows>
+      <Row
+        icon="add-circle-outline"
+        title={t("suggest.title")}
+        subtitle={data?.suggestions.length === 0 ? t("profile.noSuggestions") : undefined}
+        onPress={() => navigation.navigate("Suggest")}
+      />
+      {data?.suggestions.map((suggestion) => (
+        <SuggestionRow key={suggestion.id} {...suggestion} />
+      ))}
+      {!data && failure && (
+        <Row
+          icon="cloud-offline-outline"
+          title={t("common.retry")}
+          subtitle={t("profile.suggestionsFailed")}
+          onPress={refresh}
+        />
+      )}
+    </Card>
+  );
+}

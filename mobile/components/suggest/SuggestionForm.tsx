@@ -1,0 +1,70 @@
+import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
+import { USER_POINTS } from "@pulse/domain/rules/points";
+import { useTranslation } from "react-i18next";
+import { lookOf } from "@/components/categories/useCategoryLook";
+import { Button } from "@/components/common/Button";
+import { Text } from "@/components/common/Text";
+import { TextField } from "@/components/common/TextField";
+import { BackHeader } from "@/components/layout/BackHeader";
+import { Screen } from "@/components/layout/Screen";
+import { useLanguage } from "@/i18n";
+import { useCatalogue, useCategories } from "@/stores/catalogue";
+import { usePreferences } from "@/stores/preferences";
+import { ChipField } from "./ChipField";
+import { SuggestionFailure } from "./SuggestionFailure";
+import { useSuggestionForm } from "./useSuggestionForm";
+
+export function SuggestionForm({ onSent }: { onSent: () => void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const cities = useCatalogue((catalogue) => catalogue.cities);
+  // Every city has the same categories, and the device holds those of the chosen one.
+  const categories = useCategories(usePreferences((preferences) => preferences.city));
+  const { fields, isSending, failure, submit } = useSuggestionForm(onSent);
+  const { name, city, category } = fields;
+  const { value, onChange, onBlur, ref } = name.field;
+  const errorOf = ({ fieldState: { error } }: (typeof fields)[keyof typeof fields]) =>
+    error?.message && t(error.message, TEXT_LENGTHS.venueName);
+
+  return (
+    <Screen
+      header={<BackHeader title={t("suggest.title")} />}
+      footer={
+        <>
+          {failure && <SuggestionFailure failure={failure} />}
+          <Button
+            label={t("suggest.send")}
+            size="lg"
+            loading={isSending}
+            onPress={() => submit()}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">{t("suggest.intro", { points: USER_POINTS.suggestion })}</Text>
+      <TextField
+        ref={ref}
+        label={t("suggest.name")}
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={value}
+        error={errorOf(name)}
+        onChangeText={onChange}
+        onBlur={onBlur}
+      />
+      <ChipField
+        label={t("suggest.city")}
+        options={cities.filter(({ status }) => status === "live")}
+        value={city.field.value}
+        onChange={city.field.onChange}
+      />
+      <ChipField
+        label={t("suggest.category")}
+        options={categories.map((one) => lookOf(one, language))}
+        value={category.field.value}
+        error={errorOf(category)}
+        onChange={category.field.onChange}
+      />
+    </Screen>
+  );
+}
