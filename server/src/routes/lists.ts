@@ -1,3 +1,88 @@
+import { Done, IdParams } from "@pulse/domain/schemas/common";
+import {
+  ListsAnswer,
+  ListsRequest,
+  ShareAnswer,
+  SharedList,
+  TokenParams,
+} from "@pulse/domain/schemas/lists";
+import { sharedListPage } from "../pages/shared-list";
+import { listLists, syncLists } from "../services/lists";
+import { SHARED_PAGE_PATH, sharedList, shareList, unshareList } from "../services/sharing";
 import type { Routes } from "./api";
 
-export const listRoutes: Routes = () => {};
+/** Room for the largest request that the schema allows. */
+const LISTS_BODY_LIMIT = 256 * 1024;
+
+export const listRoutes: Routes = (api, ctx) => {
+  api.get(
+    "/lists",
+    {
+      config: { access: "identity" },
+      schema: { summary: "My lists", response: { 200: ListsAnswer } },
+    },
+    ({ caller }) => listLists(ctx, caller)
+  );
+
+  api.put(
+    "/lists",
+    {
+      config: { access: "identity" },
+      bodyLimit: LISTS_BODY_LIMIT,
+      schema: {
+        summary: "Send my changed lists, each whole; the later updated_at wins",
+        body: ListsRequest,
+        response: { 200: ListsAnswer },
+      },
+    },
+    ({ caller, body, network }) => syncLists(ctx, caller, body.lists, network)
+  );
+
+  api.post(
+    "/lists/:id/share",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Get a read-only link to a list of mine",
+        params: IdParams,
+        response: { 200: ShareAnswer },
+      },
+    },
+    ({ caller, params, protocol, host }) =>
+      shareList(ctx, caller, params.id, `${protocol}://${host}`)
+  );
+
+  api.delete(
+    "/lists/:id/share",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Turn sharing off, which ends the link for good",
+        params: IdParams,
+        response: { 200: Done },
+      },
+    },
+    ({ caller, params }) => unshareList(ctx, caller, params.id)
+  );
+
+  api.get(
+    "/shared/:token",
+    {
+      config: { access: "public" },
+      schema: { summary: "A shared list", params: TokenParams, response: { 200: SharedList } },
+    },
+    ({ params }) => sharedList(ctx, params.token)
+  );
+
+  api.get(
+    `${SHARED_PAGE_PATH}:token`,
+    {
+      config: { access: "public" },
+      schema: { summary: "A shared list, as a web page", params: TokenParams },
+    },
+    async ({ params, headers }, reply) => {
+      const { status, html } = await sharedListPage(ctx, params.token, headers["accept-language"]);
+      return reply.status(status).type("text/html; charset=utf-8").send(html);
+    }
+  );
+};
