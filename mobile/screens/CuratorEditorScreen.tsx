@@ -1,5 +1,39 @@
+import type { CuratorList } from "@pulse/domain/schemas/curators";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/common/EmptyState";
+import { CuratorForm } from "@/components/curators/CuratorForm";
+import { MyListsPlaceholder } from "@/components/curators/MyListsPlaceholder";
+import { useMyCuratorLists } from "@/components/curators/useCuratorLists";
+import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useCatalogue } from "@/stores/catalogue";
+import { usePreferences } from "@/stores/preferences";
 
-export function CuratorEditorScreen() {
-  return <Screen />;
+export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">) {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const mine = useMyCuratorLists();
+  const chosenCity = usePreferences(({ city }) => city);
+  const cities = useCatalogue((catalogue) => catalogue.cities);
+
+  // The form starts from the server's present copy, and no later refresh takes it away.
+  const [opened, setOpened] = useState<{ list?: CuratorList } | null>(null);
+  const [shownAt] = useState(mine.fetchedAt);
+  const isFresh = mine.fetchedAt !== shownAt && !mine.isRefreshing && !mine.failure;
+  const found = mine.data?.lists.find((list) => list.id === id);
+  if (!opened && isFresh && (found || !id)) setOpened({ list: found });
+
+  const city = cities.find(({ slug }) => slug === (opened?.list?.city ?? chosenCity));
+  if (opened && city) return <CuratorForm city={city} list={opened.list} />;
+  return (
+    <Screen header={<BackHeader title={t("curators.editor.title")} />}>
+      {isFresh ? (
+        <EmptyState icon="ribbon-outline" title={t("curators.editor.notFound")} />
+      ) : (
+        <MyListsPlaceholder mine={mine} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { fetchCuratorList } from "@/api/curators";
+import { Card } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Text } from "@/components/common/Text";
+import { CuratorName } from "@/components/curators/CuratorName";
+import { PickedVenue } from "@/components/curators/PickedVenue";
+import { useCuratorLists } from "@/components/curators/useCuratorLists";
+import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import { Awaiting } from "@/components/saved/Awaiting";
+import { OsmCredit } from "@/components/venue/OsmCredit";
+import { useCachedResource } from "@/hooks/useCachedResource";
+import type { StackScreenProps } from "@/navigation/routes";
 
-export function CuratorListScreen() {
-  return <Screen />;
+export function CuratorListScreen({ route, navigation }: StackScreenProps<"CuratorList">) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const inTab = useCuratorLists().data?.lists.find((list) => list.id === id);
+  // A link may name a list that the tab does not hold, such as another city's.
+  const linked = useCachedResource(inTab ? null : `curator-list/${id}`, () => fetchCuratorList(id));
+  const isGone = linked.failure?.kind === "refused";
+  const list = inTab ?? linked.data?.list;
+  const showOthers = () => navigation.navigate("Tabs", { screen: "Curators" }, { pop: true });
+
+  return (
+    <Screen testID="curator-list" header={<BackHeader />}>
+      {isGone ? (
+        <EmptyState
+          icon="ribbon-outline"
+          title={t("curators.gone")}
+          action={{ label: t("curators.seeOthers"), onPress: showOthers }}
+        />
+      ) : !list ? (
+        <Awaiting resource={linked} />
+      ) : (
+        <>
+          <Text variant="heading" role="heading">
+            {list.title}
+          </Text>
+          <CuratorName name={list.curator_name} />
+          {list.intro ? <Text tone="muted">{list.intro}</Text> : null}
+          <Card rows>
+            {list.venues.map((venue) => (
+              <PickedVenue key={venue.id} venue={venue} />
+            ))}
+          </Card>
+          <OsmCredit venues={list.venues} />
+        </>
+      )}
+    </Screen>
+  );
 }

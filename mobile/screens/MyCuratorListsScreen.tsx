@@ -1,5 +1,61 @@
+import { MAX_CURATOR_LIST_VENUES } from "@pulse/domain/rules/limits";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Row } from "@/components/common/Row";
+import { MyListsPlaceholder } from "@/components/curators/MyListsPlaceholder";
+import { StatusTag } from "@/components/curators/StatusTag";
+import { useMyCuratorLists } from "@/components/curators/useCuratorLists";
+import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import { detailLine } from "@/components/venue/VenueRow";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useCatalogue } from "@/stores/catalogue";
 
-export function MyCuratorListsScreen() {
-  return <Screen />;
+export function MyCuratorListsScreen({ navigation }: StackScreenProps<"MyCuratorLists">) {
+  const { t } = useTranslation();
+  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const mine = useMyCuratorLists();
+  const lists = mine.failure?.kind === "refused" ? undefined : mine.data?.lists;
+
+  const footer = lists && (
+    <Button
+      label={t("saved.newList")}
+      icon="add"
+      onPress={() => navigation.navigate("CuratorEditor")}
+    />
+  );
+  return (
+    <Screen
+      testID="my-curator-lists"
+      header={<BackHeader title={t("curators.mine")} />}
+      footer={footer}
+    >
+      {!lists ? (
+        <MyListsPlaceholder mine={mine} />
+      ) : lists.length === 0 ? (
+        <EmptyState
+          icon="ribbon-outline"
+          title={t("curators.noneOfMine")}
+          message={t("curators.noneOfMineBody", { max: MAX_CURATOR_LIST_VENUES })}
+        />
+      ) : (
+        <Card rows>
+          {lists.map(({ id, title, city, venue_count, status }) => (
+            <Row
+              key={id}
+              title={title}
+              subtitle={detailLine(
+                cities.find(({ slug }) => slug === city)?.name,
+                t("saved.venues", { count: venue_count })
+              )}
+              trailing={<StatusTag status={status} />}
+              onPress={() => navigation.navigate("CuratorEditor", { id })}
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
 }

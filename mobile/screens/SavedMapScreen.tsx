@@ -1,5 +1,79 @@
+import type { Point } from "@pulse/domain/rules/geo";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { Chip } from "@/components/common/Chip";
+import { EmptyState } from "@/components/common/EmptyState";
+import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import { ALL_SAVED } from "@/components/saved/allSaved";
+import { RouteMap } from "@/components/saved/RouteMap";
+import { styles } from "@/components/saved/RouteMap.styles";
+import type { StackScreenProps } from "@/navigation/routes";
+import { locate } from "@/services/location";
+import { useLists } from "@/stores/lists";
+import { useVotes } from "@/stores/votes";
 
-export function SavedMapScreen() {
-  return <Screen />;
+/** Null without permission, which costs the map only its dot. */
+function useOwnPosition(): Point | null {
+  const [position, setPosition] = useState<Point | null>(null);
+  useEffect(() => {
+    void locate().then((fix) => fix.status === "found" && setPosition(fix.position));
+  }, []);
+  return position;
+}
+
+export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap">) {
+  const { t } = useTranslation();
+  const lists = useLists((state) => state.lists);
+  const saved = useVotes((votes) => votes.saved);
+  const user = useOwnPosition();
+  const listId = route.params?.listId;
+  const [openedId] = useState(listId);
+
+  const all = { id: ALL_SAVED, title: t("saved.all"), venues: saved };
+  const shown = lists.find(({ id }) => id === listId) ?? all;
+  const venues = shown.venues.filter(({ status }) => status === "active");
+  // The list that the map was opened for comes first, where its chip can be seen.
+  const choices = [
+    ...lists.filter(({ id }) => id === openedId),
+    all,
+    ...lists.filter(({ id }) => id !== openedId),
+  ];
+
+  const header = (
+    <>
+      <BackHeader title={t("saved.map.title")} />
+      {lists.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipRow}
+          contentContainerStyle={styles.chips}
+        >
+          {choices.map(({ id, title }) => (
+            <Chip
+              key={id}
+              label={title}
+              selected={id === shown.id}
+              onPress={() => navigation.setParams({ listId: id })}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+  return (
+    <Screen testID="saved-map" scroll={false} header={header}>
+      {venues.length > 0 ? (
+        <RouteMap key={shown.id} venues={venues} user={user} />
+      ) : (
+        <EmptyState
+          icon="map-outline"
+          title={t("saved.map.empty")}
+          message={t("saved.map.emptyBody")}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,14 @@
 import type { Venue } from "@pulse/domain/schemas/venues";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Row } from "@/components/common/Row";
+import { Sheet } from "@/components/common/Sheet";
+import { addToList, holds, removeFromList, useLists } from "@/stores/lists";
+import { useVotes, vote } from "@/stores/votes";
+import { Checkable } from "./Checkable";
+import { NewListButton } from "./NewListButton";
+import { useUnsave } from "./useUnsave";
 
 export interface SaveToListSheetProps {
   venue: Venue;
@@ -6,6 +16,49 @@ export interface SaveToListSheetProps {
   onClose: () => void;
 }
 
-export function SaveToListSheet(_props: SaveToListSheetProps) {
-  return null;
+export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProps) {
+  const { t } = useTranslation();
+  const lists = useLists((state) => state.lists);
+  const saved = useVotes((votes) => votes.saved);
+  const { unsave, question } = useUnsave();
+
+  const choices = [
+    {
+      id: "saved",
+      title: t("saved.all"),
+      venues: saved,
+      add: () => vote(venue, "save"),
+      remove: () => unsave(venue),
+    },
+    ...lists.map((list) => ({
+      ...list,
+      add: () => addToList(list.id, venue),
+      remove: () => removeFromList(list.id, venue),
+    })),
+  ];
+  return (
+    <Sheet visible={visible} title={t("venue.saveToList")} onClose={onClose}>
+      <Card rows>
+        {choices.map((choice) => {
+          const isIn = holds(choice, venue);
+          return (
+            <Checkable
+              key={choice.id}
+              label={choice.title}
+              isChecked={isIn}
+              onToggle={isIn ? choice.remove : choice.add}
+            >
+              <Row
+                title={choice.title}
+                subtitle={t("saved.venues", { count: choice.venues.length })}
+              />
+            </Checkable>
+          );
+        })}
+      </Card>
+      <NewListButton variant="outline" onCreated={(id) => addToList(id, venue)} />
+      <Button label={t("common.done")} onPress={onClose} />
+      {question}
+    </Sheet>
+  );
 }

@@ -1,0 +1,116 @@
+import { MAX_CURATOR_LIST_VENUES, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
+import { tidyText } from "@pulse/domain/rules/names";
+import type { City } from "@pulse/domain/schemas/cities";
+import type { CuratorList } from "@pulse/domain/schemas/curators";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/common/Button";
+import { SectionTitle } from "@/components/common/SectionTitle";
+import { Text } from "@/components/common/Text";
+import { BackHeader } from "@/components/layout/BackHeader";
+import { Screen } from "@/components/layout/Screen";
+import { ButtonPair } from "@/components/saved/ButtonPair";
+import { FormField } from "@/components/saved/FormField";
+import { SortableVenues } from "@/components/saved/SortableVenues";
+import { VenuePicker } from "@/components/saved/VenuePicker";
+import { notify } from "@/stores/notices";
+import { useVotes } from "@/stores/votes";
+import { LeaveGuard } from "./LeaveGuard";
+import { StatusTag } from "./StatusTag";
+import { useCuratorForm } from "./useCuratorForm";
+
+const max = MAX_CURATOR_LIST_VENUES;
+
+export function CuratorForm({ city, list }: { city: City; list?: CuratorList }) {
+  const { t } = useTranslation();
+  const saved = useVotes((votes) => votes.saved);
+  const [isPicking, setIsPicking] = useState(false);
+  const form = useCuratorForm(city.slug, list);
+  const { control, venues, setVenues, sending } = form;
+
+  const add = (venue: Venue) =>
+    venues.length < max
+      ? setVenues([...venues, venue])
+      : notify({ key: "saved.listFull", values: { max }, tone: "error" });
+  const remove = (venue: Venue) => setVenues(venues.filter(({ id }) => id !== venue.id));
+  const button = (status: CuratorList["status"], label: string) => ({
+    label: t(`curators.editor.${label}`),
+    loading: sending === status,
+    disabled: sending !== null && sending !== status,
+    onPress: () => form.storeAs(status),
+  });
+
+  const isPublished = form.status === "published";
+  const footer = (
+    <>
+      {form.problem ? (
+        <Text role="alert" variant="caption" tone="danger">
+          {form.problem}
+        </Text>
+      ) : null}
+      <ButtonPair
+        other={button("draft", isPublished ? "unpublish" : "saveDraft")}
+        main={button("published", isPublished ? "saveChanges" : "publish")}
+      />
+    </>
+  );
+  const fields = (
+    <>
+      <FormField control={control} name="title" label={t("saved.listTitle")} />
+      <FormField
+        control={control}
+        name="intro"
+        label={t("curators.editor.intro")}
+        multiline
+        hint={t("curators.editor.introHint", {
+          length: Array.from(tidyText(form.intro)).length,
+          max: TEXT_LENGTHS.curatorIntro.max,
+        })}
+      />
+      <SectionTitle>
+        {t("curators.editor.venues", { city: city.name, length: venues.length, max })}
+      </SectionTitle>
+    </>
+  );
+  return (
+    <Screen
+      testID="curator-editor"
+      scroll={false}
+      padded={false}
+      header={
+        <BackHeader
+          title={t("curators.editor.title")}
+          actions={<StatusTag status={form.status} />}
+        />
+      }
+      footer={footer}
+    >
+      <SortableVenues
+        venues={venues}
+        onReorder={setVenues}
+        onRemove={remove}
+        above={fields}
+        below={
+          <Button
+            label={t("saved.addVenues")}
+            icon="add"
+            variant="outline"
+            onPress={() => setIsPicking(true)}
+          />
+        }
+      />
+      {isPicking && (
+        <VenuePicker
+          city={city}
+          offered={saved.filter((venue) => venue.city === city.slug)}
+          chosen={venues}
+          onAdd={add}
+          onRemove={remove}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      <LeaveGuard hasChanges={form.hasChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCity } from "@/components/city/useCity";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Text } from "@/components/common/Text";
+import { BackHeader } from "@/components/layout/BackHeader";
+import { Screen } from "@/components/layout/Screen";
+import { addToList, removeFromList, reorderList, type List } from "@/stores/lists";
+import { useVotes } from "@/stores/votes";
+import { ButtonPair } from "./ButtonPair";
+import { listSummary } from "./listSummary";
+import { ListOptions } from "./ListOptions";
+import { MapButton } from "./MapButton";
+import { ShareSheet } from "./ShareSheet";
+import { SortableVenues } from "./SortableVenues";
+import { UnsentNote } from "./UnsentNote";
+import { VenuePicker } from "./VenuePicker";
+
+export function OwnList({ list }: { list: List }) {
+  const { t } = useTranslation();
+  const city = useCity();
+  const saved = useVotes((votes) => votes.saved);
+  const [sheet, setSheet] = useState<"add" | "share" | null>(null);
+  const close = () => setSheet(null);
+  const { id, title, venues } = list;
+
+  const actions = (
+    <>
+      <MapButton listId={id} />
+      <ListOptions list={list} />
+    </>
+  );
+  const footer = (
+    <ButtonPair
+      other={{ label: t("saved.share.action"), onPress: () => setSheet("share") }}
+      main={{ label: t("saved.addVenues"), onPress: () => setSheet("add") }}
+    />
+  );
+  const above = (
+    <>
+      <Text variant="caption" tone="muted">
+        {listSummary(t, list)}
+      </Text>
+      <UnsentNote />
+      {venues.length === 0 && (
+        <EmptyState
+          icon="list-outline"
+          title={t("saved.emptyList")}
+          message={t("saved.emptyListBody")}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      testID="list-screen"
+      scroll={false}
+      padded={false}
+      header={<BackHeader title={title} actions={actions} />}
+      footer={footer}
+    >
+      <SortableVenues
+        venues={venues}
+        above={above}
+        onReorder={(order) =>
+          reorderList(
+            id,
+            order.map((venue) => venue.id)
+          )
+        }
+        onRemove={(venue) => removeFromList(id, venue)}
+      />
+      {sheet === "share" && <ShareSheet list={list} onClose={close} />}
+      {sheet === "add" && city && (
+        <VenuePicker
+          city={city}
+          offered={saved}
+          chosen={venues}
+          onAdd={(venue) => addToList(id, venue)}
+          onRemove={(venue) => removeFromList(id, venue)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
+import { foldName, tidyText } from "@pulse/domain/rules/names";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Sheet } from "@/components/common/Sheet";
+import { SkeletonRows } from "@/components/common/Skeleton";
+import { Text } from "@/components/common/Text";
+import { TextField } from "@/components/common/TextField";
+import { useVenueSearch } from "@/components/search/useVenueSearch";
+import { OsmCredit } from "@/components/venue/OsmCredit";
+import { VenueRow } from "@/components/venue/VenueRow";
+import { holds } from "@/stores/lists";
+import { space } from "@/theme/tokens";
+import { Checkable } from "./Checkable";
+
+/** Of the window: keeps the search box from jumping as results come and go. */
+const RESULTS_HEIGHT = 0.5;
+const MOST_OFFERED = 50;
+
+interface VenuePickerProps {
+  city: { slug: string; name: string };
+  /** Shown before anything is typed, and searched on the device, so also offline. */
+  offered: readonly Venue[];
+  chosen: Venue[];
+  onAdd: (venue: Venue) => void;
+  onRemove: (venue: Venue) => void;
+  onClose: () => void;
+}
+
+/** Mount it only while it shows. */
+export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }: VenuePickerProps) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [typed, setTyped] = useState("");
+  // Choosing a venue saves it, which must not move the rows under the user's finger.
+  const [firstOffered] = useState(offered);
+  const folded = foldName(typed);
+  const search = useVenueSearch(city.slug, folded ? tidyText(typed) : "");
+  const nearby = firstOffered
+    .filter(({ name, status }) => status === "active" && foldName(name).includes(folded))
+    .slice(0, MOST_OFFERED);
+  const venues = [...nearby, ...search.venues.filter((one) => !holds({ venues: nearby }, one))];
+  const isEmpty = venues.length === 0 && !search.hasFailed;
+
+  return (
+    <Sheet visible title={t("saved.addVenues")} onClose={onClose}>
+      <TextField
+        label={t("saved.searchIn", { city: city.name })}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={TEXT_LENGTHS.search.max}
+        inputMode="search"
+        enterKeyHint="search"
+        autoCorrect={false}
+      />
+      <View style={{ minHeight: height * RESULTS_HEIGHT, gap: space.md }}>
+        {venues.length > 0 && (
+          <Card rows>
+            {venues.map((venue) => {
+              const isChosen = holds({ venues: chosen }, venue);
+              return (
+                <Checkable
+                  key={venue.id}
+                  label={`${venue.name}, ${venue.district}`}
+                  isChecked={isChosen}
+                  onToggle={() => (isChosen ? onRemove(venue) : onAdd(venue))}
+                >
+                  <VenueRow venue={venue} onPress={null} testID="picker-row" />
+                </Checkable>
+              );
+            })}
+          </Card>
+        )}
+        {isEmpty && search.isLoading && <SkeletonRows count={3} />}
+        {isEmpty && !search.isLoading && (
+          <Text tone="muted">{t(folded ? "saved.noMatch" : "saved.typeToSearch")}</Text>
+        )}
+        {search.hasFailed && <Text tone="warning">{t("saved.searchOffline")}</Text>}
+        {(search.hasMore || search.hasFailed) && (
+          <Button
+            label={t(search.hasFailed ? "common.retry" : "search.more")}
+            variant="outline"
+            loading={search.isLoading}
+            onPress={search.loadMore}
+          />
+        )}
+        <OsmCredit venues={venues} />
+      </View>
+      <Button label={t("common.done")} onPress={onClose} />
+    </Sheet>
+  );
+}
