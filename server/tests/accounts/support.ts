@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { onTestFinished } from "vitest";
 import { startWorld } from "../support";
 import { startMailServer } from "../support/mail";
@@ -28,3 +29,35 @@ export async function startMailWorld(env = {}) {
   }
   return { world, mail, ask, enter, newCode, prove, merge };
 }
+
+/** Picks the left venue of the next open duel. */
+export async function duel(person) {
+  const [offer] = (await person.get("/duels/next", { city: "izmir" })).body.offers;
+  return person.post("/duels", { offer_id: offer.id, winner_id: offer.left.id });
+}
+
+export const suggest = (person, name, more = {}) =>
+  person.post("/suggestions", { name, city: "izmir", category: "cafe", ...more });
+
+export async function addList(world, person, title, venues = [], position = 0) {
+  const updated_at = new Date(world.clock.now()).toISOString();
+  const list = {
+    id: randomUUID(),
+    title,
+    position,
+    venue_ids: venues.map((v) => v.id),
+    updated_at,
+  };
+  await person.put("/lists", { lists: [list] });
+  return list;
+}
+
+/** The rows of every table that the database itself lists. */
+export async function everyTable(world) {
+  const tables = (await world.db.read.introspection.getTables()).map(({ name }) => name);
+  const rows = await Promise.all(tables.map((name) => world.rows(name)));
+  return Object.fromEntries(tables.map((name, index) => [name, rows[index]]));
+}
+
+export const profileRow = async (world, person) =>
+  (await world.rows("profiles")).find((row) => row.user_id === person.id);
