@@ -1,0 +1,31 @@
+import { describe, expect, it } from "vitest";
+import { DAY } from "../rules/time";
+import { dominatesScore, madeInBursts, NEW_IDENTITY_AGE } from "../rules/watch-list";
+
+it("calls an identity new for 14 days", () => {
+  expect(NEW_IDENTITY_AGE).toBe(14 * DAY);
+});
+
+describe("madeInBursts", () => {
+  const burstAmong = (...times) =>
+    madeInBursts(times.map((created_at) => ({ created_at }))).map(({ created_at }) => created_at);
+
+  it("needs five identities", () => {
+    expect(burstAmong(0, 1, 2, 3)).toEqual([]);
+    expect(burstAmong(4, 3, 2, 1, 0)).toEqual([0, 1, 2, 3, 4]);
+  });
+
+  it("needs them made within 24 hours", () => {
+    expect(burstAmong(0, 1, 2, 3, DAY)).toHaveLength(5);
+    expect(burstAmong(0, 1, 2, 3, DAY + 1)).toEqual([]);
+  });
+
+  it("names each member once, and nobody from before or after", () => {
+    expect(burstAmong(-2 * DAY, 0, 1, 2, 3, 4, 5, 2 * DAY)).toEqual([0, 1, 2, 3, 4, 5]);
+  });
+});
+
+it("calls a share dominant only above half of the score", () => {
+  expect(dominatesScore(5, 10)).toBe(false);
+  expect(dominatesScore(5.000001, 10)).toBe(true);
+});
