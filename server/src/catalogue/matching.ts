@@ -1,10 +1,9 @@
+import { SAME_SPOT_M } from "@pulse/domain/rules/review";
 import type { Candidate } from "./judge";
 import { Namesakes } from "./nearby";
 import { isOsmId, parsePlaceId, placeId, type NamedPoint } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
-/** Namesakes this close are one venue written twice, such as a point and its building. */
-const SAME_SPOT_M = 25;
 /** How far a row without an id may be corrected between imports and still find its venue. */
 const CORRECTION_M = 50;
 
