@@ -26,5 +26,5 @@ export function announceLevel({ user_id, points }: Profile): void {
   highest = { userId: user_id, level };
   if (known === null) return;
   haptics.success();
-  notify({ key: `sync.levelReached.${id}`, tone: "success" });
+  notify({ key: "sync.levelReached", values: { level: id }, tone: "success" });
 }

@@ -71,7 +71,7 @@ export function supplyDeck(filter: Filter): () => void {
   void prepareDeck(filter);
   const stops = [
     onWake(() => prepareDeck(filter)),
-    onInterval(() => hasFailed(filter) && prepareDeck(filter)),
+    onInterval(() => (hasFailed(filter) || cardsOf(filter).length === 0) && prepareDeck(filter)),
     onSync(async () => {
       const dealt = refill(filter);
       if (!needsOffers) return dealt;

@@ -62,6 +62,15 @@ function setHand(filter: Filter, cards: Venue[], isLast?: boolean): void {
   }));
 }
 
+// A ballot vanishes only with its venue: the server refused the vote, or no longer lists the place.
+useVotes.subscribe(({ ballots }, before) => {
+  const isGone = ({ id }: Venue) => id in before.ballots && !(id in ballots);
+  if (!useHands.getState().hands.some(({ cards }) => cards.some(isGone))) return;
+  void useHands.update(({ hands }) => ({
+    hands: hands.map((hand) => ({ ...hand, cards: hand.cards.filter((card) => !isGone(card)) })),
+  }));
+});
+
 export function putOnTop(filter: Filter, venue: Venue): void {
   setHand(filter, [venue, ...cardsOf(filter)]);
 }
@@ -85,7 +94,7 @@ function queuedVotes(filter: Filter): Venue[] {
 
 /**
  * "refill" adds cards behind those in hand. "afresh" also replaces all that are out of view, so
- * that ranks are current and venues hidden since are gone. Neither moves a card that is on screen.
+ * that ranks are current and venues hidden since are gone. Neither reorders the cards on screen.
  */
 export async function deal(filter: Filter, mode: "refill" | "afresh"): Promise<void> {
   const key = handKey(filter);
@@ -112,7 +121,13 @@ export async function deal(filter: Filter, mode: "refill" | "afresh"): Promise<v
   }
   if (result.ok) {
     const { venues } = result.data;
-    setHand(filter, [...keep(), ...unvoted(venues, useVotes.getState())], venues.length < limit);
+    const votes = useVotes.getState();
+    const isLast = venues.length < limit;
+    const isWholeDeck = isLast && mode === "afresh";
+    // A card with a ballot came back by Undo, which the server may not have heard of yet.
+    const isListed = ({ id }: Venue) =>
+      !isWholeDeck || id in votes.ballots || venues.some((venue) => venue.id === id);
+    setHand(filter, [...keep().filter(isListed), ...unvoted(venues, votes)], isLast);
   } else if (cardsOf(filter).length <= CARDS_IN_VIEW) borrow(filter);
   useDealing.setState({ [key]: result.ok ? "done" : "failed" });
 }

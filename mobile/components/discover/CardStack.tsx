@@ -1,31 +1,42 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
+import { CARDS_IN_VIEW } from "@/stores/hands";
 import { claimTouches } from "./claimTouches";
 import { styles } from "./Deck.styles";
 import { SwipeCard } from "./SwipeCard";
 import type { Flight } from "./useSwiping";
 
+const NONE: Venue[] = [];
+
 interface CardStackProps {
   /** The top one first. */
   cards: Venue[];
+  /** While a duel has the stage, the cards wait out of sight. */
+  isSetAside: boolean;
   flights: Flight[];
   returning: Flight | null;
   onSwipe: (venue: Venue, kind: VoteKind) => Promise<boolean>;
 }
 
-export function CardStack({ cards, flights, returning, onSwipe }: CardStackProps) {
+export function CardStack({ cards, isSetAside, flights, returning, onSwipe }: CardStackProps) {
   const openVenue = useOpenVenue();
   const id = useSharedValue<string | undefined>(undefined);
   const amount = useSharedValue(0);
   const lift = { id, amount };
-  const waiting = cards.filter((card) => !flights.some(({ venue }) => venue.id === card.id));
+  const inView = cards.slice(0, CARDS_IN_VIEW);
+  // A card that joins the bottom of the stack is drawn after the frame that shows the new top one.
+  const drawn = useDeferredValue(inView, NONE);
+  const waiting = inView
+    .filter((card, depth) => depth === 0 || drawn.some((other) => other.id === card.id))
+    .filter((card) => !flights.some(({ venue }) => venue.id === card.id));
   // One list, so that a card is the same element from the bottom of the stack to the screen's edge.
   const layers = [
     ...flights.map(({ venue, kind }) => ({ venue, depth: 0, leavesAs: kind, nextId: undefined })),
-    ...waiting.map((venue, depth) => ({ venue, depth, nextId: waiting[depth + 1]?.id })),
+    ...waiting.map((venue, depth) => ({ venue, depth, isSetAside, nextId: inView[depth + 1]?.id })),
   ].reverse();
 
   return (

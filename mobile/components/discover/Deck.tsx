@@ -7,7 +7,7 @@ import { DuelCard } from "@/components/duel/DuelCard";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
 import { prepareDeck } from "@/stores/deck";
 import { useDuelTurn } from "@/stores/duels";
-import { CARDS_IN_VIEW, type Filter } from "@/stores/hands";
+import type { Filter } from "@/stores/hands";
 import { radius } from "@/theme/tokens";
 import { CardStack } from "./CardStack";
 import { styles } from "./Deck.styles";
@@ -15,6 +15,7 @@ import { DeckButtons } from "./DeckButtons";
 import { Finished } from "./Finished";
 import { useArrowKeys } from "./useArrowKeys";
 import { useHand, type HandView } from "./useHand";
+import { useShownCallback } from "./useShownCallback";
 import { useSwiping } from "./useSwiping";
 
 function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
@@ -40,13 +41,13 @@ function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
 export function Deck({ filter }: { filter: Filter }) {
   const { cards, lack } = useHand(filter);
   const duel = useDuelTurn(({ due }) => (due?.left.city === filter.city ? due : null));
-  const { flights, returning, cast, undo } = useSwiping(filter);
+  const swiping = useSwiping(filter);
   const openVenue = useOpenVenue();
 
-  const inView = duel ? [] : cards.slice(0, CARDS_IN_VIEW);
-  const [top] = inView;
-  // Bound to the card that is drawn, so that a press can never reach one the user has not seen.
-  const vote = top && ((kind: VoteKind) => void cast(top, kind));
+  const top = duel ? undefined : cards[0];
+  const vote = useShownCallback(top && ((kind: VoteKind) => void swiping.cast(top, kind)));
+  const showDetails = useShownCallback(top && (() => openVenue(top)));
+  const undo = useShownCallback(swiping.undo);
   useArrowKeys({
     left: vote && (() => vote("skip")),
     right: vote && (() => vote("like")),
@@ -59,13 +60,19 @@ export function Deck({ filter }: { filter: Filter }) {
       <View style={styles.stage}>
         {duel && <DuelCard key={duel.id} offer={duel} />}
         {!duel && !top && <NoCards filter={filter} lack={lack} />}
-        <CardStack cards={inView} flights={flights} returning={returning} onSwipe={cast} />
+        <CardStack
+          cards={cards}
+          isSetAside={duel !== null}
+          flights={swiping.flights}
+          returning={swiping.returning}
+          onSwipe={swiping.cast}
+        />
       </View>
       <DeckButtons
         undoOnly={duel !== null || (!top && lack !== "loading")}
         onVote={vote}
         onUndo={undo}
-        onDetails={top && (() => openVenue(top))}
+        onDetails={showDetails}
       />
     </>
   );

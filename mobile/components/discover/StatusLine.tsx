@@ -1,5 +1,5 @@
 import { SECOND } from "@pulse/domain/rules/time";
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
@@ -56,7 +56,7 @@ function Reward() {
     () =>
       actionQueued.listen(({ points }) => {
         const total = useSession.getState().profile?.points ?? points;
-        setReward(points > 0 ? { points, total } : null);
+        startTransition(() => setReward(points > 0 ? { points, total } : null));
       }),
     []
   );

@@ -10,8 +10,8 @@ export const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: "0 2px 10px rgba(0,0,0,0.16)",
+    boxShadow: "0 2px 10px rgba(0,0,0,0.1)",
   },
   outOfPlay: { pointerEvents: "none" },
-  buried: { boxShadow: "none" },
+  setAside: { display: "none" },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { usePreferences } from "@/stores/preferences";
 import { CardFace, useCardWords } from "./CardFace";
 import { Stamp } from "./Stamp";
 import { useStyles } from "./SwipeCard.styles";
@@ -13,15 +14,17 @@ import { useCardMotion, type CardMotion } from "./useCardMotion";
 
 interface SwipeCardProps extends Omit<CardMotion, "id" | "onSwipe" | "onTap"> {
   venue: Venue;
+  isSetAside?: boolean;
   onSwipe: (venue: Venue, kind: VoteKind) => Promise<boolean>;
   onOpen: (venue: Venue) => void;
 }
 
 /** One venue's card for as long as it lives: it is never reused for another. */
 export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
-  const { venue, depth, nextId, lift, leavesAs, returnsFrom, onSwipe, onOpen } = props;
+  const { venue, isSetAside, depth, nextId, lift, leavesAs, returnsFrom, onSwipe, onOpen } = props;
   const styles = useStyles();
   const { t } = useTranslation();
+  const hintSeen = usePreferences((preferences) => preferences.hintSeen);
   const { place, rank } = useCardWords(venue);
   const { gesture, style, x, y } = useCardMotion({
     id: venue.id,
@@ -33,7 +36,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
     onSwipe: (kind) => onSwipe(venue, kind),
     onTap: () => onOpen(venue),
   });
-  const isTop = depth === 0 && !leavesAs;
+  const isTop = depth === 0 && !leavesAs && !isSetAside;
   const label = [venue.name, place, rank].filter(Boolean).join(", ");
 
   useEffect(() => {
@@ -60,11 +63,13 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
           ...VOTE_KINDS.map((name) => ({ name, label: t(`common.vote.${name}`) })),
         ]}
         onAccessibilityAction={act}
-        style={[styles.card, !isTop && styles.outOfPlay, depth > 1 && styles.buried, style]}
+        style={[styles.card, !isTop && styles.outOfPlay, isSetAside && styles.setAside, style]}
       >
         <CardFace venue={venue} isTop={isTop}>
-          {isTop && <SwipeHint />}
-          {depth === 0 && VOTE_KINDS.map((kind) => <Stamp key={kind} kind={kind} x={x} y={y} />)}
+          {isTop && !hintSeen && <SwipeHint />}
+          {VOTE_KINDS.map((kind) => (
+            <Stamp key={kind} kind={kind} x={x} y={y} />
+          ))}
         </CardFace>
       </Animated.View>
     </GestureDetector>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { usePreferences } from "@/stores/preferences";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./SwipeHint.styles";
 
@@ -11,7 +10,6 @@ export function SwipeHint() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  if (usePreferences(({ hintSeen }) => hintSeen)) return null;
   return (
     <View style={styles.hint}>
       <Icon name="move" size={18} color={colors.onInverse} />

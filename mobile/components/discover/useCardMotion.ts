@@ -24,6 +24,8 @@ const TAP_SLOP = 8;
 /** A finger that has rested this long has no speed left, whatever its last movement was. */
 const REST_MS = 100;
 
+const { tick } = haptics;
+
 function frameTime(): number {
   "worklet";
   return performance.now();
@@ -95,10 +97,9 @@ export function useCardMotion(card: CardMotion) {
     if (level.get() !== depth) level.set(withTiming(depth, { duration: FLIGHT_MS / 2 }));
   }, [level, depth]);
 
-  const isInPlay = depth === 0 && !leavesAs;
+  // Cards out of play take no touches, so their gestures can stay as they are from first to last.
   const drag = Gesture.Pan()
     .withTestId(`drag-${id}`)
-    .enabled(isInPlay)
     .minDistance(TAP_SLOP)
     .maxPointers(1)
     .onStart(({ absoluteY }) => {
@@ -116,7 +117,7 @@ export function useCardMotion(card: CardMotion) {
       const progress = progressOf(translationX, translationY);
       lift.amount.set(progress);
       const kind = progress === 1 ? leaningOf(translationX, translationY) : null;
-      if (kind && kind !== armed.get()) scheduleOnRN(haptics.tick);
+      if (kind && kind !== armed.get()) scheduleOnRN(tick);
       armed.set(kind);
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }, wasReleased) => {
@@ -130,7 +131,6 @@ export function useCardMotion(card: CardMotion) {
     });
   const tap = Gesture.Tap()
     .withTestId(`tap-${id}`)
-    .enabled(isInPlay)
     .maxDistance(TAP_SLOP)
     .onEnd((_, isTap) => {
       "worklet";

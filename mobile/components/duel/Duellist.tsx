@@ -1,4 +1,5 @@
 import type { Venue } from "@pulse/domain/schemas/venues";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Tag } from "@/components/common/Tag";
@@ -24,6 +25,8 @@ export function Duellist({ venue, onPick, testID }: DuellistProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const vote = useMyVote(venue.id);
+  // The picture follows a frame later, while the card that is flying off still covers it.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <Pressable
       testID={testID}
@@ -33,7 +36,9 @@ export function Duellist({ venue, onPick, testID }: DuellistProps) {
       onPress={onPick}
       style={({ pressed }) => [styles.side, pressed && styles.pressed]}
     >
-      <VenuePicture venue={venue} style={styles.picture} />
+      <View style={styles.picture}>
+        {isDrawn && <VenuePicture venue={venue} style={styles.picture} />}
+      </View>
       {vote && (
         <View style={styles.vote}>
           <Tag label={t(`duel.yourVote.${vote}`)} {...VOTE_TAGS[vote]} />

@@ -8,11 +8,7 @@ export const en = {
   duelRefused: "A duel could not be recorded, because it had already closed.",
   storageFull: "That was not saved. Free some space on this device and try again.",
   notKept: "This device could not store your session. You may be asked to sign in next time.",
-  levelReached: {
-    district_regular: "New level: District Regular",
-    city_insider: "New level: City Insider",
-    city_legend: "New level: City Legend",
-  },
+  levelReached: "New level: $t(profile.level.{{level}})",
 };
 
 export const tr: typeof en = {
@@ -25,9 +21,5 @@ export const tr: typeof en = {
   duelRefused: "Bir düello kapanmış olduğu için kaydedilemedi.",
   storageFull: "Kaydedilemedi. Cihazında yer açıp tekrar dene.",
   notKept: "Oturumun bu cihaza kaydedilemedi. Bir dahaki sefere giriş yapman gerekebilir.",
-  levelReached: {
-    district_regular: "Yeni seviye: Semtin Müdavimi",
-    city_insider: "Yeni seviye: Şehrin Kurdu",
-    city_legend: "Yeni seviye: Şehir Efsanesi",
-  },
+  levelReached: "Yeni seviye: $t(profile.level.{{level}})",
 };
