@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { EmailStartRequest, EmailVerifyRequest } from "@pulse/domain/schemas/accounts";
+import { ScreenView } from "@pulse/domain/schemas/events";
 import { AnonymousRequest } from "@pulse/domain/schemas/profile";
 import { newUser, open, profileOf, Refused } from "./state";
 
 const CODE = "000000";
 const sessionOf = (user) => ({ token: user.token, profile: profileOf(user) });
+const acknowledge = (schema) => open(({ body }) => schema.parse(body) && { ok: true });
 
 export const accountRoutes = {
   "POST /auth/anonymous": open(({ server, body }) => {
@@ -12,10 +15,11 @@ export const accountRoutes = {
     return sessionOf(server.user);
   }),
 
-  "POST /auth/email/start": open(() => ({ ok: true })),
+  "POST /auth/email/start": acknowledge(EmailStartRequest),
 
   // Set `server.takenEmail` to an address that another account is to have.
-  "POST /auth/email/verify": open(({ server, user, body: { email, code } }) => {
+  "POST /auth/email/verify": open(({ server, user, body }) => {
+    const { email, code } = EmailVerifyRequest.parse(body);
     if (code !== CODE) throw new Refused(422, "wrong_code");
     if (user && email === server.takenEmail) {
       return { status: "existing_account", merge_token: randomUUID() };
@@ -43,5 +47,5 @@ export const accountRoutes = {
     return { ok: true };
   },
 
-  "POST /events": open(() => ({ ok: true })),
+  "POST /events": acknowledge(ScreenView),
 };

@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 import { distanceMetres } from "@pulse/domain/rules/geo";
 import { foldName } from "@pulse/domain/rules/names";
 import { isoTime } from "@pulse/domain/rules/time";
+import { ListsRequest } from "@pulse/domain/schemas/lists";
+import { SuggestionRequest } from "@pulse/domain/schemas/suggestions";
+import { WalkQuery } from "@pulse/domain/schemas/walks";
 import { listedVenues, open, Refused, venueOf } from "./state";
 import { cast } from "./voting";
 
@@ -21,12 +24,12 @@ export const listRoutes = {
   "GET /lists": ({ server }) => listsAnswer(server),
 
   "PUT /lists": ({ server, user, body }) => {
-    for (const list of body.lists) {
+    for (const list of ListsRequest.parse(body).lists) {
       const stored = user.lists.find(({ id }) => id === list.id);
       if (stored && Date.parse(stored.updated_at) >= Date.parse(list.updated_at)) continue;
       if (stored) Object.assign(stored, list);
       else user.lists.push({ share_token: null, ...list });
-      const unsaved = list.venue_ids.filter((id) => !user.ballots.get(id)?.saved);
+      const unsaved = (list.venue_ids ?? []).filter((id) => !user.ballots.get(id)?.saved);
       for (const id of unsaved) cast(server, id, "save", server.now());
     }
     return listsAnswer(server);
@@ -52,7 +55,8 @@ export const listRoutes = {
     lists: server.curatorLists.filter(({ city }) => city === query.city),
   })),
 
-  "POST /suggestions": ({ server, user, body: { name, city, category } }) => {
+  "POST /suggestions": ({ server, user, body }) => {
+    const { name, city, category } = SuggestionRequest.parse(body);
     const twin = listedVenues(server, { city }).find((v) => foldName(v.name) === foldName(name));
     if (twin) throw new Refused(409, "already_listed", { venue_id: twin.id });
     const pending = { status: "pending", venue_id: null, created_at: isoTime(server.now()) };
@@ -60,11 +64,10 @@ export const listRoutes = {
     return { suggestion: user.suggestions.at(-1) };
   },
 
+  "GET /suggestions": ({ user }) => ({ suggestions: user.suggestions.toReversed() }),
+
   "GET /route": ({ query }) => {
-    const points = query.stops
-      .split(";")
-      .map((stop) => stop.split(",").map(Number))
-      .map(([lat, lng]) => ({ lat, lng }));
+    const points = WalkQuery.parse(query).stops;
     const legs = points.slice(1).map((point, index) => distanceMetres(points[index], point));
     return { kind: "straight", points, distance_m: legs.reduce((sum, leg) => sum + leg, 0) };
   },

@@ -1,0 +1,160 @@
+import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
+import { DAY, HOUR, SECOND } from "@pulse/domain/rules/time";
+import { device } from "../support/device";
+import { someVenues } from "../support/fixtures";
+import { restartApp, settle } from "../support/restart";
+import { createStandIn, profileOf, Refused } from "../support/standIn";
+
+async function start(options) {
+  const server = createStandIn(options);
+  return { server, app: await restartApp(server), venues: server.venues };
+}
+
+const kindOf = (server, venue) => server.user.ballots.get(venue.id)?.vote?.kind;
+const pointsOf = (app) => app.useSession.getState().profile.points;
+const noticesOf = (app) => app.useNotices.getState().notices.map(({ key }) => key);
+
+afterEach(() => jest.useRealTimers());
+
+it("shows a vote only once the device has stored it", async () => {
+  const { app, venues } = await start();
+  let finishWriting;
+  device.beforeAccess = () => new Promise((resolve) => (finishWriting = resolve));
+  const voted = app.vote(venues[0], "like");
+  await settle();
+  expect(app.useVotes.getState().ballots).toEqual({});
+  device.beforeAccess = null;
+  finishWriting();
+  await voted;
+  expect(app.useVotes.getState().ballots[venues[0].id].vote.kind).toBe("like");
+});
+
+it("says so when the device has no room for a vote, and shows no vote", async () => {
+  const { app, venues } = await start();
+  device.isDiskFull = true;
+  expect(await app.vote(venues[0], "like")).toBeNull();
+  expect(noticesOf(app)).toEqual(["sync.storageFull"]);
+  expect(pointsOf(app)).toBe(0);
+});
+
+it("drops a refused action with a notice, and sends the rest", async () => {
+  const { server, app, venues } = await start();
+  venues[1].status = "hidden";
+  await Promise.all(venues.slice(0, 3).map((venue) => app.vote(venue, "save")));
+  expect(await app.flushOutbox()).toBe(0);
+  expect(noticesOf(app)).toEqual(["sync.venueGone"]);
+  expect(app.useVotes.getState().saved).toEqual([venues[2], venues[0]]);
+  expect([pointsOf(app), profileOf(server.user).points]).toEqual([4, 4]);
+});
+
+it.each([
+  [429, "rate_limited"],
+  [503, "unavailable"],
+])("waits after a %i, and goes on within 30 seconds", async (status, reason) => {
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
+  const { server, app, venues } = await start();
+  const working = server.routes["PUT /votes"];
+  server.routes["PUT /votes"] = () => {
+    throw new Refused(status, reason);
+  };
+  await app.vote(venues[0], "like");
+  await jest.advanceTimersByTimeAsync(200 * SECOND);
+  expect(app.useSession.getState().waiting).toBe(1);
+  server.routes["PUT /votes"] = working;
+  await jest.advanceTimersByTimeAsync(30 * SECOND);
+  expect(kindOf(server, venues[0])).toBe("like");
+  expect(noticesOf(app)).toEqual([]);
+});
+
+it.each([200, 403])("keeps a vote that a hotel's sign-in page answered with %i", async (status) => {
+  const { server, app, venues } = await start();
+  server.handle = () => ({ status, headers: {}, body: "<html>Welcome, guest</html>" });
+  await app.vote(venues[0], "like");
+  expect(await app.flushOutbox()).toBe(1);
+});
+
+it("sends as soon as the network returns", async () => {
+  const { server, app, venues } = await start();
+  server.fate = () => "lost";
+  app.announceNetwork(false);
+  await app.vote(venues[0], "like");
+  await settle();
+  server.fate = () => "delivered";
+  app.announceNetwork(true);
+  await settle();
+  expect(kindOf(server, venues[0])).toBe("like");
+});
+
+it("stamps an action by the server's clock, also after a restart offline", async () => {
+  const { server, venues } = await start({ now: () => Date.now() + 5 * HOUR });
+  server.fate = () => "lost";
+  const { at } = await (await restartApp(server)).vote(venues[0], "like");
+  expect(Math.abs(at - server.now())).toBeLessThan(HOUR);
+});
+
+it("lets the later vote win though the clock was set back between the two", async () => {
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
+  const { server, app, venues } = await start();
+  server.fate = () => "lost";
+  const started = Date.now();
+  jest.setSystemTime(started + 2 * HOUR);
+  await app.vote(venues[0], "like");
+  jest.setSystemTime(started + HOUR);
+  await app.vote(venues[0], "skip");
+  jest.setSystemTime(started + 3 * HOUR);
+  server.fate = () => "delivered";
+  await app.flushOutbox();
+  expect(kindOf(server, venues[0])).toBe("skip");
+});
+
+it("promises points for the day's 300th swipe, none for the next, and again tomorrow", async () => {
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
+  const { server, app, venues } = await start({ venues: someVenues(SWIPES_PER_DAY + 2) });
+  server.fate = () => "lost";
+  for (const venue of venues.slice(0, -1)) await app.vote(venue, "like");
+  expect(pointsOf(app)).toBe(SWIPES_PER_DAY);
+  const { t } = require("@/i18n").i18n;
+  const said = app.useNotices.getState().notices.map(({ key, values }) => t(key, values));
+  expect(said).toEqual(["New level: District Regular"]);
+  jest.setSystemTime(Date.now() + DAY);
+  await app.vote(venues.at(-1), "like");
+  expect(pointsOf(app)).toBe(SWIPES_PER_DAY + 1);
+});
+
+it("never counts a vote's points twice while it is being sent", async () => {
+  const { app, venues } = await start();
+  const shown = new Set();
+  app.useSession.subscribe(({ profile }) => shown.add(profile.points));
+  await app.vote(venues[0], "save");
+  await app.flushOutbox();
+  expect([...shown]).toEqual([2]);
+});
+
+it("keeps a vote that is cast while the server's list of votes is on its way", async () => {
+  const { server, app, venues } = await start();
+  let deliver;
+  const late = new Promise((resolve) => (deliver = resolve));
+  server.fate = ({ path }) => (path === "/saved" ? late : "delivered");
+  const refreshed = app.refreshVotes();
+  await settle();
+  await app.vote(venues[0], "like");
+  await settle();
+  const shown = new Set();
+  app.useVotes.subscribe(({ ballots }) => shown.add(ballots[venues[0].id]?.vote.kind));
+  deliver("delivered");
+  await refreshed;
+  await settle();
+  expect([...shown]).toEqual(["like"]);
+});
+
+it("removes the bookmark of a venue that is no longer listed", async () => {
+  const { server, app, venues } = await start();
+  await app.vote(venues[0], "save");
+  await app.flushOutbox();
+  venues[0].status = "hidden";
+  await app.refreshVotes();
+  expect(app.useVotes.getState().saved).toMatchObject([{ status: "hidden" }]);
+  server.fate = () => "lost";
+  await app.unsave(venues[0]);
+  expect(app.useVotes.getState().saved).toEqual([]);
+});
