@@ -1,3 +1,38 @@
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import { openDesk } from "../../services/review/desk";
 import type { Routes } from "../api";
+import { curatorRoutes } from "./curators";
+import { categoryRoutes, cityRoutes } from "./directory";
+import { fraudRoutes } from "./fraud";
+import { recordRoutes } from "./records";
+import { suggestionRoutes } from "./suggestions";
+import { uploadRoutes, venueRoutes } from "./venues";
 
-export const reviewRoutes: Routes = () => {};
+const GROUPS = [
+  suggestionRoutes,
+  venueRoutes,
+  uploadRoutes,
+  categoryRoutes,
+  cityRoutes,
+  curatorRoutes,
+  fraudRoutes,
+  recordRoutes,
+];
+
+export const reviewRoutes: Routes = async (api, ctx) => {
+  await api.register(
+    async (review) => {
+      review.decorateRequest("desk");
+      review.addHook("preHandler", async (request) => {
+        request.desk = openDesk(ctx, request.caller.key, request.routeOptions.config.action);
+      });
+      // Each group has a scope of its own, so that the upload's body parsers reach no other route.
+      for (const addRoutes of GROUPS) {
+        await review.register(async (scope) =>
+          addRoutes(scope.withTypeProvider<ZodTypeProvider>())
+        );
+      }
+    },
+    { prefix: "/review" }
+  );
+};

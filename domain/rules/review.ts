@@ -1,0 +1,55 @@
+import type { LengthRange } from "./limits";
+
+/** Two venues of one name that lie this close are the same venue, not branches. */
+export const SAME_SPOT_M = 25;
+
+export const PHOTO = {
+  types: ["image/jpeg", "image/png", "image/webp"],
+  maxMegabytes: 10,
+  maxMegapixels: 50,
+  /** The longer side as stored, in pixels. */
+  storedSide: 1280,
+} as const;
+export const MAX_PHOTO_BYTES = PHOTO.maxMegabytes * 2 ** 20;
+
+export const REVIEW_LENGTHS = {
+  cityName: { min: 2, max: 40 },
+  categoryName: { min: 2, max: 30 },
+  categoryDescription: { min: 0, max: 160 },
+  categoryWord: { min: 2, max: 40 },
+} as const satisfies Record<string, LengthRange>;
+export const MAX_CATEGORY_WORDS = 100;
+
+/** The most venues that one request moves, and the most identities that it names or blocks. */
+export const MAX_AT_ONCE = 100;
+
+export const SCREEN_COUNT_DAYS = { usual: 30, max: 366 } as const;
+
+/** What the activity log calls each thing that a reviewer can do. */
+export const REVIEW_ACTIONS = [
+  "approve_suggestion",
+  "reject_suggestion",
+  "add_venue",
+  "edit_venue",
+  "hide_venue",
+  "unhide_venue",
+  "move_venues",
+  "add_photo",
+  "remove_photo",
+  "add_category",
+  "edit_category",
+  "order_categories",
+  "retire_category",
+  "restore_category",
+  "add_city",
+  "edit_city",
+  "launch_city",
+  "grant_curator",
+  "revoke_curator",
+  "uphold_flag",
+  "dismiss_flag",
+  "block",
+  "lift_block",
+  "release_holds",
+] as const;
+export type ReviewAction = (typeof REVIEW_ACTIONS)[number];

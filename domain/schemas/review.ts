@@ -1,0 +1,98 @@
+import { z } from "zod";
+import { TEXT_LENGTHS } from "../rules/limits";
+import { VIEWS } from "../rules/pulse";
+import { MAX_AT_ONCE, REVIEW_ACTIONS, SCREEN_COUNT_DAYS } from "../rules/review";
+import { Email } from "./accounts";
+import { Id, text, Time } from "./common";
+import { SearchQuery, Venue } from "./venues";
+
+export const PageQuery = SearchQuery.pick({ limit: true, cursor: true });
+export type PageQuery = z.infer<typeof PageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+
+export const CuratorGrant = z.object({
+  email: Email,
+  display_name: text(TEXT_LENGTHS.displayName),
+});
+export type CuratorGrant = z.infer<typeof CuratorGrant>;
+
+export const Curator = z.object({
+  user_id: Id,
+  email: z.string().nullable(),
+  display_name: z.string().nullable(),
+  published_lists: z.number().int(),
+});
+export type Curator = z.infer<typeof Curator>;
+export const CuratorPage = pageOf(Curator);
+
+/** What a reviewer is shown of someone under suspicion. */
+export const Identity = z.object({
+  user_id: Id,
+  is_anonymous: z.boolean(),
+  trust: z.number(),
+  blocked: z.boolean(),
+  created_at: Time,
+});
+export type Identity = z.infer<typeof Identity>;
+export const IdentityPage = pageOf(Identity);
+
+export const Blocking = z.object({ user_ids: z.array(Id).min(1).max(MAX_AT_ONCE) });
+
+const FlagStatus = z.enum(["open", "upheld", "dismissed"]);
+export const FlagsQuery = PageQuery.extend({ status: FlagStatus.default("open") });
+export type FlagsQuery = z.infer<typeof FlagsQuery>;
+
+export const Flag = z.object({
+  id: Id,
+  reason: z.string(),
+  status: FlagStatus,
+  created_at: Time,
+  identity: Identity,
+});
+export type Flag = z.infer<typeof Flag>;
+export const FlagPage = pageOf(Flag);
+
+/** A venue and the identities in question there, of which at most `MAX_AT_ONCE` are named. */
+export const Crowd = z.object({
+  venue: Venue,
+  identity_count: z.number().int(),
+  identities: z.array(Identity),
+});
+export type Crowd = z.infer<typeof Crowd>;
+export const CrowdPage = pageOf(Crowd);
+
+export const Watched = Crowd.extend({
+  reason: z.enum(["burst", "dominant_identity"]),
+  /** With `dominant_identity`: the score in question, and the most that one identity gave it. */
+  dominance: z.object({ view: z.enum(VIEWS), score: z.number(), points: z.number() }).nullable(),
+});
+export type Watched = z.infer<typeof Watched>;
+export const WatchPage = pageOf(Watched);
+
+export const ScreenCountsQuery = z.object({
+  days: z.coerce.number().int().min(1).max(SCREEN_COUNT_DAYS.max).default(SCREEN_COUNT_DAYS.usual),
+});
+export const ScreenCounts = z.object({
+  screens: z.array(z.object({ screen: z.string(), views: z.number().int() })),
+});
+export type ScreenCounts = z.infer<typeof ScreenCounts>;
+
+export const Activity = z.object({
+  id: Id,
+  action: z.enum(REVIEW_ACTIONS),
+  /** Null once that reviewer has deleted their data. */
+  reviewer_id: Id.nullable(),
+  /** The person acted on, if any, for as long as they exist. */
+  user_id: Id.nullable(),
+  /** A venue, category or city is given with its present name, which the log does not hold. */
+  subjects: z.array(z.object({ id: Id, name: z.string().nullable() })),
+  created_at: Time,
+});
+export type Activity = z.infer<typeof Activity>;
+export const ActivityPage = pageOf(Activity);

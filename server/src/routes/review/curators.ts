@@ -1,0 +1,32 @@
+import { IdParams } from "@pulse/domain/schemas/common";
+import { CuratorGrant, CuratorPage, PageQuery } from "@pulse/domain/schemas/review";
+import { grantCurator, listCurators, revokeCurator } from "../../services/review/curators";
+import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
+
+export const curatorRoutes: ReviewRoutes = (api) => {
+  api.get(
+    "/curators",
+    reading({ summary: "The curators", querystring: PageQuery, response: { 200: CuratorPage } }),
+    ({ desk, query }) => listCurators(desk, query)
+  );
+
+  api.put(
+    "/curators",
+    writing("grant_curator", {
+      summary: "Make an address a curator, or change a curator's name",
+      body: CuratorGrant,
+      response: DONE,
+    }),
+    ({ desk, body }) => grantCurator(desk, body).then(done)
+  );
+
+  api.delete(
+    "/curators/:id",
+    writing("revoke_curator", {
+      summary: "Take the role away, which unpublishes the curator's lists",
+      params: IdParams,
+      response: DONE,
+    }),
+    ({ desk, params }) => revokeCurator(desk, params.id).then(done)
+  );
+};

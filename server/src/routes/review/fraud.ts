@@ -1,0 +1,93 @@
+import { IdParams } from "@pulse/domain/schemas/common";
+import {
+  Blocking,
+  CrowdPage,
+  FlagPage,
+  FlagsQuery,
+  IdentityPage,
+  PageQuery,
+  WatchPage,
+} from "@pulse/domain/schemas/review";
+import { judgeFlag, listFlags } from "../../services/review/flags";
+import { listHolds, releaseHolds } from "../../services/review/holds";
+import { listBlocked, setBlocked } from "../../services/review/identities";
+import { readWatchList } from "../../services/review/watch-list";
+import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
+
+const BY_ID = { params: IdParams, response: DONE };
+
+export const fraudRoutes: ReviewRoutes = (api) => {
+  api.get(
+    "/flags",
+    reading({
+      summary: "Fraud flags, by status",
+      querystring: FlagsQuery,
+      response: { 200: FlagPage },
+    }),
+    ({ desk, query }) => listFlags(desk, query)
+  );
+
+  api.post(
+    "/flags/:id/uphold",
+    writing("uphold_flag", { summary: "Let a flag stand", ...BY_ID }),
+    ({ desk, params }) => judgeFlag(desk, params.id, "upheld").then(done)
+  );
+
+  api.post(
+    "/flags/:id/dismiss",
+    writing("dismiss_flag", { summary: "Dismiss a flag, which gives the trust back", ...BY_ID }),
+    ({ desk, params }) => judgeFlag(desk, params.id, "dismissed").then(done)
+  );
+
+  api.get(
+    "/blocks",
+    reading({
+      summary: "Blocked identities",
+      querystring: PageQuery,
+      response: { 200: IdentityPage },
+    }),
+    ({ desk, query }) => listBlocked(desk, query)
+  );
+
+  api.post(
+    "/blocks",
+    writing("block", {
+      summary: "Block identities, which sets their trust to 0",
+      body: Blocking,
+      response: DONE,
+    }),
+    ({ desk, body }) => setBlocked(desk, body.user_ids, true).then(done)
+  );
+
+  api.delete(
+    "/blocks/:id",
+    writing("lift_block", { summary: "Lift an identity's block", ...BY_ID }),
+    ({ desk, params }) => setBlocked(desk, [params.id], false).then(done)
+  );
+
+  api.get(
+    "/holds",
+    reading({
+      summary: "Venues with signals held for coming from one network",
+      querystring: PageQuery,
+      response: { 200: CrowdPage },
+    }),
+    ({ desk, query }) => listHolds(desk, query)
+  );
+
+  api.post(
+    "/venues/:id/release",
+    writing("release_holds", { summary: "Let a venue's held signals count", ...BY_ID }),
+    ({ desk, params }) => releaseHolds(desk, params.id).then(done)
+  );
+
+  api.get(
+    "/watch-list",
+    reading({
+      summary: "Venues whose backing looks arranged",
+      querystring: PageQuery,
+      response: { 200: WatchPage },
+    }),
+    ({ desk, query }) => readWatchList(desk, query)
+  );
+};

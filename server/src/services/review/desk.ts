@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import type { ReviewAction } from "@pulse/domain/rules/review";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Context } from "../context";
+
+/** What a write changed, for the log. */
+export interface Touched {
+  /** Of venues, suggestions, flags and the like. */
+  ids?: string[];
+  /** Of people. Each gets an entry of their own, so that deleting one leaves no trace of them. */
+  userKeys?: number[];
+}
+
+/** All that a reviewer's request is given. It has no way to write but the one that logs. */
+export interface Desk extends Pick<Context, "guide" | "clock"> {
+  read: Queries;
+  write<T extends Touched>(work: (tx: Queries, now: number) => Promise<T>): Promise<T>;
+}
+
+/** The entry shares the transaction of the change: both are stored, or neither. */
+export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewAction): Desk {
+  return {
+    guide: ctx.guide,
+    clock: ctx.clock,
+    read: ctx.db.read,
+    write: (work) =>
+      ctx.db.write(async (tx) => {
+        if (!action) throw new Error("A reviewer's route that writes must name its action.");
+        const now = ctx.clock.now();
+        const touched = await work(tx, now);
+        const entries = (touched.userKeys ?? [null]).map((user_key) => ({
+          id: randomUUID(),
+          action,
+          reviewer_key: reviewerKey,
+          user_key,
+          subject_ids: JSON.stringify(touched.ids ?? []),
+          created_at: now,
+        }));
+        await tx.insertInto("activity_log").values(entries).execute();
+        return touched;
+      }),
+  };
+}

@@ -1,0 +1,83 @@
+import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
+import { isoTime } from "@pulse/domain/rules/time";
+import type { Crowd, Identity, Page, PageQuery } from "@pulse/domain/schemas/review";
+import type { Queries } from "../../infrastructure/database/database";
+import { refreshTrust } from "../flags";
+import type { Guide } from "../guide/guide";
+import { askForRecompute } from "../recompute";
+import { Refusal } from "../refusal";
+import { lockUsers, type User } from "../users";
+import type { Desk } from "./desk";
+import { readPage } from "./paging";
+
+export const IDENTITY_COLUMNS = [
+  "profiles.user_id",
+  "profiles.is_anonymous",
+  "profiles.trust",
+  "profiles.blocked",
+  "profiles.created_at",
+] as const;
+
+export type IdentityRow = Pick<
+  User,
+  "user_id" | "is_anonymous" | "trust" | "blocked" | "created_at"
+>;
+
+export function presentIdentity(row: IdentityRow): Identity {
+  return {
+    user_id: row.user_id,
+    is_anonymous: row.is_anonymous === 1,
+    trust: row.trust,
+    blocked: row.blocked === 1,
+    created_at: isoTime(row.created_at),
+  };
+}
+
+export function presentCrowd(guide: Guide, venueKey: number, rows: readonly IdentityRow[]): Crowd {
+  return {
+    venue: guide.present(guide.places.venueAt(venueKey)!),
+    identity_count: rows.length,
+    identities: rows.slice(0, MAX_AT_ONCE).map(presentIdentity),
+  };
+}
+
+/** Passes over those that were deleted or merged meanwhile, and refuses if none is left. */
+export async function lockIdentities(tx: Queries, userIds: readonly string[]): Promise<User[]> {
+  const rows = await tx
+    .selectFrom("profiles")
+    .select("key")
+    .where("user_id", "in", userIds)
+    .execute();
+  const keys = rows.map(({ key }) => key);
+  const users = keys.length > 0 ? [...(await lockUsers(tx, keys)).values()] : [];
+  if (users.length === 0) throw new Refusal(404, "not_found", "There is no such identity.");
+  return users;
+}
+
+export async function listBlocked(desk: Desk, query: PageQuery): Promise<Page<Identity>> {
+  const page = await readPage(
+    desk.read
+      .selectFrom("profiles")
+      .select(IDENTITY_COLUMNS)
+      .where("blocked", "=", 1)
+      .orderBy("key", "desc"),
+    query
+  );
+  return { ...page, items: page.items.map(presentIdentity) };
+}
+
+export async function setBlocked(
+  desk: Desk,
+  userIds: readonly string[],
+  isBlocked: boolean
+): Promise<void> {
+  await desk.write(async (tx) => {
+    const users = await lockIdentities(tx, userIds);
+    const userKeys = users.map(({ key }) => key);
+    const blocked = Number(isBlocked);
+    await tx.updateTable("profiles").set({ blocked }).where("key", "in", userKeys).execute();
+    for (const user of users) await refreshTrust(tx, { ...user, blocked });
+    await askForRecompute(tx);
+    return { userKeys };
+  });
+}

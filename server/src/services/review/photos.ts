@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+import { MAX_PHOTOS_PER_VENUE } from "@pulse/domain/rules/limits";
+import { PHOTO } from "@pulse/domain/rules/review";
+import type { VenueAnswer } from "@pulse/domain/schemas/review-catalogue";
+import { prepareForPhones } from "../../infrastructure/images";
+import { PHOTO_PATH } from "../photos";
+import { Refusal } from "../refusal";
+import { takeTurn } from "./catalogue";
+import type { Desk } from "./desk";
+import { answerWithVenue, readVenue, reviseVenue } from "./venue-rows";
+
+const PROBLEMS = {
+  not_an_image: "The file is not a whole JPEG, PNG or WebP picture.",
+  too_many_pixels: `A photo may have at most ${PHOTO.maxMegapixels} megapixels.`,
+};
+
+export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promise<VenueAnswer> {
+  const prepared = await prepareForPhones(file);
+  if ("problem" in prepared) throw new Refusal(422, prepared.problem, PROBLEMS[prepared.problem]);
+  await takeTurn(desk, async (turn) => {
+    const venue = await readVenue(turn, venueId);
+    const urls: string[] = JSON.parse(venue.photo_urls);
+    if (urls.length >= MAX_PHOTOS_PER_VENUE) {
+      const message = `A venue has at most ${MAX_PHOTOS_PER_VENUE} photos. Remove one first.`;
+      throw new Refusal(422, "too_many_photos", message);
+    }
+    const id = randomUUID();
+    await turn.tx
+      .insertInto("photos")
+      .values({ id, venue_key: venue.key, webp: prepared.webp, created_at: turn.now })
+      .execute();
+    await reviseVenue(turn, venue, { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
+    return { ids: [venueId] };
+  });
+  return answerWithVenue(desk, venueId);
+}
+
+/** Takes any of the venue's `photo_urls`: an uploaded photo, or the address that an import gave. */
+export async function removePhoto(desk: Desk, venueId: string, url: string): Promise<VenueAnswer> {
+  await takeTurn(desk, async (turn) => {
+    const venue = await readVenue(turn, venueId);
+    const urls: string[] = JSON.parse(venue.photo_urls);
+    if (!urls.includes(url)) throw new Refusal(404, "not_found", "The venue has no such photo.");
+    if (url.startsWith(PHOTO_PATH)) {
+      await turn.tx
+        .deleteFrom("photos")
+        .where("id", "=", url.slice(PHOTO_PATH.length))
+        .where("venue_key", "=", venue.key)
+        .execute();
+    }
+    const kept = urls.filter((other) => other !== url);
+    await reviseVenue(turn, venue, { photo_urls: JSON.stringify(kept) });
+    return { ids: [venueId] };
+  });
+  return answerWithVenue(desk, venueId);
+}

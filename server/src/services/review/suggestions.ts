@@ -1,0 +1,140 @@
+import { foldName } from "@pulse/domain/rules/names";
+import { USER_POINTS } from "@pulse/domain/rules/points";
+import { isoTime } from "@pulse/domain/rules/time";
+import type { Page } from "@pulse/domain/schemas/review";
+import type {
+  Approval,
+  ReviewedSuggestion,
+  SuggestionsQuery,
+  VenueAnswer,
+} from "@pulse/domain/schemas/review-catalogue";
+import { awardBadges } from "../badges";
+import type { VenueRow } from "../guide/places";
+import { Refusal } from "../refusal";
+import { addPoints, lockUsers } from "../users";
+import { takeTurn, type Turn } from "./catalogue";
+import type { Desk } from "./desk";
+import { readPage } from "./paging";
+import {
+  alreadyListed,
+  answerWithVenue,
+  checkPosition,
+  contentOf,
+  findTwins,
+  insertVenue,
+} from "./venue-rows";
+
+/** Pending ones oldest first, as a queue; decided ones newest first. */
+export async function listSuggestions(
+  desk: Desk,
+  query: SuggestionsQuery
+): Promise<Page<ReviewedSuggestion>> {
+  const page = await readPage(
+    desk.read
+      .selectFrom("suggestions")
+      .selectAll()
+      .where("status", "=", query.status)
+      .orderBy("created_at", query.status === "pending" ? "asc" : "desc")
+      .orderBy("id"),
+    query
+  );
+  const { places } = await desk.guide.current();
+  const items = page.items.map(({ id, name, status, ...row }) => {
+    const city = places.cityAt(row.city_key);
+    const folded = foldName(name);
+    return {
+      id,
+      name,
+      status,
+      city: city.slug,
+      category: places.categoryAt(row.category_key).slug,
+      has_namesake: [...places.named(city, name)].some((place) => place.foldedName === folded),
+      created_at: isoTime(row.created_at),
+    };
+  });
+  return { ...page, items };
+}
+
+async function readPending({ tx }: Turn, id: string) {
+  const row = await tx
+    .selectFrom("suggestions")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!row) throw new Refusal(404, "not_found", "There is no such suggestion.");
+  if (row.status !== "pending") {
+    throw new Refusal(409, "already_decided", `This suggestion was already ${row.status}.`);
+  }
+  return row;
+}
+
+/** Marks the city's pending suggestions of these names as added, and pays each person once. */
+export async function acceptSuggestions(
+  { tx, now }: Turn,
+  venue: VenueRow,
+  names: readonly string[]
+): Promise<string[]> {
+  const folded = names.map(foldName);
+  const pending = await tx
+    .selectFrom("suggestions")
+    .select(["id", "name"])
+    .where("status", "=", "pending")
+    .where("city_key", "=", venue.city_key)
+    .execute();
+  const ids = pending.filter(({ name }) => folded.includes(foldName(name))).map(({ id }) => id);
+  if (ids.length === 0) return ids;
+
+  const paidBefore = await tx
+    .selectFrom("suggestions")
+    .select("user_key")
+    .where("venue_key", "=", venue.key)
+    .execute();
+  // The owners are read from the update itself, since a merge may have changed one meanwhile.
+  const owners = await tx
+    .updateTable("suggestions")
+    .set({ status: "added", venue_key: venue.key })
+    .where("id", "in", ids)
+    .returning("user_key")
+    .execute();
+  const unpaid = new Set(owners.map(({ user_key }) => user_key));
+  for (const { user_key } of paidBefore) unpaid.delete(user_key);
+  if (unpaid.size === 0) return ids;
+  for (const user of (await lockUsers(tx, [...unpaid])).values()) {
+    await addPoints(tx, user, USER_POINTS.suggestion);
+    await awardBadges(tx, user, { acceptedSuggestions: 1 }, now);
+  }
+  return ids;
+}
+
+/** If the venue has been listed on that spot since it was suggested, that one is credited. */
+export async function approveSuggestion(
+  desk: Desk,
+  id: string,
+  approval: Approval
+): Promise<VenueAnswer> {
+  const { ids } = await takeTurn(desk, async (turn) => {
+    const { name, city_key, category_key } = await readPending(turn, id);
+    const city = turn.directory.cityAt(city_key).slug;
+    const category = turn.directory.categoryAt(category_key).slug;
+    const content = contentOf(turn, { name, city, category, ...approval });
+    checkPosition(turn, content);
+    const twins = await findTwins(turn, content);
+    const listed = twins.find((twin) => twin.status === "active" && twin.city_key === city_key);
+    if (!listed && twins[0]) throw alreadyListed(twins[0]);
+    const venue = listed ?? (await insertVenue(turn, content));
+    return { ids: [venue.id, ...(await acceptSuggestions(turn, venue, [name, venue.name]))] };
+  });
+  return answerWithVenue(desk, ids[0]!);
+}
+
+export async function rejectSuggestion(desk: Desk, id: string): Promise<void> {
+  await takeTurn(desk, async (turn) => {
+    await readPending(turn, id);
+    await turn.tx
+      .updateTable("suggestions")
+      .set({ status: "rejected" })
+      .where("id", "=", id)
+      .execute();
+    return { ids: [id] };
+  });
+}

@@ -1,0 +1,111 @@
+import { REVIEW_ACTIONS } from "@pulse/domain/rules/review";
+import { DAY } from "@pulse/domain/rules/time";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { startWorld, times } from "../support";
+import {
+  flag,
+  items,
+  KONAK,
+  NEW_CATEGORY,
+  NEW_CITY,
+  NEW_VENUE,
+  startReview,
+  suggest,
+  upload,
+} from "./support";
+
+/** One of each write, in the order of `REVIEW_ACTIONS`. */
+async function doEverything(world, reviewer) {
+  const person = await world.linked({ email: "private@example.com" });
+  const [approved, rejected] = await times(2, (n) => suggest(person, `Secret place ${n}`));
+  const { id: flagId } = await flag(world, person);
+  const slugs = (await reviewer.get("/review/categories")).body.categories.map(({ slug }) => slug);
+  const create = { width: 9, height: 9, channels: 3, background: "red" };
+
+  await reviewer.post(`/review/suggestions/${approved.id}/approve`, KONAK);
+  await reviewer.post(`/review/suggestions/${rejected.id}/reject`);
+  const { venue } = (await reviewer.post("/review/venues", NEW_VENUE)).body;
+  const path = `/review/venues/${venue.id}`;
+  await reviewer.patch(path, { district: "Alsancak" });
+  await reviewer.post(`${path}/hide`);
+  await reviewer.post(`${path}/unhide`);
+  await reviewer.post("/review/venues/move", { venue_ids: [venue.id], category: "cafe" });
+  const photo = await upload(reviewer, venue, await sharp({ create }).jpeg().toBuffer());
+  await reviewer.delete(`${path}/photos`, { url: photo.body.venue.photo_urls[0] });
+  await reviewer.post("/review/categories", NEW_CATEGORY);
+  await reviewer.put("/review/categories/manti", NEW_CATEGORY);
+  await reviewer.put("/review/category-order", { slugs: ["manti", ...slugs] });
+  await reviewer.post("/review/categories/manti/retire", {});
+  await reviewer.post("/review/categories/manti/restore");
+  await reviewer.post("/review/cities", NEW_CITY);
+  await reviewer.put("/review/cities/bursa", NEW_CITY);
+  await reviewer.post("/review/cities/bursa/launch");
+  await reviewer.put("/review/curators", { email: person.email, display_name: "Private name" });
+  await reviewer.delete(`/review/curators/${person.id}`);
+  await reviewer.post(`/review/flags/${flagId}/uphold`);
+  await reviewer.post(`/review/flags/${flagId}/dismiss`);
+  await reviewer.post("/review/blocks", { user_ids: [person.id] });
+  await reviewer.delete(`/review/blocks/${person.id}`);
+  await reviewer.post(`${path}/release`);
+  return { person, venue };
+}
+
+const activity = (reviewer) => items(reviewer, "/review/activity", { limit: 100 });
+
+test("every write under /review is logged once, with ids and no personal data", async () => {
+  const { world, reviewer } = await startReview();
+  const { person, venue } = await doEverything(world, reviewer);
+
+  const entries = await activity(reviewer);
+  expect(entries.map(({ action }) => action).toReversed()).toEqual(REVIEW_ACTIONS);
+  expect(entries.slice(0, 2)).toMatchObject([
+    { reviewer_id: reviewer.id, user_id: null, subjects: [{ id: venue.id, name: venue.name }] },
+    { reviewer_id: reviewer.id, user_id: person.id, subjects: [] },
+  ]);
+  expect(JSON.stringify(await world.rows("activity_log"))).not.toMatch(/@|private|secret/i);
+
+  const paths = Object.entries((await world.nobody.get("/openapi.json")).body.paths);
+  const writes = paths
+    .filter(([path]) => path.startsWith("/review/"))
+    .flatMap(([, methods]) => Object.keys(methods).filter((method) => method !== "get"));
+  expect(writes).toHaveLength(REVIEW_ACTIONS.length);
+});
+
+test("entries outlive the people in them, without a trace of who they were", async () => {
+  const { world, reviewer } = await startReview();
+  const { person } = await doEverything(world, reviewer);
+  await person.delete("/me");
+  await reviewer.delete("/me");
+
+  const rows = await world.rows("activity_log");
+  expect(rows.map((row) => [row.reviewer_key, row.user_key])).toEqual(
+    REVIEW_ACTIONS.map(() => [null, null])
+  );
+  expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${person.id}|${reviewer.id}`));
+});
+
+test("a refused write leaves no entry, and a write that cannot be logged does not happen", async () => {
+  const { world, reviewer } = await startReview();
+  await reviewer.post("/review/venues", { ...NEW_VENUE, city: "ankara" });
+  expect(await activity(reviewer)).toEqual([]);
+
+  await world.db.write((tx) => tx.schema.dropTable("activity_log").execute());
+  expect((await reviewer.post("/review/venues", NEW_VENUE)).status).toBe(500);
+  expect(await world.rows("venues")).toEqual([]);
+});
+
+test("screen counts add up the days asked for", async () => {
+  const world = await startWorld();
+  const view = (screen) => world.nobody.post("/events", { screen, session_id: "one" });
+  await times(2, () => view("Top10"));
+  world.clock.advance(DAY);
+  await view("Top10");
+  await view("Discover");
+  const reviewer = await world.reviewer();
+  const counts = async (days) =>
+    (await reviewer.get("/review/screen-counts", { days })).body.screens.map(Object.values);
+
+  expect((await counts(2)).join(" ")).toBe("Top10,3 Discover,1");
+  expect((await counts(1)).join(" ")).toBe("Discover,1 Top10,1");
+});
