@@ -18,11 +18,12 @@ const INTEGRATIONS = [
 
 const BUNDLE = /[\w.-]+\.(js|jsbundle|bundle)$/;
 
-/** A frame outside the app's bundles holds a page's URL, or is a line of the message misread. */
+/** What names no line of a bundle holds a page's URL, or is a line of the message misread. */
 function bareFrames(frames: StackFrame[] = []): StackFrame[] {
   return frames.flatMap(({ filename = "", function: name, lineno, colno, in_app }) => {
     const bundle = BUNDLE.exec(filename)?.[0];
-    return bundle ? [{ filename: `app:///${bundle}`, function: name, lineno, colno, in_app }] : [];
+    if (!bundle || lineno === undefined) return [];
+    return { filename: `app:///${bundle}`, function: name, lineno, colno, in_app };
   });
 }
 

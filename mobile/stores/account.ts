@@ -1,6 +1,7 @@
 import { deleteMe, requestMerge, revokeSession, signInByCode, verifyCode } from "@/api/accounts";
 import { reasonOf, type Failure, type Result } from "@/api/client";
 import { fetchProfile } from "@/api/me";
+import { useLists } from "./lists";
 import { notify } from "./notices";
 import {
   adoptSession,
@@ -40,10 +41,14 @@ export async function enterCode(email: string, code: string): Promise<Result<Cod
   return { ok: true, data: { status: "linked" } };
 }
 
+/** Sends all that waits on the device. Resolves to how many votes and list edits still do. */
+export async function sendUnsent(): Promise<number> {
+  return (await flushOutbox()) + useLists.getState().unsent;
+}
+
 // Each of these resolves to its failure, or to null. After a failure the device is as it was.
 
 export async function mergeIntoAccount(mergeToken: string): Promise<Failure | null> {
-  await flushOutbox();
   const result = await mergeSession(() => requestMerge(mergeToken));
   return result.ok ? null : result.failure;
 }

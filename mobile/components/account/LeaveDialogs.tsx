@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { deleteMyData, signOut } from "@/stores/account";
-import { flushOutbox } from "@/stores/session";
+import { deleteMyData, sendUnsent, signOut } from "@/stores/account";
 import { useAttempt } from "./useAttempt";
 import { useFailureText } from "./useFailureText";
 
@@ -17,7 +16,7 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
   const { isBusy, failure, attempt } = useAttempt();
   const [unsent, setUnsent] = useState(0);
   const leave = async () => {
-    const waiting = await flushOutbox();
+    const waiting = await sendUnsent();
     setUnsent(waiting);
     return waiting > unsent ? null : signOut();
   };

@@ -1,10 +1,12 @@
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { useTranslation } from "react-i18next";
+import { reasonOf } from "@/api/client";
 import { lookOf } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
+import { LeaveGuard } from "@/components/curators/LeaveGuard";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { useLanguage } from "@/i18n";
@@ -23,6 +25,7 @@ export function SuggestionForm({ onSent }: { onSent: () => void }) {
   const { fields, isSending, failure, submit } = useSuggestionForm(onSent);
   const { name, city, category } = fields;
   const { value, onChange, onBlur, ref } = name.field;
+  const isListed = failure !== null && reasonOf(failure) === "already_listed";
   const errorOf = ({ fieldState: { error } }: (typeof fields)[keyof typeof fields]) =>
     error?.message && t(error.message, TEXT_LENGTHS.venueName);
 
@@ -65,6 +68,7 @@ export function SuggestionForm({ onSent }: { onSent: () => void }) {
         error={errorOf(category)}
         onChange={category.field.onChange}
       />
+      <LeaveGuard hasChanges={value.trim() !== "" && !isListed} />
     </Screen>
   );
 }
