@@ -1,0 +1,40 @@
+import { useSyncExternalStore, type ComponentType } from "react";
+import type { IconName } from "@/components/common/Icon";
+import { CategoriesPage } from "./CategoriesPage";
+import { CitiesPage } from "./CitiesPage";
+import { CuratorsPage } from "./CuratorsPage";
+import { BlockedPage, FlagsPage, HoldsPage, WatchListPage } from "./fraudPages";
+import { ActivityPage, ScreensPage } from "./recordPages";
+import { SuggestionsPage } from "./SuggestionsPage";
+import { VenuesPage } from "./VenuesPage";
+
+export interface AdminPage {
+  /** Its place after the # in the address, and in the strings. */
+  name: string;
+  icon: IconName;
+  Content: ComponentType;
+}
+
+export const PAGES: AdminPage[] = [
+  { name: "suggestions", icon: "bulb-outline", Content: SuggestionsPage },
+  { name: "venues", icon: "restaurant-outline", Content: VenuesPage },
+  { name: "categories", icon: "grid-outline", Content: CategoriesPage },
+  { name: "cities", icon: "map-outline", Content: CitiesPage },
+  { name: "curators", icon: "ribbon-outline", Content: CuratorsPage },
+  { name: "flags", icon: "flag-outline", Content: FlagsPage },
+  { name: "watch", icon: "eye-outline", Content: WatchListPage },
+  { name: "holds", icon: "pause-circle-outline", Content: HoldsPage },
+  { name: "blocked", icon: "ban-outline", Content: BlockedPage },
+  { name: "screens", icon: "bar-chart-outline", Content: ScreensPage },
+  { name: "activity", icon: "time-outline", Content: ActivityPage },
+];
+
+function onHashChange(listener: () => void): () => void {
+  window.addEventListener("hashchange", listener);
+  return () => window.removeEventListener("hashchange", listener);
+}
+
+export function useCurrentPage(): AdminPage {
+  const hash = useSyncExternalStore(onHashChange, () => location.hash);
+  return PAGES.find(({ name }) => hash === `#${name}`) ?? PAGES[0]!;
+}

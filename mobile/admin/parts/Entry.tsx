@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/common/Text";
+import { useStyles } from "./parts.styles";
+
+interface EntryProps {
+  title: string;
+  /** One line each. */
+  details?: (string | null | false)[];
+  leading?: ReactNode;
+  tag?: ReactNode;
+  /** Beside the text, or under it in a narrow window. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A row of a list. As a named group, it tells a screen reader what its buttons act on. */
+export function Entry({ title, details = [], leading, tag, actions, children }: EntryProps) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={title} style={styles.entry}>
+      <View style={styles.line}>
+        <View style={[styles.lead, styles.grow]}>
+          {leading}
+          <View style={styles.texts}>
+            <View style={styles.line}>
+              <Text variant="strong" style={styles.actions}>
+                {title}
+              </Text>
+              {tag}
+            </View>
+            {details.filter(Boolean).map((detail, index) => (
+              <Text key={index} variant="caption" tone="muted" selectable>
+                {detail}
+              </Text>
+            ))}
+          </View>
+        </View>
+        {actions ? <View style={[styles.line, styles.actions]}>{actions}</View> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
