@@ -7,12 +7,16 @@ import { Row } from "@/components/common/Row";
 import { SectionTitle } from "@/components/common/SectionTitle";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { setLanguage, usePreferences } from "@/stores/preferences";
+import { useSession } from "@/stores/session";
 
 export function Settings({ isLinked }: { isLinked: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = usePreferences((preferences) => preferences.language);
   const [dialog, setDialog] = useState<"signOut" | "delete" | null>(null);
+  // The question after a 401 takes over, and may end in another account.
+  const hasEnded = useSession(({ status }) => status === "expired");
+  if (hasEnded && dialog) setDialog(null);
   return (
     <>
       <SectionTitle>{t("profile.language")}</SectionTitle>

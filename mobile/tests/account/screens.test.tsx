@@ -22,6 +22,7 @@ async function showProfile(fields, suggestions = []) {
   server.routes["GET /suggestions"] = () => ({ suggestions });
   await act(async () => setProfile(profile));
   await show(<ProfileScreen />);
+  return server;
 }
 
 async function showEmail(mode) {
@@ -71,6 +72,16 @@ describe("Profile", () => {
       expect(screen.getByText(words)).toBeTruthy();
     }
     expect(screen.queryByText("Link e-mail")).toBeNull();
+  });
+
+  test("claims no deletion after a 401, and makes way for the question", async () => {
+    const server = await showProfile({ points: 7 });
+    server.user.token = "replaced";
+    fireEvent.press(screen.getByText("Delete my data"));
+    fireEvent.press(screen.getByText("Delete everything"));
+    await settle();
+    expect(useSession.getState()).toMatchObject({ status: "expired", profile: { points: 7 } });
+    expect(screen.queryByText("Delete everything")).toBeNull();
   });
 });
 
