@@ -8,6 +8,6 @@ export const recomputeCommand = databaseCommand("recompute")
   .action((options: DatabaseOptions & { replacing?: number }) =>
     withContext(options, async (ctx) => {
       const outcome = await runUpkeep(ctx, options.replacing);
-      console.log(outcome === "skipped" ? "Already recomputed." : `Recomputed ${outcome} scores.`);
+      console.log(outcome === "skipped" ? "Already recomputed." : "Recomputed.");
     })
   );

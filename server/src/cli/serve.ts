@@ -38,6 +38,7 @@ async function serve(ctx: Context): Promise<void> {
     // A kept-alive connection that was busy at the signal would hold the process for another minute.
     setInterval(() => app.server.closeIdleConnections(), 50).unref();
     await app.close();
+    await ctx.guide.loaded();
   } finally {
     stopping.abort();
     await schedule.ended;

@@ -1,7 +1,16 @@
-export function chunked<T>(items: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size)
-  );
+/** Reads `items` only as far as each chunk needs. */
+export function* inChunks<T>(items: Iterable<T>, size: number): Generator<T[]> {
+  let chunk: T[] = [];
+  for (const item of items) {
+    if (chunk.push(item) < size) continue;
+    yield chunk;
+    chunk = [];
+  }
+  if (chunk.length > 0) yield chunk;
+}
+
+export function chunked<T>(items: Iterable<T>, size: number): T[][] {
+  return [...inChunks(items, size)];
 }
 
 /** `Map.groupBy`, which Node 20 lacks. */

@@ -4,7 +4,7 @@ import { recompute } from "../services/recompute";
 import { prune } from "./prune";
 
 /** What `pulse recompute` does, whether an operator or the schedule starts it. */
-export async function runUpkeep(ctx: Context, unlessPast?: number): Promise<number | "skipped"> {
+export async function runUpkeep(ctx: Context, unlessPast?: number): Promise<"done" | "skipped"> {
   const outcome = await recompute(ctx, {
     unlessPast,
     prepare: ctx.isSample ? (now) => redateSample(ctx.db, now) : undefined,

@@ -48,9 +48,21 @@ export async function describeVenue(
 ): Promise<VenueDetail> {
   const guide = await ctx.guide.current();
   const place = guide.places.listedVenue(id);
+  const { generation, computedAt, all_time } = guide.scores;
+  const rows = await ctx.db.read
+    .selectFrom("pulse_scores")
+    .select(["view", "score", "distinct_voters", "parts"])
+    .where("generation", "=", generation)
+    .where("venue_key", "=", place.key)
+    .execute();
+  // Two recomputes in quick succession have removed the generation that this server still held.
+  if (rows.length === 0 && all_time.get(place.key) && (await ctx.guide.settled()) !== guide) {
+    return describeVenue(ctx, caller, id);
+  }
+
   const venue = guide.present(place);
   const pulseIn = (view: View): ViewPulse => {
-    const row = guide.scores[view].get(place.key);
+    const row = rows.find((candidate) => candidate.view === view);
     return {
       score: row?.score ?? 0,
       rank: venue.ranks[view],
@@ -66,7 +78,6 @@ export async function describeVenue(
       .where("user_key", "=", caller.key)
       .where("venue_key", "=", place.key)
       .executeTakeFirst());
-  const { computedAt } = guide.scores;
   return {
     ...venue,
     my_vote: vote?.kind ?? null,

@@ -65,7 +65,7 @@ test("a recompute killed while it holds the lock harms nothing and blocks nobody
   await vi.waitUntil(() => anyScore.executeTakeFirst(), { ...PATIENTLY, interval: 1 });
   doomed.child.kill("SIGKILL");
 
-  expect((await runPulse(["recompute"], world.env)).stdout).toBe("Recomputed 12000 scores.\n");
+  expect((await runPulse(["recompute"], world.env)).stdout).toBe("Recomputed.\n");
   const [{ generation }] = await world.rows("meta");
   const scores = await world.rows("pulse_scores");
   expect(scores.filter((score) => score.generation === generation)).toHaveLength(12000);

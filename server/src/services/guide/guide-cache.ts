@@ -47,6 +47,11 @@ export class GuideCache {
     return this.guide;
   }
 
+  /** Waits for a ranking that is loading behind the requests, before the database is closed. */
+  async loaded(): Promise<void> {
+    await this.loadingScores;
+  }
+
   private readonly check = batched(async (callers: readonly true[]) => {
     const { rows } = await this.db.read.executeQuery(this.versions);
     const { catalogue_revision, generation } = rows[0]!;

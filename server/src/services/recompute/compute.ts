@@ -1,10 +1,11 @@
-import { PulseTally, VIEWS, type View } from "@pulse/domain/rules/pulse";
+import { PulseTally, VIEWS } from "@pulse/domain/rules/pulse";
 import { nextHistory, rankVenues } from "@pulse/domain/rules/ranking";
 import { isApproval } from "@pulse/domain/rules/votes";
 import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
+import type { Tables } from "../../infrastructure/database/tables";
 import { boardName } from "../guide/places";
-import { historyOf, rankedRow, readScores, type ScoreRow, type Scores } from "../guide/scores";
+import { historyOf, rankedRow, readScores, type Scores } from "../guide/scores";
 import { hasStaleWeights } from "./reweigh";
 import { everyonesSignals } from "./signals";
 
@@ -13,7 +14,8 @@ export interface Computation {
   follows: number;
   /** How many requests for a recompute had been made when it read the signals. */
   serves: number;
-  rows: ScoreRow[];
+  /** In the order of the table's key, and made as they are read. */
+  rows: Iterable<Tables["pulse_scores"]>;
   staleUsers: number[];
 }
 
@@ -47,37 +49,52 @@ function readVenues(tx: Queries) {
 type VenueRow = Awaited<ReturnType<typeof readVenues>>[number];
 type Tallied = Awaited<ReturnType<typeof tallySignals>>;
 
-function scoreBoard(venues: VenueRow[], view: View, tallied: Tallied, last: Scores, now: number) {
-  const scored = venues.flatMap((venue) => {
-    const score = tallied.tally.scoreOf(venue.key, view);
-    return score ? [{ venue, id: venue.id, createdAt: venue.created_at, ...score }] : [];
+/** For each of `VIEWS`, the ranks by venue key; 0 is no rank. */
+function rankAll(venues: VenueRow[], tally: PulseTally, highestVenue: number): Uint32Array[] {
+  const active = venues.filter((venue) => venue.status === "active");
+  const boards = [...groupBy(active, boardName).values()];
+  return VIEWS.map((view) => {
+    const ranks = new Uint32Array(highestVenue + 1);
+    for (const board of boards) {
+      const candidates = board.map(({ key, id, created_at }) => {
+        const { score = 0, distinctVoters = 0 } = tally.scoreOf(key, view) ?? {};
+        return { key, id, createdAt: created_at, score, distinctVoters };
+      });
+      rankVenues(candidates).forEach(({ key }, index) => (ranks[key] = index + 1));
+    }
+    return ranks;
   });
-  const ranked = rankVenues(scored.filter(({ venue }) => venue.status === "active"));
-  const ranks = new Map(ranked.map((candidate, index) => [candidate, index + 1]));
-  return scored.map((candidate): ScoreRow => {
-    const { venue } = candidate;
-    const rank = ranks.get(candidate);
-    const before = rankedRow(last, view, venue);
-    const history = rank === undefined ? null : nextHistory(before && historyOf(before), rank, now);
-    return {
-      generation: last.generation + 1,
-      venue_key: venue.key,
-      view,
-      city_key: venue.city_key,
-      category_key: venue.category_key,
-      score: candidate.score,
-      rank: rank ?? null,
-      prev_rank: before?.rank ?? null,
-      distinct_voters: candidate.distinctVoters,
-      parts: JSON.stringify(candidate.parts),
-      largest_share: candidate.largestShare,
-      entered_at: history?.enteredAt ?? 0,
-      moved_by: history?.movedBy ?? 0,
-      moved_at: history?.movedAt ?? 0,
-      dealt_votes: tallied.dealtVotes[venue.key]!,
-      dealt_likes: tallied.dealtLikes[venue.key]!,
-    };
-  });
+}
+
+function* scoreRows(venues: VenueRow[], tallied: Tallied, last: Scores, now: number) {
+  const ranks = rankAll(venues, tallied.tally, venues.at(-1)?.key ?? 0);
+  for (const venue of venues) {
+    for (const [index, view] of VIEWS.entries()) {
+      const scored = tallied.tally.scoreOf(venue.key, view);
+      if (!scored) continue;
+      const rank = ranks[index]![venue.key] || null;
+      const before = rankedRow(last, view, venue);
+      const history = rank === null ? null : nextHistory(before && historyOf(before), rank, now);
+      yield {
+        generation: last.generation + 1,
+        venue_key: venue.key,
+        view,
+        city_key: venue.city_key,
+        category_key: venue.category_key,
+        score: scored.score,
+        rank,
+        prev_rank: before?.rank ?? null,
+        distinct_voters: scored.distinctVoters,
+        parts: JSON.stringify(scored.parts),
+        largest_share: scored.largestShare,
+        entered_at: history?.enteredAt ?? 0,
+        moved_by: history?.movedBy ?? 0,
+        moved_at: history?.movedAt ?? 0,
+        dealt_votes: tallied.dealtVotes[venue.key]!,
+        dealt_likes: tallied.dealtLikes[venue.key]!,
+      };
+    }
+  }
 }
 
 /** Scores and ranks every venue from one snapshot. It reads signals and venues, and no curator data. */
@@ -86,9 +103,7 @@ export async function computeScores(tx: Queries, now: number): Promise<Computati
   const last = await readScores(tx);
   const venues = await readVenues(tx);
   const tallied = await tallySignals(tx, venues.at(-1)?.key ?? 0, now);
-  const rows = [...groupBy(venues, boardName).values()]
-    .flatMap((board) => VIEWS.flatMap((view) => scoreBoard(board, view, tallied, last, now)))
-    .sort((a, b) => a.venue_key - b.venue_key);
+  const rows = scoreRows(venues, tallied, last, now);
   const { staleUsers } = tallied;
   return { follows: last.generation, serves: meta.recomputes_asked, rows, staleUsers };
 }

@@ -1,23 +1,20 @@
-import { chunked } from "../../infrastructure/collections";
+import { chunked, inChunks } from "../../infrastructure/collections";
+import { bulkInserter } from "../../infrastructure/database/bulk";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import { writeInTurns } from "../../infrastructure/database/turns";
 import type { Context } from "../context";
+import { highestScoredVenue } from "../guide/scores";
 import { computeScores, type Computation } from "./compute";
 import { reweigh } from "./reweigh";
 
-const SCORES_PER_TURN = 500;
+const SCORES_PER_TURN = 1000;
 const VENUES_PER_SWEEP = 1000;
 const USERS_PER_TURN = 20;
 
 /** Removes every generation but the published one: the last run's, or a killed run's. */
 async function sweep(db: Database, published: number): Promise<void> {
   for (const generation of [published - 1, published + 1]) {
-    const { last } = await db.read
-      .selectFrom("pulse_scores")
-      .select((eb) => eb.fn.max<number | null>("venue_key").as("last"))
-      .where("generation", "=", generation)
-      .executeTakeFirstOrThrow();
-    const turns = Math.ceil((last ?? 0) / VENUES_PER_SWEEP);
+    const turns = Math.ceil((await highestScoredVenue(db.read, generation)) / VENUES_PER_SWEEP);
     const limits = Array.from({ length: turns }, (_, turn) => (turn + 1) * VENUES_PER_SWEEP);
     await writeInTurns(db, limits, (tx, limit) =>
       tx
@@ -33,9 +30,7 @@ async function sweep(db: Database, published: number): Promise<void> {
 async function publish(db: Database, computation: Computation, now: number): Promise<void> {
   const { follows, serves, rows } = computation;
   await sweep(db, follows);
-  await writeInTurns(db, chunked(rows, SCORES_PER_TURN), (tx, chunk) =>
-    tx.insertInto("pulse_scores").values(chunk).execute()
-  );
+  await writeInTurns(db, inChunks(rows, SCORES_PER_TURN), bulkInserter("pulse_scores"));
   await db.write((tx) =>
     tx
       .updateTable("meta")
@@ -52,11 +47,11 @@ export interface RecomputeOptions {
   prepare?: (now: number) => Promise<void>;
 }
 
-/** Waits for any run that is under way, in whatever process. Returns how many scores it stored. */
+/** Waits for any run that is under way, in whatever process. */
 export function recompute(
   { db, clock }: Pick<Context, "db" | "clock">,
   { unlessPast, prepare }: RecomputeOptions = {}
-): Promise<number | "skipped"> {
+): Promise<"done" | "skipped"> {
   return db.exclusively("recompute", async () => {
     if (unlessPast !== undefined && (await readRecomputeState(db)).generation > unlessPast) {
       return "skipped";
@@ -68,7 +63,7 @@ export function recompute(
       reweigh(tx, keys, now)
     );
     await publish(db, computation, now);
-    return computation.rows.length;
+    return "done";
   });
 }
 

@@ -23,17 +23,21 @@ export async function reweigh(
   const locked = [...(await lockUsers(tx, userKeys)).values()];
   if (locked.length === 0) return;
   const votes: { user_key: number; venue_key: number; weight: number }[] = [];
-  const duels: { user_key: number; id: string; weight: number }[] = [];
+  const duels: { user_key: number; standing: number; weight: number }[] = [];
   for (const user of await readSignals(tx, locked)) {
     const applied = weighEvents(user, now, () => {});
     user.votes.forEach((vote, index) => {
       const weight = applied.votes[index]!;
       if (weight !== vote.weight) votes.push({ user_key: user.key, venue_key: vote.venue, weight });
     });
+    // All of a user's duels of one standing weigh the same.
+    const duelWeights = new Map<number, number>();
     user.duels.forEach((duel, index) => {
       const weight = applied.duels[index]!;
-      if (weight !== duel.weight) duels.push({ user_key: user.key, id: duel.id, weight });
+      if (weight !== duel.weight) duelWeights.set(duel.standing, weight);
     });
+    for (const [standing, weight] of duelWeights)
+      duels.push({ user_key: user.key, standing, weight });
   }
 
   for (const rows of chunked(votes, ROWS_PER_STATEMENT)) {
@@ -48,10 +52,10 @@ export async function reweigh(
   for (const rows of chunked(duels, ROWS_PER_STATEMENT)) {
     await tx
       .updateTable("duels")
-      .from(given({ user_key: "bigint", id: "text", weight: "double precision" }, rows))
+      .from(given({ user_key: "bigint", standing: "bigint", weight: "double precision" }, rows))
       .set((eb) => ({ weight: eb.ref("given.weight") }))
       .whereRef("duels.user_key", "=", "given.user_key")
-      .whereRef("duels.id", "=", "given.id")
+      .whereRef("duels.standing", "=", "given.standing")
       .execute();
   }
 }
