@@ -2,10 +2,9 @@
 // Only a package needs the build, and only a checkout needs the commit hook.
 import { execSync } from "node:child_process";
 
-const { INIT_CWD, npm_command } = process.env;
-const isPacking = npm_command === "pack" || !INIT_CWD?.startsWith(process.cwd());
+const isPacking = "npm_package_resolved" in process.env;
 
-execSync(isPacking ? "node scripts/install.js && node scripts/build-if-stale.js" : "npx husky", {
+execSync(isPacking ? "node scripts/install.js && node scripts/build-if-stale.js" : "husky", {
   // Standard output is npm's own, for the name of the package that it wrote.
   stdio: ["ignore", process.stderr, process.stderr],
 });

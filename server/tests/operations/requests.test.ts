@@ -88,7 +88,7 @@ test("answers carry security headers and the server's time, and logs no token or
   const { headers } = await me.get("/venues/search", { city: "izmir", q: "secret place" });
   expect(headers).toMatchObject({
     "x-content-type-options": "nosniff",
-    "content-security-policy": expect.stringContaining("script-src 'self'"),
+    "content-security-policy": expect.stringContaining("default-src 'none'"),
     date: new Date(world.clock.now()).toUTCString(),
   });
   expect(JSON.parse(world.logs.at(-1))).toMatchObject({ route: "/venues/search", status: 200 });
@@ -105,7 +105,9 @@ test("the web app is served under /app/, and nothing beside it", async () => {
   writeFileSync(join(env.PULSE_DATA_DIR, "private.txt"), "private");
   const { nobody } = await startWorld({ webDir });
   expect((await nobody.get("/")).headers.location).toBe("/app/");
-  expect((await nobody.get("/app/venue/42")).body).toBe("<p>app</p>");
+  const page = await nobody.get("/app/venue/42");
+  expect(page.body).toBe("<p>app</p>");
+  expect(page.headers["content-security-policy"]).toContain("script-src 'self'");
   for (const path of ["/app/missing.js", "/app/..%2fprivate.txt"]) {
     expect([403, 404]).toContain((await nobody.get(path)).status);
   }
