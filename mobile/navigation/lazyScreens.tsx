@@ -22,12 +22,12 @@ function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Prop
   });
 }
 
-export const ListScreen = lazyScreen(async () => (await import("@/screens/ListScreen")).ListScreen);
+export const ListScreen = lazyScreen(async () => (await import("./sortableScreens")).ListScreen);
 export const SavedMapScreen = lazyScreen(
   async () => (await import("@/screens/SavedMapScreen")).SavedMapScreen
 );
 export const CuratorEditorScreen = lazyScreen(
-  async () => (await import("@/screens/CuratorEditorScreen")).CuratorEditorScreen
+  async () => (await import("./sortableScreens")).CuratorEditorScreen
 );
 export const SuggestScreen = lazyScreen(
   async () => (await import("@/screens/SuggestScreen")).SuggestScreen

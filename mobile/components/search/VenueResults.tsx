@@ -40,11 +40,7 @@ export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps
       <SectionTitle>{t("search.venues")}</SectionTitle>
       <Card rows>
         {venues.map((venue) => (
-          <VenueRow
-            key={venue.id}
-            venue={venue}
-            trailing={<RankTag compact ranks={venue.ranks} />}
-          />
+          <VenueRow key={venue.id} venue={venue} trailing={<RankTag ranks={venue.ranks} />} />
         ))}
       </Card>
       {hasMore && (

@@ -5,14 +5,13 @@ import { Tag } from "@/components/common/Tag";
 
 const ICONS = { trend: "trending-up", all_time: "trophy" } as const;
 
-/** "#2 All Time", or nothing for a venue in neither Top 10. `compact` shows the view as an icon. */
-export function RankTag({ ranks, compact = false }: { ranks: Ranks; compact?: boolean }) {
+/** "#2" with an icon for its view, or nothing for a venue that is in neither Top 10. */
+export function RankTag({ ranks }: { ranks: Ranks }) {
   const { t } = useTranslation();
   const headline = headlineRank(ranks);
   if (!headline) return null;
   const { rank, view } = headline;
   const label = t("common.rankInView", { rank, view: t(`common.view.${view}`) });
-  if (!compact) return <Tag tone="primary" label={label} />;
   return (
     <View accessible role="img" aria-label={label}>
       <Tag tone="primary" icon={ICONS[view]} label={`#${rank}`} />

@@ -3,27 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { OfflineState } from "@/components/common/EmptyState";
-import { onDemand } from "@/components/common/onDemand";
-import { Sheet } from "@/components/common/Sheet";
-import type { SaveToListSheetProps } from "@/components/saved/SaveToListSheet";
-import { i18n } from "@/i18n";
+import { SaveToListSheet } from "@/components/saved/SaveToListSheet";
 import { openRoute } from "@/services/mapApp";
 import { checkIn, type CheckInProblem } from "@/stores/checkIn";
 import { notify } from "@/stores/notices";
 import { CheckInNotice } from "./CheckInNotice";
 import { useStyles } from "./VenueActions.styles";
-
-const SaveToListSheet = onDemand<SaveToListSheetProps>(
-  async () => (await import("@/components/saved/SaveToListSheet")).SaveToListSheet,
-  {
-    failed: (retry, { visible, onClose }) => (
-      <Sheet visible={visible} title={i18n.t("venue.saveToList")} onClose={onClose}>
-        <OfflineState onRetry={retry} />
-      </Sheet>
-    ),
-  }
-);
 
 export function VenueActions({ venue }: { venue: Venue }) {
   const styles = useStyles();
