@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { pressedLook, space } from "@/theme/tokens";
 
@@ -13,8 +13,19 @@ interface CheckableProps {
 
 /** Makes a whole row one checkbox. */
 export function Checkable({ label, isChecked, onToggle, children }: CheckableProps) {
+  // In a browser, `Pressable` answers the space bar only as a button.
+  const spaceBar = Platform.select<object>({
+    web: {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== " ") return;
+        event.preventDefault();
+        onToggle();
+      },
+    },
+  });
   return (
     <Pressable
+      {...spaceBar}
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useCity } from "@/components/city/useCity";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Text } from "@/components/common/Text";
@@ -38,9 +39,12 @@ export function OwnList({ list }: { list: List }) {
   );
   const above = (
     <>
-      <Text variant="caption" tone="muted">
-        {listSummary(t, list)}
-      </Text>
+      <View>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text tone="muted">{listSummary(t, list)}</Text>
+      </View>
       <UnsentNote />
       {venues.length === 0 && (
         <EmptyState
@@ -56,7 +60,7 @@ export function OwnList({ list }: { list: List }) {
       testID="list-screen"
       scroll={false}
       padded={false}
-      header={<BackHeader title={title} actions={actions} />}
+      header={<BackHeader actions={actions} />}
       footer={footer}
     >
       <SortableVenues

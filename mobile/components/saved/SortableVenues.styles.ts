@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { space, TOUCH_TARGET } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
-    cursor: "pointer",
+    ...Platform.select<object>({ web: { cursor: "grab", touchAction: "none" } }),
   },
 });

@@ -71,7 +71,9 @@ export function SortableVenues({ venues, onReorder, onRemove, above, below }: So
           rowGap={space.sm}
           scrollableRef={scrollView}
           customHandle
+          // A handle is only ever for dragging, so no movement on it is too quick.
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           overDrag="vertical"
           activeItemScale={1.02}

@@ -1,0 +1,111 @@
+import { cutOffApi, expect, launch, openTab, test } from "./support";
+import { seriousViolations } from "./support/accessibility";
+import { addVenues, BURGERS, drag, press } from "./support/lists";
+
+async function openEditor(page, world) {
+  const me = await launch(page, world);
+  const email = "ege@example.com";
+  const curator = { role: "curator", display_name: "Ege Sofrası", is_anonymous: 0, email };
+  const { user_id } = await me.me();
+  await world.db.write((tx) =>
+    tx.updateTable("profiles").set(curator).where("user_id", "=", user_id).execute()
+  );
+  await openTab(page, "Profile");
+  await press(page, "Curator editor");
+  await press(page, "New list");
+  await page.getByLabel("List title").fill("Burgers by the sea");
+  return me;
+}
+
+const published = (world) => async () =>
+  (await world.nobody.get("/curator-lists", { city: "izmir" })).body.lists;
+
+test(
+  "acceptance 8: Curator lists do not change rank",
+  { tag: "@smoke" },
+  async ({ page, world }) => {
+    const [first, second] = await world.addVenues(BURGERS);
+    await world.addVotes(first, 6);
+    await world.addVotes(second, 5);
+    await world.recompute();
+    const standing = async () =>
+      (await world.nobody.get(`/venues/${second.id}`)).body.pulse.all_time;
+    const before = await standing();
+    expect(before).toMatchObject({ rank: 2, score: 5 });
+
+    await openEditor(page, world);
+    await page.getByLabel("Intro").fill("Two stops along the Kordon.");
+    await addVenues(page, ["Liman Burger", "Köz Burger"]);
+    await drag(page, "Köz Burger", "Liman Burger");
+    await press(page, "Publish");
+    await expect(page.getByText("Your list is published.")).toBeVisible();
+    await world.recompute();
+    expect(await standing()).toEqual(before);
+
+    await page.goto("/app/curators");
+    const card = page.getByRole("button", { name: /Burgers by the sea/ });
+    await expect(card).toHaveAccessibleName(
+      /Ege Sofrası Verified curator Burgers by the sea.*2 venues/
+    );
+    await card.click();
+    await expect(page.getByTestId("picked-venue")).toHaveText([
+      /Köz Burger.*Community: #2 All Time/,
+      /Liman Burger.*Community: not ranked yet/,
+    ]);
+    expect(await seriousViolations(page)).toEqual([]);
+  }
+);
+
+test("a draft is reopened, published and unpublished", async ({ page, world }) => {
+  await world.addVenues(BURGERS);
+  await openEditor(page, world);
+  await press(page, "Publish");
+  await expect(page.getByRole("alert")).toHaveText("Add at least one listed venue to publish.");
+  await addVenues(page, ["Vapur Burger"]);
+  await press(page, "Save draft");
+  await expect(page.getByText("Saved as a draft.")).toBeVisible();
+  expect(await published(world)()).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
+
+  await press(page, "Back");
+  await page.getByRole("button", { name: /Burgers by the sea.*Draft/ }).click();
+  await press(page, "Publish");
+  await expect.poll(published(world)).toMatchObject([{ venue_count: 1 }]);
+  await press(page, "Unpublish");
+  await expect.poll(published(world)).toEqual([]);
+});
+
+test("the editor loses nothing to a bad intro, a lost connection or Back", async ({
+  page,
+  world,
+}) => {
+  const me = await openEditor(page, world);
+  await page.getByLabel("Intro").fill("ş".repeat(301));
+  await press(page, "Save draft");
+  await expect(page.getByRole("alert")).toHaveText("Use at most 300 characters.");
+  await page.getByLabel("Intro").fill("ş".repeat(300));
+  const reconnect = await cutOffApi(page);
+  await press(page, "Save draft");
+  await expect(page.getByRole("alert")).toContainText("this was not saved");
+  await press(page, "Back");
+  await press(page, "Keep editing");
+  await page.goBack();
+  await press(page, "Keep editing");
+
+  await reconnect();
+  await press(page, "Save draft");
+  const own = async () => (await me.get("/me/curator-lists")).body.lists;
+  await expect.poll(own).toMatchObject([{ title: "Burgers by the sea", intro: "ş".repeat(300) }]);
+  await page.getByLabel("List title").fill("Second thoughts");
+  await press(page, "Back");
+  await press(page, "Discard");
+  await expect(page.getByRole("button", { name: /Burgers by the sea/ })).toBeVisible();
+});
+
+test("a visitor finds an empty tab, and no way into the editor", async ({ page, world }) => {
+  await launch(page, world);
+  await openTab(page, "Curators");
+  await expect(page.getByText("No curator lists in İzmir yet")).toBeVisible();
+  await page.goto("/app/curator-editor");
+  await expect(page.getByText("Only curators can write these lists")).toBeVisible();
+});

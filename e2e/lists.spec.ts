@@ -1,0 +1,180 @@
+import { cutOffApi, expect, launch, openTab, test } from "./support";
+import { seriousViolations } from "./support/accessibility";
+import {
+  addVenues,
+  BURGERS,
+  button,
+  createList,
+  drag,
+  handleOf,
+  launchWithList,
+  openList,
+  press,
+} from "./support/lists";
+
+const storedLists = (me) => async () =>
+  (await me.get("/lists")).body.lists.map((list) => [
+    list.title,
+    ...list.venues.map((v) => v.name),
+  ]);
+const savedNames = (me) => async () => (await me.get("/saved")).body.venues.map((v) => v.name);
+
+async function rename(page, title) {
+  await press(page, "List options");
+  await press(page, "Rename");
+  await page.getByLabel("List title").fill(title);
+  await page.keyboard.press("Enter");
+}
+
+async function deleteList(page) {
+  await press(page, "List options");
+  await press(page, "Delete list");
+  await page
+    .getByRole("dialog", { name: /^Delete “/ })
+    .getByText("Delete list")
+    .click();
+}
+
+test("a list is reordered, shortened, renamed and deleted", async ({ page, world }) => {
+  const { me } = await launchWithList(page, world);
+  const expectLists = (...lists) => expect.poll(storedLists(me)).toEqual(lists);
+  await openList(page, "Burger tour");
+  await drag(page, "Vapur Burger", "Liman Burger");
+  await expectLists(["Burger tour", "Köz Burger", "Liman Burger", "Vapur Burger"]);
+  await handleOf(page, "Köz Burger").press("ArrowDown");
+  await page.keyboard.press("ArrowDown");
+  await expectLists(["Burger tour", "Liman Burger", "Vapur Burger", "Köz Burger"]);
+  expect(await seriousViolations(page)).toEqual([]);
+
+  await press(page, "Remove Vapur Burger");
+  await rename(page, "<b>Best</b> & co");
+  await expect(page.getByRole("heading", { name: "<b>Best</b> & co" })).toBeVisible();
+  await expectLists(["<b>Best</b> & co", "Liman Burger", "Köz Burger"]);
+  await deleteList(page);
+  await expectLists();
+  await expect(page.getByRole("button", { name: /All saved/ })).toContainText("3 venues");
+});
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+  test("a venue is dragged by finger", async ({ page, world }) => {
+    const { me } = await launchWithList(page, world);
+    await openList(page, "Burger tour");
+    await drag(page, "Liman Burger", "Vapur Burger", { touch: true });
+    await expect
+      .poll(storedLists(me))
+      .toEqual([["Burger tour", "Liman Burger", "Vapur Burger", "Köz Burger"]]);
+  });
+});
+
+test("a title must fit, and is not dropped without a question", async ({ page, world }) => {
+  const me = await launch(page, world);
+  await openTab(page, "Saved");
+  await createList(page, "x".repeat(41));
+  await expect(page.getByRole("alert")).toHaveText("Use 1 to 40 characters.");
+  await page.getByLabel("List title").fill("🍔".repeat(40));
+  await page.keyboard.press("Escape");
+  await press(page, "Keep editing");
+  await press(page, "Create");
+  await expect.poll(storedLists(me)).toEqual([["🍔".repeat(40)]]);
+});
+
+test("Save to list saves a venue, and unsaving takes it out again", async ({ page, world }) => {
+  const [venue] = await world.addVenues(BURGERS);
+  const me = await launch(page, world);
+  await openTab(page, "Saved");
+  await page.goto(`/app/venue/${venue.id}`);
+  await press(page, "Save to list");
+  await createList(page, "Lunch");
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/All saved/, /Lunch/]);
+  await expect.poll(storedLists(me)).toEqual([["Lunch", "Vapur Burger"]]);
+  expect((await me.me()).points).toBe(2);
+  for (const stored of [["Lunch"], ["Lunch", "Vapur Burger"]]) {
+    await page.getByRole("checkbox", { name: "Lunch" }).press("Space");
+    await expect.poll(storedLists(me)).toEqual([stored]);
+  }
+
+  await page.goto("/app/list/all");
+  await press(page, "Remove Vapur Burger");
+  await expect(page.getByRole("dialog")).toContainText("It also leaves your list “Lunch”.");
+  await press(page, "Remove");
+  await expect(page.getByText("Nothing saved yet")).toBeVisible();
+  await expect.poll(storedLists(me)).toEqual([["Lunch"]]);
+  expect(await savedNames(me)()).toEqual([]);
+});
+
+test("a friend opens a shared link and saves from it", async ({ page, browser, world }) => {
+  const { venues } = await launchWithList(page, world);
+  await openList(page, "Burger tour");
+  await press(page, "Share");
+  const url = await page.getByTestId("share-link").textContent();
+  await world.changeVenue(venues[2], { status: "hidden" });
+
+  const friend = await (await browser.newContext()).newPage();
+  await friend.goto(url);
+  await expect(friend.getByRole("listitem")).toHaveText([/Vapur/, /Köz/, /No longer listed/]);
+  expect(await seriousViolations(friend)).toEqual([]);
+  await friend.getByRole("link", { name: "Open in Pulse" }).click();
+  await press(friend, "İzmir");
+  const saving = friend.waitForResponse((answer) => answer.request().method() === "PUT");
+  await press(friend, "Save Köz Burger");
+  expect((await (await saving).json()).vote).toMatchObject({
+    venue_id: venues[1].id,
+    kind: "save",
+  });
+  await expect(button(friend, "Save Liman Burger")).toHaveCount(0);
+
+  await press(page, "Turn sharing off");
+  await expect(page.getByText("Sharing is off.")).toBeVisible();
+  await friend.reload();
+  await expect(friend.getByText("This list is no longer shared")).toBeVisible();
+  expect((await friend.goto(url)).status()).toBe(404);
+  await friend.context().close();
+});
+
+test("two devices that edit offline end up the same", async ({ page, context, browser, world }) => {
+  const { me } = await launchWithList(page, world);
+  await createList(page, "Doomed");
+  await expect.poll(storedLists(me)).toHaveLength(2);
+  await press(page, "Back");
+  const twin = await browser.newContext({ storageState: await context.storageState() });
+  const other = await twin.newPage();
+  await other.goto("/app/saved");
+  await expect(other.getByTestId("list-row")).toHaveCount(2);
+  const [reconnect, reconnectOther] = [await cutOffApi(page), await cutOffApi(other)];
+
+  await openList(page, "Burger tour");
+  await rename(page, "Overtaken");
+  await press(page, "Back");
+  await openList(other, "Doomed");
+  await rename(other, "Too late");
+  await press(other, "Back");
+  // Each device's clock is corrected only to the second, so the later edits must be clearly later.
+  await page.waitForTimeout(2000);
+  await openList(other, "Burger tour");
+  await press(other, "Remove Köz Burger");
+  await press(other, "Back");
+  await openList(page, "Doomed");
+  await deleteList(page);
+  await createList(page, "Fresh");
+  await addVenues(page, ["Liman Burger"]);
+  await page.goto("/app/saved");
+  await expect(page.getByText("Your list changes are kept on this device.")).toBeVisible();
+
+  await reconnectOther();
+  await expect.poll(storedLists(me)).toContainEqual(["Too late"]);
+  await reconnect();
+  await expect.poll(storedLists(me)).toEqual([
+    ["Burger tour", "Vapur Burger", "Liman Burger"],
+    ["Fresh", "Liman Burger"],
+  ]);
+  await openTab(other, "Discover");
+  await openTab(other, "Saved");
+  for (const device of [page, other]) {
+    await expect(device.getByTestId("list-row")).toHaveText([
+      /Burger tour2 venues/,
+      /Fresh1 venue/,
+    ]);
+  }
+  await twin.close();
+});
