@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { radius, space } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
@@ -10,6 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     // The rim sets a red stamp off from a red picture.
     borderWidth: 3,
     borderColor: colors.onFill,
+    ...Platform.select({ web: { willChange: "opacity" } }),
   },
   like: {
     top: space.xl,

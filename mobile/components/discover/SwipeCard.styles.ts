@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { radius } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
@@ -11,6 +11,8 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: "0 2px 10px rgba(0,0,0,0.1)",
+    // On a layer of its own, a browser moves the card without painting it again.
+    ...Platform.select<object>({ web: { willChange: "transform", cursor: "grab" } }),
   },
   outOfPlay: { pointerEvents: "none" },
   setAside: { display: "none" },

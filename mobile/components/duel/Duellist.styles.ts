@@ -11,7 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   pressed: { borderColor: colors.primary, transform: [{ scale: 0.97 }] },
-  picture: { flexGrow: 1, minHeight: 72 },
+  picture: { flexGrow: 1, minHeight: 64 },
   vote: { position: "absolute", top: space.sm, left: space.sm },
   // Room for a name on two lines, so that both pictures end at the same height.
   caption: { minHeight: 78, justifyContent: "center", paddingHorizontal: space.md },
