@@ -109,3 +109,22 @@ test("screen counts add up the days asked for", async () => {
   expect((await counts(2)).join(" ")).toBe("Top10,3 Discover,1");
   expect((await counts(1)).join(" ")).toBe("Discover,1 Top10,1");
 });
+
+test("the database itself refuses to change or remove an entry", async () => {
+  const { world, reviewer } = await startReview();
+  await reviewer.post("/review/blocks", { user_ids: [(await world.visitor()).id] });
+  const before = await world.rows("activity_log");
+  const changes = [
+    { action: "lift_block" },
+    { created_at: 0 },
+    { reviewer_key: null },
+    { user_key: before[0].reviewer_key },
+  ];
+  const attempts = [
+    ...changes.map((change) => (tx) => tx.updateTable("activity_log").set(change).execute()),
+    (tx) => tx.deleteFrom("activity_log").execute(),
+  ];
+  for (const attempt of attempts)
+    await expect(world.db.write(attempt)).rejects.toThrow("append-only");
+  expect(await world.rows("activity_log")).toEqual(before);
+});

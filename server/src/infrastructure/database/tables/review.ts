@@ -3,7 +3,7 @@ import type { Generated } from "kysely";
 
 export interface ReviewTables {
   photos: { id: string; venue_key: number; webp: Buffer; created_at: number };
-  /** Rows are only ever added. People are referred to by key, which their deletion sets to null. */
+  /** Triggers let rows only be added. People are referred to by key, which their deletion sets to null. */
   activity_log: {
     key: Generated<number>;
     id: string;

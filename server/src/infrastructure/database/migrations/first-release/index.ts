@@ -2,6 +2,7 @@ import type { Engine, Queries } from "../../database";
 import { createAccountTables } from "./accounts";
 import { createCatalogueTables } from "./catalogue";
 import { createListTables } from "./lists";
+import { guardActivityLog } from "./log-guard";
 import { createPeopleTables } from "./people";
 import { createReviewTables } from "./review";
 import { createSignalTables } from "./signals";
@@ -14,5 +15,6 @@ export async function createFirstRelease(db: Queries, engine: Engine): Promise<v
   await createListTables(db, engine);
   await createAccountTables(db, engine);
   await createReviewTables(db, engine);
+  await guardActivityLog(db, engine);
   await addStartingRows(db);
 }

@@ -86,6 +86,7 @@ export async function createPeopleTables(db: Queries, engine: Engine): Promise<v
     .addColumn("duels", "integer", required)
     .$call(clusteredBy(engine, "allowances", ["user_key", "day"]))
     .execute();
+  await addIndex(db, "allowances", "day");
 
   await db.schema
     .createTable("rate_hits")
@@ -94,6 +95,7 @@ export async function createPeopleTables(db: Queries, engine: Engine): Promise<v
     .addColumn("expires_at", "bigint", required)
     .execute();
   await addIndex(db, "rate_hits", "bucket", "expires_at");
+  await addIndex(db, "rate_hits", "expires_at");
 
   await db.schema
     .createTable("suggestions")

@@ -90,4 +90,5 @@ export async function createSignalTables(db: Queries, engine: Engine): Promise<v
     .$call(clusteredBy(engine, "address_marks", ["address_hash", "venue_key", "user_key"]))
     .execute();
   await addIndex(db, "address_marks", "user_key");
+  await addIndex(db, "address_marks", "created_at");
 }
