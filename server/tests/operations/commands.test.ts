@@ -1,12 +1,16 @@
-import { copyFileSync, readdirSync, readFileSync } from "node:fs";
+import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { DAY } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
+import sharp from "sharp";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { addList, duel, EMAIL, suggest } from "../accounts/support";
+import { flag, upload } from "../review/support";
 import { startWorld } from "../support";
 import { runPulse, servePulse } from "../support/cli";
 import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 import { clientAt } from "../support/http";
+import { startMailServer } from "../support/mail";
 import { createWorld, testClock } from "../support/world";
 
 async function embedded() {
@@ -15,15 +19,38 @@ async function embedded() {
   return env;
 }
 
-/** A world on a database that outlives it, with something of every kind in it. */
+/** A world on a database that outlives it, with rows in every table. */
 async function filledWorld(env) {
-  const world = await createWorld({ beside: { env }, clock: testClock({ running: true }) });
+  const mail = await startMailServer();
+  onTestFinished(() => mail.close());
+  const world = await createWorld({
+    beside: { env },
+    env: mail.env,
+    clock: testClock({ running: true }),
+  });
   const venues = await world.addVenues(3);
   const [me] = await world.addVotes(venues[0], 5, "save");
   await me.checkIn(venues[0]);
-  const [offer] = (await me.get("/duels/next", { city: "izmir" })).body.offers;
-  await me.post("/duels", { offer_id: offer.id, winner_id: offer.left.id });
+  await duel(me);
+  await suggest(me, "Boyozcu 🥐");
+  await addList(world, me, "Akşam turu", [venues[0]]);
+  await flag(world, me);
+
+  const guest = await world.visitor({ from: "203.0.113.7" });
+  await guest.get("/venues", { city: "izmir" });
+  await guest.vote(venues[1]);
+  await guest.post("/events", { screen: "Top10", session_id: "one" });
+  for (const email of [me.email, EMAIL]) await guest.post("/auth/email/start", { email });
+  await guest.post("/auth/email/verify", { email: me.email, code: mail.codeFor(me.email) });
+
+  const list = { city: "izmir", title: "Best", venue_ids: [venues[0].id], status: "published" };
+  await (await world.curator()).put(`/curator-lists/${venues[0].id}`, list);
+  const create = { width: 9, height: 9, channels: 3, background: "red" };
+  await upload(await world.reviewer(), venues[0], await sharp({ create }).jpeg().toBuffer());
   await world.recompute();
+
+  const tables = Object.entries(await everyRow(world));
+  expect(tables.filter(([, rows]) => rows.length === 0)).toEqual([]);
   return { world, me, venues };
 }
 
@@ -101,7 +128,14 @@ test("a backup taken beside a live server restores whole, and replaces no file",
   copyFileSync(copy, join(restoredEnv.PULSE_DATA_DIR, "pulse.db"));
   const restored = await startWorld({ beside: { env: restoredEnv, clock: world.clock } });
   expect(await everyRow(restored)).toEqual(before);
-  expect((await restored.as(me.token).vote(venues[2])).status).toBe(200);
+  // A recompute reads at length as soon as a server starts, and the first vote must not wait for it.
+  const vote = await restored.db.snapshot(async (tx) => {
+    await tx.selectFrom("votes").selectAll().execute();
+    return restored.as(me.token).vote(venues[2]);
+  });
+  expect(vote.status).toBe(200);
+  for (const file of [copy, join(env.PULSE_DATA_DIR, "pulse.db")])
+    expect(statSync(file).mode & 0o077).toBe(0);
 });
 
 describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
@@ -124,8 +158,16 @@ describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
   });
 });
 
+/** What a killed server leaves behind when only sample.db is then deleted. */
+async function logOfAnotherDatabase() {
+  const env = await embedded();
+  await startWorld({ beside: { env, clock: testClock() } });
+  return readFileSync(join(env.PULSE_DATA_DIR, "pulse.db-wal"));
+}
+
 test("the sample has its own database, with full lists and arrows however old it gets", async () => {
   const env = await embedded();
+  writeFileSync(join(env.PULSE_DATA_DIR, "sample.db-wal"), await logOfAnotherDatabase());
   expect((await runPulse(["recompute", "--sample"], env)).status).toBe(0);
   expect(readdirSync(env.PULSE_DATA_DIR)).not.toContain("pulse.db");
   const world = await startWorld({

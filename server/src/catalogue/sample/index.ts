@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, rmSync } from "node:fs";
 import { link, mkdir, mkdtemp, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Database, Queries } from "../../infrastructure/database/database";
@@ -15,6 +15,8 @@ function within(db: Database, tx: Queries): Database {
 export async function ensureSample(settings: Settings, log: Log, now: number): Promise<void> {
   const file = embeddedFile(settings, true);
   if (existsSync(file)) return;
+  // SQLite would apply a deleted sample's log to the new one.
+  for (const ending of ["-wal", "-shm"]) rmSync(file + ending, { force: true });
 
   const { fillSample } = await import("./fill");
   await mkdir(settings.PULSE_DATA_DIR, { recursive: true, mode: 0o700 });

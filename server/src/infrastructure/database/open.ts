@@ -17,6 +17,8 @@ export async function openDatabase(settings: Settings, isSample: boolean): Promi
       : openSqlite(embeddedFile(settings, isSample));
   try {
     await migrate(db);
+    // A restored backup enters WAL mode at its first write, which any long read would then block.
+    await db.write(async () => {});
     return db;
   } catch (error) {
     await db.close();

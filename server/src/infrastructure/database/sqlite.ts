@@ -1,4 +1,4 @@
-import { mkdirSync, statSync } from "node:fs";
+import { appendFileSync, existsSync, mkdirSync, statSync } from "node:fs";
 import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { Kysely } from "kysely";
@@ -21,6 +21,8 @@ function connectWriter(file: string): Connection {
 
 export function openSqlite(file: string): Database {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  // It will hold e-mail addresses, and SQLite would make it readable by every user of the machine.
+  if (!existsSync(file)) appendFileSync(file, "", { mode: 0o600 });
   const reader = reportingOutages(() => new BetterSqlite(file));
   const { ino } = statSync(file);
   const beginReading = async (connection: Connection) => connection.exec("begin");
