@@ -29,6 +29,7 @@ export const TEXT_LENGTHS = {
 
 export const MAX_PHOTOS_PER_VENUE = 10;
 export const MAX_LISTS = 100;
+export const LAST_LIST_POSITION = 2 ** 31 - 1;
 export const MAX_LIST_VENUES = 200;
 export const MAX_CURATOR_LIST_VENUES = 30;
 export const ROUTE_STOPS = { min: 2, max: 10 } as const;

@@ -3,7 +3,7 @@ import { DAY } from "./time";
 
 export const MIN_VOTERS = 5;
 export const TOP_SIZE = 10;
-export const ARROW_LIFETIME = DAY;
+const ARROW_LIFETIME = DAY;
 
 export interface Candidate {
   id: string;

@@ -1,8 +1,5 @@
 import type { LengthRange } from "./limits";
 
-/** Two venues of one name that lie this close are the same venue, not branches. */
-export const SAME_SPOT_M = 25;
-
 export const PHOTO = {
   types: ["image/jpeg", "image/png", "image/webp"],
   maxMegabytes: 10,

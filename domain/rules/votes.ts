@@ -37,8 +37,15 @@ export function isApproval(kind: VoteKind): boolean {
   return kind !== "skip";
 }
 
+export const APPROVALS = VOTE_KINDS.filter(isApproval);
+
 export function isOutdated(ballot: Ballot, actedAt: number): boolean {
   return actedAt < ballot.actedAt;
+}
+
+/** A ballot dated after `now` is from before the clock was set back, and must shut no action out. */
+export function openToAction(ballot: Ballot, actedAt: number, now: number): Ballot {
+  return ballot.actedAt > now ? { ...ballot, actedAt } : ballot;
 }
 
 // Each change below returns the ballot it was given when it changes nothing.

@@ -5,7 +5,7 @@ import { DAY } from "./time";
 export const NEW_IDENTITY_AGE = TREND.windowDays * DAY;
 
 /** Enough identities to get a venue ranked, all made within the window. */
-export const BURST = { identities: 5, window: DAY } as const;
+const BURST = { identities: 5, window: DAY } as const;
 
 /** Those of the identities that were made in a burst, oldest first. */
 export function madeInBursts<T extends { created_at: number }>(identities: readonly T[]): T[] {

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { CheckIn } from "./check-ins";
 import { Id, Slug, Time } from "./common";
+import { CuratorList } from "./curators";
 import { Profile } from "./profile";
+import { Suggestion } from "./suggestions";
 import { Kind } from "./votes";
 
 const Owned = z.object({ id: Id, user_id: Id });
@@ -33,7 +35,7 @@ export const ExportAnswer = z.object({
       city: Slug,
       title: z.string(),
       intro: z.string(),
-      status: z.enum(["draft", "published"]),
+      status: CuratorList.shape.status,
       venue_ids: z.array(Id),
     })
   ),
@@ -42,7 +44,7 @@ export const ExportAnswer = z.object({
       name: z.string(),
       city_id: Id,
       category_id: Id,
-      status: z.enum(["pending", "added", "rejected"]),
+      status: Suggestion.shape.status,
       venue_id: Id.nullable(),
     })
   ),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_LIST_VENUES, MAX_LISTS, TEXT_LENGTHS } from "../rules/limits";
+import { LAST_LIST_POSITION, MAX_LIST_VENUES, MAX_LISTS, TEXT_LENGTHS } from "../rules/limits";
 import { Id, text, Time } from "./common";
 import { Venue } from "./venues";
 
@@ -18,7 +18,7 @@ export const venueIds = (max: number) =>
 const WholeList = z.object({
   id: Id,
   title: text(TEXT_LENGTHS.listTitle),
-  position: z.int32(),
+  position: z.int32().max(LAST_LIST_POSITION),
   venue_ids: venueIds(MAX_LIST_VENUES),
   updated_at: Time,
   deleted: z.literal(false).optional(),

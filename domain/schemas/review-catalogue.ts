@@ -79,7 +79,7 @@ export const ReviewedCategories = z.object({ categories: z.array(ReviewedCategor
 export type ReviewedCategories = z.infer<typeof ReviewedCategories>;
 
 export const CategoryOrder = z.object({ slugs: z.array(Slug) });
-export const Retirement = z.object({ move_to: Slug.optional() });
+export const Retirement = z.object({ move_to: Slug.optional() }).nullish();
 
 export const CityFields = City.pick({ center_lat: true, center_lng: true }).extend({
   name: name(REVIEW_LENGTHS.cityName),

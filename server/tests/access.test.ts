@@ -9,6 +9,7 @@ const LET_IN = {
   public: ["nobody", "an unknown token", ...SIGNED_IN],
   optional: ["nobody", ...SIGNED_IN],
   identity: SIGNED_IN,
+  merging: SIGNED_IN,
   curator: ["a curator"],
   reviewer: ["a reviewer"],
 };
@@ -29,7 +30,7 @@ const PROMISED = {
   "POST /auth/anonymous": "public",
   "POST /auth/email/start": "public",
   "POST /auth/email/verify": "optional",
-  "POST /auth/merge": "identity",
+  "POST /auth/merge": "merging",
   "POST /auth/signout": "identity",
   "DELETE /me": "identity",
   "GET /me": "identity",

@@ -1,10 +1,10 @@
 import { stat } from "node:fs/promises";
+import { cityFinder } from "@pulse/domain/rules/cities";
 import type { Context } from "../services/context";
 import { presentCategory } from "../services/directory";
 import type { CategoryRow, CityRow } from "../services/guide/places";
 import { ImportError } from "./import-error";
 import { rowJudge } from "./judge";
-import { cityFinder } from "./placing/cities";
 import { readDistricts } from "./placing/districts";
 import { planImport, type Plan } from "./plan";
 import { readVenueFile } from "./readers/venue-file";

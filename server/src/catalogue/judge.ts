@@ -1,14 +1,15 @@
+import { cityFinder, locate } from "@pulse/domain/rules/cities";
 import { MAX_PHOTOS_PER_VENUE, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
+import type { NamedPoint } from "@pulse/domain/rules/namesakes";
 import { text } from "@pulse/domain/schemas/common";
 import type { CityRow } from "../services/guide/places";
 import { CategoryPlacer, type PlacingCategory, type Unplaced } from "./placing/categories";
-import { cityFinder, locate } from "./placing/cities";
 import { DistrictName, type DistrictFinder } from "./placing/districts";
 import { coordinateTexts, parsePoint } from "./rows/coordinates";
 import type { Fields, SourceRow } from "./rows/fields";
 import { parsePhotoUrls } from "./rows/photos";
-import { isOsmId, sourceIdOf, type NamedPoint } from "./rows/source-ids";
+import { isOsmId, sourceIdOf } from "./rows/source-ids";
 import { quoted, type Skip, type SkipKind } from "./skips";
 
 export interface JudgeSetup {

@@ -1,7 +1,6 @@
-import { SAME_SPOT_M } from "@pulse/domain/rules/review";
+import { Namesakes, SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
 import type { Candidate } from "./judge";
-import { Namesakes } from "./nearby";
-import { isOsmId, parsePlaceId, placeId, type NamedPoint } from "./rows/source-ids";
+import { isOsmId, parsePlaceId, placeId } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
 /** How far a row without an id may be corrected between imports and still find its venue. */

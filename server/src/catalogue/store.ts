@@ -5,6 +5,7 @@ import type { Database, Queries } from "../infrastructure/database/database";
 import { writeInTurns } from "../infrastructure/database/turns";
 import { given } from "../infrastructure/database/values";
 import { nextRevision } from "../services/catalogue-changes";
+import { ImportError } from "./import-error";
 import type { Step } from "./plan";
 import { asVenue, IMPORTED_COLUMNS, revised, type Listed } from "./revise";
 
@@ -23,6 +24,20 @@ async function add(tx: Queries, steps: Step[], revision: number, now: number): P
     ...asVenue(candidate, categoryKey),
   }));
   await tx.insertInto("venues").values(rows).execute();
+}
+
+/** The plan is older than this turn at the catalogue, and a retired category's venues are in no deck. */
+async function refuseRetired(tx: Queries, steps: readonly Step[]): Promise<void> {
+  const retired = await tx
+    .selectFrom("categories")
+    .select(["key", "slug"])
+    .where("retired", "=", 1)
+    .execute();
+  const needed = retired.find(({ key }) => steps.some((step) => step.categoryKey === key));
+  if (needed)
+    throw new ImportError(
+      `the category ${needed.slug} was retired during the import; run it again`
+    );
 }
 
 const COLUMN_TYPES = {
@@ -76,6 +91,7 @@ export async function writeSteps(
   }
   await writeInTurns(db, batches(), async (tx, batch) => {
     const revision = await nextRevision(tx);
+    await refuseRetired(tx, batch);
     const having = (wanted: Step["outcome"]) => batch.filter(({ outcome }) => outcome === wanted);
     await add(tx, having("added"), revision, clock.now());
     await update(tx, having("updated"), revision);

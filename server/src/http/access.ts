@@ -2,8 +2,10 @@ import { HOUR } from "@pulse/domain/rules/time";
 import type { Role } from "@pulse/domain/schemas/profile";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { networkOf, type Network } from "../infrastructure/network";
+import { hashToken } from "../infrastructure/secrets";
+import { wasEndedByMerge } from "../services/accounts/merge-tokens";
 import type { Context } from "../services/context";
-import { Refusal, unauthorized } from "../services/refusal";
+import { forbidden, Refusal, unauthorized } from "../services/refusal";
 import { countRequest } from "../services/request-limits";
 import { findCaller, type Caller } from "../services/sessions";
 
@@ -12,6 +14,8 @@ interface Rule {
   role?: Role;
   /** The sign-in must be no older than this. */
   signedInWithin?: number;
+  /** Also lets in a token that a merge has just revoked. */
+  orJustMerged?: true;
 }
 
 const ACCESS_RULES = {
@@ -19,6 +23,8 @@ const ACCESS_RULES = {
   /** Open to all, and more personal with a token. */
   optional: { token: "optional" },
   identity: { token: "required" },
+  /** An identity, or its retry of a merge whose answer was lost. */
+  merging: { token: "required", orJustMerged: true },
   curator: { token: "required", role: "curator" },
   reviewer: { token: "required", role: "reviewer", signedInWithin: 12 * HOUR },
 } as const satisfies Record<string, Rule>;
@@ -30,10 +36,12 @@ declare module "fastify" {
     access?: Access;
   }
   interface FastifyRequest {
-    /** Set under every rule that requires a token. */
+    /** Set under every rule that requires a token, but for `merging`. */
     caller: Caller;
     /** The caller under the `optional` rule. */
     maybeCaller: Caller | undefined;
+    /** Set under every rule that requires a token. */
+    tokenHash: string;
     network: Network;
   }
 }
@@ -43,12 +51,15 @@ async function admit(ctx: Context, request: FastifyRequest, rule: Rule): Promise
   if (rule.token === "ignored" || (rule.token === "optional" && !authorization)) return;
 
   const token = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
-  const caller = token && (await findCaller(ctx, token));
-  if (!caller) throw unauthorized();
-  await countRequest(ctx, `user ${caller.key}`, ctx.settings.REQUESTS_PER_IDENTITY_MINUTE);
-  if (rule.role && caller.role !== rule.role) {
-    throw new Refusal(403, "forbidden", `Only a ${rule.role} may do this.`);
+  if (!token) throw unauthorized();
+  request.tokenHash = hashToken(token);
+  const caller = await findCaller(ctx, request.tokenHash);
+  if (!caller) {
+    if (rule.orJustMerged && (await wasEndedByMerge(ctx, request.tokenHash))) return;
+    throw unauthorized();
   }
+  await countRequest(ctx, `user ${caller.key}`, ctx.settings.REQUESTS_PER_IDENTITY_MINUTE);
+  if (rule.role && caller.role !== rule.role) throw forbidden(rule.role);
   if (rule.signedInWithin && ctx.clock.now() - caller.signedInAt > rule.signedInWithin) {
     throw new Refusal(401, "sign_in_again", "Sign in again to go on reviewing.");
   }
@@ -59,6 +70,7 @@ async function admit(ctx: Context, request: FastifyRequest, rule: Rule): Promise
 export function guardRoutes(app: FastifyInstance, ctx: Context): void {
   app.decorateRequest("caller");
   app.decorateRequest("maybeCaller");
+  app.decorateRequest("tokenHash");
   app.decorateRequest("network");
 
   app.addHook("onRoute", (route) => {
@@ -66,7 +78,10 @@ export function guardRoutes(app: FastifyInstance, ctx: Context): void {
     if (!access) throw new Error(`${route.method} ${route.url} names no access rule.`);
     const { token } = ACCESS_RULES[access];
     const security = { ignored: [], optional: [{}, { bearer: [] }], required: [{ bearer: [] }] };
-    route.schema = Object.assign({ security: security[token], "x-access": access }, route.schema);
+    route.schema = Object.assign({}, route.schema, {
+      security: security[token],
+      "x-access": access,
+    });
   });
 
   app.addHook("onRequest", async (request) => {

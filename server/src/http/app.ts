@@ -4,6 +4,7 @@ import { ROUTES } from "../routes";
 import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 import { guardRoutes } from "./access";
+import { ignoreBlanks } from "./blanks";
 import { answerError } from "./errors";
 import { addHeaders } from "./headers";
 import { describeRoutes } from "./openapi";
@@ -40,6 +41,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
 
   await addHeaders(app, ctx);
   guardRoutes(app, ctx);
+  ignoreBlanks(app);
   await describeRoutes(app);
   for (const addRoutes of ROUTES) await addRoutes(app.withTypeProvider<ZodTypeProvider>(), ctx);
   if (webDir) await serveWebApp(app, webDir);

@@ -13,7 +13,8 @@ export function batched<Item, Result>(
   let running: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader<Item, Result>(
     (items) => {
-      const results = work(items);
+      // The loader dispatches an overfull batch as several at once.
+      const results = running.then(() => work(items));
       running = results.catch(() => {});
       return results;
     },

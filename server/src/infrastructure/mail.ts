@@ -13,7 +13,7 @@ export interface Mail {
 }
 
 /** Holds only error codes, since a mail server's own words may quote the recipient. */
-export class MailNotSent extends Error {
+class MailNotSent extends Error {
   override name = "MailNotSent";
 }
 

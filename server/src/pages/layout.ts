@@ -1,5 +1,6 @@
 import Mustache from "mustache";
-import { WORDS, type Language } from "./words";
+import type { Language } from "../services/language";
+import { WORDS } from "./words";
 
 const STYLE = `
 :root { color-scheme: light dark; --page: #f2f3f5; --card: #fff; --border: #dcdfe4;

@@ -1,7 +1,8 @@
 import type { Context } from "../services/context";
+import { readersLanguage } from "../services/language";
 import { findSharedList } from "../services/sharing";
 import { renderPage } from "./layout";
-import { readersLanguage, WORDS } from "./words";
+import { WORDS } from "./words";
 
 const LIST = `
 {{#venues.length}}

@@ -1,5 +1,3 @@
-import Negotiator from "negotiator";
-
 const en = {
   sharedList: "A list shared on Pulse",
   empty: "There is no venue on this list yet.",
@@ -27,9 +25,3 @@ const tr: typeof en = {
 };
 
 export const WORDS = { en, tr };
-export type Language = keyof typeof WORDS;
-
-export function readersLanguage(acceptLanguage: string | undefined): Language {
-  const negotiator = new Negotiator({ headers: { "accept-language": acceptLanguage } });
-  return negotiator.language(Object.keys(WORDS)) === "tr" ? "tr" : "en";
-}

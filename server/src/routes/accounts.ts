@@ -6,24 +6,12 @@ import {
 } from "@pulse/domain/schemas/accounts";
 import { Done } from "@pulse/domain/schemas/common";
 import { SessionAnswer } from "@pulse/domain/schemas/profile";
-import type { FastifyRequest } from "fastify";
-import Negotiator from "negotiator";
 import { deleteUser, signOut } from "../services/accounts/accounts";
-import { MAIL_LANGUAGES, type MailLanguage } from "../services/accounts/code-mail";
 import { sendCode } from "../services/accounts/codes";
-import { mayAskToMerge, redeemMergeToken } from "../services/accounts/merge-tokens";
+import { redeemMergeToken } from "../services/accounts/merge-tokens";
 import { verifyEmail } from "../services/accounts/verify";
-import { unauthorized } from "../services/refusal";
+import { readersLanguage } from "../services/language";
 import type { Routes } from "./api";
-
-const languageOf = (request: FastifyRequest): MailLanguage =>
-  (new Negotiator(request).language(MAIL_LANGUAGES) as MailLanguage | undefined) ?? "en";
-
-const bearerOf = ({ headers }: FastifyRequest): string =>
-  /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1] ?? "";
-
-/** How the OpenAPI document describes a route that needs a token. */
-const NEEDS_TOKEN = { security: [{ bearer: [] }], "x-access": "identity" };
 
 export const accountRoutes: Routes = (api, ctx) => {
   api.post(
@@ -36,7 +24,8 @@ export const accountRoutes: Routes = (api, ctx) => {
         response: { 200: Done },
       },
     },
-    (request) => sendCode(ctx, request.body.email, request.network, languageOf(request))
+    ({ body, network, headers }) =>
+      sendCode(ctx, body.email, network, readersLanguage(headers["accept-language"]))
   );
 
   api.post(
@@ -55,19 +44,14 @@ export const accountRoutes: Routes = (api, ctx) => {
   api.post(
     "/auth/merge",
     {
-      // The token is checked here, since a retry carries the one that the merge itself has revoked.
-      config: { access: "public" },
-      onRequest: async (request) => {
-        if (!(await mayAskToMerge(ctx, bearerOf(request)))) throw unauthorized();
-      },
+      config: { access: "merging" },
       schema: {
-        ...NEEDS_TOKEN,
         summary: "Merge my anonymous identity into my account",
         body: MergeRequest,
         response: { 200: SessionAnswer },
       },
     },
-    (request) => redeemMergeToken(ctx, bearerOf(request), request.body.merge_token)
+    ({ tokenHash, body }) => redeemMergeToken(ctx, tokenHash, body.merge_token)
   );
 
   api.post(

@@ -1,10 +1,11 @@
 import { actionTime } from "@pulse/domain/rules/time";
+import type { Profile } from "@pulse/domain/schemas/profile";
 import type { Queries } from "../infrastructure/database/database";
 import { given } from "../infrastructure/database/values";
 import type { Context } from "./context";
 import { Refusal } from "./refusal";
 import type { Caller } from "./sessions";
-import { lockUser, type User } from "./users";
+import { lockUser, presentProfile, type User } from "./users";
 
 export type ActionKind = "vote" | "undo" | "unsave" | "duel" | "check-in" | "suggestion";
 
@@ -16,6 +17,13 @@ export interface Action {
 
 export function actedAt(stamp: string | undefined, user: User, now: number): number {
   return actionTime(stamp === undefined ? undefined : Date.parse(stamp), user.created_at, now);
+}
+
+/** An answer from before a link or a merge names an identity that the device must not go back to. */
+function readdressed(answer: { profile?: Profile; checkin?: object }, user: User): unknown {
+  if (!answer.profile?.is_anonymous || user.isAnonymous) return answer;
+  const checkin = answer.checkin && { ...answer.checkin, user_id: user.user_id };
+  return { ...answer, checkin, profile: presentProfile(user) };
 }
 
 async function firstAnswers(tx: Queries, kind: ActionKind, actions: readonly Action[]) {
@@ -32,10 +40,11 @@ async function firstAnswers(tx: Queries, kind: ActionKind, actions: readonly Act
     )
     .select(["actions.user_key", "actions.action_id", "kind", "answer"])
     .execute();
+  const users = new Map(actions.map(({ user }) => [user.key, user]));
   return rows.map((row): [string, unknown] => [
     `${row.user_key} ${row.action_id}`,
     row.kind === kind
-      ? JSON.parse(row.answer)
+      ? readdressed(JSON.parse(row.answer), users.get(row.user_key)!)
       : new Refusal(409, "action_reused", "This action_id already names another kind of action."),
   ]);
 }

@@ -1,6 +1,6 @@
 import { badgesEarned, type Achievements } from "@pulse/domain/rules/badges";
 import { isoTime } from "@pulse/domain/rules/time";
-import { isApproval, VOTE_KINDS } from "@pulse/domain/rules/votes";
+import { APPROVALS } from "@pulse/domain/rules/votes";
 import { groupBy } from "../infrastructure/collections";
 import type { Queries } from "../infrastructure/database/database";
 import type { User } from "./users";
@@ -45,7 +45,7 @@ export async function recountLikedCategories(
       "in",
       users.map((user) => user.key)
     )
-    .where("kind", "in", VOTE_KINDS.filter(isApproval))
+    .where("kind", "in", APPROVALS)
     .execute();
   const liked = groupBy(rows, (row) => row.user_key);
   for (const user of users) {

@@ -12,7 +12,7 @@ import type { Context } from "./context";
 import type { Guide } from "./guide/guide";
 import type { Place } from "./guide/places";
 import { claimLists, replaceItems, unknownList, venuesById, withVenueKeys } from "./list-items";
-import { Refusal, unknownVenue } from "./refusal";
+import { forbidden, Refusal, unknownVenue } from "./refusal";
 import type { Caller } from "./sessions";
 import { lockUser, type User } from "./users";
 
@@ -113,9 +113,7 @@ export async function storeCuratorList(
   return ctx.db.write(async (tx) => {
     const curator = await lockUser(tx, caller.key);
     // The role may have been taken away since the token was checked.
-    if (curator.role !== "curator") {
-      throw new Refusal(403, "forbidden", "Only a curator may do this.");
-    }
+    if (curator.role !== "curator") throw forbidden("curator");
     await claimLists(ctx, tx, "curator_lists", curator, [id]);
     const own = await ownLists(tx, curator.key);
     const before = own.find((list) => list.id === id);

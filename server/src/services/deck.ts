@@ -21,7 +21,7 @@ const tableOf = perRankedBoard((guide, board) => {
   return { cards, pile: undefined as Pile | undefined, newVotes: 0 };
 });
 
-export function pileOf(guide: Guide, board: Board): Pile {
+function pileOf(guide: Guide, board: Board): Pile {
   const table = tableOf(guide, board);
   if (!table.pile || table.newVotes >= Math.max(1, table.cards.size * STALE_SHARE)) {
     table.pile = arrangePile([...table.cards.values()], Math.random);

@@ -62,7 +62,8 @@ async function findWinners(
     const { id } = change;
     const copy = copies.find((list) => list.id === id);
     const updated_at = Math.min(Date.parse(change.updated_at), now);
-    if (copy && copy.updated_at >= updated_at) return [];
+    // A copy dated after now is from before the clock was set back, and would freeze the list.
+    if (copy && copy.updated_at >= updated_at && copy.updated_at <= now) return [];
     if (change.deleted) {
       return { id, title: "", position: 0, deleted: 1, updated_at, venues: [], added: [] };
     }

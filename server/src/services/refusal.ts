@@ -1,4 +1,5 @@
 import type { Refusal as RefusalBody } from "@pulse/domain/schemas/common";
+import type { Role } from "@pulse/domain/schemas/profile";
 
 /** A request that is turned down. Thrown inside a transaction, it also undoes that transaction. */
 export class Refusal extends Error {
@@ -19,6 +20,9 @@ export class Refusal extends Error {
 
 export const unauthorized = (): Refusal =>
   new Refusal(401, "unauthorized", "This needs a valid session token.");
+
+export const forbidden = (role: Role): Refusal =>
+  new Refusal(403, "forbidden", `Only a ${role} may do this.`);
 
 export const unknownVenue = (): Refusal =>
   new Refusal(404, "unknown_venue", "No listed venue has this id.");

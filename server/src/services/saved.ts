@@ -1,4 +1,4 @@
-import { removeBookmark } from "@pulse/domain/rules/votes";
+import { openToAction, removeBookmark } from "@pulse/domain/rules/votes";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
 import { actedAt, performOnce } from "./actions";
@@ -31,9 +31,10 @@ export async function unsave(
     caller,
     { kind: "unsave", actionId: action_id },
     (tx, user, now) =>
-      amendBallot(tx, { user, venueKey, now }, (ballot) =>
-        removeBookmark(ballot, actedAt(acted_at, user, now))
-      )
+      amendBallot(tx, { user, venueKey, now }, (ballot) => {
+        const at = actedAt(acted_at, user, now);
+        return removeBookmark(openToAction(ballot, at, now), at);
+      })
   );
   return { ...(await listSaved(ctx, caller)), profile };
 }

@@ -30,12 +30,16 @@ const callerLookup = perContext((ctx) =>
 );
 
 /** Always asks the database, so that a token revoked on one server is dead on all. */
-export function findCaller(ctx: Context, token: string): Promise<Caller | undefined> {
-  return callerLookup(ctx)(hashToken(token));
+export function findCaller(ctx: Context, tokenHash: string): Promise<Caller | undefined> {
+  return callerLookup(ctx)(tokenHash);
 }
 
-export async function openSession(tx: Queries, user: User, now: number): Promise<SessionAnswer> {
-  const token = randomToken();
+export async function openSession(
+  tx: Queries,
+  user: User,
+  now: number,
+  token = randomToken()
+): Promise<SessionAnswer> {
   await tx
     .insertInto("sessions")
     .values({ token_hash: hashToken(token), user_key: user.key, created_at: now })

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { foldName } from "@pulse/domain/rules/names";
 import { isSameSuggestion, MAX_PENDING_SUGGESTIONS } from "@pulse/domain/rules/suggestions";
 import { isoTime } from "@pulse/domain/rules/time";
 import type {
@@ -39,12 +38,8 @@ export function pendingSuggestions(db: Queries, userKey: number): Promise<Sugges
 }
 
 function refuseIfListed(places: Places, city: CityRow, name: string): void {
-  const folded = foldName(name);
-  for (const { id, foldedName, status } of places.named(city, name)) {
-    if (foldedName === folded && status === "active") {
-      throw new Refusal(409, "already_listed", "Already listed.", { venue_id: id });
-    }
-  }
+  const listed = places.namesakes(city, name).find(({ status }) => status === "active");
+  if (listed) throw new Refusal(409, "already_listed", "Already listed.", { venue_id: listed.id });
 }
 
 export async function suggestVenue(

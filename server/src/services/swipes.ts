@@ -1,6 +1,12 @@
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { allowanceDay } from "@pulse/domain/rules/time";
-import { castVote, isApproval, isOutdated, type VoteKind } from "@pulse/domain/rules/votes";
+import {
+  castVote,
+  isApproval,
+  isOutdated,
+  openToAction,
+  type VoteKind,
+} from "@pulse/domain/rules/votes";
 import { Standing } from "@pulse/domain/rules/weight";
 import type { Queries } from "../infrastructure/database/database";
 import { given } from "../infrastructure/database/values";
@@ -82,7 +88,7 @@ export async function applySwipes(
     const { day } = wanted[index]!;
     const open = shared(ballots, `${user.key} ${venue.key}`, stored[index]!.open);
     const allowance = shared(allowances, `${user.key} ${day}`, stored[index]!.allowance);
-    const before = open.ballot;
+    const before = openToAction(open.ballot, actedAt, now);
 
     if (!isOutdated(before, actedAt)) {
       const isOverLimit = ++allowance.swipes > SWIPES_PER_DAY;

@@ -166,3 +166,16 @@ test("whatever was imported before, every row is accounted for and a repeat chan
     { seed: 7, numRuns: 80 }
   );
 });
+
+test("a category retired during an import gets no venues from it", async () => {
+  const catalogue = await emptyCatalogue();
+  const reviewer = await catalogue.reviewer();
+  const write = catalogue.db.write;
+  catalogue.db.write = async (work) => {
+    catalogue.db.write = write;
+    await reviewer.post("/review/categories/cafe/retire");
+    return write(work);
+  };
+  await expect(catalogue.run(plainCsv(branch(0)))).rejects.toThrow("cafe was retired");
+  expect(await catalogue.venues()).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { DAY } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
+import { startMailWorld } from "../accounts/support";
 import { startWorld, times } from "../support";
 
 // Requests are injected into the server, so these documentation addresses never meet a network.
@@ -82,4 +83,21 @@ test("a forged proxy header escapes nothing, with or without a proxy in front", 
   const weights = await times(21, (n) => through(`198.51.100.${n}, ${FARM}`));
   expect(weights.filter((weight) => weight === 0)).toHaveLength(1);
   expect(await through("198.51.100.99")).toBe(0.4);
+});
+
+test("linked users are no part of a crowd", async () => {
+  const { world, venue, like } = await crowded();
+  await times(20, async () => world.as((await world.linked()).token, { from: FARM }).vote(venue));
+  expect(await like()).toBe(0.4);
+});
+
+test("a held check-in doubles a vote only once its user has linked an address", async () => {
+  const { world, prove } = await startMailWorld();
+  const venue = await world.addVenue();
+  await times(20, async () => (await world.visitor({ from: FARM })).vote(venue));
+  const held = await world.visitor({ from: FARM });
+  await held.checkIn(venue);
+  expect((await held.vote(venue, "skip")).body.vote.weight).toBe(0.4);
+  await prove(held);
+  expect((await held.vote(venue, "skip")).body.vote.weight).toBe(2);
 });

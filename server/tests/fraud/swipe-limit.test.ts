@@ -56,3 +56,13 @@ test.each([
     await swipe(150, { acted_at: isoTime(world.clock.now() - days * DAY) });
   expect((await me.export()).flags).toHaveLength(flags);
 });
+
+test("a late-arriving older vote uses none of the day's swipes", async () => {
+  const world = await startWorld();
+  const [me, venue] = [await world.visitor(), await world.addVenue()];
+  const acted_at = isoTime(world.clock.now());
+  world.clock.advance(1);
+  await me.vote(venue, "like");
+  await me.vote(venue, "skip", { acted_at });
+  expect(await world.rows("allowances")).toMatchObject([{ swipes: 1 }]);
+});

@@ -39,7 +39,7 @@ test("bad requests get a 4xx with a stable reason, and change nothing", async ()
     [me.put("/votes"), 400, "invalid_request"],
     [me.vote(venue, "love"), 400, "invalid_request"],
     [me.vote(venue, "like", { acted_at: "yesterday" }), 400, "invalid_request"],
-    [me.vote(venue, "like", { padding: "x".repeat(70_000) }), 413, "too_large"],
+    [me.vote(venue, "like", { padding: "x".repeat(64 * 1024) }), 413, "too_large"],
     [
       me.put("/votes", "a", { headers: { "content-type": "text/xml" } }),
       415,
@@ -59,6 +59,37 @@ test("bad requests get a 4xx with a stable reason, and change nothing", async ()
   }
   expect((await me.vote(venue, "love")).body.message).toMatch(/^kind: /);
   expect(await world.rows("votes")).toEqual([]);
+});
+
+test.each(["application/json", "application/x-www-form-urlencoded"])(
+  "a request without a body may still say %s",
+  async (type) => {
+    const world = await startWorld();
+    const origin = await world.listen();
+    const call = async (person, method, path) => {
+      const headers = { authorization: `Bearer ${person.token}`, "content-type": type };
+      return (await fetch(origin + path, { method, headers })).status;
+    };
+    const [me, reviewer, venue] = [
+      await world.visitor(),
+      await world.reviewer(),
+      await world.addVenue(),
+    ];
+    expect(await call(me, "PUT", "/votes")).toBe(400);
+    expect(await call(me, "DELETE", `/votes/${venue.id}`)).toBe(200);
+    expect(await call(me, "DELETE", "/me")).toBe(200);
+    expect(await call(reviewer, "POST", "/review/categories/pide/retire")).toBe(200);
+    expect(await call(reviewer, "POST", "/auth/signout")).toBe(200);
+  }
+);
+
+test("a blank query parameter counts as left out", async () => {
+  const world = await startWorld();
+  await world.addVenues(2);
+  const search = (query) => world.nobody.get("/venues/search", query);
+  const blanks = { q: "", category: "", limit: "", cursor: "" };
+  expect((await search({ ...blanks, city: "izmir" })).body.venues).toHaveLength(2);
+  expect((await search({ ...blanks, city: "" })).body.message).toMatch(/^city: /);
 });
 
 test("no value in any field of a write makes the server fail", async () => {

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { recomputeWhenDue } from "../../src/jobs/schedule";
 import { runUpkeep } from "../../src/jobs/upkeep";
 import { askForRecompute } from "../../src/services/recompute";
+import { EMAIL, everyTable, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
 
 test("action ids, offers and dealt cards are pruned after 30 days, and votes never", async () => {
@@ -59,4 +60,29 @@ test("a failed run is tried again", async () => {
   });
   await expect(generationAfter(0)).rejects.toThrow("out of memory");
   expect(await generationAfter(0)).toBe(1);
+});
+
+test("nothing else is pruned while it still counts, or kept once it does not", async () => {
+  const { world, ask, prove } = await startMailWorld();
+  await world.linked({ email: EMAIL });
+  const me = await world.visitor({ from: "203.0.113.7" });
+  await me.vote(await world.addVenue());
+  await prove(me);
+  await ask();
+  const start = world.clock.now();
+  const keptAt = async (age) => {
+    world.clock.set(start + age);
+    await world.recompute();
+    const tables = await everyTable(world);
+    const brief = ["email_codes", "merge_tokens", "rate_hits", "address_marks", "allowances"];
+    return brief.filter((name) => tables[name].length > 0).join(" ");
+  };
+  expect(await keptAt(10 * MINUTE)).toBe(
+    "email_codes merge_tokens rate_hits address_marks allowances"
+  );
+  expect(await keptAt(10 * MINUTE + 1)).toBe("rate_hits address_marks allowances");
+  expect(await keptAt(DAY)).toBe("address_marks allowances");
+  expect(await keptAt(DAY + 1)).toBe("allowances");
+  expect(await keptAt(30 * DAY)).toBe("allowances");
+  expect(await keptAt(31 * DAY)).toBe("");
 });

@@ -59,3 +59,12 @@ test("the index finds what reading every name would, through any renames", () =>
     { seed: 7, numRuns: 500 }
   );
 });
+
+test("a server that starts after an edit pages in the same order as the others", async () => {
+  const world = await startWorld();
+  const venues = await world.addVenues(3);
+  await world.changeVenue(venues[0], { district: "Urla" });
+  const later = await startWorld({ beside: world });
+  for (const q of ["", "venue", "enu"])
+    expect(await names(later, q)).toEqual(await names(world, q));
+});

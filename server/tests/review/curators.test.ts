@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { addReviewer } from "../../src/services/accounts/accounts";
 import { items, refusal, startReview } from "./support";
 
 const grant = (reviewer, email, display_name = "Ege Sofrası") =>
@@ -51,4 +52,19 @@ test("losing the role unpublishes that curator's lists alone", async () => {
   expect(lists).toMatchObject([{ title: "Kept" }]);
   const curators = await items(reviewer, "/review/curators");
   expect(curators.map(({ published_lists }) => published_lists)).toEqual([0, 1]);
+});
+
+test("a curator who is made a reviewer keeps their lists as drafts", async () => {
+  const { world } = await startReview();
+  const [curator, { id }] = [await world.curator(), await world.addVenue()];
+  await curator.put(`/curator-lists/${id}`, {
+    city: "izmir",
+    title: "Best",
+    venue_ids: [id],
+    status: "published",
+  });
+  await addReviewer(world.ctx, curator.email);
+  expect(await world.rows("curator_lists")).toMatchObject([
+    { status: "draft", published_at: null },
+  ]);
 });

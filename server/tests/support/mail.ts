@@ -6,9 +6,10 @@ import { SMTPServer } from "smtp-server";
  * A real SMTP server on loopback. Give `env` to the server under test, and `close` it afterwards.
  * Set `mood` to "refusing" to have recipients turned down, or to "silent" to have no greeting sent.
  */
-export async function startMailServer() {
+export async function startMailServer({ secure = false } = {}) {
   const mail = { messages: [], mood: "working" };
   const server = new SMTPServer({
+    secure,
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
@@ -23,8 +24,11 @@ export async function startMailServer() {
       accept();
     },
   });
+  server.on("error", () => {});
   await once(server.listen(0, "127.0.0.1"), "listening");
-  const url = `smtp://127.0.0.1:${server.server.address().port}`;
+  const host = `127.0.0.1:${server.server.address().port}`;
+  // The library's built-in certificate is signed by nobody.
+  const url = secure ? `smtps://${host}?tls.rejectUnauthorized=false` : `smtp://${host}`;
 
   return Object.assign(mail, {
     url,

@@ -1,5 +1,5 @@
-import type { Point } from "@pulse/domain/rules/geo";
 import { foldName } from "@pulse/domain/rules/names";
+import type { NamedPoint } from "@pulse/domain/rules/namesakes";
 import type { Fields } from "./fields";
 
 const OSM_TYPES: Record<string, string> = { n: "node", w: "way", r: "relation" };
@@ -20,10 +20,6 @@ export const isOsmId = (id: string | null | undefined): boolean =>
 export function sourceIdOf({ sourceId, id = "", type = "" }: Fields): string | undefined {
   if (sourceId) return osmId(sourceId) ?? sourceId;
   return osmId(id) ?? osmId(`${type}/${id}`);
-}
-
-export interface NamedPoint extends Point {
-  name: string;
 }
 
 const PLACE_ID = /^place:([^@]+)@(-?[\d.]+),(-?[\d.]+)$/;

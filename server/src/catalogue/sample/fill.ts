@@ -1,7 +1,7 @@
 import { DAY } from "@pulse/domain/rules/time";
+import { addReviewer } from "../../services/accounts/accounts";
 import { createContext, type Surroundings } from "../../services/context";
 import { recompute } from "../../services/recompute";
-import { createUser } from "../../services/users";
 import { seededDice } from "./dice";
 import { inventVisit, type Town } from "./people";
 import { inventVenues } from "./venues";
@@ -42,9 +42,6 @@ export async function fillSample(
   }
   await recompute(ctx);
 
-  await ctx.db.write(async (tx) => {
-    const address = { email: REVIEWER, mailbox: REVIEWER, email_linked_at: now };
-    await createUser(tx, { ...address, is_anonymous: 0, role: "reviewer", created_at: now });
-    await tx.updateTable("meta").set({ sample_dated_at: now }).execute();
-  });
+  await addReviewer(ctx, REVIEWER);
+  await ctx.db.write((tx) => tx.updateTable("meta").set({ sample_dated_at: now }).execute());
 }

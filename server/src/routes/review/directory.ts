@@ -61,7 +61,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       body: Retirement,
       response: DONE,
     }),
-    ({ desk, params, body }) => retireCategory(desk, params.slug, body.move_to).then(done)
+    ({ desk, params, body }) => retireCategory(desk, params.slug, body?.move_to).then(done)
   );
 
   api.post(

@@ -3,6 +3,7 @@ import type { Done } from "@pulse/domain/schemas/common";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
 import { askForRecompute } from "../recompute";
+import { setRole } from "../roles";
 import type { Caller } from "../sessions";
 import { lockUser, type User } from "../users";
 import { mailboxOf } from "./mailbox";
@@ -38,14 +39,7 @@ export async function findOrCreateAccount(tx: Queries, email: string, now: numbe
 
 export function addReviewer(ctx: Context, email: string): Promise<void> {
   return ctx.db.write(async (tx) => {
-    const { key } = await findOrCreateAccount(tx, email, ctx.clock.now());
-    await tx.updateTable("profiles").set({ role: "reviewer" }).where("key", "=", key).execute();
-    // A user has one role, and only a curator's lists may be public.
-    await tx
-      .updateTable("curator_lists")
-      .set({ status: "draft", published_at: null })
-      .where("user_key", "=", key)
-      .execute();
+    await setRole(tx, await findOrCreateAccount(tx, email, ctx.clock.now()), "reviewer");
   });
 }
 

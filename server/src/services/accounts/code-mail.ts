@@ -2,6 +2,7 @@ import { CODE } from "@pulse/domain/rules/codes";
 import { MINUTE } from "@pulse/domain/rules/time";
 import { sendMail } from "../../infrastructure/mail";
 import type { Context } from "../context";
+import type { Language } from "../language";
 import { Refusal } from "../refusal";
 
 const MINUTES = CODE.lifetime / MINUTE;
@@ -23,9 +24,6 @@ const WORDING = {
   }),
 };
 
-export type MailLanguage = keyof typeof WORDING;
-export const MAIL_LANGUAGES = Object.keys(WORDING) as MailLanguage[];
-
 const mailUnavailable = () =>
   new Refusal(503, "mail_unavailable", "E-mail cannot be sent just now. Try again later.");
 
@@ -33,7 +31,7 @@ export async function mailCode(
   ctx: Context,
   to: string,
   code: string,
-  language: MailLanguage
+  language: Language
 ): Promise<void> {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL = "http://localhost" } = ctx.settings;
   if (!SMTP_URL) {

@@ -7,10 +7,11 @@ import type { Queries } from "../../infrastructure/database/database";
 import type { Network } from "../../infrastructure/network";
 import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
+import type { Language } from "../language";
 import { addHits, refuseIfSpent, spendRate, type Rate } from "../rate-limits";
 import { Refusal } from "../refusal";
 import { findAccount } from "./accounts";
-import { mailCode, type MailLanguage } from "./code-mail";
+import { mailCode } from "./code-mail";
 import { mailboxOf } from "./mailbox";
 
 const hashCode = (ctx: Context, mailbox: string, code: string): string =>
@@ -34,7 +35,7 @@ export async function sendCode(
   ctx: Context,
   email: string,
   network: Network,
-  language: MailLanguage
+  language: Language
 ): Promise<Done> {
   const mailbox = mailboxOf(email);
   const { CODES_PER_ADDRESS_HOUR, CODES_PER_MAILBOX_HOUR } = ctx.settings;

@@ -4,7 +4,7 @@ import type { Queries } from "../../infrastructure/database/database";
 import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import { Refusal, unauthorized } from "../refusal";
-import { findCaller, type Caller } from "../sessions";
+import { openSession, type Caller } from "../sessions";
 import { lockUsers, presentProfile, readUser, type User } from "../users";
 import { mergeUsers } from "./merge";
 
@@ -28,27 +28,21 @@ export async function issueMergeToken(
   return token;
 }
 
-const tokensOf = (db: Queries, sessionToken: string, now: number) =>
+const tokensOf = (db: Queries, sessionHash: string, now: number) =>
   db
     .selectFrom("merge_tokens")
     .selectAll()
-    .where("guest_session", "=", hashToken(sessionToken))
+    .where("guest_session", "=", sessionHash)
     .where("expires_at", ">=", now);
 
-/** A session may ask for a merge while it lives, and ask again for the one that ended it. */
-export async function mayAskToMerge(ctx: Context, sessionToken: string): Promise<boolean> {
-  if (await findCaller(ctx, sessionToken)) return true;
-  const merged = tokensOf(ctx.db.read, sessionToken, ctx.clock.now()).where(
-    "guest_key",
-    "is",
-    null
-  );
+export async function wasEndedByMerge(ctx: Context, sessionHash: string): Promise<boolean> {
+  const merged = tokensOf(ctx.db.read, sessionHash, ctx.clock.now()).where("guest_key", "is", null);
   return (await merged.executeTakeFirst()) !== undefined;
 }
 
 export function redeemMergeToken(
   ctx: Context,
-  sessionToken: string,
+  sessionHash: string,
   mergeToken: string
 ): Promise<SessionAnswer> {
   // Derived from the random merge token, so that a retry gets the same answer with none stored.
@@ -59,7 +53,7 @@ export function redeemMergeToken(
 
   return ctx.db.write(async (tx) => {
     const now = ctx.clock.now();
-    const offer = await tokensOf(tx, sessionToken, now)
+    const offer = await tokensOf(tx, sessionHash, now)
       .where(...thisToken)
       .forUpdate()
       .executeTakeFirst();
@@ -82,10 +76,7 @@ export function redeemMergeToken(
         .where(...thisToken)
         .execute();
       await mergeUsers(tx, { account, guest }, now);
-      await tx
-        .insertInto("sessions")
-        .values({ token_hash: hashToken(token), user_key: account.key, created_at: now })
-        .execute();
+      await openSession(tx, account, now, token);
     }
     return { token, profile: presentProfile(await readUser(tx, offer.user_key)) };
   });

@@ -1,3 +1,4 @@
+import { LAST_LIST_POSITION } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { isSameSuggestion } from "@pulse/domain/rules/suggestions";
 import { Standing } from "@pulse/domain/rules/weight";
@@ -55,7 +56,7 @@ async function makeRoom(tx: Queries, { account, guest }: Sides): Promise<void> {
   for (const [index, { id }] of joining.entries()) {
     await tx
       .updateTable("user_lists")
-      .set({ position: next + index })
+      .set({ position: Math.min(next + index, LAST_LIST_POSITION) })
       .where("id", "=", id)
       .execute();
   }

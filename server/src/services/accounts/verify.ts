@@ -40,6 +40,12 @@ async function verify(
     const merge_token = await issueMergeToken(tx, caller, account, now);
     return { status: "existing_account", merge_token };
   }
+  // The code was as good as a sign-in, which is what a reviewer's twelve hours count from.
+  await tx
+    .updateTable("sessions")
+    .set({ created_at: now })
+    .where("token_hash", "=", caller.tokenHash)
+    .execute();
   return { status: "linked", profile: presentProfile(await readUser(tx, caller.key)) };
 }
 

@@ -5,6 +5,8 @@ export interface Named {
 
 const GRAM = 3;
 const START = "^";
+/** The gram that every name has. */
+const ANY = "";
 
 function gramsOf(text: string): Set<string> {
   const grams = new Set<string>();
@@ -16,16 +18,18 @@ function gramsOf(text: string): Set<string> {
 export class NameIndex<T extends Named> {
   private readonly entries = new Map<number, T>();
   private readonly keysByGram = new Map<string, number[]>();
+  private readonly untidyGrams = new Set<string>();
 
   set(entry: T): void {
     const previous = this.entries.get(entry.key);
     this.entries.set(entry.key, entry);
     if (previous?.foldedName === entry.foldedName) return;
     // The grams of a former name stay behind, and `find` sees through them.
-    for (const gram of gramsOf(START + entry.foldedName)) {
-      const keys = this.keysByGram.get(gram);
-      if (!keys) this.keysByGram.set(gram, [entry.key]);
-      else if (!previous || !keys.includes(entry.key)) keys.push(entry.key);
+    for (const gram of gramsOf(START + entry.foldedName).add(ANY)) {
+      if (!this.keysByGram.has(gram)) this.keysByGram.set(gram, []);
+      const keys = this.keysByGram.get(gram)!;
+      if (entry.key <= (keys.at(-1) ?? -1)) this.untidyGrams.add(gram);
+      keys.push(entry.key);
     }
   }
 
@@ -41,8 +45,16 @@ export class NameIndex<T extends Named> {
     }
   }
 
+  /** By key, since servers learn of venues in different orders and a cursor must be good on each. */
   private candidates(text: string): Iterable<number> {
-    const lists = [...gramsOf(text)].map((gram) => this.keysByGram.get(gram) ?? []);
-    return lists.sort((a, b) => a.length - b.length)[0] ?? this.entries.keys();
+    const keysOf = (gram: string) => this.keysByGram.get(gram) ?? [];
+    const rarest = [...gramsOf(text), ANY].sort((a, b) => keysOf(a).length - keysOf(b).length)[0]!;
+    if (this.untidyGrams.delete(rarest)) {
+      this.keysByGram.set(
+        rarest,
+        [...new Set(keysOf(rarest))].sort((a, b) => a - b)
+      );
+    }
+    return keysOf(rarest);
   }
 }

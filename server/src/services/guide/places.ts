@@ -124,6 +124,12 @@ export class Places {
     }
   }
 
+  /** A city's venues of just this name, hidden ones too. */
+  namesakes(city: CityRow, name: string): Place[] {
+    const folded = foldName(name);
+    return [...this.named(city, name)].filter((place) => place.foldedName === folded);
+  }
+
   private namesIn(cityKey: number): NameIndex<Place> {
     if (!this.names.has(cityKey)) this.names.set(cityKey, new NameIndex());
     return this.names.get(cityKey)!;

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { isApproval, VOTE_KINDS } from "@pulse/domain/rules/votes";
+import { APPROVALS } from "@pulse/domain/rules/votes";
 import { madeInBursts, NEW_IDENTITY_AGE } from "@pulse/domain/rules/watch-list";
 import { sql } from "kysely";
 import { groupBy } from "../../infrastructure/collections";
@@ -7,7 +7,6 @@ import type { Queries } from "../../infrastructure/database/database";
 import { IDENTITY_COLUMNS, type IdentityRow } from "./identities";
 
 const USERS_PER_PAGE = 1000;
-const APPROVALS = VOTE_KINDS.filter(isApproval);
 
 /** Stops at a user's second like, so that the cost follows the users and not their votes. */
 const LIKES_ONE_VENUE = sql<boolean>`1 = (

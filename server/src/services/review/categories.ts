@@ -10,7 +10,7 @@ import { presentCategory } from "../directory";
 import type { CategoryRow } from "../guide/places";
 import { askForRecompute } from "../recompute";
 import { Refusal } from "../refusal";
-import { takeTurn, type Turn } from "./catalogue";
+import { takeTurn, type Turn } from "./turn";
 import type { Desk } from "./desk";
 import { recategorise } from "./venue-rows";
 

@@ -3,7 +3,7 @@ import { foldName } from "@pulse/domain/rules/names";
 import type { CityFields, NewCity } from "@pulse/domain/schemas/review-catalogue";
 import type { CityRow } from "../guide/places";
 import { Refusal } from "../refusal";
-import { takeTurn } from "./catalogue";
+import { takeTurn } from "./turn";
 import type { Desk } from "./desk";
 
 function checkNameIsFree(

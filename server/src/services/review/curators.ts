@@ -1,6 +1,7 @@
 import type { Curator, CuratorGrant, Page, PageQuery } from "@pulse/domain/schemas/review";
 import { findOrCreateAccount } from "../accounts/accounts";
 import { Refusal } from "../refusal";
+import { setRole } from "../roles";
 import type { Desk } from "./desk";
 import { lockIdentities } from "./identities";
 import { readPage } from "./paging";
@@ -48,12 +49,7 @@ export async function revokeCurator(desk: Desk, userId: string): Promise<void> {
   await desk.write(async (tx) => {
     const [user] = await lockIdentities(tx, [userId]);
     if (user?.role !== "curator") throw new Refusal(404, "not_found", "There is no such curator.");
-    await tx.updateTable("profiles").set({ role: "user" }).where("key", "=", user.key).execute();
-    await tx
-      .updateTable("curator_lists")
-      .set({ status: "draft", published_at: null })
-      .where("user_key", "=", user.key)
-      .execute();
+    await setRole(tx, user, "user");
     return { userKeys: [user.key] };
   });
 }

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { EVENT_POINTS, shareInView, VIEWS, weighEvents } from "@pulse/domain/rules/pulse";
-import { isApproval, VOTE_KINDS } from "@pulse/domain/rules/votes";
+import { APPROVALS } from "@pulse/domain/rules/votes";
 import { dominatesScore } from "@pulse/domain/rules/watch-list";
 import { rounded } from "@pulse/domain/rules/weight";
 import { chunked } from "../../infrastructure/collections";
@@ -25,7 +25,7 @@ function readBackers(db: Queries, venue: number) {
     .selectFrom("votes")
     .select(["user_key", "created_at"])
     .where("venue_key", "=", venue)
-    .where("kind", "in", VOTE_KINDS.filter(isApproval))
+    .where("kind", "in", APPROVALS)
     .unionAll(
       db.selectFrom("check_ins").select(["user_key", "created_at"]).where("venue_key", "=", venue)
     )

@@ -5,7 +5,7 @@ import type { VenueAnswer } from "@pulse/domain/schemas/review-catalogue";
 import { prepareForPhones } from "../../infrastructure/images";
 import { PHOTO_PATH } from "../photos";
 import { Refusal } from "../refusal";
-import { takeTurn } from "./catalogue";
+import { takeTurn } from "./turn";
 import type { Desk } from "./desk";
 import { answerWithVenue, readVenue, reviseVenue } from "./venue-rows";
 

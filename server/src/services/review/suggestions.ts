@@ -12,7 +12,7 @@ import { awardBadges } from "../badges";
 import type { VenueRow } from "../guide/places";
 import { Refusal } from "../refusal";
 import { addPoints, lockUsers } from "../users";
-import { takeTurn, type Turn } from "./catalogue";
+import { takeTurn, type Turn } from "./turn";
 import type { Desk } from "./desk";
 import { readPage } from "./paging";
 import {
@@ -41,14 +41,13 @@ export async function listSuggestions(
   const { places } = await desk.guide.current();
   const items = page.items.map(({ id, name, status, ...row }) => {
     const city = places.cityAt(row.city_key);
-    const folded = foldName(name);
     return {
       id,
       name,
       status,
       city: city.slug,
       category: places.categoryAt(row.category_key).slug,
-      has_namesake: [...places.named(city, name)].some((place) => place.foldedName === folded),
+      has_namesake: places.namesakes(city, name).length > 0,
       created_at: isoTime(row.created_at),
     };
   });

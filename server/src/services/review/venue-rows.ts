@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { SAME_SPOT_M } from "@pulse/domain/rules/review";
+import { locate } from "@pulse/domain/rules/cities";
+import { Namesakes, SAME_SPOT_M } from "@pulse/domain/rules/namesakes";
 import type { VenueAnswer, VenueFields } from "@pulse/domain/schemas/review-catalogue";
-import { Namesakes } from "../../catalogue/nearby";
-import { locate } from "../../catalogue/placing/cities";
 import type { VenueRow } from "../guide/places";
 import { Refusal, unknownVenue } from "../refusal";
-import type { Turn } from "./catalogue";
+import type { Turn } from "./turn";
 import type { Desk } from "./desk";
 
 export type Content = Pick<
@@ -62,7 +61,7 @@ export function insertVenue({ tx, now, revision }: Turn, content: Content): Prom
     .executeTakeFirstOrThrow();
 }
 
-export const withEdited = (edited: string, columns: readonly string[]): string =>
+const withEdited = (edited: string, columns: readonly string[]): string =>
   JSON.stringify([...new Set([...JSON.parse(edited), ...columns])]);
 
 /** Notes which columns differ, so that imports leave those alone and still update the rest. */

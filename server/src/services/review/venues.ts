@@ -10,7 +10,7 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { askForRecompute } from "../recompute";
 import { unknownVenue } from "../refusal";
 import { pageOfPlaces } from "../venues";
-import { takeTurn } from "./catalogue";
+import { takeTurn } from "./turn";
 import type { Desk } from "./desk";
 import { acceptSuggestions } from "./suggestions";
 import {

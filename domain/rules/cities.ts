@@ -1,6 +1,12 @@
-import { distanceMetres, type Point } from "@pulse/domain/rules/geo";
-import { foldName } from "@pulse/domain/rules/names";
-import type { CityRow } from "../../services/guide/places";
+import { distanceMetres, type Point } from "./geo";
+import { foldName } from "./names";
+
+interface CentredCity {
+  slug: string;
+  name: string;
+  center_lat: number;
+  center_lng: number;
+}
 
 /**
  * In kilometres from the centre. A point within `core` is surely in the city. One within `reach`
@@ -20,14 +26,16 @@ const EXTENTS: Record<string, Extent> = {
 };
 const USUAL_EXTENT: Extent = { core: 15, reach: 50 };
 
-const kilometresFrom = (city: CityRow, point: Point): number =>
+const kilometresFrom = (city: CentredCity, point: Point): number =>
   distanceMetres({ lat: city.center_lat, lng: city.center_lng }, point) / 1000;
 
-const isWithin = (ring: keyof Extent, city: CityRow, point: Point): boolean =>
+const isWithin = (ring: keyof Extent, city: CentredCity, point: Point): boolean =>
   kilometresFrom(city, point) <= (EXTENTS[city.slug] ?? USUAL_EXTENT)[ring];
 
 /** Looks a city up by slug or name. In "Alaçatı/İzmir" the first city named is meant. */
-export function cityFinder(cities: readonly CityRow[]): (text: string) => CityRow | undefined {
+export function cityFinder<City extends CentredCity>(
+  cities: readonly City[]
+): (text: string) => City | undefined {
   const byName = new Map(
     cities.flatMap((city) => [city.slug, city.name].map((name) => [foldName(name), city] as const))
   );
@@ -35,16 +43,16 @@ export function cityFinder(cities: readonly CityRow[]): (text: string) => CityRo
     [text, ...text.split(/[/,(-]/)].map((part) => byName.get(foldName(part))).find(Boolean);
 }
 
-export type Located = { city: CityRow } | { problem: string };
+type Located<City> = { city: City } | { problem: string };
 
-const SWAPPED: Located = { problem: "latitude and longitude are swapped" };
+const SWAPPED = { problem: "latitude and longitude are swapped" };
 
 /** Checks a point against the city named for it, or finds the only city that it can be in. */
-export function locate(
+export function locate<City extends CentredCity>(
   point: Point,
-  named: CityRow | undefined,
-  cities: readonly CityRow[]
-): Located {
+  named: City | undefined,
+  cities: readonly City[]
+): Located<City> {
   const swapped = { lat: point.lng, lng: point.lat };
   const around = cities.filter((city) => isWithin("core", city, point));
   const [surely] = around;

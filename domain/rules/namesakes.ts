@@ -1,6 +1,12 @@
-import { distanceMetres } from "@pulse/domain/rules/geo";
-import { foldName } from "@pulse/domain/rules/names";
-import type { NamedPoint } from "./rows/source-ids";
+import { distanceMetres, type Point } from "./geo";
+import { foldName } from "./names";
+
+/** Two venues of one name that lie this close are the same venue, not branches. */
+export const SAME_SPOT_M = 25;
+
+export interface NamedPoint extends Point {
+  name: string;
+}
 
 /** A band of latitude is 111 m wide, more than any distance asked about. */
 const BANDS_PER_DEGREE = 1000;
