@@ -20,9 +20,12 @@ export async function holdByMouse(page, [dx, dy]) {
   return () => page.mouse.up();
 }
 
+const sessions = new WeakMap();
+
 export async function holdByTouch(page, [dx, dy]) {
   const { x, y } = await gripOf(page);
-  const browser = await page.context().newCDPSession(page);
+  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
+  const browser = sessions.get(page);
   const touch = (type, ...touchPoints) =>
     browser.send("Input.dispatchTouchEvent", { type, touchPoints });
   await touch("touchStart", { x, y });

@@ -1,6 +1,6 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
-import { useDeferredValue } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
@@ -26,7 +26,8 @@ export function CardStack({ cards, isSetAside, flights, returning, onSwipe }: Ca
   const openVenue = useOpenVenue();
   const id = useSharedValue<string | undefined>(undefined);
   const amount = useSharedValue(0);
-  const lift = { id, amount };
+  const nextId = useSharedValue<string | undefined>(undefined);
+  const lift = { nextId, id, amount };
   const inView = cards.slice(0, CARDS_IN_VIEW);
   // A card that joins the bottom of the stack is drawn after the frame that shows the new top one.
   const drawn = useDeferredValue(inView, NONE);
@@ -35,9 +36,12 @@ export function CardStack({ cards, isSetAside, flights, returning, onSwipe }: Ca
     .filter((card) => !flights.some(({ venue }) => venue.id === card.id));
   // One list, so that a card is the same element from the bottom of the stack to the screen's edge.
   const layers = [
-    ...flights.map(({ venue, kind }) => ({ venue, depth: 0, leavesAs: kind, nextId: undefined })),
-    ...waiting.map((venue, depth) => ({ venue, depth, isSetAside, nextId: inView[depth + 1]?.id })),
+    ...flights.map(({ venue, kind }) => ({ venue, isBehind: false, leavesAs: kind })),
+    ...waiting.map((venue, depth) => ({ venue, isBehind: depth > 0, isSetAside })),
   ].reverse();
+
+  const secondId = cards[1]?.id;
+  useEffect(() => nextId.set(secondId), [nextId, secondId]);
 
   return (
     <View ref={claimTouches} aria-live="polite" style={styles.stack}>

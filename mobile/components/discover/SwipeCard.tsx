@@ -21,22 +21,21 @@ interface SwipeCardProps extends Omit<CardMotion, "id" | "onSwipe" | "onTap"> {
 
 /** One venue's card for as long as it lives: it is never reused for another. */
 export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
-  const { venue, isSetAside, depth, nextId, lift, leavesAs, returnsFrom, onSwipe, onOpen } = props;
+  const { venue, isSetAside, isBehind, lift, leavesAs, returnsFrom, onSwipe, onOpen } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const hintSeen = usePreferences((preferences) => preferences.hintSeen);
   const { place, rank } = useCardWords(venue);
   const { gesture, style, x, y } = useCardMotion({
     id: venue.id,
-    nextId,
-    depth,
+    isBehind,
     lift,
     leavesAs,
     returnsFrom,
     onSwipe: (kind) => onSwipe(venue, kind),
     onTap: () => onOpen(venue),
   });
-  const isTop = depth === 0 && !leavesAs && !isSetAside;
+  const isTop = !isBehind && !leavesAs && !isSetAside;
   const label = [venue.name, place, rank].filter(Boolean).join(", ");
 
   useEffect(() => {

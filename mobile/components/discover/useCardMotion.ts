@@ -5,6 +5,7 @@ import { Gesture } from "react-native-gesture-handler";
 import {
   Easing,
   useAnimatedStyle,
+  useDerivedValue,
   useReducedMotion,
   useSharedValue,
   withSpring,
@@ -33,15 +34,16 @@ function frameTime(): number {
 
 /** Which card is rising toward the top as the one above it is dragged away, and how far. */
 export interface Lift {
+  /** The card that the next drag will raise. */
+  nextId: SharedValue<string | undefined>;
   id: SharedValue<string | undefined>;
   amount: SharedValue<number>;
 }
 
 export interface CardMotion {
   id: string;
-  nextId: string | undefined;
-  /** 0 for the top card. */
-  depth: number;
+  /** False for the top card, and for one that is flying off. */
+  isBehind: boolean;
   lift: Lift;
   /** Set while the card flies off. */
   leavesAs?: VoteKind;
@@ -54,13 +56,14 @@ export interface CardMotion {
 
 /** All of a card's movement. It runs on the UI thread: React hears only of a finished swipe. */
 export function useCardMotion(card: CardMotion) {
-  const { id, nextId, depth, lift, leavesAs, returnsFrom, onSwipe, onTap } = card;
+  const { id, isBehind, lift, leavesAs, returnsFrom, onSwipe, onTap } = card;
   const { width, height } = useWindowDimensions();
   const reachX = 1.4 * Math.min(width, COLUMN_WIDTH);
   const isStill = useReducedMotion();
   const entry = returnsFrom && !isStill ? DIRECTIONS[returnsFrom] : { x: 0, y: 0 };
   const x = useSharedValue(entry.x * reachX);
   const y = useSharedValue(entry.y * height);
+  const depth = Number(isBehind);
   const level = useSharedValue(depth);
   /** A card held low tips the other way than one held high, as it would on a table. */
   const grip = useSharedValue(1);
@@ -106,7 +109,7 @@ export function useCardMotion(card: CardMotion) {
       "worklet";
       grip.set(absoluteY > 0.6 * height ? -1 : 1);
       armed.set(null);
-      lift.id.set(nextId);
+      lift.id.set(lift.nextId.get());
     })
     .onUpdate(({ translationX, translationY }) => {
       "worklet";
@@ -137,9 +140,12 @@ export function useCardMotion(card: CardMotion) {
       if (isTap) scheduleOnRN(onTap);
     });
 
+  // Derived apart, so that a drag restyles only the two cards that it moves.
+  const sunk = useDerivedValue(
+    () => level.get() * (1 - (lift.id.get() === id ? lift.amount.get() : 0))
+  );
   const style = useAnimatedStyle(() => {
-    const risen = lift.id.get() === id ? lift.amount.get() : 0;
-    const behind = Math.min(1, level.get()) * (1 - risen);
+    const behind = sunk.get();
     const tilt = isStill ? 0 : grip.get() * x.get() * DEGREES_PER_POINT;
     const scale = 1 - BEHIND.shrink * behind;
     return {
