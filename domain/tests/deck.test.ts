@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { arrangePile, deal } from "../rules/deck";
-import { seeded } from "./support/seeded";
+import { seeded } from "../rules/random";
 
 const range = (length, from = 0) => Array.from({ length }, (_, index) => from + index);
 const unvoted = (size, from = 0) =>

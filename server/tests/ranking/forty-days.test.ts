@@ -5,7 +5,7 @@ import {
   plainScore,
   plainVoteWeight,
 } from "../../../domain/tests/support/plain-pulse";
-import { seeded } from "../../../domain/tests/support/seeded";
+import { seeded } from "@pulse/domain/rules/random";
 import { startWorld, times } from "../support";
 
 const BOARDS = [

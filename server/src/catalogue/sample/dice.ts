@@ -1,5 +1,4 @@
-import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
-import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
+import { seeded } from "@pulse/domain/rules/random";
 
 export interface Dice {
   /** In [0, 1). */
@@ -11,8 +10,7 @@ export interface Dice {
 }
 
 export function seededDice(seed: number): Dice {
-  const generator = xoroshiro128plus(seed);
-  const roll = () => uniformFloat64(generator);
+  const roll = seeded(seed);
   return {
     roll,
     spread: () => 2 * (roll() + roll() + roll() - 1.5),
