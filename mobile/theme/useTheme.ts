@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 import { palettes, type Colors } from "./tokens";
 
 export interface Theme {
@@ -11,8 +12,17 @@ const themes = {
   dark: { scheme: "dark", colors: palettes.dark },
 } satisfies Record<string, Theme>;
 
+const themeOf = (scheme: unknown): Theme => (scheme === "dark" ? themes.dark : themes.light);
+
+// The scheme is read once and then only heard. Chromium sends no change event for a media query
+// that was read since the change, as `useColorScheme` does in each component that mounts.
+const useCurrentTheme = create(() => themeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useCurrentTheme.setState(themeOf(colorScheme), true)
+);
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? themes.dark : themes.light;
+  return useCurrentTheme();
 }
 
 /** Makes the hook that a `.styles.ts` file exports. Both sheets are built once. */

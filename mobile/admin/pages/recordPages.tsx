@@ -1,4 +1,5 @@
 import { SCREEN_COUNT_DAYS } from "@pulse/domain/rules/review";
+import type { ScreenName } from "@pulse/domain/rules/screens";
 import type { Activity, ScreenCounts } from "@pulse/domain/schemas/review";
 import { useTranslation } from "react-i18next";
 import { useAdminSession } from "@/admin/data/session";
@@ -12,6 +13,26 @@ import { ProgressBar } from "@/components/common/ProgressBar";
 import { Text } from "@/components/common/Text";
 import { useLanguage } from "@/i18n";
 import { formatMoment, formatNumber } from "@/i18n/format";
+
+const SCREEN_TITLES: Record<ScreenName, string> = {
+  Discover: "common.tabs.Discover",
+  Top10: "common.tabs.Top10",
+  Curators: "common.tabs.Curators",
+  Saved: "common.tabs.Saved",
+  Profile: "common.tabs.Profile",
+  Categories: "categories.title",
+  Venue: "discover.details",
+  Search: "common.search",
+  HowPulseWorks: "how.title",
+  List: "saved.myLists",
+  SavedMap: "saved.map.label",
+  SharedList: "saved.friend.title",
+  CuratorList: "curators.editor.title",
+  MyCuratorLists: "curators.mine",
+  CuratorEditor: "profile.curatorEditor",
+  Suggest: "suggest.title",
+  Email: "account.title.link",
+};
 
 export function ScreensPage() {
   const { t } = useTranslation();
@@ -28,7 +49,7 @@ export function ScreensPage() {
               {screens.map(({ screen, views }) => (
                 <Entry
                   key={screen}
-                  title={screen}
+                  title={t(SCREEN_TITLES[screen as ScreenName])}
                   actions={<Text>{formatNumber(views, language)}</Text>}
                 >
                   <ProgressBar fraction={views / screens[0]!.views} />

@@ -9,8 +9,8 @@ import type { Field } from "@/admin/data/fields";
 import type { Outcome } from "@/admin/data/requests";
 import type { Failure } from "@/api/client";
 import { Button, type ButtonProps } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { Dialog } from "@/components/common/Dialog";
+import { DiscardDialog } from "@/components/common/DiscardDialog";
 import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
 import { announce } from "./ActionButton";
@@ -105,15 +105,7 @@ function FormDialog({ form, onClose }: { form: Form; onClose: () => void }) {
         onPress={submit}
       />
       <Button label={t("common.cancel")} variant="outline" onPress={onClose} />
-      <ConfirmDialog
-        visible={isLeaving}
-        title={t("admin.form.discardTitle")}
-        confirmLabel={t("admin.form.discard")}
-        cancelLabel={t("admin.form.keep")}
-        tone="danger"
-        onConfirm={onClose}
-        onCancel={() => setIsLeaving(false)}
-      />
+      <DiscardDialog visible={isLeaving} onDiscard={onClose} onKeep={() => setIsLeaving(false)} />
     </Dialog>
   );
 }

@@ -54,9 +54,6 @@ export const en = {
     length: "Use {{min}} to {{max}} characters.",
     degrees: "Enter degrees, such as 38.4189.",
     invalid: "Check this value.",
-    discardTitle: "Discard your changes?",
-    discard: "Discard",
-    keep: "Keep editing",
   },
   field: {
     name: "Name",

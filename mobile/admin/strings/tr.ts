@@ -27,9 +27,6 @@ export const tr: typeof en = {
     length: "{{min}} ile {{max}} karakter arasında olmalı.",
     degrees: "Derece olarak yaz, örneğin 38,4189.",
     invalid: "Bu değeri kontrol et.",
-    discardTitle: "Değişiklikler silinsin mi?",
-    discard: "Sil",
-    keep: "Düzenlemeye dön",
   },
   field: {
     name: "Ad",
@@ -61,7 +58,7 @@ export const tr: typeof en = {
     pending: "Bekleyen",
     added: "Eklenen",
     rejected: "Reddedilen",
-    active: "Listede",
+    active: "Rehberde",
     hidden: "Gizli",
     retired: "Kaldırıldı",
     live: "Yayında",
@@ -99,7 +96,7 @@ export const tr: typeof en = {
     photo: "Fotoğraf {{number}}",
     upload: "Fotoğraf yükle",
     photoLimits:
-      "En fazla {{photos}} fotoğraf: JPEG, PNG ya da WebP, her biri en çok {{megabytes}} MB. İlki kartta görünür.",
+      "En fazla {{photos}} fotoğraf: JPEG, PNG ya da WebP, her biri en fazla {{megabytes}} MB. İlki kartta görünür.",
     removePhoto: "Kaldır",
     removePhotoTitle: "Bu fotoğraf kaldırılsın mı?",
     removePhotoBody: "Geri alınamaz.",
@@ -164,10 +161,10 @@ export const tr: typeof en = {
   watch: {
     title: "İzleme listesi",
     intro:
-      "Ayarlanmış gibi duran destekler. Hızla yayılan bir bağlantı da böyle görünür; bu yüzden puanlara dokunulmaz.",
+      "Ayarlanmış gibi duran destekler. Hızla yayılan bir bağlantı da böyle görünür; bu yüzden skorlara dokunulmaz.",
     empty: "Şu an dikkat çeken bir mekân yok.",
     burst: "{{identities}} yeni kimlik, kartı önüne gelmeden yalnızca bu mekânı beğendi.",
-    dominant: "{{view}} puanı {{score}}; tek bir kimliğin katkısı {{points}}.",
+    dominant: "{{view}} skoru {{score}}; tek bir kimliğin katkısı {{points}}.",
   },
   holds: {
     title: "Bekletilen oylar",
@@ -187,13 +184,13 @@ export const tr: typeof en = {
       "Kimlikleri uyarılardan, izleme listesinden ya da bekletilen oylardan engelleyebilirsin.",
   },
   screens: {
-    title: "Ekran sayıları",
+    title: "Ekran ziyaretleri",
     intro: "Son {{days}} gündeki görüntülenmeler. Hiçbir kimliğe bağlı değildir.",
     empty: "Uygulama kullanıldıkça sayılar burada görünür.",
   },
   activity: {
     title: "İşlem kaydı",
-    intro: "İnceleme ekibinin yaptığı bütün değişiklikler. Bu kaydı kimse düzenleyemez.",
+    intro: "İnceleme ekibinin yaptığı tüm değişiklikler. Bu kaydı kimse düzenleyemez.",
     empty: "Yönetimde yapılan değişiklikler burada görünür.",
     you: "Sen",
     gone: "Silinmiş bir hesap",
@@ -235,12 +232,12 @@ export const tr: typeof en = {
     is_reviewer: "Bu adres inceleme ekibinde; bir hesabın tek rolü olur. Başka bir adres kullan.",
     not_an_image: "Bu dosya sağlam bir JPEG, PNG ya da WebP resmi değil.",
     unsupported_media_type: "$t(admin.failure.not_an_image)",
-    too_large: "Fotoğraf en çok {{megabytes}} MB olabilir.",
-    too_many_pixels: "Fotoğraf en çok {{megapixels}} megapiksel olabilir.",
+    too_large: "Fotoğraf en fazla {{megabytes}} MB olabilir.",
+    too_many_pixels: "Fotoğraf en fazla {{megapixels}} megapiksel olabilir.",
     too_many_photos: "Bir mekânın en fazla {{photos}} fotoğrafı olur. Önce birini kaldır.",
     not_found: "Bu kayıt artık yok.",
     unauthorized: "Oturumun sona ermişti. Giriş yapıp tekrar dene.",
     unreachable: "Sunucuya ulaşılamıyor. Bağlantını kontrol edip tekrar dene.",
-    other: "İşlem yapılamadı. Biraz sonra tekrar dene.",
+    other: "İşlem tamamlanamadı. Birazdan tekrar dene.",
   },
 };

@@ -5,10 +5,11 @@ export const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
     paddingLeft: space.lg,
     paddingBottom: space.sm,
   },
-  chips: { alignItems: "center", gap: space.sm, paddingRight: space.lg },
+  row: { flex: 1 },
+  chips: { alignItems: "center", gap: space.sm, paddingLeft: space.sm, paddingRight: space.lg },
+  fade: { position: "absolute", top: 0, bottom: 0, left: 0, width: 36, pointerEvents: "none" },
   art: { borderRadius: radius.round },
 });

@@ -7,10 +7,11 @@ import { IconButton } from "@/components/common/IconButton";
 import type { BrowseTab } from "@/navigation/routes";
 import { CategoryArt } from "./CategoryArt";
 import { styles } from "./CategoryChips.styles";
+import { EdgeFade } from "./EdgeFade";
 import { useShownCategories } from "./useCategoryLook";
 
 /** How much of the row stays in view to the left of the chosen chip. */
-const LEAD_IN = 76;
+const LEAD_IN = 84;
 
 interface CategoryChipsProps {
   /** The tab that the overview returns to. */
@@ -29,6 +30,7 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
   const categories = useShownCategories();
   const row = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
+  const [isScrolled, setIsScrolled] = useState(false);
   const isFocused = useIsFocused();
   const start = selected === null ? 0 : starts[selected];
 
@@ -50,33 +52,40 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
         label={t("categories.title")}
         onPress={() => navigation.navigate("Tabs", { screen: "Categories", params: { from } })}
       />
-      <ScrollView
-        ref={row}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {withAll && (
-          <Chip
-            label={t("categories.all")}
-            selected={selected === null}
-            onPress={() => onSelect(null)}
-          />
-        )}
-        {categories.map((category) => (
-          <View key={category.slug} onLayout={(event) => measure(category.slug, event)}>
+      <View style={styles.row}>
+        <ScrollView
+          ref={row}
+          horizontal
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {withAll && (
             <Chip
-              testID={`chip-${category.slug}`}
-              label={category.name}
-              color={category.color}
-              count={counts?.[category.slug]}
-              selected={category.slug === selected}
-              leading={<CategoryArt category={category} size={30} scale={0.9} style={styles.art} />}
-              onPress={() => onSelect(category.slug)}
+              label={t("categories.all")}
+              selected={selected === null}
+              onPress={() => onSelect(null)}
             />
-          </View>
-        ))}
-      </ScrollView>
+          )}
+          {categories.map((category) => (
+            <View key={category.slug} onLayout={(event) => measure(category.slug, event)}>
+              <Chip
+                testID={`chip-${category.slug}`}
+                label={category.name}
+                color={category.color}
+                count={counts?.[category.slug]}
+                selected={category.slug === selected}
+                leading={
+                  <CategoryArt category={category} size={30} scale={0.9} style={styles.art} />
+                }
+                onPress={() => onSelect(category.slug)}
+              />
+            </View>
+          ))}
+        </ScrollView>
+        {isScrolled && <EdgeFade />}
+      </View>
     </View>
   );
 }

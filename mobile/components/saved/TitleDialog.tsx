@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
-import { DiscardDialog } from "./DiscardDialog";
-import { FormField } from "./FormField";
+import { DiscardDialog } from "@/components/common/DiscardDialog";
+import { FormField } from "@/components/common/FormField";
 import { textRule } from "./textRule";
 
 export interface TitleDialogProps {

@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { toggleState } from "@/components/common/toggleState";
+import { useUnsave } from "@/components/saved/useUnsave";
 import { haptics } from "@/services/haptics";
-import { unsave, useIsSaved, useMyVote, vote } from "@/stores/votes";
+import { useIsSaved, useMyVote, vote } from "@/stores/votes";
 import { styles } from "./VenueDetails.styles";
 
 const BUTTONS = [
@@ -18,6 +19,7 @@ export function VoteButtons({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const myVote = useMyVote(venue.id);
   const isSaved = useIsSaved(venue.id);
+  const { unsave, question } = useUnsave();
   return (
     <View style={styles.vote}>
       <Text
@@ -34,7 +36,7 @@ export function VoteButtons({ venue }: { venue: Venue }) {
         const press = () => {
           haptics.tap();
           if (!isOn) void vote(venue, kind);
-          else if (kind === "save") void unsave(venue);
+          else if (kind === "save") unsave(venue);
         };
         return (
           <IconButton
@@ -49,6 +51,7 @@ export function VoteButtons({ venue }: { venue: Venue }) {
           />
         );
       })}
+      {question}
     </View>
   );
 }

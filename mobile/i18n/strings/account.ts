@@ -62,7 +62,7 @@ export const en = {
 export const tr: typeof en = {
   title: { link: "E-posta bağla", sign_in: "Giriş yap" },
   intro: {
-    link: "E-postanı bağlarsan oyların ve listelerin yedeklenir, eskiler dahil bütün oyların tam ağırlıkla sayılır. Adresini yalnızca kod göndermek için kullanırız.",
+    link: "E-postanı bağlarsan oyların ve listelerin yedeklenir, eskiler dahil tüm oyların tam ağırlıkla sayılır. Adresini yalnızca kod göndermek için kullanırız.",
     sign_in: "Daha önce bağladığın adresi yaz, sana bir kod gönderelim.",
   },
   email: "E-posta adresi",
@@ -101,8 +101,8 @@ export const tr: typeof en = {
   },
   erase: {
     action: "Verilerimi sil",
-    title: "Bütün verilerin silinsin mi?",
-    body: "Profilin, oyların, düelloların, check-in'lerin, listelerin ve önerilerin bütün cihazlardan kalıcı olarak silinir. Bunun geri dönüşü yok.",
+    title: "Tüm verilerin silinsin mi?",
+    body: "Profilin, oyların, düelloların, check-in'lerin, listelerin ve önerilerin tüm cihazlardan kalıcı olarak silinir. Bunun geri dönüşü yok.",
     confirm: "Hepsini sil",
     done: "Verilerin silindi.",
   },
@@ -116,6 +116,6 @@ export const tr: typeof en = {
     mail_unavailable: "Şu an e-posta gönderemiyoruz. Birkaç dakika sonra tekrar dene.",
     unauthorized: "Oturumun sona erdi. Yeni bir kodla giriş yap.",
     unreachable: "Pulse'a ulaşılamıyor. Bağlantını kontrol edip tekrar dene.",
-    other: "Olmadı. Birazdan tekrar dene.",
+    other: "İşlem tamamlanamadı. Birazdan tekrar dene.",
   },
 };

@@ -42,12 +42,12 @@ export const en = {
 
 export const tr: typeof en = {
   action: "Check-in yap",
-  done: "Check-in yapıldı\n+{{points}} puan. Buradaki oyun artık daha ağır basıyor.",
+  done: "Check-in yapıldı\n+{{points}} puan. Bu mekâna verdiğin oy artık daha ağır basıyor.",
   settings: "Ayarlar",
   browserSettings: "Adres çubuğunun yanındaki site ayarlarını aç ve Konum'a izin ver.",
   denied: {
     title: "Pulse için konum kapalı",
-    body: "Check-in gerçekten burada olduğunu gösterir, bu yüzden konumun gerekli. İzin verip yeniden dene.",
+    body: "Check-in gerçekten burada olduğunu gösterir, bu yüzden konumun gerekli. İzin verip tekrar dene.",
   },
   approximate: {
     title: "Tam konum gerekli",
@@ -55,19 +55,19 @@ export const tr: typeof en = {
   },
   unavailable: {
     title: "Konumun bulunamadı",
-    body: "Konumun açık olduğundan emin ol; pencere kenarında ya da dışarıda yeniden dene.",
+    body: "Konumun açık olduğundan emin ol; pencere kenarında ya da dışarıda tekrar dene.",
   },
   mocked: {
     title: "Konumun sahte görünüyor",
-    body: "Sahte konum veren uygulamayı kapatıp yeniden dene.",
+    body: "Sahte konum veren uygulamayı kapatıp tekrar dene.",
   },
   low_accuracy: {
     title: "Konum yeterince net değil",
-    body: "Konumundaki sapma en çok {{accuracy}} olmalı. Pencere kenarında ya da dışarıda yeniden dene.",
+    body: "Konumundaki sapma en fazla {{accuracy}} olmalı. Pencere kenarında ya da dışarıda tekrar dene.",
   },
   too_far: {
     title: "Çok uzaktasın",
-    body: "Mekâna {{distance}} uzaktasın. Check-in için en çok {{reach}} uzakta olmalısın.",
+    body: "Mekâna {{distance}} uzaktasın. Check-in için en fazla {{reach}} uzakta olmalısın.",
   },
   too_soon: {
     title: "Daha sonra tekrar dene",
@@ -75,12 +75,12 @@ export const tr: typeof en = {
   },
   rate_limited: {
     title: "Daha sonra tekrar dene",
-    body: "Çok fazla istek geldi. Yeniden deneyebileceğin saat: {{time}}.",
+    body: "Çok fazla istek geldi. Tekrar deneyebileceğin saat: {{time}}.",
   },
-  unknown_venue: { title: "Artık listede değil", body: "Bu mekân rehberden kaldırıldı." },
+  unknown_venue: { title: "Artık rehberde yok", body: "Bu mekân rehberden kaldırıldı." },
   offline: {
     title: "Bağlantı yok",
-    body: "Check-in için internet gerekli. Bağlanıp yeniden dene; iki kez sayılmaz.",
+    body: "Check-in için internet gerekli. Bağlanıp tekrar dene; iki kez sayılmaz.",
   },
-  failed: { title: "Check-in tamamlanamadı", body: "Birazdan yeniden dene; iki kez sayılmaz." },
+  failed: { title: "Check-in tamamlanamadı", body: "Birazdan tekrar dene; iki kez sayılmaz." },
 };

@@ -47,18 +47,18 @@ export const tr: typeof en = {
     duel_loss: "Kaybedilen düello",
     checkin: "Check-in",
   },
-  weight: "Oyunun ağırlığı",
+  weight: "Oyların ne kadar sayılır?",
   linked: "E-postan bağlıysa",
   anonymous: "Bağlı değilse",
   visited: "Son {{days}} günde check-in yaptığın mekânda",
   rules: {
     views: {
       title: "Trend ve Tüm Zamanlar",
-      body: "Tüm Zamanlar her şeyi toplar. Trend son {{windowDays}} güne bakar; orada bir oyun değeri her {{halfLifeDays}} günde yarıya iner.",
+      body: "Tüm Zamanlar her şeyi toplar. Trend son {{windowDays}} güne bakar; orada oyların değeri her {{halfLifeDays}} günde yarıya iner.",
     },
     ranking: {
       title: "Sıralamaya girmek",
-      body: "Bir mekâna {{needed}} farklı kişi ve sıfırdan büyük bir skor gerekir. Listeler {{minutes}} dakikada bir yeniden hesaplanır.",
+      body: "Mekânı {{needed}} farklı kişi oylamalı, skoru da sıfırdan büyük olmalı. Listeler {{minutes}} dakikada bir yeniden hesaplanır.",
     },
     fairness: {
       title: "Adil kalması için",

@@ -47,7 +47,7 @@ export const tr: typeof en = {
   whyLink: "E-postanı bağla, verilerin yedeklensin ve oyların tam ağırlıkla sayılsın.",
   signIn: "Bu cihazda giriş yap",
   linked: "Bağlı. Verilerin yedekleniyor.",
-  curatorEditor: "Küratör listelerim",
+  curatorEditor: "Küratör paneli",
   badges: "Rozetler",
   earned: "Kazanıldı",
   badge: {

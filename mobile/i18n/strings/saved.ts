@@ -39,9 +39,6 @@ export const en = {
   unsaveBody_one: "It also leaves your list “{{title}}”.",
   unsaveBody_other: "It also leaves {{count}} of your lists.",
   unsave: "Remove",
-  discardTitle: "Discard your changes?",
-  discard: "Discard",
-  keepEditing: "Keep editing",
   tooManyLists: "You can keep up to {{max}} lists. Delete one to make room.",
   listFull: "A list holds up to {{max}} venues.",
   refused: "Your change to “{{title}}” could not be recorded.",
@@ -82,7 +79,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  all: "Tüm kaydedilenler",
+  all: "Tüm kayıtlılar",
   myLists: "Listelerim",
   venues_one: "{{count}} mekân",
   venues_other: "{{count}} mekân",
@@ -111,7 +108,7 @@ export const tr: typeof en = {
   searchIn: "{{city}} içinde mekân ara",
   noMatch: "Bu adda bir mekân bulunamadı.",
   typeToSearch: "Bulmak istediğin mekânın adını yaz.",
-  searchOffline: "Arama için bağlantı gerekiyor.",
+  searchOffline: "Aramak için internet gerekiyor.",
   save: "Kaydet: {{name}}",
   remove: "Çıkar: {{name}}",
   reorder: "Sırasını değiştir: {{name}}",
@@ -122,9 +119,6 @@ export const tr: typeof en = {
   unsaveBody_one: "“{{title}}” listenden de çıkar.",
   unsaveBody_other: "Bulunduğu {{count}} listenden de çıkar.",
   unsave: "Çıkar",
-  discardTitle: "Değişikliklerin silinsin mi?",
-  discard: "Değişiklikleri sil",
-  keepEditing: "Düzenlemeye devam et",
   tooManyLists: "En fazla {{max}} listen olabilir. Yer açmak için birini sil.",
   listFull: "Bir listede en fazla {{max}} mekân olabilir.",
   refused: "“{{title}}” listesinde yaptığın değişiklik kaydedilemedi.",

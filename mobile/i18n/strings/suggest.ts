@@ -27,7 +27,7 @@ export const tr: typeof en = {
   thanks: "Teşekkürler, ekip önerini inceleyecek.",
   followUp: "Durumunu Profil'den takip edebilirsin.",
   another: "Başka bir yer öner",
-  alreadyListed: "Zaten listede",
+  alreadyListed: "Zaten rehberde var",
   openVenue: "Mekânı aç",
   limit: "Bekleyen {{limit}} önerin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
 };

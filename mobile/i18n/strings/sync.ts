@@ -15,7 +15,7 @@ export const tr: typeof en = {
   waiting_one: "{{count}} oy gönderilmeyi bekliyor",
   waiting_other: "{{count}} oy gönderilmeyi bekliyor",
   offline: "Çevrimdışısın. Oyların bu cihazda saklanıyor.",
-  venueGone: "{{name}} artık listede olmadığı için oyun sayılmadı.",
+  venueGone: "{{name}} artık rehberde olmadığı için verdiğin oy sayılmadı.",
   voteRefused: "{{name}} için yaptığın değişiklik kaydedilemedi.",
   duelLimit: "Bugünlük düello hakkın doldu. Yarın devam edebilirsin.",
   duelRefused: "Bir düello kapanmış olduğu için kaydedilemedi.",

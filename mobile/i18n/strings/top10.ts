@@ -36,6 +36,6 @@ export const tr: typeof en = {
   empty: { trend: "Henüz yükselen bir mekân yok", all_time: "Bu listeyi sen başlat" },
   emptyBody: "Bir mekân, {{needed}} kişi oy verince sıralamaya girer.",
   swipe: "Kaydırmaya başla",
-  offline: "Kayıtlı liste gösteriliyor",
+  offline: "Çevrimdışısın",
   notForSale: "Sıra satın alınamaz",
 };

@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
-import { TextField, type TextFieldProps } from "@/components/common/TextField";
+import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

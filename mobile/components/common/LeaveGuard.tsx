@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
-import { DiscardDialog } from "@/components/saved/DiscardDialog";
+import { DiscardDialog } from "./DiscardDialog";
 
 /** Asks before its screen, or the browser's tab, is closed on unsaved work. */
 export function LeaveGuard({ hasChanges }: { hasChanges: boolean }) {

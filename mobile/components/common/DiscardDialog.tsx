@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { ConfirmDialog } from "./ConfirmDialog";
 
 interface DiscardDialogProps {
   visible: boolean;
@@ -12,9 +12,9 @@ export function DiscardDialog({ visible, onDiscard, onKeep }: DiscardDialogProps
   return (
     <ConfirmDialog
       visible={visible}
-      title={t("saved.discardTitle")}
-      confirmLabel={t("saved.discard")}
-      cancelLabel={t("saved.keepEditing")}
+      title={t("common.discardTitle")}
+      confirmLabel={t("common.discard")}
+      cancelLabel={t("common.keepEditing")}
       tone="danger"
       onConfirm={onDiscard}
       onCancel={onKeep}
