@@ -1,6 +1,7 @@
 import { expect, launch, openTab } from "./support";
 import { askForCode, enterCode, proveAddress, test } from "./support/account";
-import { button, press, votesOf } from "./support/deck";
+import { button } from "./support/controls";
+import { voteBy, votesOf } from "./support/deck";
 
 const EMAIL = "deniz@example.com";
 const text = (page, words) => page.getByText(words, { exact: true });
@@ -33,7 +34,7 @@ const wake = (page) => page.evaluate(() => window.dispatchEvent(new Event("onlin
 test("acceptance 9: Linking e-mail", { tag: "@smoke" }, async ({ page, world, mail }) => {
   await world.addVenues(6);
   const user = await launch(page, world);
-  for (let n = 0; n < 3; n++) await press(page, "Like");
+  for (let n = 0; n < 3; n++) await voteBy(page, "Like");
   const weights = async () => (await user.export()).votes.map((vote) => vote.weight);
   await expect.poll(weights).toEqual([0.4, 0.4, 0.4]);
 
@@ -86,16 +87,16 @@ test("a second device signs in with votes still queued, and both devices' data i
 }) => {
   const venues = await world.addVenues(20);
   const account = await launch(page, world);
-  const expected = { [await press(page, "Save")]: "save" };
+  const expected = { [await voteBy(page, "Save")]: "save" };
   await link(page, mail);
 
   const second = await (await browser.newContext({ baseURL })).newPage();
   const guest = await launch(second, world);
-  expected[await press(second, "Like")] = "like";
+  expected[await voteBy(second, "Like")] = "like";
   await expect.poll(async () => (await guest.me()).points).toBe(1);
   const release = await holdVotes(second);
-  expected[await press(second, "Skip")] = "skip";
-  expected[await press(second, "Save")] = "save";
+  expected[await voteBy(second, "Skip")] = "skip";
+  expected[await voteBy(second, "Save")] = "save";
   await reachMergeQuestion(second, mail);
   await button(second, "Sign in and merge").click();
   await expect(text(second, EMAIL)).toBeVisible();
@@ -117,7 +118,7 @@ test("a merge whose answer is lost succeeds at the second try", async ({ page, w
   const venues = await world.addVenues(6);
   const account = await world.linked({ email: EMAIL });
   await launch(page, world);
-  const liked = await press(page, "Like");
+  const liked = await voteBy(page, "Like");
   await reachMergeQuestion(page, mail);
   await page.route("**/auth/merge", (route) => route.fetch().then(() => route.abort()), {
     times: 1,
@@ -144,7 +145,7 @@ test("after a 401 the app asks, and signing in sends what was queued", async ({
   await link(page, mail);
   await openTab(page, "Discover");
   const release = await holdVotes(page);
-  await press(page, "Like");
+  await voteBy(page, "Like");
   await user.post("/auth/signout");
   release();
   await wake(page);
@@ -167,7 +168,7 @@ test("after a 401 a new identity is made only when the user says so", async ({ p
   await page.keyboard.press("Escape");
   expect(await world.rows("profiles")).toEqual([]);
   await button(page, "Start afresh").click();
-  await press(page, "Like");
+  await voteBy(page, "Like");
   await expect.poll(() => world.rows("profiles")).toMatchObject([{ points: 1 }]);
 });
 
@@ -180,7 +181,7 @@ test("signing out warns of unsent votes, then leaves a new visitor in the same c
   const user = await launch(page, world);
   const { user_id } = await user.me();
   await holdVotes(page);
-  await press(page, "Like");
+  await voteBy(page, "Like");
   await link(page, mail);
   await button(page, "Sign out").click();
   await button(page.getByRole("dialog"), "Sign out").click();
@@ -203,7 +204,7 @@ test("Delete my data asks first, says when it fails, and then leaves nothing", a
 }) => {
   await world.addVenues(6);
   const user = await launch(page, world);
-  await press(page, "Save");
+  await voteBy(page, "Save");
   await expect.poll(() => world.rows("votes")).toHaveLength(1);
   await openTab(page, "Profile");
   await button(page, "Delete my data").click();

@@ -13,7 +13,7 @@ import {
   seedReviewWork,
   signInToAdmin,
 } from "./support/admin";
-import { button } from "./support/deck";
+import { button } from "./support/controls";
 
 test.use({ viewport: DESKTOP });
 

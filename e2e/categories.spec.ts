@@ -1,7 +1,7 @@
 import { expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
+import { button } from "./support/controls";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
 test.beforeEach(async ({ world }) => {

@@ -1,6 +1,7 @@
 import { cutOffApi, expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
-import { addVenues, BURGERS, drag, press } from "./support/lists";
+import { press } from "./support/controls";
+import { addVenues, BURGERS, drag } from "./support/lists";
 
 async function openEditor(page, world) {
   const me = await launch(page, world);

@@ -1,13 +1,13 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, launch, openTab, test } from "./support";
+import { button } from "./support/controls";
 import {
-  button,
   dealWith,
   drag,
   holdByMouse,
   holdByTouch,
-  press,
   topName,
+  voteBy,
   votesOf,
   WAYS,
 } from "./support/deck";
@@ -118,9 +118,9 @@ test("a chip counts down, and a finished category offers the next", async ({ pag
   const chip = page.getByTestId("chip-burger");
   await chip.click();
   await expect(chip).toHaveText("Burger2");
-  await press(page, "Like");
+  await voteBy(page, "Like");
   await expect(chip).toHaveText("Burger1");
-  await press(page, "Like");
+  await voteBy(page, "Like");
   await expect(
     page.getByText("You've seen every venue here. Try another category or suggest a place.")
   ).toBeVisible();

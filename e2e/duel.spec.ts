@@ -1,8 +1,9 @@
 import { expect, launch, test } from "./support";
-import { button, drag, duellist, holdByTouch, press, topName } from "./support/deck";
+import { button } from "./support/controls";
+import { drag, duellist, holdByTouch, topName, voteBy } from "./support/deck";
 
 async function skip(page, count) {
-  for (let swipes = 0; swipes < count; swipes++) await press(page, "Skip");
+  for (let swipes = 0; swipes < count; swipes++) await voteBy(page, "Skip");
 }
 
 test.use({ hasTouch: true });

@@ -1,15 +1,14 @@
 import { cutOffApi, expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
+import { button, press } from "./support/controls";
 import {
   addVenues,
   BURGERS,
-  button,
   createList,
   drag,
   handleOf,
   launchWithList,
   openList,
-  press,
 } from "./support/lists";
 
 const storedLists = (me) => async () =>

@@ -1,6 +1,7 @@
 import { cutOffApi, expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
-import { addVenues, BURGERS, createList, launchWithList, press } from "./support/lists";
+import { press } from "./support/controls";
+import { addVenues, BURGERS, createList, launchWithList } from "./support/lists";
 
 const namesOfPins = (page) =>
   page.getByTestId("map-pin").evaluateAll((pins) => pins.map((pin) => pin.ariaLabel).sort());

@@ -1,5 +1,6 @@
 import { cutOffApi, expect, launch, test } from "./support";
-import { button, duellist, press, topName, votesOf } from "./support/deck";
+import { button } from "./support/controls";
+import { duellist, topName, voteBy, votesOf } from "./support/deck";
 
 const BUTTONS = ["Like", "Skip", "Save"];
 
@@ -19,7 +20,7 @@ test("40 swipes and their duels, with a restart halfway, arrive once and in orde
   const done = [];
   for (let swipes = 1; swipes <= 40; swipes++) {
     const label = BUTTONS[swipes % 3];
-    const name = await press(page, label);
+    const name = await voteBy(page, label);
     done.push(`${label.toLowerCase()} ${venues.find((venue) => venue.name === name).id}`);
     if (swipes % 8 === 0) {
       done.push(`duel ${(await duellist(page, "right", venues)).id}`);
@@ -53,7 +54,7 @@ test("a vote whose answer was lost counts once", async ({ page, world }) => {
   };
   const isVote = (url) => url.pathname === "/votes";
   await page.route(isVote, loseAnswer);
-  const saved = await press(page, "Save");
+  const saved = await voteBy(page, "Save");
   await expect.poll(() => votesOf(user, venues)).toEqual({ [saved]: "save" });
   await expect(page.getByTestId("waiting-line")).toContainText("1 vote is waiting");
 

@@ -1,6 +1,6 @@
 import { expect, launch, openTab } from "./support";
 import { proveAddress, test } from "./support/account";
-import { button } from "./support/deck";
+import { button } from "./support/controls";
 
 test("a screen view leaves with its name and a passing session id, and nothing else", async ({
   page,

@@ -1,5 +1,5 @@
 import { cutOffApi, expect, launch, openTab, test } from "./support";
-import { button } from "./support/deck";
+import { button } from "./support/controls";
 
 const nameField = (page) => page.getByRole("textbox", { name: "Venue name" });
 const send = (page) => button(page, "Send suggestion").click();

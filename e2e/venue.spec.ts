@@ -2,8 +2,7 @@ import { DAY } from "@pulse/domain/rules/time";
 import sharp from "sharp";
 import { expect, launch, openTab, test } from "./support";
 import { seriousViolations } from "./support/accessibility";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+import { button } from "./support/controls";
 
 async function openByLink(page, world, venue) {
   const me = await launch(page, world);

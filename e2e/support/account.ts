@@ -1,5 +1,5 @@
 import { startMailServer } from "../../server/tests/support/mail";
-import { button } from "./deck";
+import { button } from "./controls";
 import { test as base, expect } from "./index";
 
 /** The server mails its codes to `mail`, a real SMTP server on loopback. */

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
+import { button } from "./controls";
 
 export const topName = (page) => page.getByTestId("top-card-name");
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 export const WAYS = { like: [170, 10], skip: [-170, 10], save: [5, -200] };
 const STEPS = 12;
@@ -46,7 +46,7 @@ export async function dealWith(page, action) {
 export const drag = (page, kind, hold = holdByMouse) =>
   dealWith(page, async () => (await hold(page, WAYS[kind]))());
 
-export const press = (page, name) => dealWith(page, () => button(page, name).click());
+export const voteBy = (page, name) => dealWith(page, () => button(page, name).click());
 
 /** The user's votes on the server, as `{ venue name: kind }`. */
 export async function votesOf(user, venues) {

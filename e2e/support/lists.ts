@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { isoTime } from "@pulse/domain/rules/time";
+import { press } from "./controls";
 import { launch, openTab } from "./index";
 
-export const button = (page, name) => page.getByRole("button", { name, exact: true });
-export const press = (page, name) => button(page, name).click();
 export const handleOf = (page, name) => page.getByRole("slider", { name: `Reorder ${name}` });
 
 export const BURGERS = [

@@ -41,6 +41,8 @@ export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap
     ...lists.filter(({ id }) => id !== openedId),
   ];
 
+  const discover = () => navigation.navigate("Tabs", { screen: "Discover" }, { pop: true });
+
   const header = (
     <>
       <BackHeader title={t("saved.map.title")} />
@@ -72,6 +74,7 @@ export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap
           icon="map-outline"
           title={t("saved.map.empty")}
           message={t("saved.map.emptyBody")}
+          action={{ label: t("saved.discover"), onPress: discover }}
         />
       )}
     </Screen>

@@ -24,10 +24,7 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
   };
 
   return (
-    <Screen
-      testID="shared-list"
-      header={<BackHeader title={list?.title ?? t("saved.friend.title")} />}
-    >
+    <Screen testID="shared-list" header={<BackHeader title={t("saved.friend.title")} />}>
       {isGone ? (
         <EmptyState
           icon="link-outline"
@@ -38,9 +35,17 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
       ) : !list ? (
         <Awaiting resource={shared} />
       ) : list.venues.length === 0 ? (
-        <EmptyState icon="list-outline" title={t("saved.friend.empty")} action={discover} />
+        <EmptyState
+          icon="list-outline"
+          title={list.title}
+          message={t("saved.friend.empty")}
+          action={discover}
+        />
       ) : (
         <>
+          <Text variant="heading" role="heading">
+            {list.title}
+          </Text>
           <Text tone="muted">{t("saved.friend.note")}</Text>
           <Card rows>
             {list.venues.map((venue) => (

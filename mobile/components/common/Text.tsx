@@ -26,7 +26,8 @@ export function Text({
       {...props}
       style={[
         typography[variant],
-        { fontFamily, color: color ?? inkOf(colors, tone) },
+        // Without a minimum of its own, a browser keeps text in a row as wide as its longest word.
+        { minWidth: 0, fontFamily, color: color ?? inkOf(colors, tone) },
         centered && { textAlign: "center" },
         style,
       ]}

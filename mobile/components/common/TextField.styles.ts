@@ -12,6 +12,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
     color: colors.text,
+    outlineColor: colors.primaryText,
     fontFamily,
     // Safari zooms in on a field with smaller text.
     fontSize: 16,

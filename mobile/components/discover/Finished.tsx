@@ -1,20 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
 import { EmptyState } from "@/components/common/EmptyState";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import type { Filter } from "@/stores/hands";
 import { setCategory } from "@/stores/preferences";
 import { useCardsLeft } from "./useCardsLeft";
-
-/** Below this height, the buttons need the room that the icon would take. */
-const SHORT_PHONE = 640;
 
 /** The end of a deck, which leads on to the next category that still has cards. */
 export function Finished({ filter }: { filter: Filter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const categories = useShownCategories();
   const left = useCardsLeft(filter.city);
   const here = categories.findIndex(({ slug }) => slug === filter.category);
@@ -28,7 +25,7 @@ export function Finished({ filter }: { filter: Filter }) {
   };
   return (
     <EmptyState
-      icon={height / fontScale < SHORT_PHONE ? undefined : "checkmark-done"}
+      icon={isShort ? undefined : "checkmark-done"}
       title={t("discover.finished")}
       action={onward ?? suggest}
       secondaryAction={onward && suggest}

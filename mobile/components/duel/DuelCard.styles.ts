@@ -4,6 +4,7 @@ import { themedStyles } from "@/theme/useTheme";
 
 export const useStyles = themedStyles((colors) => ({
   duel: { flexGrow: 1, justifyContent: "center", gap: space.md },
+  tight: { gap: 6 },
   eyebrow: { letterSpacing: 1 },
   ring: { flexGrow: 1, maxHeight: 340, flexDirection: "row", gap: space.md },
   middle: {

@@ -6,6 +6,7 @@ import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { useArrowKeys } from "@/components/discover/useArrowKeys";
 import { useLanguage } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -25,6 +26,7 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   // In English the category falls in mid-sentence.
   const category = useLanguage() === "en" ? name.toLowerCase() : name;
   const question = t("duel.question", { category });
+  const isShort = useIsShortScreen();
   const [takesKeys, setTakesKeys] = useState(false);
 
   useEffect(() => {
@@ -41,11 +43,13 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   useArrowKeys(takesKeys ? { left: pickLeft, right: pickRight } : {});
 
   return (
-    <ScrollView testID="duel" contentContainerStyle={styles.duel}>
+    <ScrollView testID="duel" contentContainerStyle={[styles.duel, isShort && styles.tight]}>
       <View aria-live="polite">
-        <Text variant="label" tone="primary" centered style={styles.eyebrow}>
-          {t("duel.eyebrow")}
-        </Text>
+        {!isShort && (
+          <Text variant="label" tone="primary" centered style={styles.eyebrow}>
+            {t("duel.eyebrow")}
+          </Text>
+        )}
         <Text variant="title" role="heading" aria-level={2} centered>
           {question}
         </Text>

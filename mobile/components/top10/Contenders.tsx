@@ -19,10 +19,9 @@ function ContenderRow({ contender: { venue, distinct_voters: voters } }: { conte
       testID="contender-row"
       venue={venue}
       subtitle={detailLine(t("top10.voters", { voters, needed: MIN_VOTERS }), venue.district)}
+      badge={myVote && <VoteMark kind={myVote} />}
       trailing={
-        myVote ? (
-          <VoteMark kind={myVote} />
-        ) : (
+        myVote ? null : (
           <View style={styles.invitation}>
             <Text variant="label">{t("top10.vote")}</Text>
           </View>

@@ -1,7 +1,6 @@
 import type { View as RankingView } from "@pulse/domain/rules/pulse";
 import type { Top10Entry } from "@pulse/domain/schemas/top10";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Text } from "@/components/common/Text";
 import { detailLine, VenueRow } from "@/components/venue/VenueRow";
 import { useMyVote } from "@/stores/votes";
@@ -30,12 +29,8 @@ export function RankedRow({ entry, view }: { entry: Top10Entry; view: RankingVie
           {rank}
         </Text>
       }
-      trailing={
-        <View style={styles.marks}>
-          {myVote && <VoteMark kind={myVote} />}
-          {view === "trend" && <MovementMark movement={movement} />}
-        </View>
-      }
+      badge={myVote && <VoteMark kind={myVote} />}
+      trailing={view === "trend" ? <MovementMark movement={movement} /> : null}
     />
   );
 }

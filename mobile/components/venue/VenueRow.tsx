@@ -1,5 +1,7 @@
 import type { Venue } from "@pulse/domain/schemas/venues";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Row, type RowProps } from "@/components/common/Row";
 import { disabledLook } from "@/theme/tokens";
@@ -13,12 +15,14 @@ export function detailLine(...parts: (string | undefined)[]): string {
 
 interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPress"> {
   venue: Venue;
+  /** Laid over the picture. */
+  badge?: ReactNode;
   /** Opens the venue unless set. Null makes a row that cannot be pressed. */
   onPress?: (() => void) | null;
 }
 
 /** A venue in a `Card rows`. `leading` goes before its picture. */
-export function VenueRow({ venue, subtitle, leading, onPress, ...row }: VenueRowProps) {
+export function VenueRow({ venue, subtitle, leading, badge, onPress, ...row }: VenueRowProps) {
   const { t } = useTranslation();
   const category = useCategoryLook(venue.category);
   const openVenue = useOpenVenue();
@@ -36,7 +40,10 @@ export function VenueRow({ venue, subtitle, leading, onPress, ...row }: VenueRow
       leading={
         <>
           {leading}
-          <VenuePicture venue={venue} size={44} style={isHidden && disabledLook} />
+          <View>
+            <VenuePicture venue={venue} size={44} style={isHidden && disabledLook} />
+            {badge}
+          </View>
         </>
       }
     />

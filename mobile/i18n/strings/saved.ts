@@ -58,7 +58,7 @@ export const en = {
   friend: {
     title: "Shared list",
     note: "A list shared with you. Save the venues that you like.",
-    empty: "There is no venue on this list yet",
+    empty: "There is no venue on this list yet.",
     gone: "This list is no longer shared",
     goneBody: "It was deleted, or sharing was turned off. Ask your friend for a new link.",
   },
@@ -138,7 +138,7 @@ export const tr: typeof en = {
   friend: {
     title: "Paylaşılan liste",
     note: "Bu liste seninle paylaşıldı. Beğendiğin mekânları kaydet.",
-    empty: "Bu listede henüz mekân yok",
+    empty: "Bu listede henüz mekân yok.",
     gone: "Bu liste artık paylaşılmıyor",
     goneBody: "Liste silinmiş ya da paylaşım kapatılmış. Arkadaşından yeni bir bağlantı iste.",
   },

@@ -8,6 +8,7 @@ export const en = {
   duelRefused: "A duel could not be recorded, because it had already closed.",
   storageFull: "That was not saved. Free some space on this device and try again.",
   notKept: "This device could not store your session. You may be asked to sign in next time.",
+  pushed: "{{title}}\n{{body}}",
   levelReached: "New level: $t(profile.level.{{level}})",
 };
 
@@ -21,5 +22,6 @@ export const tr: typeof en = {
   duelRefused: "Bir düello kapanmış olduğu için kaydedilemedi.",
   storageFull: "Kaydedilemedi. Cihazında yer açıp tekrar dene.",
   notKept: "Oturumun bu cihaza kaydedilemedi. Bir dahaki sefere giriş yapman gerekebilir.",
+  pushed: "{{title}}\n{{body}}",
   levelReached: "Yeni seviye: $t(profile.level.{{level}})",
 };
