@@ -19,7 +19,7 @@ export function leaningOf(x: number, y: number): VoteKind {
 }
 
 /** The part of an offset or a velocity that points toward a vote. */
-export function toward(kind: VoteKind, x: number, y: number): number {
+function toward(kind: VoteKind, x: number, y: number): number {
   "worklet";
   return x * DIRECTIONS[kind].x + y * DIRECTIONS[kind].y;
 }

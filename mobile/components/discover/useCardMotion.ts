@@ -1,5 +1,5 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import {
@@ -16,6 +16,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { haptics } from "@/services/haptics";
 import { COLUMN_WIDTH } from "@/theme/tokens";
 import { DIRECTIONS, leaningOf, progressOf, voteOnRelease } from "./swipeRules";
+import { useShownCallback } from "./useShownCallback";
 
 export const FLIGHT_MS = 280;
 const SPRING = { damping: 22, stiffness: 260, mass: 0.8 };
@@ -91,11 +92,12 @@ export function useCardMotion(card: CardMotion) {
     if (!(await onSwipe(kind))) springBack();
   };
 
-  const follow = useEffectEvent(() => {
+  // Not `useEffectEvent`: inside `memo`, React 19.2 keeps the callback of the first render.
+  const follow = useShownCallback(() => {
     if (leavesAs) flyOff(leavesAs);
     else if (x.get() !== 0 || y.get() !== 0) springBack();
   });
-  useEffect(() => follow(), [leavesAs]);
+  useEffect(() => follow?.(), [follow, leavesAs]);
   useEffect(() => {
     if (level.get() !== depth) level.set(withTiming(depth, { duration: FLIGHT_MS / 2 }));
   }, [level, depth]);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
 import { DiscoverScreen } from "@/screens/DiscoverScreen";
 import { useDuelTurn } from "@/stores/duels";
 import { setCategory } from "@/stores/preferences";
@@ -51,6 +52,18 @@ it("votes by drag in each direction, and not by a short one", async () => {
   await drag(second, -200);
   await drag(third, 0, -200);
   expect(votesSent(server)).toEqual(["like Venue 1", "skip Venue 2", "save Venue 3"]);
+});
+
+it("throws the card off the screen when a button votes on it", async () => {
+  await open();
+  const card = screen.getByTestId("top-card");
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
+  await press("Skip");
+  act(() => jest.advanceTimersByTime(200));
+  const [{ translateX }] = getAnimatedStyle(card).transform;
+  act(() => jest.advanceTimersByTime(1000));
+  jest.useRealTimers();
+  expect(translateX).toBeLessThan(-200);
 });
 
 it("fires a swipe once, whatever is redrawn or pressed around it", async () => {
