@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
+import { OverlayWindow } from "./OverlayWindow";
 import { ToastHost } from "./ToastHost";
 
 interface OverlayProps {
@@ -20,16 +21,11 @@ export function Overlay({ visible, label, placement, onDismiss, children }: Over
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === "web" ? "none" : "fade"}
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <OverlayWindow label={label} onDismiss={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
+        // Flattened away on a phone, this view would cover the dismissing layer and swallow its taps.
+        collapsable={false}
         style={{
           flex: 1,
           alignItems: "center",
@@ -47,6 +43,6 @@ export function Overlay({ visible, label, placement, onDismiss, children }: Over
         />
         <ToastHost />
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayWindow>
   );
 }

@@ -11,11 +11,13 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel at the bottom of the screen. Its content scrolls, and is mounted only while it shows. */
-export function Sheet({ visible, title, onClose, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -31,6 +33,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>
   );

@@ -2,7 +2,7 @@ import type { Point } from "@pulse/domain/rules/geo";
 import Constants from "expo-constants";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 import { TOUCH_TARGET } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -29,47 +29,49 @@ export function MapCanvas({ pins, user, route, interactive = true }: PinMapProps
     return <NoMap pins={pins} />;
   }
   return (
-    <MapView
-      ref={map}
-      style={styles.fill}
-      initialRegion={frame ?? undefined}
-      userInterfaceStyle={scheme}
-      pointerEvents={interactive ? "auto" : "none"}
-      liteMode={!interactive}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-    >
-      {route && route.length > 1 && (
-        <Polyline
-          coordinates={route.map(coordinateOf)}
-          strokeColor={colors.primary}
-          strokeWidth={4}
-        />
-      )}
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          testID="map-pin"
-          title={pin.label}
-          accessibilityLabel={pinName(pin)}
-          coordinate={coordinateOf(pin)}
-          centerOffset={{ x: 0, y: -TOUCH_TARGET / 2 }}
-          onPress={() => pin.onPress?.()}
-        >
-          <PinMarker pin={pin} />
-        </Marker>
-      ))}
-      {user && (
-        <Marker
-          testID="map-user-dot"
-          accessibilityLabel={t("common.youAreHere")}
-          coordinate={coordinateOf(user)}
-          anchor={{ x: 0.5, y: 0.5 }}
-        >
-          <UserDot />
-        </Marker>
-      )}
-    </MapView>
+    // Android's map view has no `pointerEvents` of its own.
+    <View style={[styles.fill, !interactive && styles.still]}>
+      <MapView
+        ref={map}
+        style={styles.fill}
+        initialRegion={frame ?? undefined}
+        userInterfaceStyle={scheme}
+        liteMode={!interactive}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
+      >
+        {route && route.length > 1 && (
+          <Polyline
+            coordinates={route.map(coordinateOf)}
+            strokeColor={colors.primary}
+            strokeWidth={4}
+          />
+        )}
+        {pins.map((pin) => (
+          <Marker
+            key={pin.id}
+            testID="map-pin"
+            title={pin.label}
+            accessibilityLabel={pinName(pin)}
+            coordinate={coordinateOf(pin)}
+            centerOffset={{ x: 0, y: -TOUCH_TARGET / 2 }}
+            onPress={() => pin.onPress?.()}
+          >
+            <PinMarker pin={pin} />
+          </Marker>
+        ))}
+        {user && (
+          <Marker
+            testID="map-user-dot"
+            accessibilityLabel={t("common.youAreHere")}
+            coordinate={coordinateOf(user)}
+            anchor={{ x: 0.5, y: 0.5 }}
+          >
+            <UserDot />
+          </Marker>
+        )}
+      </MapView>
+    </View>
   );
 }

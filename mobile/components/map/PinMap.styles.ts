@@ -10,6 +10,7 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
+  still: { pointerEvents: "none" },
   noMap: {
     flexGrow: 1,
     alignItems: "center",

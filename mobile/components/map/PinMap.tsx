@@ -3,8 +3,6 @@ import { MapCanvas } from "./MapCanvas";
 import { useStyles } from "./PinMap.styles";
 import type { PinMapProps } from "./types";
 
-export type { Pin, PinMapProps } from "./types";
-
 /** Pins, the user's dot and a route, framed to fit. */
 export function PinMap({ style, ...props }: PinMapProps) {
   const styles = useStyles();
