@@ -115,8 +115,6 @@ try {
   checkIos(project);
   console.log("Native projects: name, pictures, links and permissions are right.");
 
-  // Metro caches the API address with the code, so this export keeps a cache of its own.
-  process.env.TMPDIR = scratch;
   const output = join(scratch, "bundles");
   // Hermes's compiler has no build for Arm Linux, and bytecode would hide the strings checked here.
   const flags = ["--no-bytecode", "--source-maps", "--output-dir", output];
