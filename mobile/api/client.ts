@@ -55,7 +55,11 @@ async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse | nul
       return response;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      if (error.code !== "ETIMEDOUT") break;
+      // React Native on Android reports its timeouts as plain network errors.
+      const hasTimedOut = error.code === "ETIMEDOUT" || Date.now() - sentAt >= TIMEOUT;
+      // One dropped read is no reason to say "offline". Writes have their own queues and buttons.
+      const isFirstRead = config.method === "GET" && attempt === 0;
+      if (!hasTimedOut && !isFirstRead) break;
     }
   }
   return null;

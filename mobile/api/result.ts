@@ -17,12 +17,11 @@ export function reasonOf(failure: Failure): string | undefined {
   return "refusal" in failure ? failure.refusal?.reason : undefined;
 }
 
-const isRefusal = (body: unknown): body is Refusal =>
-  typeof body === "object" && body !== null && "reason" in body;
+const isJson = (body: unknown): body is object => typeof body === "object" && body !== null;
+const isRefusal = (body: unknown): body is Refusal => isJson(body) && "reason" in body;
 
 export function resultOf<T>(status: number, body: unknown): Result<T> {
-  const isPage = typeof body === "string" && body !== "";
-  if (status < 300 && !isPage) return { ok: true, data: body as T };
+  if (status < 300 && isJson(body)) return { ok: true, data: body as T };
   return { ok: false, failure: failureOf(status, isRefusal(body) ? body : null) };
 }
 

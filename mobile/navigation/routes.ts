@@ -38,8 +38,6 @@ export type StackParams = {
   Email: { mode: "link" | "sign_in" };
 };
 
-export type RouteName = Exclude<keyof StackParams, "Tabs"> | keyof TabParams;
-
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,
   Name

@@ -1,7 +1,7 @@
 import type { Profile } from "@pulse/domain/schemas/profile";
 import { create } from "zustand";
 import { sendAction, type Action } from "./actions";
-import { ownerChanged, scopePrefix } from "./scope";
+import { handOver, ownerChanged, scopePrefix } from "./scope";
 import { coalesced, createQueue } from "./serial";
 import { createSignal } from "./signal";
 import { keysUnder, readValue, removeValues, writeValue } from "./storage";
@@ -28,14 +28,23 @@ async function readEntries(prefix: string): Promise<Entry[]> {
 }
 
 let openPrefix: string | null = null;
-ownerChanged.listen(() => {
+let isRead = false;
+
+/** Until the stored actions have been read, none can be put behind them or sent before them. */
+async function readOutbox(prefix: string): Promise<boolean> {
+  const actions = await readEntries(prefix).catch(() => null);
+  if (!actions || prefix !== openPrefix) return false;
+  isRead = true;
+  useOutbox.setState({ actions });
+  return true;
+}
+
+ownerChanged.listen(async () => {
   const prefix = scopePrefix("identity");
   if (prefix !== openPrefix) useOutbox.setState({ actions: [] });
   openPrefix = prefix;
-  return inTurn(async () => {
-    const actions = prefix ? await readEntries(prefix) : [];
-    if (prefix === openPrefix) useOutbox.setState({ actions });
-  });
+  isRead = false;
+  if (prefix) await inTurn(() => readOutbox(prefix));
 });
 
 /**
@@ -45,10 +54,12 @@ ownerChanged.listen(() => {
 export function enqueue<A extends Action>(describe: () => A | null): Promise<A | null> {
   const prefix = openPrefix;
   return inTurn(async () => {
-    const action = prefix && prefix === openPrefix ? describe() : null;
-    if (!prefix || !action) return null;
+    if (!prefix) return null;
+    const isOpen = isRead || (await readOutbox(prefix));
+    const action = prefix === openPrefix ? describe() : null;
+    if (!action) return null;
     const entry = { ...action, place: placeAfter(useOutbox.getState().actions) };
-    if (!(await writeValue(keyOf(prefix, entry), entry))) {
+    if (!isOpen || !(await writeValue(keyOf(prefix, entry), entry))) {
       actionRefused.emit(action, "storage_full");
       return null;
     }
@@ -70,8 +81,9 @@ export function holdOutbox(hold: boolean): void {
 export const drainOutbox = coalesced(async (): Promise<boolean> => {
   for (;;) {
     const prefix = openPrefix;
+    if (!prefix || !(isRead || (await inTurn(() => readOutbox(prefix))))) return false;
+    if (isHeld || prefix !== openPrefix) return false;
     const [action] = useOutbox.getState().actions;
-    if (isHeld || !prefix) return false;
     if (!action) return true;
 
     const result = await sendAction(action);
@@ -89,15 +101,15 @@ export const drainOutbox = coalesced(async (): Promise<boolean> => {
   }
 });
 
-/** Copies one identity's waiting actions to the end of another's. Safe to run again if cut short. */
-export function copyOutbox(fromPrefix: string, toPrefix: string): Promise<boolean> {
-  return inTurn(async () => {
-    const present = await readEntries(toPrefix);
+// The inherited actions go behind the heir's own, each of them once.
+handOver.listen((from, to) =>
+  inTurn(async () => {
+    const present = await readEntries(to);
     let place = placeAfter(present);
-    for (const entry of await readEntries(fromPrefix)) {
+    for (const entry of await readEntries(from)) {
       if (present.some(({ id }) => id === entry.id)) continue;
-      if (!(await writeValue(keyOf(toPrefix, entry), { ...entry, place: place++ }))) return false;
+      if (!(await writeValue(keyOf(to, entry), { ...entry, place: place++ }))) return false;
     }
     return true;
-  });
-}
+  })
+);

@@ -8,14 +8,14 @@ type Change<T> = (state: T) => Partial<T>;
 export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Changes the state at once, and resolves to whether the device stored it. */
   update: (change: Change<T>) => Promise<boolean>;
-  /** Resolves once the present owner's state has been read. */
-  loaded: () => Promise<void>;
+  /** Resolves to whether the present owner's state has been read. A failed read is tried again. */
+  loaded: () => Promise<boolean>;
 };
 
 /**
  * A zustand store kept on the device, which empties and reloads when its database or identity
  * changes. A change made before loading is applied again on top of what was stored, so it must be
- * a pure function of the state.
+ * a pure function of the state. Nothing is written until what was stored has been read.
  */
 export function persistedStore<T extends object>(
   name: string,
@@ -27,15 +27,21 @@ export function persistedStore<T extends object>(
   function open(prefix: string | null) {
     const isCurrent = () => scopePrefix(scope) === prefix;
     let early: Change<T>[] | null = [];
-    const loaded = (async () => {
-      const stored = prefix === null ? null : await readValue<T>(prefix + name);
-      const replay = (state: T, change: Change<T>): T => ({ ...state, ...change(state) });
-      if (stored && isCurrent()) store.setState(early!.reduce(replay, { ...initial, ...stored }));
+    const replay = (state: T, change: Change<T>): T => ({ ...state, ...change(state) });
+    const loaded = coalesced(async (): Promise<boolean> => {
+      if (!early) return true;
+      try {
+        const stored = prefix === null ? null : await readValue<T>(prefix + name);
+        if (stored && isCurrent()) store.setState(early.reduce(replay, { ...initial, ...stored }));
+      } catch {
+        return false;
+      }
       early = null;
-    })();
+      return true;
+    });
     const save = coalesced(async () => {
-      await loaded;
-      return prefix !== null && isCurrent() && writeValue(prefix + name, store.getState());
+      if (prefix === null || !(await loaded()) || !isCurrent()) return false;
+      return writeValue(prefix + name, store.getState());
     });
     const update = (change: Change<T>) => {
       early?.push(change);
@@ -46,16 +52,17 @@ export function persistedStore<T extends object>(
   }
 
   let opened = open(scopePrefix(scope));
+  void opened.loaded();
   ownerChanged.listen(() => {
     if (scopePrefix(scope) !== opened.prefix) {
       opened = open(scopePrefix(scope));
       store.setState(initial, true);
     }
-    return opened.loaded;
+    return opened.loaded();
   });
 
   return Object.assign(store, {
     update: (change: Change<T>) => opened.update(change),
-    loaded: () => opened.loaded,
+    loaded: () => opened.loaded(),
   });
 }

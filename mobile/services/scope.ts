@@ -23,6 +23,12 @@ export function scopePrefix(scope: Scope, owner = useOwner.getState()): string |
 /** Whatever keeps stored state listens, and answers when it has loaded the new owner's. */
 export const ownerChanged = createSignal<[], Promise<unknown>>();
 
+/**
+ * After a merge, whatever keeps unsent work copies it from one identity's prefix to the other's, and
+ * answers whether it did. It is asked again at each start until all have.
+ */
+export const handOver = createSignal<[from: string, to: string], Promise<boolean>>();
+
 export async function changeOwner(owner: Owner): Promise<void> {
   useOwner.setState(owner);
   await Promise.all(ownerChanged.emit());

@@ -26,17 +26,29 @@ function split(text: string): string[] {
   return parts;
 }
 
-/** Null for a value that is missing or damaged: the app opens either way. */
+async function readText(key: string): Promise<string | null> {
+  const head = await AsyncStorage.getItem(key);
+  if (!head?.startsWith("#")) return head;
+  const keys = Array.from({ length: Number(head.slice(1)) }, (_, index) => partKey(key, index));
+  return (await AsyncStorage.multiGet(keys)).map(([, part]) => part).join("");
+}
+
+/**
+ * Null for a value that is missing or damaged. Rejects when the device does not answer: the value
+ * may well be there, so it must be neither replaced nor given up.
+ */
 export async function readValue<T>(key: string): Promise<T | null> {
+  const text = await readText(key);
   try {
-    const head = await AsyncStorage.getItem(key);
-    if (!head?.startsWith("#")) return JSON.parse(head ?? "null") as T | null;
-    const keys = Array.from({ length: Number(head.slice(1)) }, (_, index) => partKey(key, index));
-    const parts = await AsyncStorage.multiGet(keys);
-    return JSON.parse(parts.map(([, part]) => part).join("")) as T;
+    return JSON.parse(text ?? "null") as T | null;
   } catch {
     return null;
   }
+}
+
+/** For a value that the app can do without. */
+export function readIfPossible<T>(key: string): Promise<T | null> {
+  return readValue<T>(key).catch(() => null);
 }
 
 /** False when the device would not store it. */
@@ -55,9 +67,9 @@ export async function writeValue(key: string, value: unknown): Promise<boolean> 
   }
 }
 
+/** Rejects when the device does not answer. */
 export async function keysUnder(prefix: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => []);
-  return keys.filter((key) => key.startsWith(prefix));
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 /** What cannot be removed stays, and is harmless: every stored value may be read twice. */
@@ -65,6 +77,8 @@ export async function removeValues(keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(() => undefined);
 }
 
+/** Rejects when the device would not remove them all. */
 export async function removeUnder(prefix: string): Promise<void> {
-  await removeValues(await keysUnder(prefix));
+  const keys = await keysUnder(prefix);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -6,7 +6,7 @@ import { actionQueued, drainOutbox } from "./outbox";
 import { coalesced } from "./serial";
 import { createSignal } from "./signal";
 
-export const SYNC_INTERVAL = 30 * SECOND;
+const SYNC_INTERVAL = 30 * SECOND;
 const SHORTEST_RECOVERY_GAP = 5 * SECOND;
 
 const wake = createSignal();

@@ -1,9 +1,9 @@
 import type { Profile } from "@pulse/domain/schemas/profile";
 import { setCredentials } from "@/api/client";
 import { readSession, writeSession, type StoredSession } from "@/services/keyring";
-import { copyOutbox, holdOutbox } from "@/services/outbox";
-import { changeOwner } from "@/services/scope";
-import { prefixOf, readValue, removeUnder, writeValue } from "@/services/storage";
+import { holdOutbox } from "@/services/outbox";
+import { changeOwner, handOver } from "@/services/scope";
+import { prefixOf, readIfPossible, removeUnder, writeValue } from "@/services/storage";
 import { wakeUp } from "@/services/sync";
 import { notify } from "./notices";
 import { confirmedProfile } from "./profile";
@@ -16,13 +16,18 @@ let active: StoredSession = { identity: null };
 
 export const activeSession = (): StoredSession => active;
 
+/** Whatever the device fails to copy or to wipe stays as it is, for the next start to finish. */
 async function clearPrevious(databaseId: string): Promise<void> {
   const { previous, identity } = active;
   if (!previous) return;
   const from = prefixOf(databaseId, previous.userId);
   const heir = previous.keepsQueue && identity && prefixOf(databaseId, identity.userId);
-  if (heir && !(await copyOutbox(from, heir))) return;
-  await removeUnder(from);
+  try {
+    if (heir && !(await Promise.all(handOver.emit(from, heir))).every(Boolean)) return;
+    await removeUnder(from);
+  } catch {
+    return;
+  }
   active = { identity };
   await writeSession(databaseId, active);
 }
@@ -50,7 +55,7 @@ async function activate(databaseId: string, session: StoredSession, profile?: Pr
 /** Opens whatever identity the device holds for a database, without the network. */
 export async function restoreIdentity(databaseId: string): Promise<void> {
   const stored = await readSession(databaseId);
-  const userId = stored ? null : await readValue<string>(lastUserKey(databaseId));
+  const userId = stored ? null : await readIfPossible<string>(lastUserKey(databaseId));
   await activate(databaseId, stored ?? { identity: userId ? { userId, token: "" } : null });
 }
 

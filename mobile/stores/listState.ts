@@ -2,9 +2,8 @@ import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { create } from "zustand";
 import { persistedStore } from "@/services/persistedStore";
-import { ownerChanged, useOwner } from "@/services/scope";
-import { prefixOf, readValue, writeValue } from "@/services/storage";
-import { activeSession } from "./identity";
+import { handOver } from "@/services/scope";
+import { readValue, writeValue } from "@/services/storage";
 
 export interface List {
   id: string;
@@ -54,15 +53,9 @@ export function listFrom({ id, title, position, venues, ...list }: UserList): Li
   return { id, title, position, venues, updatedAt, isShared: list.share_token !== null };
 }
 
-// A merge leaves the device without an owner for a moment, and waits for this before it wipes the
-// old identity. If the app is killed in between, the next start comes through here again.
-ownerChanged.listen(async () => {
-  const { databaseId, userId } = useOwner.getState();
-  const { previous, identity } = activeSession();
-  if (!databaseId || userId || !identity || !previous?.keepsQueue) return;
-  const inherited = await readValue<Unsent>(prefixOf(databaseId, previous.userId) + UNSENT);
-  if (!inherited) return;
-  const heirs = prefixOf(databaseId, identity.userId) + UNSENT;
-  const own = await readValue<Unsent>(heirs);
-  await writeValue(heirs, { edits: { ...inherited.edits, ...own?.edits } });
+handOver.listen(async (from, to) => {
+  const inherited = await readValue<Unsent>(from + UNSENT);
+  if (!inherited) return true;
+  const own = await readValue<Unsent>(to + UNSENT);
+  return writeValue(to + UNSENT, { edits: { ...inherited.edits, ...own?.edits } });
 });

@@ -1,6 +1,5 @@
+import type { Language } from "@/i18n";
 import { persistedStore } from "@/services/persistedStore";
-
-export type Language = "en" | "tr";
 
 export interface Preferences {
   /** A slug; null until the user has picked one. */

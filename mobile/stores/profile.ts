@@ -10,15 +10,18 @@ export const confirmedProfile = persistedStore<{
   actionId: string | null;
 }>("profile", "identity", { profile: null, actionId: null });
 
+/** An action repeated after a merge gets its first answer, with the former identity's profile. */
+const isOwn = (profile: Profile): boolean => profile.user_id === useOwner.getState().userId;
+
 /** Takes the profile from any answer of the server's, such as a check-in's. */
 export function setProfile(profile: Profile): void {
-  if (profile.user_id !== useOwner.getState().userId) return;
-  void confirmedProfile.update(() => ({ profile }));
+  if (isOwn(profile)) void confirmedProfile.update(() => ({ profile }));
 }
 
-actionAccepted.listen((action, profile) =>
-  confirmedProfile.update(() => ({ profile, actionId: action.id }))
-);
+actionAccepted.listen((action, profile) => {
+  const change = { ...(isOwn(profile) && { profile }), actionId: action.id };
+  return confirmedProfile.update(() => change);
+});
 
 /** The profile with the points of whatever still waits in the outbox. */
 export function expectedProfile(): Profile | null {

@@ -3,7 +3,7 @@ import type { Failure, Result } from "@/api/client";
 import { now } from "@/services/clock";
 import { persistedStore } from "@/services/persistedStore";
 import { ownerChanged, scopePrefix } from "@/services/scope";
-import { readValue, removeValues, writeValue } from "@/services/storage";
+import { readIfPossible, removeValues, writeValue } from "@/services/storage";
 
 export type ResourceScope = "public" | "identity";
 
@@ -70,7 +70,7 @@ export async function refreshResource<T>(
   latestRequest.set(key, answer);
   patch(key, { isRefreshing: true });
   if (!isInMemory) {
-    const copy = await readValue<Partial<Resource<T>>>(key);
+    const copy = await readIfPossible<Partial<Resource<T>>>(key);
     if (copy && useResources.getState()[key]?.data === null) patch(key, copy);
   }
 

@@ -13,10 +13,13 @@ import { storeCities } from "./catalogue";
 import { activeSession, markMerging, replaceIdentity, restoreIdentity } from "./identity";
 import { usePreferences } from "./preferences";
 import { setStatus, useSession } from "./sessionState";
+// These listen for identities and actions, whether or not a screen has loaded them.
+import "./listState";
+import "./push";
 import "./votes";
 
 export { setProfile } from "./profile";
-export { useSession, type Session, type SessionStatus } from "./sessionState";
+export { useSession } from "./sessionState";
 
 const lastDatabase = persistedStore<{ id: string | null; isSample: boolean }>(
   "database",
@@ -40,26 +43,26 @@ async function openDatabase({ database_id, is_sample, cities }: CitiesAnswer): P
 }
 
 async function takeSession({ token, profile }: SessionAnswer): Promise<void> {
-  const { identity, isMerging = false } = activeSession();
+  const { identity, isMerging = false, previous: unfinished } = activeSession();
   const isAnother = identity !== null && identity.userId !== profile.user_id;
-  const previous = isAnother ? { userId: identity.userId, keepsQueue: isMerging } : undefined;
+  const previous = isAnother ? { userId: identity.userId, keepsQueue: isMerging } : unfinished;
   const session = { identity: { token, userId: profile.user_id }, previous };
   await replaceIdentity(databaseId()!, session, profile);
 }
 
 /** Learns which database the server holds, and gets an identity there if the device has none. */
 const connect = coalesced(async (): Promise<void> => {
-  const install = await readInstall();
+  const install = databaseId() ? null : await readInstall();
   // A new install cannot hold an identity anywhere, so both questions share one round trip.
-  const isFirst = install.isNew && !databaseId();
   const [cities, first] = await Promise.all([
     fetchCities(),
-    isFirst ? createIdentity(install.id, null) : null,
+    install?.isNew ? createIdentity(install.id, null) : null,
   ]);
   await inTurn(async () => {
     if (cities.ok) await openDatabase(cities.data);
     if (activeSession().identity) return;
-    const issued = cities.ok ? (first ?? (await createIdentity(install.id, databaseId()))) : cities;
+    const { id } = install ?? (await readInstall());
+    const issued = cities.ok ? (first ?? (await createIdentity(id, databaseId()))) : cities;
     if (issued.ok) await takeSession(issued.data);
     else setStatus("offline");
   });

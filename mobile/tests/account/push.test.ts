@@ -1,4 +1,6 @@
 import { createLocalPushGateway } from "@/services/push";
+import { restartApp } from "../support/restart";
+import { createStandIn } from "../support/standIn";
 
 test("the local gateway delivers by hand, while registered, to those who still listen", async () => {
   const gateway = createLocalPushGateway();
@@ -14,4 +16,17 @@ test("the local gateway delivers by hand, while registered, to those who still l
   await gateway.unregister();
   gateway.emit({ title: "too late" });
   expect(heard).toEqual({ stays: ["first", "second"], leaves: ["first"] });
+});
+
+test("the app shows a message while it has an identity, and none after sign-out", async () => {
+  const server = createStandIn();
+  const app = await restartApp(server);
+  const { pushGateway } = require("@/stores/push");
+  pushGateway.emit({ title: "New Top 10", body: "Burgers in İzmir" });
+  server.fate = () => "lost";
+  await app.startAfresh();
+  pushGateway.emit({ title: "Too late" });
+  const { i18n } = require("@/i18n");
+  const shown = app.useNotices.getState().notices.map(({ key, values }) => i18n.t(key, values));
+  expect(shown).toEqual(["New Top 10\nBurgers in İzmir"]);
 });

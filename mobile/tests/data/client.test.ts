@@ -19,10 +19,43 @@ it("tries a request that timed out twice more, and no more", async () => {
   expect(app.http.defaults.timeout).toBe(10_000);
 });
 
-it("gives up at once when there is no network", async () => {
-  const { app, tries } = await start("lost");
-  expect((await app.request("GET", "/me")).failure).toEqual({ kind: "unreachable" });
-  expect(tries).toHaveLength(1);
+it("takes a network error after ten seconds for a timeout, as Android reports one", async () => {
+  const { server, app } = await start();
+  const fates = ["lost", "lost"];
+  let time = Date.now();
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => time);
+  server.fate = () => {
+    time += 10_000;
+    return fates.pop() ?? "delivered";
+  };
+  const result = await app.request("GET", "/me");
+  clock.mockRestore();
+  expect(result.ok).toBe(true);
+});
+
+it.each([
+  [200, "<html>Sign in to the hotel's Wi-Fi</html>"],
+  [204, ""],
+  [403, "Forbidden"],
+])("keeps a vote that something other than the server answers with %i", async (status, body) => {
+  const { server, app } = await start();
+  server.handle = () => ({ status, body, headers: {} });
+  await app.vote(server.venues[0], "like");
+  expect(await app.flushOutbox()).toBe(1);
+});
+
+it("lets the network library call no host of its own", async () => {
+  const { app } = await start();
+  expect(app.netInfo.configuration.reachabilityShouldRun()).toBe(false);
+});
+
+it.each([
+  ["GET", 2],
+  ["DELETE", 1],
+])("sends a %s %i times in all when there is no network", async (method, times) => {
+  const { app, tries } = await start("lost", "lost", "lost");
+  expect((await app.request(method, "/me")).failure).toEqual({ kind: "unreachable" });
+  expect(tries).toHaveLength(times);
 });
 
 it("gets the first answer to a check-in whose answer was lost, and counts it once", async () => {

@@ -85,6 +85,14 @@ describe("starting", () => {
   });
 });
 
+it("keeps the install id through a moment in which the keychain cannot be read", async () => {
+  const app = await restartApp(createStandIn());
+  const before = new Map(device.keychain);
+  device.isKeychainBroken = true;
+  await app.retry();
+  expect(device.keychain).toEqual(before);
+});
+
 describe("another database at the same address", () => {
   it("is neither shown nor sent what was stored for the first, which keeps it", async () => {
     const { server: sample } = await withQueuedVote();
@@ -166,6 +174,24 @@ describe("a merge", () => {
       expect(next.useSession.getState().profile).toMatchObject({ is_anonymous: false, points: 1 });
       expect(storedKeys(oldId)).toEqual([]);
     }
+  });
+
+  it("keeps its profile when a repeated vote is answered with the former identity's", async () => {
+    const { server, app } = await withQueuedVote();
+    server.fate = ({ method }) => (method === "PUT" ? "answer_lost" : "delivered");
+    await app.flushOutbox();
+    await merge(app);
+    await settle();
+    server.fate = ({ method }) => (method === "PUT" ? "delivered" : "lost");
+    expect(await app.flushOutbox()).toBe(0);
+    expect(app.useSession.getState().profile).toEqual(profileOf(server.user));
+  });
+
+  it("stores the new token although the screen was locked meanwhile", async () => {
+    const { server, app } = await withQueuedVote();
+    device.isLocked = true;
+    await merge(app);
+    expect((await restartApp(server)).useSession.getState().status).toBe("ready");
   });
 
   it("is not what a plain sign-in to another account does", async () => {

@@ -2,16 +2,16 @@ import { MAX_LIST_VENUES } from "@pulse/domain/rules/limits";
 import { HOUR, isoTime } from "@pulse/domain/rules/time";
 import { device } from "../support/device";
 import { someVenues } from "../support/fixtures";
-import { settle } from "../support/restart";
+import { restartApp, settle } from "../support/restart";
 import { createStandIn, Refused } from "../support/standIn";
-import { restart, setOnline, shown, stored } from "./support";
+import { setOnline, shown, stored } from "./support";
 
 const noticesOf = (app) => app.useNotices.getState().notices.map(({ key }) => key);
 const TOUR = [["Tour", "Venue 1"]];
 
 async function withUnsentList(fields) {
   const server = createStandIn(fields);
-  const app = await restart(server);
+  const app = await restartApp(server);
   setOnline(server, false);
   const id = await app.createList("Tour");
   await app.addToList(id, server.venues[0]);
@@ -26,7 +26,7 @@ async function reconnect(server, app) {
 
 it("keeps offline edits through a restart, and then sends the save and the list", async () => {
   const { server } = await withUnsentList();
-  const app = await restart(server);
+  const app = await restartApp(server);
   expect(shown(app)).toEqual(TOUR);
   expect(app.useSession.getState().profile.points).toBe(2);
   await reconnect(server, app);
@@ -94,7 +94,7 @@ describe("changing identity", () => {
       void merge(app);
     });
     device.beforeAccess = null;
-    await reconnect(server, await restart(server));
+    await reconnect(server, await restartApp(server));
     expect(stored(server)).toEqual(TOUR);
   });
 
@@ -131,7 +131,7 @@ it("adds a venue once on a double tap, and none to a full list", async () => {
 
 it("warns when the device will not store an edit, and still sends it", async () => {
   const server = createStandIn();
-  const app = await restart(server);
+  const app = await restartApp(server);
   device.isDiskFull = true;
   await app.createList("Tour");
   await app.syncNow();

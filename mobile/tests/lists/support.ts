@@ -1,13 +1,3 @@
-import { loadApp, settle } from "../support/restart";
-
-/** Kills the running app, if any, and starts another on what the device holds. */
-export async function restart(server) {
-  const app = { ...loadApp(server), ...require("@/stores/lists") };
-  await app.startApp();
-  await settle();
-  return app;
-}
-
 export const setOnline = (server, isOnline) => {
   server.fate = () => (isOnline ? "delivered" : "lost");
 };

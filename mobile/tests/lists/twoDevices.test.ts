@@ -1,9 +1,9 @@
 import { MINUTE } from "@pulse/domain/rules/time";
 import fc from "fast-check";
 import { device, wipeDevice } from "../support/device";
-import { settle } from "../support/restart";
+import { restartApp, settle } from "../support/restart";
 import { createStandIn } from "../support/standIn";
-import { restart, setOnline, shown, stored } from "./support";
+import { setOnline, shown, stored } from "./support";
 
 const EDITS = {
   create: (app, _, { title }) => app.createList(title),
@@ -37,7 +37,7 @@ it("brings two devices to the latest edit of each list, whatever they did offlin
     async (all) => {
       wipeDevice();
       const server = createStandIn();
-      const first = await restart(server);
+      const first = await restartApp(server);
       for (const title of ["A", "B"]) await first.createList(title);
       await first.syncNow();
       const latest = new Map(first.useLists.getState().lists.map((list) => [list.id, list]));
@@ -45,7 +45,7 @@ it("brings two devices to the latest edit of each list, whatever they did offlin
 
       async function onPhone(phone, work) {
         Object.assign(device, phones[phone]);
-        const app = await restart(server);
+        const app = await restartApp(server);
         const result = await work(app);
         await settle();
         app.kill();

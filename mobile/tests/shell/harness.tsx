@@ -4,10 +4,6 @@ import { navigationRef } from "@/navigation/navigationRef";
 import { openApp, settle } from "../support/app";
 import { createStandIn } from "../support/standIn";
 
-jest.mock("expo-localization", () => {
-  const locales = () => [{ languageCode: "de" }, { languageCode: "en" }];
-  return { getLocales: locales, useLocales: locales };
-});
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync() {}, hide() {} }));
 jest.mock("expo-location", () => ({
   Accuracy: {},

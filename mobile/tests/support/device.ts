@@ -4,14 +4,20 @@ export const device = (globalThis.testDevice ??= {
   keychain: new Map(),
   isDiskFull: false,
   isKeychainBroken: false,
-  /** Called before every read and write, and awaited. */
+  isLocked: false,
+  /** Called before every read and write, and awaited. If it throws, the access fails. */
   beforeAccess: null,
 });
 
 export function wipeDevice() {
   device.disk.clear();
   device.keychain.clear();
-  Object.assign(device, { isDiskFull: false, isKeychainBroken: false, beforeAccess: null });
+  Object.assign(device, {
+    isDiskFull: false,
+    isKeychainBroken: false,
+    isLocked: false,
+    beforeAccess: null,
+  });
 }
 
 let isKilled = false;
@@ -48,17 +54,24 @@ export const asyncStorage = {
 };
 
 export const secureStore = {
+  AFTER_FIRST_UNLOCK: "after first unlock",
   getItemAsync: access("read", (key) => {
     if (device.isKeychainBroken) throw new Error("Could not decrypt the value");
     return device.keychain.get(key) ?? null;
   }),
-  setItemAsync: access("write", (key, value) => void device.keychain.set(key, value)),
+  setItemAsync: access("write", (key, value, options) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error("Invalid key provided to SecureStore");
+    const isShut = device.isLocked && options?.keychainAccessible !== "after first unlock";
+    if (isShut) throw new Error("User interaction is not allowed");
+    device.keychain.set(key, value);
+  }),
 };
 
 const networkListeners = new Set();
 
 export const netInfo = {
-  configure() {},
+  configuration: {},
+  configure: (configuration) => Object.assign(netInfo.configuration, configuration),
   addEventListener(listener) {
     networkListeners.add(listener);
     return () => networkListeners.delete(listener);

@@ -26,6 +26,7 @@ export function loadApp(server) {
     ...require("@/stores/deck"),
     ...require("@/stores/duels"),
     ...require("@/stores/hands"),
+    ...require("@/stores/lists"),
     ...require("@/stores/notices"),
     ...require("@/stores/preferences"),
     ...require("@/stores/resources"),

@@ -4,7 +4,10 @@ jest.mock("@react-native-async-storage/async-storage", () => require("./device")
 jest.mock("@react-native-community/netinfo", () => require("./device").netInfo);
 jest.mock("expo-secure-store", () => require("./device").secureStore);
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
-jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
+jest.mock("expo-localization", () => {
+  const locales = () => [{ languageCode: "de" }, { languageCode: "en" }];
+  return { getLocales: locales, useLocales: locales };
+});
 jest.mock("expo-haptics", () => ({
   selectionAsync: jest.fn(async () => {}),
   impactAsync: jest.fn(async () => {}),

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { distanceMetres } from "@pulse/domain/rules/geo";
 import { foldName } from "@pulse/domain/rules/names";
 import { isoTime } from "@pulse/domain/rules/time";
+import { straightWalk } from "@pulse/domain/rules/walks";
 import { ListsRequest } from "@pulse/domain/schemas/lists";
 import { SuggestionRequest } from "@pulse/domain/schemas/suggestions";
 import { WalkQuery } from "@pulse/domain/schemas/walks";
@@ -66,9 +66,5 @@ export const listRoutes = {
 
   "GET /suggestions": ({ user }) => ({ suggestions: user.suggestions.toReversed() }),
 
-  "GET /route": ({ query }) => {
-    const points = WalkQuery.parse(query).stops;
-    const legs = points.slice(1).map((point, index) => distanceMetres(points[index], point));
-    return { kind: "straight", points, distance_m: legs.reduce((sum, leg) => sum + leg, 0) };
-  },
+  "GET /route": ({ query }) => straightWalk(WalkQuery.parse(query).stops),
 };
