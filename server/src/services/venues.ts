@@ -8,21 +8,23 @@ import type {
   ViewPulse,
 } from "@pulse/domain/schemas/venues";
 import type { Context } from "./context";
-import type { Place } from "./guide/places";
+import { positionOf } from "./guide/name-index";
+import type { CityRow, Place, Places } from "./guide/places";
 import type { Caller } from "./sessions";
 
-/** One page of the places that pass a test. A cursor is the number of matches already given. */
+/** One page of a city's places that match the query and pass a test. A cursor is where the next begins. */
 export function pageOfPlaces(
-  candidates: Iterable<Place>,
+  places: Places,
+  city: CityRow,
   isWanted: (place: Place) => boolean,
-  { limit, cursor }: { limit: number; cursor?: string }
+  { q = "", limit, cursor }: Pick<SearchQuery, "q" | "limit" | "cursor">
 ): { page: Place[]; next_cursor: string | null } {
-  const start = Number(cursor ?? 0);
+  const folded = foldName(q);
+  const isOnlyPunctuation = q && !folded;
   const page: Place[] = [];
-  let matches = 0;
-  for (const place of candidates) {
-    if (!isWanted(place) || matches++ < start) continue;
-    if (page.length === limit) return { page, next_cursor: String(start + limit) };
+  for (const place of isOnlyPunctuation ? [] : places.named(city, q, Number(cursor ?? 0))) {
+    if (!isWanted(place)) continue;
+    if (page.length === limit) return { page, next_cursor: String(positionOf(place, folded)) };
     page.push(place);
   }
   return { page, next_cursor: null };
@@ -32,9 +34,9 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
   const guide = await ctx.guide.current();
   const city = guide.places.liveCity(query.city);
   const category = query.category && guide.places.category(query.category);
-  const isOnlyPunctuation = query.q && !foldName(query.q);
   const { page, next_cursor } = pageOfPlaces(
-    isOnlyPunctuation ? [] : guide.places.named(city, query.q ?? ""),
+    guide.places,
+    city,
     (place) => place.status === "active" && (!category || place.category_key === category.key),
     query
   );

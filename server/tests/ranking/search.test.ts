@@ -68,3 +68,19 @@ test("a server that starts after an edit pages in the same order as the others",
   for (const q of ["", "venue", "enu"])
     expect(await names(later, q)).toEqual(await names(world, q));
 });
+
+test("a cursor goes on where the page ended, though venues before it have gone", async () => {
+  const world = await startWorld();
+  const all = ["Eski Liman", "Liman A", "Yeni Liman", "Liman B", "Liman C"];
+  const venues = await world.addVenues(all.map((name) => ({ name })));
+  const first = await search(world, { q: "liman", limit: 2 });
+  await world.changeVenue(venues[1], { status: "hidden" });
+  const second = await search(world, { q: "liman", limit: 2, cursor: first.next_cursor });
+  const third = await search(world, { q: "liman", limit: 2, cursor: second.next_cursor });
+  expect([first, second, third].map((page) => page.venues.map(({ name }) => name))).toEqual([
+    ["Liman A", "Liman B"],
+    ["Liman C", "Eski Liman"],
+    ["Yeni Liman"],
+  ]);
+  expect(third.next_cursor).toBeNull();
+});

@@ -10,8 +10,11 @@ export async function writeInTurns<Piece>(
   pieces: Iterable<Piece> | AsyncIterable<Piece>,
   write: (tx: Queries, piece: Piece) => Promise<unknown>
 ): Promise<void> {
+  let restedAt = 0;
   for await (const piece of pieces) {
+    // The time that went into making this piece counts as rest.
+    if (performance.now() < restedAt) await sleep(restedAt - performance.now());
     await db.write((tx) => write(tx, piece));
-    await sleep(PAUSE);
+    restedAt = performance.now() + PAUSE;
   }
 }

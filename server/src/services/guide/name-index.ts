@@ -14,6 +14,24 @@ function gramsOf(text: string): Set<string> {
   return grams;
 }
 
+/** Above every key. */
+const AFTER_BEGINNINGS = 2 ** 31;
+
+/** Where `find` gives an entry. It does not shift when other entries come or go. */
+export function positionOf({ key, foldedName }: Named, query: string): number {
+  return foldedName.startsWith(query) ? key : AFTER_BEGINNINGS + key;
+}
+
+function* keysFrom(ascending: readonly number[], least: number): Generator<number> {
+  let [low, high] = [0, ascending.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle]! < least) low = middle + 1;
+    else high = middle;
+  }
+  while (low < ascending.length) yield ascending[low++]!;
+}
+
 /** Finds names by any part of them, reading only those that share the query's rarest three letters. */
 export class NameIndex<T extends Named> {
   private readonly entries = new Map<number, T>();
@@ -33,20 +51,20 @@ export class NameIndex<T extends Named> {
     }
   }
 
-  /** Names that begin with the folded query, then those that hold it further on. */
-  *find(query: string): Generator<T> {
-    for (const key of this.candidates(START + query)) {
+  /** Names that begin with the folded query, then those that hold it further on, from a position. */
+  *find(query: string, from = 0): Generator<T> {
+    for (const key of keysFrom(this.candidates(START + query), from)) {
       const entry = this.entries.get(key)!;
       if (entry.foldedName.startsWith(query)) yield entry;
     }
-    for (const key of this.candidates(query)) {
+    for (const key of keysFrom(this.candidates(query), from - AFTER_BEGINNINGS)) {
       const entry = this.entries.get(key)!;
       if (entry.foldedName.indexOf(query) > 0) yield entry;
     }
   }
 
   /** By key, since servers learn of venues in different orders and a cursor must be good on each. */
-  private candidates(text: string): Iterable<number> {
+  private candidates(text: string): number[] {
     const keysOf = (gram: string) => this.keysByGram.get(gram) ?? [];
     const rarest = [...gramsOf(text), ANY].sort((a, b) => keysOf(a).length - keysOf(b).length)[0]!;
     if (this.untidyGrams.delete(rarest)) {

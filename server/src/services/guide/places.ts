@@ -118,8 +118,8 @@ export class Places {
   }
 
   /** A city's venues, hidden ones too, whose name holds the query; those that begin with it first. */
-  *named(city: CityRow, query: string): Generator<Place> {
-    for (const place of this.namesIn(city.key).find(foldName(query))) {
+  *named(city: CityRow, query: string, from = 0): Generator<Place> {
+    for (const place of this.namesIn(city.key).find(foldName(query), from)) {
       if (place.city_key === city.key) yield place;
     }
   }

@@ -7,7 +7,7 @@ import { highestScoredVenue } from "../guide/scores";
 import { computeScores, type Computation } from "./compute";
 import { reweigh } from "./reweigh";
 
-const SCORES_PER_TURN = 1000;
+const SCORES_PER_TURN = 500;
 const VENUES_PER_SWEEP = 1000;
 const USERS_PER_TURN = 20;
 

@@ -30,7 +30,8 @@ export async function findVenues(desk: Desk, query: VenuesQuery): Promise<Page<V
   const guide = await desk.guide.current();
   const category = query.category && guide.places.category(query.category);
   const { page, next_cursor } = pageOfPlaces(
-    guide.places.named(guide.places.city(query.city), query.q ?? ""),
+    guide.places,
+    guide.places.city(query.city),
     (place) =>
       (!query.status || place.status === query.status) &&
       (!category || place.category_key === category.key),
