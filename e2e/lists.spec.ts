@@ -177,3 +177,16 @@ test("two devices that edit offline end up the same", async ({ page, context, br
   }
   await twin.close();
 });
+
+test("the venue's bookmark asks before it takes the venue out of a list", async ({
+  page,
+  world,
+}) => {
+  const { me } = await launchWithList(page, world);
+  await openList(page, "Burger tour");
+  await page.getByRole("button", { name: /^Köz Burger/ }).click();
+  await press(page, "Save");
+  await expect(page.getByText("It also leaves your list “Burger tour”.")).toBeVisible();
+  await press(page, "Remove");
+  await expect.poll(storedLists(me)).toEqual([["Burger tour", "Vapur Burger", "Liman Burger"]]);
+});

@@ -10,6 +10,6 @@ export const styles = StyleSheet.create({
   },
   row: { flex: 1 },
   chips: { alignItems: "center", gap: space.sm, paddingLeft: space.sm, paddingRight: space.lg },
-  fade: { position: "absolute", top: 0, bottom: 0, left: 0, width: 36, pointerEvents: "none" },
+  fade: { position: "absolute", top: 0, bottom: 0, left: 0, width: 48, pointerEvents: "none" },
   art: { borderRadius: radius.round },
 });

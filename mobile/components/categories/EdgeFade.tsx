@@ -13,7 +13,7 @@ export function EdgeFade() {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id}>
-            <Stop offset={0.1} stopColor={colors.page} />
+            <Stop offset={0.2} stopColor={colors.page} />
             <Stop offset={1} stopColor={colors.page} stopOpacity={0} />
           </LinearGradient>
         </Defs>

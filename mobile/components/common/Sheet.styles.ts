@@ -22,4 +22,10 @@ export const useStyles = themedStyles((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

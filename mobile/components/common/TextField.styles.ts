@@ -18,5 +18,5 @@ export const useStyles = themedStyles((colors) => ({
     fontSize: 16,
   },
   tall: { minHeight: 104, textAlignVertical: "top" },
-  invalid: { borderColor: colors.dangerText },
+  invalid: { borderColor: colors.dangerText, outlineColor: colors.dangerText },
 }));

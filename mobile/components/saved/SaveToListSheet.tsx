@@ -37,7 +37,12 @@ export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProp
     })),
   ];
   return (
-    <Sheet visible={visible} title={t("venue.saveToList")} onClose={onClose}>
+    <Sheet
+      visible={visible}
+      title={t("venue.saveToList")}
+      onClose={onClose}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+    >
       <Card rows>
         {choices.map((choice) => {
           const isIn = holds(choice, venue);
@@ -57,7 +62,6 @@ export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProp
         })}
       </Card>
       <NewListButton variant="outline" onCreated={(id) => addToList(id, venue)} />
-      <Button label={t("common.done")} onPress={onClose} />
       {question}
     </Sheet>
   );

@@ -47,7 +47,12 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
   const isEmpty = venues.length === 0 && !search.hasFailed;
 
   return (
-    <Sheet visible title={t("saved.addVenues")} onClose={onClose}>
+    <Sheet
+      visible
+      title={t("saved.addVenues")}
+      onClose={onClose}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+    >
       <TextField
         label={t("saved.searchIn", { city: city.name })}
         value={typed}
@@ -90,7 +95,6 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
         )}
         <OsmCredit venues={venues} />
       </View>
-      <Button label={t("common.done")} onPress={onClose} />
     </Sheet>
   );
 }

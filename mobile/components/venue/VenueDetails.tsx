@@ -65,7 +65,13 @@ export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
           <VoteButtons venue={venue} />
           {hasLargeText && actions}
           <RankTiles ranks={venue.ranks} view={view} onChange={setView} />
-          <WhyItRanks view={view} pulse={pulse?.[view]} isOffline={isOffline} hasVoted={hasVoted} />
+          <WhyItRanks
+            view={view}
+            pulse={pulse?.[view]}
+            isRanked={venue.ranks[view] !== null}
+            isOffline={isOffline}
+            hasVoted={hasVoted}
+          />
           <PinMap
             label={t("venue.map", { name: venue.name })}
             pins={[{ id: venue.id, label: venue.name, lat: venue.lat, lng: venue.lng }]}

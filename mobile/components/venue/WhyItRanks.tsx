@@ -64,11 +64,12 @@ interface WhyItRanksProps {
   view: RankingView;
   /** Missing until the server has answered. */
   pulse: ViewPulse | undefined;
+  isRanked: boolean;
   isOffline: boolean;
   hasVoted: boolean;
 }
 
-export function WhyItRanks({ view, pulse, isOffline, hasVoted }: WhyItRanksProps) {
+export function WhyItRanks({ view, pulse, isRanked, isOffline, hasVoted }: WhyItRanksProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   // "No votes yet" would be wrong to someone whose vote only waits for the next count.
@@ -85,13 +86,13 @@ export function WhyItRanks({ view, pulse, isOffline, hasVoted }: WhyItRanksProps
     <Card>
       <View style={styles.line}>
         <Text variant="strong" role="heading" aria-level={2} style={styles.fill}>
-          {t(pulse?.rank === null ? "venue.whyUnranked" : "venue.whyItRanks")}
+          {t(isRanked ? "venue.whyItRanks" : "venue.whyUnranked")}
         </Text>
         <Text variant="caption" tone="muted">
           {t(`common.view.${view}`)}
         </Text>
       </View>
-      {!pulse && !isOffline && <Skeleton height={120} />}
+      {!pulse && !isOffline && <Skeleton height={isRanked ? 120 : 18} />}
       {pulse && pulse.distinct_voters > 0 && <Breakdown pulse={pulse} />}
       {notes.map(
         (note) =>
