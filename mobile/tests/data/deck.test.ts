@@ -1,4 +1,4 @@
-import { DUELS_PER_DAY } from "@pulse/domain/rules/limits";
+import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { someVenues } from "../support/fixtures";
 import { restartApp, settle } from "../support/restart";
 import { createStandIn } from "../support/standIn";
@@ -131,6 +131,15 @@ describe("duels", () => {
     await swipeTop(app, 8);
     await app.answerDuel(dueOf(app), dueOf(app).left);
     await swipeTop(app, 8);
+    expect(dueOf(app)).toBeNull();
+  });
+
+  it("do not appear with an offer that ran out while the device was offline", async () => {
+    const { server, app } = await start(20);
+    server.fate = () => "lost";
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 2 * ACTION_LIFETIME);
+    await swipeTop(app, 8);
+    clock.mockRestore();
     expect(dueOf(app)).toBeNull();
   });
 

@@ -49,6 +49,7 @@ it("drops a refused action with a notice, and sends the rest", async () => {
 
 it.each([
   [429, "rate_limited"],
+  [500, "internal"],
   [503, "unavailable"],
 ])("waits after a %i, and goes on within 30 seconds", async (status, reason) => {
   jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
@@ -66,9 +67,26 @@ it.each([
   expect(noticesOf(app)).toEqual([]);
 });
 
-it.each([200, 403])("keeps a vote that a hotel's sign-in page answered with %i", async (status) => {
+it("tries again every 30 seconds once the quick tries are over", async () => {
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
   const { server, app, venues } = await start();
-  server.handle = () => ({ status, headers: {}, body: "<html>Welcome, guest</html>" });
+  const tries = [];
+  server.fate = ({ method }) => {
+    if (method === "PUT") tries.push(Date.now());
+    return "lost";
+  };
+  await app.vote(venues[0], "like");
+  await jest.advanceTimersByTimeAsync(200 * SECOND);
+  expect(tries.at(-1) - tries.at(-2)).toBe(30 * SECOND);
+});
+
+it.each([
+  [200, "<html>Welcome, guest</html>"],
+  [204, ""],
+  [403, "Forbidden"],
+])("keeps a vote that a hotel's sign-in page answered with %i", async (status, body) => {
+  const { server, app, venues } = await start();
+  server.handle = () => ({ status, headers: {}, body });
   await app.vote(venues[0], "like");
   expect(await app.flushOutbox()).toBe(1);
 });
@@ -85,12 +103,15 @@ it("sends as soon as the network returns", async () => {
   expect(kindOf(server, venues[0])).toBe("like");
 });
 
-it("stamps an action by the server's clock, also after a restart offline", async () => {
-  const { server, venues } = await start({ now: () => Date.now() + 5 * HOUR });
-  server.fate = () => "lost";
-  const { at } = await (await restartApp(server)).vote(venues[0], "like");
-  expect(Math.abs(at - server.now())).toBeLessThan(HOUR);
-});
+it.each([5, -5])(
+  "stamps an action by a server's clock %i hours off, also offline",
+  async (hours) => {
+    const { server, venues } = await start({ now: () => Date.now() + hours * HOUR });
+    server.fate = () => "lost";
+    const { at } = await (await restartApp(server)).vote(venues[0], "like");
+    expect(Math.abs(at - server.now())).toBeLessThan(HOUR);
+  }
+);
 
 it("lets the later vote win though the clock was set back between the two", async () => {
   jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });

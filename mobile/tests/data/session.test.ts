@@ -187,6 +187,18 @@ describe("a merge", () => {
     expect(app.useSession.getState().profile).toEqual(profileOf(server.user));
   });
 
+  it("is not taken for an ended session while its answer is on the way", async () => {
+    const { app } = await withQueuedVote();
+    const statuses = new Set();
+    app.useSession.subscribe(({ status }) => statuses.add(status));
+    await app.mergeSession(async () => {
+      const answer = await app.request("POST", "/auth/merge");
+      expect((await app.request("GET", "/me")).failure.kind).toBe("unauthorized");
+      return answer;
+    });
+    expect([...statuses]).toEqual(["ready"]);
+  });
+
   it("stores the new token although the screen was locked meanwhile", async () => {
     const { server, app } = await withQueuedVote();
     device.isLocked = true;

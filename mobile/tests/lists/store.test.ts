@@ -1,4 +1,4 @@
-import { MAX_LIST_VENUES } from "@pulse/domain/rules/limits";
+import { MAX_LIST_VENUES, MAX_LISTS } from "@pulse/domain/rules/limits";
 import { HOUR, isoTime } from "@pulse/domain/rules/time";
 import { device } from "../support/device";
 import { someVenues } from "../support/fixtures";
@@ -149,4 +149,13 @@ it("shares only once the server has the list, and says when it could not stop", 
   expect([await app.stopSharing(id), isShared()]).toEqual([false, true]);
   setOnline(server, true);
   expect([await app.stopSharing(id), isShared()]).toEqual([true, false]);
+});
+
+it("has room for the last list allowed, and says so when there is none", async () => {
+  const { app } = await withUnsentList();
+  for (let count = 1; count < MAX_LISTS - 1; count++) await app.createList(`List ${count}`);
+  expect(app.checkRoomForList()).toBe(true);
+  await app.createList("The last");
+  expect(app.checkRoomForList()).toBe(false);
+  expect(noticesOf(app)).toEqual(["saved.tooManyLists"]);
 });
