@@ -32,6 +32,11 @@ const ANDROID_PERMISSIONS = [
 const IOS_PERMISSION = "NSLocationWhenInUseUsageDescription";
 const NOT_FOR_PHONES = /\/mobile\/(admin|tests)\/|\/node_modules\/(leaflet|react-native-web|zod)\//;
 
+/** Hermes's compiler has no build for Arm Linux. */
+const HERMES_BUILD =
+  { darwin: "osx-bin", win32: "win64-bin" }[process.platform] ??
+  (process.arch === "x64" && "linux64-bin");
+
 const read = (...path) => readFileSync(join(...path), "utf8");
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true }).map((file) => join(folder, file));
@@ -88,6 +93,12 @@ function checkIos(project) {
   }
 }
 
+/** Fails on syntax and regular expressions that the phones' engine does not know. */
+function compileForHermes(script) {
+  const compiler = join(root, "node_modules/hermes-compiler/hermesc", HERMES_BUILD, "hermesc");
+  execFileSync(compiler, ["-w", "-O0", "-emit-binary", "-out", `${script}.hbc`, script]);
+}
+
 function checkBundle(output, platform) {
   const files = filesIn(join(output, "_expo/static/js", platform));
   const sources = files
@@ -101,10 +112,9 @@ function checkBundle(output, platform) {
     sources.filter((file) => NOT_FOR_PHONES.test(file)),
     []
   );
-  const code = files
-    .filter((file) => file.endsWith(".js"))
-    .map((file) => read(file))
-    .join("");
+  const scripts = files.filter((file) => file.endsWith(".js"));
+  if (HERMES_BUILD) scripts.forEach(compileForHermes);
+  const code = scripts.map((file) => read(file)).join("");
   ok(code.includes(SETTINGS.EXPO_PUBLIC_API_URL), `${platform}: the API address was not built in`);
   console.log(`${platform}: ${sources.length} modules, ${(code.length / 1e6).toFixed(1)} MB`);
 }
@@ -116,7 +126,7 @@ try {
   console.log("Native projects: name, pictures, links and permissions are right.");
 
   const output = join(scratch, "bundles");
-  // Hermes's compiler has no build for Arm Linux, and bytecode would hide the strings checked here.
+  // Bytecode would hide the strings checked here.
   const flags = ["--no-bytecode", "--source-maps", "--output-dir", output];
   expo(mobile, "export", "-p", "ios", "-p", "android", ...flags);
   for (const platform of ["ios", "android"]) checkBundle(output, platform);
