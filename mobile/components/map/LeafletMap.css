@@ -10,3 +10,13 @@
   height: 44px;
   line-height: 44px;
 }
+
+[data-map-paper] .leaflet-bar a {
+  border-color: var(--map-edge);
+  background: var(--map-control);
+  color: var(--map-sign);
+}
+
+[data-map-paper] .leaflet-bar a.leaflet-disabled {
+  color: var(--map-edge);
+}

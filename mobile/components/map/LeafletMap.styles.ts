@@ -4,9 +4,11 @@ import { themedStyles } from "@/theme/useTheme";
 
 const CAPTION_WIDTH = 150;
 
-export function paper({ card, well, muted }: Colors): CSSProperties {
+export function paper({ card, well, border, text, muted }: Colors): CSSProperties {
   const rules = (angle: number) => `linear-gradient(${angle}deg, ${well} 1px, transparent 1px)`;
+  const controls = { "--map-control": card, "--map-edge": border, "--map-sign": text };
   return {
+    ...controls,
     position: "absolute",
     inset: 0,
     color: muted,
