@@ -3,6 +3,8 @@ import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { checkpointInBackground } from "../infrastructure/database/checkpoints";
+import { embeddedFile } from "../infrastructure/database/open";
 import { scheduleRecomputes } from "../jobs/schedule";
 import { recomputeInWorker } from "../jobs/worker";
 import type { Context } from "../services/context";
@@ -21,6 +23,10 @@ async function serve(ctx: Context): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stopping.abort());
   const run = (generation: number) => recomputeInWorker(generation, ctx.isSample, stopping.signal);
   const schedule = scheduleRecomputes(ctx, run, stopping.signal);
+  const stopCheckpoints =
+    ctx.db.engine === "sqlite"
+      ? checkpointInBackground(embeddedFile(ctx.settings, ctx.isSample))
+      : undefined;
 
   try {
     // Loaded here so that the other commands start without it.
@@ -41,7 +47,7 @@ async function serve(ctx: Context): Promise<void> {
     await ctx.guide.loaded();
   } finally {
     stopping.abort();
-    await schedule.ended;
+    await Promise.all([schedule.ended, stopCheckpoints?.()]);
   }
 }
 

@@ -8,12 +8,15 @@ import type { Tables } from "./tables";
 
 /** Under the phone's own timeout, so that it hears a 503 and not silence. */
 const WRITE_PATIENCE = 8000;
+const LARGEST_LOG_PAGES = 16_000;
 
 function connectWriter(file: string): Connection {
   const connection = new BetterSqlite(file, { fileMustExist: true });
   connection.pragma("journal_mode = WAL");
   // In WAL mode the default syncs only at checkpoints, and a power cut would lose answered writes.
   connection.pragma("synchronous = FULL");
+  // Only a backstop for a server, whose checkpoints run in the background.
+  connection.pragma(`wal_autocheckpoint = ${LARGEST_LOG_PAGES}`);
   connection.pragma("secure_delete = FAST");
   connection.pragma("busy_timeout = 0");
   return connection;

@@ -9,8 +9,8 @@ import { NO_SCORES, readScores } from "./scores";
 
 const VENUES_PER_PAGE = 500;
 
-/** A ranking that takes longer than this to load does so behind the requests, which see the old one. */
-const RANKING_PATIENCE = 50;
+/** The ranking of more venues than this loads behind the requests, which meanwhile see the old one. */
+const VENUES_WORTH_WAITING_FOR = 5000;
 
 /**
  * Keeps the guide in memory and asks the database, once for all requests that wait, whether it has
@@ -59,8 +59,10 @@ export class GuideCache {
     if (catalogue_revision !== this.revision)
       await this.loadPlaces(this.db.read, catalogue_revision);
     if (generation !== this.guide.scores.generation && !this.loadingScores) {
-      this.loadingScores = this.loadScores().finally(() => (this.loadingScores = undefined));
-      await Promise.race([this.loadingScores, sleep(RANKING_PATIENCE)]);
+      const isQuick = this.places.size <= VENUES_WORTH_WAITING_FOR;
+      const loading = this.loadScores(isQuick ? undefined : () => sleep(1));
+      this.loadingScores = loading.finally(() => (this.loadingScores = undefined));
+      if (isQuick) await this.loadingScores;
     }
     return callers.map(() => this.guide);
   });
@@ -72,9 +74,9 @@ export class GuideCache {
     this.revision = -1;
   }
 
-  private async loadScores(): Promise<void> {
+  private async loadScores(rest?: () => Promise<void>): Promise<void> {
     try {
-      const scores = await this.db.snapshot(readScores);
+      const scores = await this.db.snapshot((tx) => readScores(tx, rest));
       this.guide = new Guide(this.places, scores);
     } catch (err) {
       this.log.error({ err }, "could not load the new ranking");

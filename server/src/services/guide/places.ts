@@ -54,6 +54,10 @@ export class Places {
     for (const { city_key } of [previous ?? place, place]) this.namesIn(city_key).set(place);
   }
 
+  get size(): number {
+    return this.byKey.size;
+  }
+
   get openCategories(): CategoryRow[] {
     return this.categories.filter((category) => !category.retired);
   }

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { View } from "@pulse/domain/rules/pulse";
 import type { RankHistory } from "@pulse/domain/rules/ranking";
 import { fromMillionths, millionths, packed, unpack } from "../../infrastructure/database/bulk";
@@ -85,7 +84,7 @@ const emptySheets = (highestVenue: number) => ({
 
 export const NO_SCORES: Scores = { generation: 0, computedAt: null, ...emptySheets(0) };
 
-const VENUES_PER_PAGE = 250;
+const VENUES_PER_PAGE = 125;
 
 export async function highestScoredVenue(db: Queries, generation: number): Promise<number> {
   const { last } = await db
@@ -96,8 +95,8 @@ export async function highestScoredVenue(db: Queries, generation: number): Promi
   return last ?? 0;
 }
 
-/** Call within a snapshot. Reads in small pages, so that requests are served in between. */
-export async function readScores(tx: Queries): Promise<Scores> {
+/** Call within a snapshot. Reads in small pages, between which a server can `rest` to serve requests. */
+export async function readScores(tx: Queries, rest?: () => Promise<void>): Promise<Scores> {
   const { generation, computed_at } = await tx
     .selectFrom("meta")
     .select(["generation", "computed_at"])
@@ -114,7 +113,7 @@ export async function readScores(tx: Queries): Promise<Scores> {
       .groupBy("view")
       .execute();
     for (const { view, rows } of page) scores[view].add(unpack(rows));
-    await letOthersRun();
+    await rest?.();
   }
   return scores;
 }
