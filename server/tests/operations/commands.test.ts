@@ -128,6 +128,7 @@ test("a backup taken beside a live server restores whole, and replaces no file",
   copyFileSync(copy, join(restoredEnv.PULSE_DATA_DIR, "pulse.db"));
   const restored = await startWorld({ beside: { env: restoredEnv, clock: world.clock } });
   expect(await everyRow(restored)).toEqual(before);
+  await restored.ctx.guide.settled();
   // A recompute reads at length as soon as a server starts, and the first vote must not wait for it.
   const vote = await restored.db.snapshot(async (tx) => {
     await tx.selectFrom("votes").selectAll().execute();
