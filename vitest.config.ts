@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
@@ -8,6 +9,7 @@ export default defineConfig({
       "mobile/tests/contract/**/*.test.ts",
     ],
     alias: { "@": new URL("mobile", import.meta.url).pathname },
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     // Generous, since some tests start real processes and a test never judges speed.
     testTimeout: 120_000,
     hookTimeout: 60_000,
