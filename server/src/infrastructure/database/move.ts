@@ -1,5 +1,6 @@
 import type BetterSqlite from "better-sqlite3";
 import { sql, type Kysely } from "kysely";
+import { inChunks } from "../collections";
 import { openExisting } from "./backup";
 import type { Database, Queries } from "./database";
 import { MIGRATION_TABLE } from "./migrate";
@@ -30,12 +31,10 @@ async function refuseIfUsed(tx: Queries): Promise<void> {
 
 async function copyTable(source: BetterSqlite.Database, tx: Queries, table: string) {
   const target = tx as unknown as Kysely<Record<string, Row>>;
-  const rows: Row[] = [];
-  const flush = () => target.insertInto(table).values(rows.splice(0)).execute();
-  for (const row of source.prepare<[], Row>(`select * from "${table}"`).iterate()) {
-    if (rows.push(row) === ROWS_PER_STATEMENT) await flush();
+  const rows = source.prepare<[], Row>(`select * from "${table}"`).iterate();
+  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
+    await target.insertInto(table).values(chunk).execute();
   }
-  if (rows.length > 0) await flush();
 }
 
 /** Copies all of an up-to-date embedded database into an unused PostgreSQL one, or nothing. */
