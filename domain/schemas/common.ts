@@ -30,15 +30,3 @@ export const IdParams = z.object({ id: Id });
 export const CityQuery = z.object({ city: Slug });
 export const Done = z.object({ ok: z.literal(true) });
 export type Done = z.infer<typeof Done>;
-
-export const Refusal = z.object({
-  reason: z.string(),
-  message: z.string(),
-  /** With `too_far`. */
-  distance_m: z.number().optional(),
-  /** With `too_soon` and `rate_limited`. */
-  retry_at: Time.optional(),
-  /** With `already_listed`. */
-  venue_id: Id.optional(),
-});
-export type Refusal = z.infer<typeof Refusal>;

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { MAX_EXCLUDED_CARDS, TEXT_LENGTHS } from "../rules/limits";
+import { TEXT_LENGTHS } from "../rules/limits";
 import { EVENT_KINDS } from "../rules/pulse";
+import { VENUE_TAGS } from "../rules/tags";
 import { VOTE_KINDS } from "../rules/votes";
 import { Id, Latitude, Longitude, PageSize, Slug, text, Time } from "./common";
 
@@ -12,6 +13,17 @@ export const Venue = z.object({
   city: Slug,
   category: Slug,
   district: z.string(),
+  /** Street and number. */
+  address: z.string().nullable(),
+  neighbourhood: z.string().nullable(),
+  /** Only without a neighbourhood of its own: that of the nearest venue that has one. */
+  near_neighbourhood: z.string().nullable(),
+  /** What a chain calls this branch. */
+  branch: z.string().nullable(),
+  /** In OpenStreetMap's notation, or as a person wrote them. */
+  opening_hours: z.string().nullable(),
+  website: z.string().nullable(),
+  tags: z.array(z.enum(VENUE_TAGS)),
   lat: Latitude,
   lng: Longitude,
   /** Absolute, or a path on this server. */
@@ -26,18 +38,6 @@ export type Venue = z.infer<typeof Venue>;
 
 export const VenuesAnswer = z.object({ venues: z.array(Venue) });
 export type VenuesAnswer = z.infer<typeof VenuesAnswer>;
-
-export const DeckQuery = z.object({
-  city: Slug,
-  category: Slug.optional(),
-  limit: PageSize,
-  exclude: z
-    .string()
-    .transform((ids) => ids.split(",").filter(Boolean))
-    .pipe(z.array(Id).max(MAX_EXCLUDED_CARDS))
-    .optional(),
-});
-export type DeckQuery = z.infer<typeof DeckQuery>;
 
 export const SearchQuery = z.object({
   city: Slug,

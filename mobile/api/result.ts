@@ -1,4 +1,4 @@
-import type { Refusal } from "@pulse/domain/schemas/common";
+import type { Reason, Refusal } from "@pulse/domain/schemas/refusals";
 
 export type Failure =
   /** No answer came, or what answered was not the server (a hotel's sign-in page, say). */
@@ -13,8 +13,23 @@ export type Failure =
 export type Result<T> = { ok: true; data: T } | { ok: false; failure: Failure };
 
 /** The server's stable word for a failure, if it gave one. */
-export function reasonOf(failure: Failure): string | undefined {
+export function reasonOf(failure: Failure): Reason | undefined {
   return "refusal" in failure ? failure.refusal?.reason : undefined;
+}
+
+/** A failure in the form that TanStack Query expects of a read: thrown. */
+export class RequestFailed extends Error {
+  readonly failure: Failure;
+
+  constructor(failure: Failure) {
+    super(failure.kind);
+    this.failure = failure;
+  }
+}
+
+export function dataOf<T>(result: Result<T>): T {
+  if (!result.ok) throw new RequestFailed(result.failure);
+  return result.data;
 }
 
 const isJson = (body: unknown): body is object => typeof body === "object" && body !== null;

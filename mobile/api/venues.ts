@@ -1,5 +1,5 @@
+import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type {
-  DeckQuery,
   SearchAnswer,
   SearchQuery,
   VenueDetail,

@@ -1,8 +1,8 @@
 import { stat } from "node:fs/promises";
 import { cityFinder } from "@pulse/domain/rules/cities";
 import type { Context } from "../services/context";
-import { presentCategory } from "../services/directory";
-import type { CategoryRow, CityRow } from "../services/guide/places";
+import { presentCategory } from "../services/guide/directory";
+import type { CategoryRow, CityRow } from "../services/guide/catalogue";
 import { ImportError } from "./import-error";
 import { rowJudge } from "./judge";
 import { readDistricts } from "./placing/districts";

@@ -3,7 +3,7 @@ import { MAX_PHOTOS_PER_VENUE, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
 import type { NamedPoint } from "@pulse/domain/rules/namesakes";
 import { text } from "@pulse/domain/schemas/common";
-import type { CityRow } from "../services/guide/places";
+import type { CityRow } from "../services/guide/catalogue";
 import { CategoryPlacer, type PlacingCategory, type Unplaced } from "./placing/categories";
 import { DistrictName, type DistrictFinder } from "./placing/districts";
 import { coordinateTexts, parsePoint } from "./rows/coordinates";

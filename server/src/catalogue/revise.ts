@@ -1,4 +1,4 @@
-import type { VenueRow } from "../services/guide/places";
+import type { VenueRow } from "../services/guide/catalogue";
 import type { Candidate } from "./judge";
 import { givenId } from "./matching";
 import { placeId } from "./rows/source-ids";

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import type { Clock } from "../infrastructure/clock";
 import { chunked } from "../infrastructure/collections";
 import type { Database, Queries } from "../infrastructure/database/database";
-import { writeInTurns } from "../infrastructure/database/turns";
+import { writeInPieces } from "../infrastructure/database/pieces";
 import { given } from "../infrastructure/database/values";
-import { nextRevision } from "../services/catalogue-changes";
+import { nextRevision } from "../services/guide/catalogue-changes";
 import { ImportError } from "./import-error";
 import type { Step } from "./plan";
 import { asVenue, IMPORTED_COLUMNS, revised, type Listed } from "./revise";
@@ -89,7 +89,7 @@ export async function writeSteps(
       onProgress?.(done, changes.length);
     }
   }
-  await writeInTurns(db, batches(), async (tx, batch) => {
+  await writeInPieces(db, batches(), async (tx, batch) => {
     const revision = await nextRevision(tx);
     await refuseRetired(tx, batch);
     const having = (wanted: Step["outcome"]) => batch.filter(({ outcome }) => outcome === wanted);

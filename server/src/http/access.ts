@@ -6,8 +6,8 @@ import { hashToken } from "../infrastructure/secrets";
 import { wasEndedByMerge } from "../services/accounts/merge-tokens";
 import type { Context } from "../services/context";
 import { forbidden, Refusal, unauthorized } from "../services/refusal";
-import { countRequest } from "../services/request-limits";
-import { findCaller, type Caller } from "../services/sessions";
+import { countRequest } from "../services/fraud/request-limits";
+import { findCaller, type Caller } from "../services/accounts/sessions";
 
 interface Rule {
   token: "ignored" | "optional" | "required";

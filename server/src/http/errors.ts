@@ -1,10 +1,11 @@
 import { SECOND } from "@pulse/domain/rules/time";
+import type { Reason } from "@pulse/domain/schemas/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseUnavailable } from "../infrastructure/database/database";
 import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 
-const REASONS: Record<number, string> = {
+const REASONS: Record<number, Reason> = {
   404: "not_found",
   413: "too_large",
   415: "unsupported_media_type",
@@ -17,8 +18,9 @@ function asRefusal(error: FastifyError): Refusal {
   }
   const [issue] = error.validation ?? [];
   if (issue) {
-    const field = issue.instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
-    return new Refusal(400, "invalid_request", `${field}: ${issue.message}`);
+    const field = issue.instancePath.slice(1).replaceAll("/", ".") || undefined;
+    const message = `${field ?? error.validationContext}: ${issue.message}`;
+    return new Refusal(400, "invalid_request", message, { field });
   }
   const status = error.statusCode ?? 500;
   return status < 500

@@ -1,5 +1,5 @@
 import swagger from "@fastify/swagger";
-import { Refusal } from "@pulse/domain/schemas/common";
+import { Refusal } from "@pulse/domain/schemas/refusals";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 

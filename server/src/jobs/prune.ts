@@ -3,9 +3,9 @@ import { calendarDay } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import type { Database } from "../infrastructure/database/database";
 import type { Tables } from "../infrastructure/database/tables";
-import { writeInTurns } from "../infrastructure/database/turns";
+import { writeInPieces } from "../infrastructure/database/pieces";
 
-const ROWS_PER_TURN = 500;
+const ROWS_PER_PIECE = 500;
 
 /** Each table that holds something for a while: its column of age, and the value below which rows go. */
 function expiries(now: number): [table: keyof Tables, column: string, before: number][] {
@@ -27,7 +27,7 @@ async function* cutOffs(db: Database, table: string, column: string, before: num
   for (;;) {
     const { rows } = await sql<{ age: number }>`
       select ${age} as age from ${sql.table(table)} where ${age} < ${before}
-      order by ${age} limit ${ROWS_PER_TURN}`.execute(db.read);
+      order by ${age} limit ${ROWS_PER_PIECE}`.execute(db.read);
     if (rows.length === 0) return;
     yield rows.at(-1)!.age;
   }
@@ -35,7 +35,7 @@ async function* cutOffs(db: Database, table: string, column: string, before: num
 
 export async function prune(db: Database, now: number): Promise<void> {
   for (const [table, column, before] of expiries(now)) {
-    await writeInTurns(db, cutOffs(db, table, column, before), (tx, cutOff) =>
+    await writeInPieces(db, cutOffs(db, table, column, before), (tx, cutOff) =>
       sql`delete from ${sql.table(table)} where ${sql.ref(column)} <= ${cutOff}`.execute(tx)
     );
   }

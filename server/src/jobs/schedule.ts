@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
 import { SECOND } from "@pulse/domain/rules/time";
 import type { Context } from "../services/context";
-import { readRecomputeState } from "../services/recompute";
+import { readRecomputeState } from "../services/ranking/recompute";
 
 /** Also the least time between two runs that deletions ask for, and before a failed one is retried. */
 const LOOK_INTERVAL = 10 * SECOND;

@@ -1,6 +1,6 @@
 import { redateSample } from "../catalogue/sample/redate";
 import type { Context } from "../services/context";
-import { recompute } from "../services/recompute";
+import { recompute } from "../services/ranking/recompute";
 import { prune } from "./prune";
 
 /** What `pulse recompute` does, whether an operator or the schedule starts it. */

@@ -1,6 +1,6 @@
 import type { Context } from "../services/context";
 import { readersLanguage } from "../services/language";
-import { findSharedList } from "../services/sharing";
+import { findSharedList } from "../services/lists/sharing";
 import { renderPage } from "./layout";
 import { WORDS } from "./words";
 
@@ -36,11 +36,11 @@ export async function sharedListPage(
   const list = await findSharedList(ctx, token);
   if (!list) return { status: 404, html: renderPage(GONE, language, { title: words.goneTitle }) };
 
-  const { places } = await ctx.guide.current();
+  const { catalogue } = await ctx.guide.current();
   const venues = list.venues.map(({ name, status, category, district, city }) => {
     const isGone = status === "hidden";
-    const kind = places.categories.find(({ slug }) => slug === category)?.[`name_${language}`];
-    const place = [...new Set([district, places.city(city).name])].filter(Boolean).join(", ");
+    const kind = catalogue.categories.find(({ slug }) => slug === category)?.[`name_${language}`];
+    const place = [...new Set([district, catalogue.city(city).name])].filter(Boolean).join(", ");
     return { name, isGone, details: isGone ? words.noLongerListed : `${kind} · ${place}` };
   });
   const creditsOsm = list.venues.some((venue) => venue.from_osm);

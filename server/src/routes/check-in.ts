@@ -1,5 +1,5 @@
 import { CheckInAnswer, CheckInRequest } from "@pulse/domain/schemas/check-ins";
-import { checkIn } from "../services/check-ins";
+import { checkIn } from "../services/voting/check-ins";
 import type { Routes } from "./api";
 
 export const checkInRoutes: Routes = (api, ctx) => {

@@ -5,7 +5,12 @@ import {
   CuratorListRequest,
   CuratorListsAnswer,
 } from "@pulse/domain/schemas/curators";
-import { listOwn, listPublished, publishedList, storeCuratorList } from "../services/curator-lists";
+import {
+  listOwn,
+  listPublished,
+  publishedList,
+  storeCuratorList,
+} from "../services/lists/curator-lists";
 import type { Routes } from "./api";
 
 export const curatorRoutes: Routes = (api, ctx) => {

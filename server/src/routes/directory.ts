@@ -1,8 +1,8 @@
 import { CategoriesAnswer, CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { CitiesAnswer } from "@pulse/domain/schemas/cities";
 import { Done } from "@pulse/domain/schemas/common";
-import { listCategories, listCities } from "../services/directory";
-import { checkHealth } from "../services/health";
+import { listCategories, listCities } from "../services/guide/directory";
+import { checkHealth } from "../services/operations/health";
 import type { Routes } from "./api";
 
 export const directoryRoutes: Routes = (api, ctx) => {

@@ -1,6 +1,6 @@
 import { Done } from "@pulse/domain/schemas/common";
 import { ScreenView } from "@pulse/domain/schemas/events";
-import { countScreenView } from "../services/events";
+import { countScreenView } from "../services/operations/screen-views";
 import type { Routes } from "./api";
 
 export const eventRoutes: Routes = (api, ctx) => {

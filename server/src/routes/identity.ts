@@ -1,8 +1,8 @@
 import { ExportAnswer } from "@pulse/domain/schemas/export";
 import { AnonymousRequest, Profile, SessionAnswer } from "@pulse/domain/schemas/profile";
-import { exportUser } from "../services/export";
-import { startAnonymously } from "../services/sessions";
-import { profileOf } from "../services/users";
+import { exportUser } from "../services/accounts/export";
+import { startAnonymously } from "../services/accounts/sessions";
+import { profileOf } from "../services/accounts/users";
 import type { Routes } from "./api";
 
 export const identityRoutes: Routes = (api, ctx) => {

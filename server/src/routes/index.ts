@@ -2,12 +2,15 @@ import type { Routes } from "./api";
 import { accountRoutes } from "./accounts";
 import { checkInRoutes } from "./check-in";
 import { curatorRoutes } from "./curators";
+import { deckRoutes } from "./deck";
 import { directoryRoutes } from "./directory";
 import { duelsRoutes } from "./duels";
 import { eventRoutes } from "./events";
 import { identityRoutes } from "./identity";
 import { listRoutes } from "./lists";
+import { pageRoutes } from "./pages";
 import { photoRoutes } from "./photos";
+import { reportRoutes } from "./reports";
 import { reviewRoutes } from "./review";
 import { savedRoutes } from "./saved";
 import { suggestionRoutes } from "./suggestions";
@@ -20,6 +23,7 @@ export const ROUTES: readonly Routes[] = [
   directoryRoutes,
   identityRoutes,
   venuesRoutes,
+  deckRoutes,
   votesRoutes,
   savedRoutes,
   duelsRoutes,
@@ -32,5 +36,7 @@ export const ROUTES: readonly Routes[] = [
   curatorRoutes,
   walkRoutes,
   photoRoutes,
+  pageRoutes,
+  reportRoutes,
   reviewRoutes,
 ];

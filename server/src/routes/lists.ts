@@ -6,9 +6,8 @@ import {
   SharedList,
   TokenParams,
 } from "@pulse/domain/schemas/lists";
-import { sharedListPage } from "../pages/shared-list";
-import { listLists, syncLists } from "../services/lists";
-import { SHARED_PAGE_PATH, sharedList, shareList, unshareList } from "../services/sharing";
+import { listLists, syncLists } from "../services/lists/lists";
+import { sharedList, shareList, unshareList } from "../services/lists/sharing";
 import type { Routes } from "./api";
 
 /** Room for the largest request that the schema allows. */
@@ -72,17 +71,5 @@ export const listRoutes: Routes = (api, ctx) => {
       schema: { summary: "A shared list", params: TokenParams, response: { 200: SharedList } },
     },
     ({ params }) => sharedList(ctx, params.token)
-  );
-
-  api.get(
-    `${SHARED_PAGE_PATH}:token`,
-    {
-      config: { access: "public" },
-      schema: { summary: "A shared list, as a web page", params: TokenParams },
-    },
-    async ({ params, headers }, reply) => {
-      const { status, html } = await sharedListPage(ctx, params.token, headers["accept-language"]);
-      return reply.status(status).type("text/html; charset=utf-8").send(html);
-    }
   );
 };

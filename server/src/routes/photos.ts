@@ -1,5 +1,5 @@
 import { IdParams } from "@pulse/domain/schemas/common";
-import { PHOTO_PATH, readPhoto } from "../services/photos";
+import { PHOTO_PATH, readPhoto } from "../services/guide/photos";
 import type { Routes } from "./api";
 
 export const photoRoutes: Routes = (api, ctx) => {

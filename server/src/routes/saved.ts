@@ -2,7 +2,7 @@ import { Queued } from "@pulse/domain/schemas/common";
 import { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import { VenuesAnswer } from "@pulse/domain/schemas/venues";
 import { VenueParams } from "@pulse/domain/schemas/votes";
-import { listSaved, unsave } from "../services/saved";
+import { listSaved, unsave } from "../services/lists/saved";
 import type { Routes } from "./api";
 
 export const savedRoutes: Routes = (api, ctx) => {

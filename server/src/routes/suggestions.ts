@@ -3,7 +3,7 @@ import {
   SuggestionRequest,
   SuggestionsAnswer,
 } from "@pulse/domain/schemas/suggestions";
-import { listMySuggestions, suggestVenue } from "../services/suggestions";
+import { listMySuggestions, suggestVenue } from "../services/guide/suggestions";
 import type { Routes } from "./api";
 
 export const suggestionRoutes: Routes = (api, ctx) => {

@@ -1,5 +1,5 @@
 import { Top10Answer, Top10Query } from "@pulse/domain/schemas/top10";
-import { top10Json } from "../services/top10";
+import { top10Json } from "../services/ranking/top10";
 import type { Routes } from "./api";
 
 export const top10Routes: Routes = (api, ctx) => {

@@ -1,29 +1,9 @@
 import { IdParams } from "@pulse/domain/schemas/common";
-import {
-  DeckQuery,
-  SearchAnswer,
-  SearchQuery,
-  VenueDetail,
-  VenuesAnswer,
-} from "@pulse/domain/schemas/venues";
-import { dealCards } from "../services/deck";
-import { describeVenue, searchVenues } from "../services/venues";
+import { SearchAnswer, SearchQuery, VenueDetail } from "@pulse/domain/schemas/venues";
+import { describeVenue, searchVenues } from "../services/guide/venues";
 import type { Routes } from "./api";
 
 export const venuesRoutes: Routes = (api, ctx) => {
-  api.get(
-    "/venues",
-    {
-      config: { access: "identity" },
-      schema: {
-        summary: "Deal me cards that I have not voted on",
-        querystring: DeckQuery,
-        response: { 200: VenuesAnswer },
-      },
-    },
-    ({ caller, query }) => dealCards(ctx, caller, query)
-  );
-
   api.get(
     "/venues/search",
     {

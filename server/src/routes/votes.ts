@@ -6,7 +6,7 @@ import {
   VoteAnswer,
   VoteRequest,
 } from "@pulse/domain/schemas/votes";
-import { listMyVotes, recordVote, undoSwipe } from "../services/votes";
+import { listMyVotes, recordVote, undoSwipe } from "../services/voting/votes";
 import type { Routes } from "./api";
 
 export const votesRoutes: Routes = (api, ctx) => {

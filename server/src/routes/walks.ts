@@ -1,5 +1,5 @@
 import { WalkAnswer, WalkQuery } from "@pulse/domain/schemas/walks";
-import { planWalk } from "../services/walks";
+import { planWalk } from "../services/lists/walks";
 import type { Routes } from "./api";
 
 export const walkRoutes: Routes = (api, ctx) => {

@@ -1,4 +1,4 @@
-import type { Refusal as RefusalBody } from "@pulse/domain/schemas/common";
+import type { Reason, Refusal as RefusalBody } from "@pulse/domain/schemas/refusals";
 import type { Role } from "@pulse/domain/schemas/profile";
 
 /** A request that is turned down. Thrown inside a transaction, it also undoes that transaction. */
@@ -8,7 +8,7 @@ export class Refusal extends Error {
 
   constructor(
     status: number,
-    reason: string,
+    reason: Reason,
     message: string,
     details: Omit<RefusalBody, "reason" | "message"> = {}
   ) {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { readRecomputeState } from "../../src/services/recompute";
+import { readRecomputeState } from "../../src/services/ranking/recompute";
 import {
   addList,
   duel,

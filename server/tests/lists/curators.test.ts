@@ -107,7 +107,7 @@ it("shows readers no venue that was hidden or moved, while the curator can still
   expect(await tab()).toMatchObject([{ venue_count: 2, venues: venues.slice(1) }]);
   expect((await own())[0].venues[0]).toMatchObject({ id: venues[0].id, status: "hidden" });
 
-  const ankara = (await world.ctx.guide.current()).places.city("ankara");
+  const ankara = (await world.ctx.guide.current()).catalogue.city("ankara");
   for (const venue of venues.slice(1)) await world.changeVenue(venue, { city_key: ankara.key });
   expect(await tab()).toEqual([]);
 });

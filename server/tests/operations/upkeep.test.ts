@@ -2,7 +2,7 @@ import { DAY, MINUTE } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
 import { recomputeWhenDue } from "../../src/jobs/schedule";
 import { runUpkeep } from "../../src/jobs/upkeep";
-import { askForRecompute } from "../../src/services/recompute";
+import { askForRecompute } from "../../src/services/ranking/recompute";
 import { EMAIL, everyTable, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
 

@@ -82,8 +82,8 @@ test("a hidden venue leaves at once and leaves no gap; a moved one ranks anew at
   ]);
   expect((await world.nobody.get(`/venues/${venues[0].id}`)).status).toBe(404);
 
-  const { places } = await world.ctx.guide.current();
-  await world.changeVenue(venues[2], { category_key: places.category("pide").key });
+  const { catalogue } = await world.ctx.guide.current();
+  await world.changeVenue(venues[2], { category_key: catalogue.category("pide").key });
   await world.recompute();
   const pide = await world.top10("all_time", { category: "pide" });
   expect(pide.entries).toMatchObject([{ rank: 1, prev_rank: null, score: 5 }]);

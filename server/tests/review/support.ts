@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { raiseFlag } from "../../src/services/flags";
-import { lockUser } from "../../src/services/users";
+import { raiseFlag } from "../../src/services/fraud/flags";
+import { lockUser } from "../../src/services/accounts/users";
 import { startWorld } from "../support";
 
 export const KONAK = { district: "Konak", lat: 38.4189, lng: 27.1287 };

@@ -6,10 +6,10 @@ import { openDatabase } from "../../src/infrastructure/database/open";
 import { createLog } from "../../src/infrastructure/log";
 import { readSettings } from "../../src/infrastructure/settings";
 import { runUpkeep } from "../../src/jobs/upkeep";
-import { changeCatalogue } from "../../src/services/catalogue-changes";
+import { changeCatalogue } from "../../src/services/guide/catalogue-changes";
 import { createContext } from "../../src/services/context";
-import { openSession } from "../../src/services/sessions";
-import { createUser } from "../../src/services/users";
+import { openSession } from "../../src/services/accounts/sessions";
+import { createUser } from "../../src/services/accounts/users";
 import { clientOf } from "./client";
 import { emptyDatabase } from "./databases";
 
@@ -89,7 +89,7 @@ export async function createWorld({ env = {}, beside, clock, webDir, isSample = 
 
     /** Takes a count or a list of partial venues, and what they share. İzmir's cafés by default. */
     async addVenues(wanted, shared = {}) {
-      const { places } = await ctx.guide.current();
+      const { catalogue } = await ctx.guide.current();
       const partials = Array.isArray(wanted) ? wanted : Array.from({ length: wanted }, () => ({}));
       const rows = partials.map((partial) => {
         const {
@@ -98,11 +98,11 @@ export async function createWorld({ env = {}, beside, clock, webDir, isSample = 
           photo_urls = [],
           ...rest
         } = { ...shared, ...partial };
-        const { key, center_lat, center_lng } = places.city(city);
+        const { key, center_lat, center_lng } = catalogue.city(city);
         return {
           id: randomUUID(),
           city_key: key,
-          category_key: places.category(category).key,
+          category_key: catalogue.category(category).key,
           name: `Venue ${++venuesMade}`,
           district: "Konak",
           lat: center_lat,
@@ -123,7 +123,7 @@ export async function createWorld({ env = {}, beside, clock, webDir, isSample = 
         }
       });
       const guide = await ctx.guide.current();
-      return rows.map((row) => guide.present(guide.places.findVenue(row.id)));
+      return rows.map((row) => guide.present(guide.catalogue.findVenue(row.id)));
     },
     addVenue: async (partial = {}) => (await world.addVenues([partial]))[0],
     changeVenue: (venue, columns) =>

@@ -4,7 +4,8 @@ import { MIN_VOTERS, TOP_SIZE } from "@pulse/domain/rules/ranking";
 import { isoTime } from "@pulse/domain/rules/time";
 import { CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { Top10Query } from "@pulse/domain/schemas/top10";
-import { DeckQuery, SearchQuery } from "@pulse/domain/schemas/venues";
+import { DeckQuery } from "@pulse/domain/schemas/deck";
+import { SearchQuery } from "@pulse/domain/schemas/venues";
 import { listedVenue, listedVenues, open } from "./state";
 
 const pulseOf = (rank) => ({

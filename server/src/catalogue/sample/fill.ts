@@ -1,7 +1,7 @@
 import { DAY } from "@pulse/domain/rules/time";
 import { addReviewer } from "../../services/accounts/accounts";
 import { createContext, type Surroundings } from "../../services/context";
-import { recompute } from "../../services/recompute";
+import { recompute } from "../../services/ranking/recompute";
 import { seededDice } from "./dice";
 import { inventVisit, type Town } from "./people";
 import { inventVenues } from "./venues";
@@ -23,11 +23,11 @@ export async function fillSample(
   const dice = seededDice(SEED);
   await inventVenues(ctx, dice);
 
-  const { places } = await ctx.guide.current();
-  const towns = places.cities
+  const { catalogue } = await ctx.guide.current();
+  const towns = catalogue.cities
     .filter((city) => city.status === "live")
     .map((city): Town => {
-      const venues = [...places.named(city, "")];
+      const venues = [...catalogue.named(city, "")];
       const qualityOf = (name: string) => (name === "Kordon Meze" ? 3 : dice.spread());
       return { city, venues, quality: new Map(venues.map((v) => [v.id, qualityOf(v.name)])) };
     });

@@ -1,13 +1,13 @@
 import { SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import { networkOf } from "../../infrastructure/network";
-import { checkIn } from "../../services/check-ins";
+import { checkIn } from "../../services/voting/check-ins";
 import type { Context } from "../../services/context";
-import { offerDuels } from "../../services/duel-offers";
-import { answerDuel } from "../../services/duels";
-import type { CityRow, Place } from "../../services/guide/places";
-import { applySwipes } from "../../services/swipes";
-import { createUser } from "../../services/users";
+import { offerDuels } from "../../services/deck/duel-offers";
+import { answerDuel } from "../../services/voting/duels";
+import type { CityRow, StoredVenue } from "../../services/guide/catalogue";
+import { applySwipes } from "../../services/voting/swipes";
+import { createUser } from "../../services/accounts/users";
 import type { Dice } from "./dice";
 import { SAMPLE_INSTALL } from "./redate";
 
@@ -21,7 +21,7 @@ export interface Town {
   city: CityRow;
   /** How good each venue is, by id; 0 is average. */
   quality: Map<string, number>;
-  venues: Place[];
+  venues: StoredVenue[];
 }
 
 function judge(dice: Dice, quality: number): VoteKind {

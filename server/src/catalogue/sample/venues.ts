@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { changeCatalogue } from "../../services/catalogue-changes";
+import { changeCatalogue } from "../../services/guide/catalogue-changes";
 import type { Context } from "../../services/context";
 import type { Dice } from "./dice";
 import { ANNOUNCED_CITIES, DISTRICTS, FIRST_WORDS, SECOND_WORDS } from "./words";
@@ -8,9 +8,9 @@ const VENUES_PER_BOARD = { least: 17, most: 22 };
 const SCATTER_DEGREES = 0.004;
 
 export async function inventVenues(ctx: Context, dice: Dice): Promise<void> {
-  const { places } = await ctx.guide.current();
-  const venues = places.cities.flatMap((city) =>
-    places.categories.flatMap((category) => {
+  const { catalogue } = await ctx.guide.current();
+  const venues = catalogue.cities.flatMap((city) =>
+    catalogue.categories.flatMap((category) => {
       const { least, most } = VENUES_PER_BOARD;
       const names = dice
         .draw(FIRST_WORDS, least + Math.floor(dice.roll() * (most - least + 1)))

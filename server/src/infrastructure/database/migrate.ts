@@ -1,12 +1,24 @@
 import { Migrator, type Migration } from "kysely";
 import type { Database, Engine, Queries } from "./database";
+import { extendAccounts } from "./migrations/accounts";
+import { addDeckTables } from "./migrations/deck";
 import { createFirstRelease } from "./migrations/first-release";
+import { widenHolds } from "./migrations/holds";
+import { addMoreCategories } from "./migrations/more-categories";
+import { addReports } from "./migrations/reports";
+import { addVenueDetails } from "./migrations/venue-details";
 
 export const MIGRATION_TABLE = "kysely_migration";
 
 /** In order. A released migration is never edited: a change is a new entry. */
 const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>> = {
   "0001-first-release": createFirstRelease,
+  "0002-venue-details": addVenueDetails,
+  "0003-more-categories": addMoreCategories,
+  "0004-deck": addDeckTables,
+  "0005-holds": widenHolds,
+  "0006-reports": addReports,
+  "0007-accounts": extendAccounts,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {

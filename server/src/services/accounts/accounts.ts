@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import type { Done } from "@pulse/domain/schemas/common";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
-import { askForRecompute } from "../recompute";
-import { setRole } from "../roles";
-import type { Caller } from "../sessions";
-import { lockUser, type User } from "../users";
+import { askForRecompute } from "../ranking/recompute";
+import { setRole } from "./roles";
+import type { Caller } from "./sessions";
+import { lockUser, type User } from "./users";
 import { mailboxOf } from "./mailbox";
 
 /** The columns of a profile that make it an account. */

@@ -8,7 +8,7 @@ import type { Network } from "../../infrastructure/network";
 import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import type { Language } from "../language";
-import { addHits, refuseIfSpent, spendRate, type Rate } from "../rate-limits";
+import { addHits, refuseIfSpent, spendRate, type Rate } from "../fraud/rate-limits";
 import { Refusal } from "../refusal";
 import { findAccount } from "./accounts";
 import { mailCode } from "./code-mail";

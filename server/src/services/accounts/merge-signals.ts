@@ -7,8 +7,8 @@ import {
 import { Standing } from "@pulse/domain/rules/weight";
 import { chunked } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
-import { ballotOf, openBallots, storeBallots } from "../ballots";
-import type { User } from "../users";
+import { ballotOf, openBallots, storeBallots } from "../voting/ballots";
+import type { User } from "./users";
 
 const ROWS_PER_STATEMENT = 500;
 

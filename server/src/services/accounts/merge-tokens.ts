@@ -4,8 +4,8 @@ import type { Queries } from "../../infrastructure/database/database";
 import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import { Refusal, unauthorized } from "../refusal";
-import { openSession, type Caller } from "../sessions";
-import { lockUsers, presentProfile, readUser, type User } from "../users";
+import { openSession, type Caller } from "./sessions";
+import { lockUsers, presentProfile, readUser, type User } from "./users";
 import { mergeUsers } from "./merge";
 
 export async function issueMergeToken(

@@ -5,10 +5,10 @@ import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
-import { awardBadges, recountLikedCategories } from "../badges";
-import { refreshTrust } from "../flags";
-import { pendingSuggestions } from "../suggestions";
-import type { User } from "../users";
+import { awardBadges, recountLikedCategories } from "../voting/badges";
+import { refreshTrust } from "../fraud/flags";
+import { pendingSuggestions } from "../guide/suggestions";
+import type { User } from "./users";
 import { uniteBallots, voidSurplus, type Sides } from "./merge-signals";
 
 /**

@@ -2,8 +2,8 @@ import type { EmailVerifyAnswer, EmailVerifyRequest } from "@pulse/domain/schema
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
 import { Refusal } from "../refusal";
-import { openSession, type Caller } from "../sessions";
-import { lockUser, presentProfile, readUser } from "../users";
+import { openSession, type Caller } from "./sessions";
+import { lockUser, presentProfile, readUser } from "./users";
 import { findAccount, linkedTo } from "./accounts";
 import { codeExpired, redeemCode } from "./codes";
 import { mailboxOf } from "./mailbox";

@@ -4,7 +4,7 @@ import { batched } from "../../infrastructure/batching";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import type { Log } from "../../infrastructure/log";
 import { Guide } from "./guide";
-import { Places } from "./places";
+import { Catalogue } from "./catalogue";
 import { NO_SCORES, readScores } from "./scores";
 
 const VENUES_PER_PAGE = 500;
@@ -20,8 +20,8 @@ export class GuideCache {
   private readonly db: Database;
   private readonly log: Log;
   private readonly versions: CompiledQuery<{ catalogue_revision: number; generation: number }>;
-  private places = new Places();
-  private guide = new Guide(this.places, NO_SCORES);
+  private catalogue = new Catalogue();
+  private guide = new Guide(this.catalogue, NO_SCORES);
   private revision = -1;
   private loadingScores: Promise<void> | undefined;
 
@@ -57,9 +57,9 @@ export class GuideCache {
     const { catalogue_revision, generation } = rows[0]!;
     if (catalogue_revision < this.revision) this.forget();
     if (catalogue_revision !== this.revision)
-      await this.loadPlaces(this.db.read, catalogue_revision);
+      await this.loadCatalogue(this.db.read, catalogue_revision);
     if (generation !== this.guide.scores.generation && !this.loadingScores) {
-      const isQuick = this.places.size <= VENUES_WORTH_WAITING_FOR;
+      const isQuick = this.catalogue.size <= VENUES_WORTH_WAITING_FOR;
       const loading = this.loadScores(isQuick ? undefined : () => sleep(1));
       this.loadingScores = loading.finally(() => (this.loadingScores = undefined));
       if (isQuick) await this.loadingScores;
@@ -69,25 +69,25 @@ export class GuideCache {
 
   /** The database has gone back in time: a restored backup, or a standby that took over. */
   private forget(): void {
-    this.places = new Places();
-    this.guide = new Guide(this.places, NO_SCORES);
+    this.catalogue = new Catalogue();
+    this.guide = new Guide(this.catalogue, NO_SCORES);
     this.revision = -1;
   }
 
   private async loadScores(rest?: () => Promise<void>): Promise<void> {
     try {
       const scores = await this.db.snapshot((tx) => readScores(tx, rest));
-      this.guide = new Guide(this.places, scores);
+      this.guide = new Guide(this.catalogue, scores);
     } catch (err) {
       this.log.error({ err }, "could not load the new ranking");
     }
   }
 
   /** Rows written after `revision` wait for the next check, which also reads their city and category. */
-  private async loadPlaces(db: Queries, revision: number): Promise<void> {
-    const { places } = this;
-    places.cities = await db.selectFrom("cities").selectAll().orderBy("key").execute();
-    places.categories = await db
+  private async loadCatalogue(db: Queries, revision: number): Promise<void> {
+    const { catalogue } = this;
+    catalogue.cities = await db.selectFrom("cities").selectAll().orderBy("key").execute();
+    catalogue.categories = await db
       .selectFrom("categories")
       .selectAll()
       .orderBy("sort")
@@ -104,7 +104,7 @@ export class GuideCache {
         .orderBy("key")
         .limit(VENUES_PER_PAGE)
         .execute();
-      for (const row of page) places.put(row);
+      for (const row of page) catalogue.put(row);
       if (page.length < VENUES_PER_PAGE) break;
       after = page.at(-1)!;
       await letOthersRun();

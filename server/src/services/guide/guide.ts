@@ -1,16 +1,16 @@
 import type { View } from "@pulse/domain/rules/pulse";
 import type { Ranks } from "@pulse/domain/rules/ranking";
 import type { Venue } from "@pulse/domain/schemas/venues";
-import { perBoard, type Board, type Place, type Places } from "./places";
+import { perBoard, type Board, type StoredVenue, type Catalogue } from "./catalogue";
 import { rankedRow, type Scores } from "./scores";
 
 /** What every reader sees alike: the catalogue, with one computation's ranking. */
 export class Guide {
-  readonly places: Places;
+  readonly catalogue: Catalogue;
   readonly scores: Scores;
 
-  constructor(places: Places, scores: Scores) {
-    this.places = places;
+  constructor(catalogue: Catalogue, scores: Scores) {
+    this.catalogue = catalogue;
     this.scores = scores;
   }
 
@@ -19,40 +19,47 @@ export class Guide {
     return this.rankings(board)[view];
   }
 
-  ranksOf(place: Place): Ranks {
-    const { trend, all_time } = this.rankings(this.places.boardOf(place));
-    return { trend: trend.get(place.key) ?? null, all_time: all_time.get(place.key) ?? null };
+  ranksOf(venue: StoredVenue): Ranks {
+    const { trend, all_time } = this.rankings(this.catalogue.boardOf(venue));
+    return { trend: trend.get(venue.key) ?? null, all_time: all_time.get(venue.key) ?? null };
   }
 
   /** A venue as the API gives it. */
-  present(place: Place): Venue {
+  present(venue: StoredVenue): Venue {
     return {
-      id: place.id,
-      name: place.name,
-      city: this.places.cityAt(place.city_key).slug,
-      category: this.places.categoryAt(place.category_key).slug,
-      district: place.district,
-      lat: place.lat,
-      lng: place.lng,
-      photo_urls: place.photo_urls,
-      ranks: this.ranksOf(place),
-      status: place.status,
-      from_osm: place.from_osm === 1,
+      id: venue.id,
+      name: venue.name,
+      city: this.catalogue.cityAt(venue.city_key).slug,
+      category: this.catalogue.categoryAt(venue.category_key).slug,
+      district: venue.district,
+      address: venue.address,
+      neighbourhood: venue.neighbourhood,
+      near_neighbourhood: venue.near_neighbourhood,
+      branch: venue.branch,
+      opening_hours: venue.opening_hours,
+      website: venue.website,
+      tags: venue.tags,
+      lat: venue.lat,
+      lng: venue.lng,
+      photo_urls: venue.photo_urls,
+      ranks: this.ranksOf(venue),
+      status: venue.status,
+      from_osm: venue.from_osm === 1,
     };
   }
 
   /** In the order given, hidden ones too. */
   presentAll(keys: readonly number[]): Venue[] {
     return keys.flatMap((key) => {
-      const place = this.places.venueAt(key);
-      return place ? [this.present(place)] : [];
+      const venue = this.catalogue.venueAt(key);
+      return venue ? [this.present(venue)] : [];
     });
   }
 
   private readonly rankings = perBoard((board) => {
     const rankingIn = (view: View) => {
       const rows = [...board.venues.values()]
-        .map((place) => rankedRow(this.scores, view, place))
+        .map((venue) => rankedRow(this.scores, view, venue))
         .filter((row) => row !== undefined)
         .sort((a, b) => a.rank - b.rank);
       return new Map(rows.map((row, index) => [row.venue_key, index + 1]));

@@ -6,22 +6,22 @@ import type {
   ReviewedCategories,
 } from "@pulse/domain/schemas/review-catalogue";
 import type { Updateable } from "kysely";
-import { presentCategory } from "../directory";
-import type { CategoryRow } from "../guide/places";
-import { askForRecompute } from "../recompute";
+import { presentCategory } from "../guide/directory";
+import type { CategoryRow } from "../guide/catalogue";
+import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
-import { takeTurn, type Turn } from "./turn";
+import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
 import { recategorise } from "./venue-rows";
 
 export async function listAllCategories(desk: Desk): Promise<ReviewedCategories> {
-  const { places } = await desk.guide.current();
+  const { catalogue } = await desk.guide.current();
   const counts = await desk.read
     .selectFrom("venues")
     .select((eb) => ["category_key", eb.fn.countAll<number>().as("venues")])
     .groupBy("category_key")
     .execute();
-  const categories = places.categories.map((category) => ({
+  const categories = catalogue.categories.map((category) => ({
     ...presentCategory(category),
     retired: category.retired === 1,
     venue_count: counts.find((row) => row.category_key === category.key)?.venues ?? 0,
@@ -30,7 +30,7 @@ export async function listAllCategories(desk: Desk): Promise<ReviewedCategories>
 }
 
 /** Retired ones too. */
-function findCategory({ directory }: Turn, slug: string): CategoryRow {
+function findCategory({ directory }: CatalogueWrite, slug: string): CategoryRow {
   return directory.categories.find((one) => one.slug === slug) ?? directory.category(slug);
 }
 
@@ -46,21 +46,25 @@ function checkNamesAreFree(others: readonly CategoryRow[], category: NewCategory
   }
 }
 
-const lastPlace = ({ directory }: Turn): number =>
+const lastSort = ({ directory }: CatalogueWrite): number =>
   Math.max(...directory.categories.map(({ sort }) => sort)) + 1;
 
-async function update({ tx }: Turn, category: CategoryRow, changes: Updateable<CategoryRow>) {
+async function update(
+  { tx }: CatalogueWrite,
+  category: CategoryRow,
+  changes: Updateable<CategoryRow>
+) {
   await tx.updateTable("categories").set(changes).where("key", "=", category.key).execute();
   return { ids: [category.id] };
 }
 
 export async function addCategory(desk: Desk, category: NewCategory): Promise<void> {
-  await takeTurn(desk, async (turn) => {
-    checkNamesAreFree(turn.directory.categories, category);
+  await writeCatalogue(desk, async (write) => {
+    checkNamesAreFree(write.directory.categories, category);
     const id = randomUUID();
-    await turn.tx
+    await write.tx
       .insertInto("categories")
-      .values({ ...category, id, words: JSON.stringify(category.words), sort: lastPlace(turn) })
+      .values({ ...category, id, words: JSON.stringify(category.words), sort: lastSort(write) })
       .execute();
     return { ids: [id] };
   });
@@ -71,27 +75,27 @@ export async function editCategory(
   slug: string,
   fields: CategoryFields
 ): Promise<void> {
-  await takeTurn(desk, (turn) => {
-    const category = findCategory(turn, slug);
-    const others = turn.directory.categories.filter((other) => other !== category);
+  await writeCatalogue(desk, (write) => {
+    const category = findCategory(write, slug);
+    const others = write.directory.categories.filter((other) => other !== category);
     checkNamesAreFree(others, { ...fields, slug });
-    return update(turn, category, { ...fields, words: JSON.stringify(fields.words) });
+    return update(write, category, { ...fields, words: JSON.stringify(fields.words) });
   });
 }
 
 export async function orderCategories(desk: Desk, slugs: readonly string[]): Promise<void> {
-  await takeTurn(desk, async (turn) => {
-    const open = turn.directory.openCategories;
+  await writeCatalogue(desk, async (write) => {
+    const open = write.directory.openCategories;
     if (slugs.length !== open.length || !open.every(({ slug }) => slugs.includes(slug))) {
       throw new Refusal(409, "incomplete_order", "Name each category that is in use exactly once.");
     }
     const moved = open.filter(({ slug, sort }) => slugs.indexOf(slug) !== sort);
-    for (const one of moved) await update(turn, one, { sort: slugs.indexOf(one.slug) });
+    for (const one of moved) await update(write, one, { sort: slugs.indexOf(one.slug) });
     return { ids: moved.map(({ id }) => id) };
   });
 }
 
-async function isInUse({ tx }: Turn, { key }: CategoryRow): Promise<boolean> {
+async function isInUse({ tx }: CatalogueWrite, { key }: CategoryRow): Promise<boolean> {
   const venues = tx.selectFrom("venues").select("id").where("category_key", "=", key);
   const suggestions = tx
     .selectFrom("suggestions")
@@ -102,37 +106,37 @@ async function isInUse({ tx }: Turn, { key }: CategoryRow): Promise<boolean> {
 }
 
 export async function retireCategory(desk: Desk, slug: string, moveTo?: string): Promise<void> {
-  await takeTurn(desk, async (turn) => {
-    const category = turn.directory.category(slug);
-    if (turn.directory.openCategories.length === 1) {
+  await writeCatalogue(desk, async (write) => {
+    const category = write.directory.category(slug);
+    if (write.directory.openCategories.length === 1) {
       throw new Refusal(422, "last_category", "The last category cannot be retired.");
     }
-    const heir = moveTo === undefined ? undefined : turn.directory.category(moveTo);
-    if (heir === category || (!heir && (await isInUse(turn, category)))) {
+    const heir = moveTo === undefined ? undefined : write.directory.category(moveTo);
+    if (heir === category || (!heir && (await isInUse(write, category)))) {
       const message =
         "Name another category in move_to, for the venues and suggestions of this one.";
       throw new Refusal(422, "needs_destination", message);
     }
-    await update(turn, category, { retired: 1 });
+    await update(write, category, { retired: 1 });
     if (!heir) return { ids: [category.id] };
 
-    await recategorise(turn, ["category_key", [category.key]], heir.key);
-    await turn.tx
+    await recategorise(write, ["category_key", [category.key]], heir.key);
+    await write.tx
       .updateTable("suggestions")
       .set({ category_key: heir.key })
       .where("category_key", "=", category.key)
       .where("status", "=", "pending")
       .execute();
-    await askForRecompute(turn.tx);
+    await askForRecompute(write.tx);
     return { ids: [category.id, heir.id] };
   });
 }
 
 /** It comes back empty, at the end of the order. */
 export async function restoreCategory(desk: Desk, slug: string): Promise<void> {
-  await takeTurn(desk, (turn) => {
-    const category = findCategory(turn, slug);
-    const sort = category.retired ? lastPlace(turn) : category.sort;
-    return update(turn, category, { retired: 0, sort });
+  await writeCatalogue(desk, (write) => {
+    const category = findCategory(write, slug);
+    const sort = category.retired ? lastSort(write) : category.sort;
+    return update(write, category, { retired: 0, sort });
   });
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { foldName } from "@pulse/domain/rules/names";
 import type { CityFields, NewCity } from "@pulse/domain/schemas/review-catalogue";
-import type { CityRow } from "../guide/places";
+import type { CityRow } from "../guide/catalogue";
 import { Refusal } from "../refusal";
-import { takeTurn } from "./turn";
+import { writeCatalogue } from "./catalogue-write";
 import type { Desk } from "./desk";
 
 function checkNameIsFree(
@@ -15,7 +15,7 @@ function checkNameIsFree(
 }
 
 export async function addCity(desk: Desk, city: NewCity): Promise<void> {
-  await takeTurn(desk, async ({ tx, directory }) => {
+  await writeCatalogue(desk, async ({ tx, directory }) => {
     checkNameIsFree(directory.cities, city);
     const id = randomUUID();
     await tx
@@ -31,7 +31,7 @@ export async function changeCity(
   slug: string,
   changes: CityFields | { status: "live" }
 ): Promise<void> {
-  await takeTurn(desk, async ({ tx, directory }) => {
+  await writeCatalogue(desk, async ({ tx, directory }) => {
     const city = directory.city(slug);
     const others = directory.cities.filter((other) => other !== city);
     checkNameIsFree(others, { ...city, ...changes });

@@ -1,7 +1,7 @@
 import type { Curator, CuratorGrant, Page, PageQuery } from "@pulse/domain/schemas/review";
 import { findOrCreateAccount } from "../accounts/accounts";
 import { Refusal } from "../refusal";
-import { setRole } from "../roles";
+import { setRole } from "../accounts/roles";
 import type { Desk } from "./desk";
 import { lockIdentities } from "./identities";
 import { readPage } from "./paging";

@@ -7,7 +7,7 @@ import { chunked } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Guide } from "../guide/guide";
 import type { ScoreRow } from "../guide/scores";
-import { readSignals } from "../recompute/signals";
+import { readSignals } from "../ranking/signals";
 import { IDENTITY_COLUMNS, type IdentityRow } from "./identities";
 
 const USERS_PER_PAGE = 50;

@@ -1,9 +1,9 @@
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Flag, FlagsQuery, Page } from "@pulse/domain/schemas/review";
-import { refreshTrust } from "../flags";
-import { askForRecompute } from "../recompute";
+import { refreshTrust } from "../fraud/flags";
+import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
-import { lockUsers } from "../users";
+import { lockUsers } from "../accounts/users";
 import type { Desk } from "./desk";
 import { IDENTITY_COLUMNS, presentIdentity } from "./identities";
 import { readPage } from "./paging";

@@ -2,7 +2,7 @@ import { Standing } from "@pulse/domain/rules/weight";
 import type { Crowd, Page, PageQuery } from "@pulse/domain/schemas/review";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
-import { askForRecompute } from "../recompute";
+import { askForRecompute } from "../ranking/recompute";
 import { unknownVenue } from "../refusal";
 import type { Desk } from "./desk";
 import { IDENTITY_COLUMNS, presentCrowd } from "./identities";
@@ -48,7 +48,7 @@ export async function listHolds(desk: Desk, query: PageQuery): Promise<Page<Crow
 const asJson = (standing: Standing): string => `"standing":${standing}`;
 
 export async function releaseHolds(desk: Desk, venueId: string): Promise<void> {
-  const venue = (await desk.guide.current()).places.findVenue(venueId);
+  const venue = (await desk.guide.current()).catalogue.findVenue(venueId);
   if (!venue) throw unknownVenue();
   const holdsReplacedVote = sql<boolean>`before_save like ${`%${asJson(Standing.held)}%`}`;
 

@@ -2,11 +2,11 @@ import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Crowd, Identity, Page, PageQuery } from "@pulse/domain/schemas/review";
 import type { Queries } from "../../infrastructure/database/database";
-import { refreshTrust } from "../flags";
+import { refreshTrust } from "../fraud/flags";
 import type { Guide } from "../guide/guide";
-import { askForRecompute } from "../recompute";
+import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
-import { lockUsers, type User } from "../users";
+import { lockUsers, type User } from "../accounts/users";
 import type { Desk } from "./desk";
 import { readPage } from "./paging";
 
@@ -35,7 +35,7 @@ export function presentIdentity(row: IdentityRow): Identity {
 
 export function presentCrowd(guide: Guide, venueKey: number, rows: readonly IdentityRow[]): Crowd {
   return {
-    venue: guide.present(guide.places.venueAt(venueKey)!),
+    venue: guide.present(guide.catalogue.venueAt(venueKey)!),
     identity_count: rows.length,
     identities: rows.slice(0, MAX_AT_ONCE).map(presentIdentity),
   };

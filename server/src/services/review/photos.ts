@@ -3,9 +3,9 @@ import { MAX_PHOTOS_PER_VENUE } from "@pulse/domain/rules/limits";
 import { PHOTO } from "@pulse/domain/rules/review";
 import type { VenueAnswer } from "@pulse/domain/schemas/review-catalogue";
 import { prepareForPhones } from "../../infrastructure/images";
-import { PHOTO_PATH } from "../photos";
+import { PHOTO_PATH } from "../guide/photos";
 import { Refusal } from "../refusal";
-import { takeTurn } from "./turn";
+import { writeCatalogue } from "./catalogue-write";
 import type { Desk } from "./desk";
 import { answerWithVenue, readVenue, reviseVenue } from "./venue-rows";
 
@@ -17,19 +17,19 @@ const PROBLEMS = {
 export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promise<VenueAnswer> {
   const prepared = await prepareForPhones(file);
   if ("problem" in prepared) throw new Refusal(422, prepared.problem, PROBLEMS[prepared.problem]);
-  await takeTurn(desk, async (turn) => {
-    const venue = await readVenue(turn, venueId);
+  await writeCatalogue(desk, async (write) => {
+    const venue = await readVenue(write, venueId);
     const urls: string[] = JSON.parse(venue.photo_urls);
     if (urls.length >= MAX_PHOTOS_PER_VENUE) {
       const message = `A venue has at most ${MAX_PHOTOS_PER_VENUE} photos. Remove one first.`;
       throw new Refusal(422, "too_many_photos", message);
     }
     const id = randomUUID();
-    await turn.tx
+    await write.tx
       .insertInto("photos")
-      .values({ id, venue_key: venue.key, webp: prepared.webp, created_at: turn.now })
+      .values({ id, venue_key: venue.key, webp: prepared.webp, created_at: write.now })
       .execute();
-    await reviseVenue(turn, venue, { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
+    await reviseVenue(write, venue, { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
     return { ids: [venueId] };
   });
   return answerWithVenue(desk, venueId);
@@ -37,19 +37,19 @@ export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promi
 
 /** Takes any of the venue's `photo_urls`: an uploaded photo, or the address that an import gave. */
 export async function removePhoto(desk: Desk, venueId: string, url: string): Promise<VenueAnswer> {
-  await takeTurn(desk, async (turn) => {
-    const venue = await readVenue(turn, venueId);
+  await writeCatalogue(desk, async (write) => {
+    const venue = await readVenue(write, venueId);
     const urls: string[] = JSON.parse(venue.photo_urls);
     if (!urls.includes(url)) throw new Refusal(404, "not_found", "The venue has no such photo.");
     if (url.startsWith(PHOTO_PATH)) {
-      await turn.tx
+      await write.tx
         .deleteFrom("photos")
         .where("id", "=", url.slice(PHOTO_PATH.length))
         .where("venue_key", "=", venue.key)
         .execute();
     }
     const kept = urls.filter((other) => other !== url);
-    await reviseVenue(turn, venue, { photo_urls: JSON.stringify(kept) });
+    await reviseVenue(write, venue, { photo_urls: JSON.stringify(kept) });
     return { ids: [venueId] };
   });
   return answerWithVenue(desk, venueId);

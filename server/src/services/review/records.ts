@@ -27,16 +27,16 @@ export async function listActivity(desk: Desk, query: PageQuery): Promise<Page<A
       .orderBy("log.key", "desc"),
     query
   );
-  const { places } = await desk.guide.current();
+  const { catalogue } = await desk.guide.current();
   const names = new Map([
-    ...places.cities.map(({ id, name }) => [id, name] as const),
-    ...places.categories.map(({ id, name_tr }) => [id, name_tr] as const),
+    ...catalogue.cities.map(({ id, name }) => [id, name] as const),
+    ...catalogue.categories.map(({ id, name_tr }) => [id, name_tr] as const),
   ]);
   const items = page.items.map(({ subject_ids, created_at, ...entry }) => ({
     ...entry,
     subjects: (JSON.parse(subject_ids) as string[]).map((id) => ({
       id,
-      name: places.findVenue(id)?.name ?? names.get(id) ?? null,
+      name: catalogue.findVenue(id)?.name ?? names.get(id) ?? null,
     })),
     created_at: isoTime(created_at),
   }));

@@ -8,11 +8,11 @@ import type {
   SuggestionsQuery,
   VenueAnswer,
 } from "@pulse/domain/schemas/review-catalogue";
-import { awardBadges } from "../badges";
-import type { VenueRow } from "../guide/places";
+import { awardBadges } from "../voting/badges";
+import type { VenueRow } from "../guide/catalogue";
 import { Refusal } from "../refusal";
-import { addPoints, lockUsers } from "../users";
-import { takeTurn, type Turn } from "./turn";
+import { addPoints, lockUsers } from "../accounts/users";
+import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
 import { readPage } from "./paging";
 import {
@@ -38,23 +38,23 @@ export async function listSuggestions(
       .orderBy("id"),
     query
   );
-  const { places } = await desk.guide.current();
+  const { catalogue } = await desk.guide.current();
   const items = page.items.map(({ id, name, status, ...row }) => {
-    const city = places.cityAt(row.city_key);
+    const city = catalogue.cityAt(row.city_key);
     return {
       id,
       name,
       status,
       city: city.slug,
-      category: places.categoryAt(row.category_key).slug,
-      has_namesake: places.namesakes(city, name).length > 0,
+      category: catalogue.categoryAt(row.category_key).slug,
+      has_namesake: catalogue.namesakes(city, name).length > 0,
       created_at: isoTime(row.created_at),
     };
   });
   return { ...page, items };
 }
 
-async function readPending({ tx }: Turn, id: string) {
+async function readPending({ tx }: CatalogueWrite, id: string) {
   const row = await tx
     .selectFrom("suggestions")
     .selectAll()
@@ -69,7 +69,7 @@ async function readPending({ tx }: Turn, id: string) {
 
 /** Marks the city's pending suggestions of these names as added, and pays each person once. */
 export async function acceptSuggestions(
-  { tx, now }: Turn,
+  { tx, now }: CatalogueWrite,
   venue: VenueRow,
   names: readonly string[]
 ): Promise<string[]> {
@@ -111,25 +111,25 @@ export async function approveSuggestion(
   id: string,
   approval: Approval
 ): Promise<VenueAnswer> {
-  const { ids } = await takeTurn(desk, async (turn) => {
-    const { name, city_key, category_key } = await readPending(turn, id);
-    const city = turn.directory.cityAt(city_key).slug;
-    const category = turn.directory.categoryAt(category_key).slug;
-    const content = contentOf(turn, { name, city, category, ...approval });
-    checkPosition(turn, content);
-    const twins = await findTwins(turn, content);
+  const { ids } = await writeCatalogue(desk, async (write) => {
+    const { name, city_key, category_key } = await readPending(write, id);
+    const city = write.directory.cityAt(city_key).slug;
+    const category = write.directory.categoryAt(category_key).slug;
+    const content = contentOf(write, { name, city, category, ...approval });
+    checkPosition(write, content);
+    const twins = await findTwins(write, content);
     const listed = twins.find((twin) => twin.status === "active" && twin.city_key === city_key);
     if (!listed && twins[0]) throw alreadyListed(twins[0]);
-    const venue = listed ?? (await insertVenue(turn, content));
-    return { ids: [venue.id, ...(await acceptSuggestions(turn, venue, [name, venue.name]))] };
+    const venue = listed ?? (await insertVenue(write, content));
+    return { ids: [venue.id, ...(await acceptSuggestions(write, venue, [name, venue.name]))] };
   });
   return answerWithVenue(desk, ids[0]!);
 }
 
 export async function rejectSuggestion(desk: Desk, id: string): Promise<void> {
-  await takeTurn(desk, async (turn) => {
-    await readPending(turn, id);
-    await turn.tx
+  await writeCatalogue(desk, async (write) => {
+    await readPending(write, id);
+    await write.tx
       .updateTable("suggestions")
       .set({ status: "rejected" })
       .where("id", "=", id)

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import { locate } from "@pulse/domain/rules/cities";
 import { Namesakes, SAME_SPOT_M } from "@pulse/domain/rules/namesakes";
 import type { VenueAnswer, VenueFields } from "@pulse/domain/schemas/review-catalogue";
-import type { VenueRow } from "../guide/places";
+import type { VenueRow } from "../guide/catalogue";
 import { Refusal, unknownVenue } from "../refusal";
-import type { Turn } from "./turn";
+import type { CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
 
 export type Content = Pick<
@@ -15,13 +15,16 @@ export type Content = Pick<
 /** A hundred metres or so: all that the database needs to return when looking for a twin. */
 const NEARBY_DEGREES = 0.001;
 
-export async function readVenue({ tx }: Turn, id: string): Promise<VenueRow> {
+export async function readVenue({ tx }: CatalogueWrite, id: string): Promise<VenueRow> {
   const venue = await tx.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirst();
   if (!venue) throw unknownVenue();
   return venue;
 }
 
-export function contentOf({ directory }: Turn, { city, category, ...rest }: VenueFields): Content {
+export function contentOf(
+  { directory }: CatalogueWrite,
+  { city, category, ...rest }: VenueFields
+): Content {
   return {
     ...rest,
     city_key: directory.city(city).key,
@@ -29,7 +32,7 @@ export function contentOf({ directory }: Turn, { city, category, ...rest }: Venu
   };
 }
 
-export function checkPosition({ directory }: Turn, venue: Content): void {
+export function checkPosition({ directory }: CatalogueWrite, venue: Content): void {
   const located = locate(venue, directory.cityAt(venue.city_key), directory.cities);
   if ("problem" in located) {
     throw new Refusal(422, "outside_city", `Check the position: ${located.problem}.`);
@@ -37,7 +40,7 @@ export function checkPosition({ directory }: Turn, venue: Content): void {
 }
 
 /** Venues of the same name on the same spot, hidden ones too. */
-export async function findTwins({ tx }: Turn, venue: Content): Promise<VenueRow[]> {
+export async function findTwins({ tx }: CatalogueWrite, venue: Content): Promise<VenueRow[]> {
   const rows = await tx
     .selectFrom("venues")
     .selectAll()
@@ -53,7 +56,10 @@ export const alreadyListed = (twin: VenueRow): Refusal =>
     venue_id: twin.id,
   });
 
-export function insertVenue({ tx, now, revision }: Turn, content: Content): Promise<VenueRow> {
+export function insertVenue(
+  { tx, now, revision }: CatalogueWrite,
+  content: Content
+): Promise<VenueRow> {
   return tx
     .insertInto("venues")
     .values({ ...content, id: randomUUID(), revision, created_at: now })
@@ -66,7 +72,7 @@ const withEdited = (edited: string, columns: readonly string[]): string =>
 
 /** Notes which columns differ, so that imports leave those alone and still update the rest. */
 export async function reviseVenue(
-  { tx, revision }: Turn,
+  { tx, revision }: CatalogueWrite,
   venue: VenueRow,
   changes: Partial<Content & Pick<VenueRow, "photo_urls" | "status">>
 ): Promise<void> {
@@ -82,7 +88,7 @@ export async function reviseVenue(
 
 /** Moves the venues that have one of `values` in `column`. Their votes stay with them. */
 export async function recategorise(
-  { tx, revision }: Turn,
+  { tx, revision }: CatalogueWrite,
   [column, values]: ["id", string[]] | ["category_key", number[]],
   category_key: number
 ): Promise<void> {
@@ -102,5 +108,5 @@ export async function recategorise(
 
 export async function answerWithVenue(desk: Desk, id: string): Promise<VenueAnswer> {
   const guide = await desk.guide.current();
-  return { venue: guide.present(guide.places.findVenue(id)!) };
+  return { venue: guide.present(guide.catalogue.findVenue(id)!) };
 }

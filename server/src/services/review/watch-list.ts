@@ -12,7 +12,7 @@ export async function readWatchList(desk: Desk, query: PageQuery): Promise<Page<
   const suspects = [
     ...bursts,
     ...dominatedScores(guide).map((score) => ({ venueKey: score.venue_key, score })),
-  ].filter(({ venueKey }) => guide.places.isListed(guide.places.venueAt(venueKey)));
+  ].filter(({ venueKey }) => guide.catalogue.isListed(guide.catalogue.venueAt(venueKey)));
 
   const page = slicePage(suspects, query);
   const items: Watched[] = [];

@@ -1,4 +1,3 @@
-import type { View } from "@pulse/domain/rules/pulse";
 import type { Generated } from "kysely";
 
 export interface CatalogueTables {
@@ -49,6 +48,14 @@ export interface CatalogueTables {
     category_key: number;
     name: string;
     district: string;
+    address: string | null;
+    neighbourhood: string | null;
+    near_neighbourhood: string | null;
+    branch: string | null;
+    opening_hours: string | null;
+    website: string | null;
+    /** A JSON array of `VenueTag`. */
+    tags: Generated<string>;
     lat: number;
     lng: number;
     /** A JSON array of strings. */
@@ -62,26 +69,6 @@ export interface CatalogueTables {
     revision: number;
     created_at: number;
   };
-  /** Only for venues with a signal in the view. */
-  pulse_scores: {
-    generation: number;
-    venue_key: number;
-    view: View;
-    city_key: number;
-    category_key: number;
-    score: number;
-    rank: number | null;
-    prev_rank: number | null;
-    distinct_voters: number;
-    /** `VenueScore.parts` as JSON. */
-    parts: string;
-    /** The most points that any one user gave. */
-    largest_share: number;
-    entered_at: number;
-    moved_by: number;
-    moved_at: number;
-    /** What the deck learns from: counted votes on dealt cards. */
-    dealt_votes: number;
-    dealt_likes: number;
-  };
+  /** `outline` is an `Outline` as JSON. */
+  district_outlines: { city_key: number; name: string; outline: string };
 }

@@ -1,7 +1,9 @@
 import type { AccountTables } from "./accounts";
 import type { CatalogueTables } from "./catalogue";
+import type { DeckTables } from "./deck";
 import type { ListTables } from "./lists";
 import type { PeopleTables } from "./people";
+import type { RankingTables } from "./ranking";
 import type { ReviewTables } from "./review";
 import type { SignalTables } from "./signals";
 
@@ -12,6 +14,8 @@ import type { SignalTables } from "./signals";
 export type Tables = CatalogueTables &
   PeopleTables &
   SignalTables &
+  DeckTables &
+  RankingTables &
   ListTables &
   AccountTables &
   ReviewTables;

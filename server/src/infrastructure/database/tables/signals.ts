@@ -1,6 +1,5 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Standing } from "@pulse/domain/rules/weight";
-import type { Generated } from "kysely";
 
 export interface SignalTables {
   /** A `Ballot`: the row stays, with a null `kind`, when its vote is withdrawn. */
@@ -20,15 +19,6 @@ export interface SignalTables {
     before_save: string | null;
     id: string;
     action_id: string | null;
-  };
-  deals: { user_key: number; venue_key: number; created_at: number };
-  duel_offers: {
-    id: string;
-    user_key: number;
-    left_key: number;
-    right_key: number;
-    closed: Generated<number>;
-    created_at: number;
   };
   duels: {
     id: string;

@@ -1,0 +1,26 @@
+import type { View } from "@pulse/domain/rules/pulse";
+
+export interface RankingTables {
+  /** Only for venues with a signal in the view. */
+  pulse_scores: {
+    generation: number;
+    venue_key: number;
+    view: View;
+    city_key: number;
+    category_key: number;
+    score: number;
+    rank: number | null;
+    prev_rank: number | null;
+    distinct_voters: number;
+    /** `VenueScore.parts` as JSON. */
+    parts: string;
+    /** The most points that any one user gave. */
+    largest_share: number;
+    entered_at: number;
+    moved_by: number;
+    moved_at: number;
+    /** What the deck learns from: counted votes on dealt cards. */
+    dealt_votes: number;
+    dealt_likes: number;
+  };
+}

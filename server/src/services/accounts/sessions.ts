@@ -1,0 +1,65 @@
+import { HOUR } from "@pulse/domain/rules/time";
+import type { Role, SessionAnswer } from "@pulse/domain/schemas/profile";
+import { batched } from "../../infrastructure/batching";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Network } from "../../infrastructure/network";
+import { hashToken, randomToken } from "../../infrastructure/secrets";
+import { perContext, type Context } from "../context";
+import { spendRate } from "../fraud/rate-limits";
+import { createUser, presentProfile, type User } from "./users";
+
+/** Who sent a request. */
+export interface Caller {
+  key: number;
+  role: Role;
+  tokenHash: string;
+  signedInAt: number;
+}
+
+const callerLookup = perContext((ctx) =>
+  batched(async (hashes: readonly string[]) => {
+    const rows = await ctx.db.read
+      .selectFrom("sessions")
+      .innerJoin("profiles", "profiles.key", "sessions.user_key")
+      .select(["key", "role", "token_hash as tokenHash", "sessions.created_at as signedInAt"])
+      .where("token_hash", "in", hashes)
+      .execute();
+    const callers = new Map(rows.map((row) => [row.tokenHash, row]));
+    return hashes.map((tokenHash) => callers.get(tokenHash));
+  })
+);
+
+/** Always asks the database, so that a token revoked on one server is dead on all. */
+export function findCaller(ctx: Context, tokenHash: string): Promise<Caller | undefined> {
+  return callerLookup(ctx)(tokenHash);
+}
+
+export async function openSession(
+  tx: Queries,
+  user: User,
+  now: number,
+  token = randomToken()
+): Promise<SessionAnswer> {
+  await tx
+    .insertInto("sessions")
+    .values({ token_hash: hashToken(token), user_key: user.key, created_at: now })
+    .execute();
+  return { token, profile: presentProfile(user) };
+}
+
+export function startAnonymously(
+  ctx: Context,
+  installId: string,
+  network: Network
+): Promise<SessionAnswer> {
+  return ctx.db.write(async (tx) => {
+    const now = ctx.clock.now();
+    await spendRate(ctx, tx, {
+      name: `identities ${network.name}`,
+      limit: ctx.settings.IDENTITIES_PER_ADDRESS_HOUR,
+      window: HOUR,
+    });
+    const user = await createUser(tx, { is_anonymous: 1, install_id: installId, created_at: now });
+    return openSession(tx, user, now);
+  });
+}

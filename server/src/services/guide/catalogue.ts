@@ -1,0 +1,156 @@
+import { foldName } from "@pulse/domain/rules/names";
+import type { VenueTag } from "@pulse/domain/rules/tags";
+import type { Selectable } from "kysely";
+import type { Tables } from "../../infrastructure/database/tables";
+import { Refusal, unknownVenue } from "../refusal";
+import { NameIndex } from "./name-index";
+
+export type CityRow = Selectable<Tables["cities"]>;
+export type CategoryRow = Selectable<Tables["categories"]>;
+export type VenueRow = Selectable<Tables["venues"]>;
+
+export interface StoredVenue extends Omit<VenueRow, "photo_urls" | "tags"> {
+  tags: VenueTag[];
+  photo_urls: string[];
+  foldedName: string;
+}
+
+/** The active venues of one city and category: what one Top 10 and one pile of cards are made of. */
+export interface Board {
+  venues: Map<number, StoredVenue>;
+  /** Rises with each change, so that whatever was derived from the board is known to be stale. */
+  version: number;
+}
+
+export const boardName = (venue: { city_key: number; category_key: number }): string =>
+  `${venue.city_key}:${venue.category_key}`;
+
+/** The whole catalogue in memory, updated row by row. */
+export class Catalogue {
+  cities: CityRow[] = [];
+  /** Retired ones too; see `openCategories`. */
+  categories: CategoryRow[] = [];
+  private readonly byKey = new Map<number, StoredVenue>();
+  private readonly byId = new Map<string, StoredVenue>();
+  private readonly boards = new Map<string, Board>();
+  private readonly names = new Map<number, NameIndex<StoredVenue>>();
+
+  put(row: VenueRow): void {
+    const venue = {
+      ...row,
+      photo_urls: JSON.parse(row.photo_urls),
+      tags: JSON.parse(row.tags),
+      foldedName: foldName(row.name),
+    };
+    const previous = this.byKey.get(row.key);
+    if (previous) {
+      const board = this.boardOf(previous);
+      board.venues.delete(row.key);
+      board.version++;
+    }
+    const board = this.boardOf(venue);
+    if (venue.status === "active") board.venues.set(row.key, venue);
+    board.version++;
+    this.byKey.set(row.key, venue);
+    this.byId.set(row.id, venue);
+    // The city that a venue has left must hear of it too.
+    for (const { city_key } of [previous ?? venue, venue]) this.namesIn(city_key).set(venue);
+  }
+
+  get size(): number {
+    return this.byKey.size;
+  }
+
+  get openCategories(): CategoryRow[] {
+    return this.categories.filter((category) => !category.retired);
+  }
+
+  city(slug: string): CityRow {
+    const city = this.cities.find((candidate) => candidate.slug === slug);
+    if (!city) throw new Refusal(404, "unknown_city", `There is no city "${slug}".`);
+    return city;
+  }
+
+  liveCity(slug: string): CityRow {
+    const city = this.city(slug);
+    if (city.status === "live") return city;
+    throw new Refusal(422, "city_not_live", `${city.name} is not open yet.`);
+  }
+
+  category(slug: string): CategoryRow {
+    const category = this.categories.find((one) => one.slug === slug && !one.retired);
+    if (!category) throw new Refusal(404, "unknown_category", `There is no category "${slug}".`);
+    return category;
+  }
+
+  cityAt(key: number): CityRow {
+    return this.cities.find((city) => city.key === key)!;
+  }
+
+  categoryAt(key: number): CategoryRow {
+    return this.categories.find((category) => category.key === key)!;
+  }
+
+  /** Hidden ones too. Undefined only for a venue added since this guide was fetched. */
+  venueAt(key: number): StoredVenue | undefined {
+    return this.byKey.get(key);
+  }
+
+  /** Hidden ones too. */
+  findVenue(id: string): StoredVenue | undefined {
+    return this.byId.get(id);
+  }
+
+  isListed(venue: StoredVenue | undefined): venue is StoredVenue {
+    return venue?.status === "active" && this.cityAt(venue.city_key).status === "live";
+  }
+
+  listedVenue(id: string): StoredVenue {
+    const venue = this.findVenue(id);
+    if (!this.isListed(venue)) throw unknownVenue();
+    return venue;
+  }
+
+  boardOf(venue: { city_key: number; category_key: number }): Board {
+    const name = boardName(venue);
+    if (!this.boards.has(name)) this.boards.set(name, { venues: new Map(), version: 0 });
+    return this.boards.get(name)!;
+  }
+
+  /** The boards of a live city: one category's, or all of them. */
+  boardsIn(citySlug: string, categorySlug: string | undefined): Board[] {
+    const city_key = this.liveCity(citySlug).key;
+    const categories = categorySlug ? [this.category(categorySlug)] : this.openCategories;
+    return categories.map(({ key }) => this.boardOf({ city_key, category_key: key }));
+  }
+
+  /** A city's venues, hidden ones too, whose name holds the query; those that begin with it first. */
+  *named(city: CityRow, query: string, from = 0): Generator<StoredVenue> {
+    for (const venue of this.namesIn(city.key).find(foldName(query), from)) {
+      if (venue.city_key === city.key) yield venue;
+    }
+  }
+
+  /** A city's venues of just this name, hidden ones too. */
+  namesakes(city: CityRow, name: string): StoredVenue[] {
+    const folded = foldName(name);
+    return [...this.named(city, name)].filter((venue) => venue.foldedName === folded);
+  }
+
+  private namesIn(cityKey: number): NameIndex<StoredVenue> {
+    if (!this.names.has(cityKey)) this.names.set(cityKey, new NameIndex());
+    return this.names.get(cityKey)!;
+  }
+}
+
+/** Remembers something derived from a board until that board changes. */
+export function perBoard<T>(derive: (board: Board) => T): (board: Board) => T {
+  const derived = new Map<Board, { version: number; value: T }>();
+  return (board) => {
+    const known = derived.get(board);
+    if (known?.version === board.version) return known.value;
+    const value = derive(board);
+    derived.set(board, { version: board.version, value });
+    return value;
+  };
+}

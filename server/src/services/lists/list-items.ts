@@ -1,0 +1,73 @@
+import { groupBy } from "../../infrastructure/collections";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Context } from "../context";
+import type { StoredVenue, Catalogue } from "../guide/catalogue";
+import { Refusal, unknownVenue } from "../refusal";
+import type { User } from "../accounts/users";
+
+/** Users' lists and curators' lists keep their venues in tables of one shape. */
+type ItemTable = "list_items" | "curator_items";
+
+export const unknownList = (): Refusal => new Refusal(404, "not_found", "There is no such list.");
+
+/** Hidden ones too. */
+export function venuesById(catalogue: Catalogue, ids: readonly string[]): StoredVenue[] {
+  return ids.map((id) => {
+    const venue = catalogue.findVenue(id);
+    if (!venue) throw unknownVenue();
+    return venue;
+  });
+}
+
+/** Devices choose the ids of lists, so two users may name the same one, even at the same moment. */
+export async function claimLists(
+  ctx: Context,
+  tx: Queries,
+  table: "user_lists" | "curator_lists",
+  user: User,
+  ids: readonly string[]
+): Promise<void> {
+  const names = ids.map((id) => `${table} ${id}`);
+  await ctx.db.lock(tx, names);
+  const taken = await tx
+    .selectFrom(table)
+    .select("id")
+    .where("id", "in", ids)
+    .where("user_key", "!=", user.key)
+    .executeTakeFirst();
+  if (taken) throw new Refusal(403, "not_your_list", `The list ${taken.id} is someone else's.`);
+}
+
+/** Each list with the keys of its venues, in order. */
+export async function withVenueKeys<List extends { id: string }>(
+  db: Queries,
+  table: ItemTable,
+  lists: readonly List[]
+): Promise<(List & { venueKeys: number[] })[]> {
+  if (lists.length === 0) return [];
+  const ids = lists.map(({ id }) => id);
+  const items = await db
+    .selectFrom(table)
+    .select(["list_id", "venue_key"])
+    .where("list_id", "in", ids)
+    .orderBy("position")
+    .execute();
+  const byList = groupBy(items, (item) => item.list_id);
+  return lists.map((list) => ({
+    ...list,
+    venueKeys: byList.get(list.id)?.map((item) => item.venue_key) ?? [],
+  }));
+}
+
+export async function replaceItems(
+  tx: Queries,
+  table: ItemTable,
+  lists: readonly { id: string; venues: readonly StoredVenue[] }[]
+): Promise<void> {
+  const ids = lists.map(({ id }) => id);
+  await tx.deleteFrom(table).where("list_id", "in", ids).execute();
+  const items = lists.flatMap(({ id, venues }) =>
+    venues.map(({ key }, position) => ({ list_id: id, venue_key: key, position }))
+  );
+  if (items.length > 0) await tx.insertInto(table).values(items).execute();
+}

@@ -1,0 +1,69 @@
+import type { Done } from "@pulse/domain/schemas/common";
+import type { ShareAnswer, SharedList } from "@pulse/domain/schemas/lists";
+import { randomToken } from "../../infrastructure/secrets";
+import type { Context } from "../context";
+import { unknownList } from "./list-items";
+import type { Caller } from "../accounts/sessions";
+import { lockUser } from "../accounts/users";
+
+export const SHARED_PAGE_PATH = "/s/";
+
+function changeToken<Token extends string | null>(
+  ctx: Context,
+  caller: Caller,
+  listId: string,
+  change: (token: string | null) => Token
+): Promise<Token> {
+  return ctx.db.write(async (tx) => {
+    await lockUser(tx, caller.key);
+    const list = await tx
+      .selectFrom("user_lists")
+      .select("share_token")
+      .where("id", "=", listId)
+      .where("user_key", "=", caller.key)
+      .where("deleted", "=", 0)
+      .executeTakeFirst();
+    if (!list) throw unknownList();
+    const share_token = change(list.share_token);
+    await tx.updateTable("user_lists").set({ share_token }).where("id", "=", listId).execute();
+    return share_token;
+  });
+}
+
+/** A list that is already shared keeps its link. */
+export async function shareList(
+  ctx: Context,
+  caller: Caller,
+  listId: string,
+  requestOrigin: string
+): Promise<ShareAnswer> {
+  const token = await changeToken(ctx, caller, listId, (present) => present ?? randomToken());
+  return { token, url: (ctx.settings.PUBLIC_URL ?? requestOrigin) + SHARED_PAGE_PATH + token };
+}
+
+export async function unshareList(ctx: Context, caller: Caller, listId: string): Promise<Done> {
+  await changeToken(ctx, caller, listId, () => null);
+  return { ok: true };
+}
+
+export async function findSharedList(ctx: Context, token: string): Promise<SharedList | null> {
+  // PostgreSQL would answer a NUL in the token with an error.
+  if (!/^[\w-]+$/.test(token)) return null;
+  const rows = await ctx.db.read
+    .selectFrom("user_lists")
+    .leftJoin("list_items", "list_items.list_id", "user_lists.id")
+    .select(["title", "venue_key"])
+    .where("share_token", "=", token)
+    .orderBy("list_items.position")
+    .execute();
+  if (!rows[0]) return null;
+  const guide = await ctx.guide.current();
+  const venues = guide.presentAll(rows.flatMap((row) => row.venue_key ?? []));
+  return { title: rows[0].title, venues };
+}
+
+export async function sharedList(ctx: Context, token: string): Promise<SharedList> {
+  const list = await findSharedList(ctx, token);
+  if (!list) throw unknownList();
+  return list;
+}

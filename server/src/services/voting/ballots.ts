@@ -1,0 +1,136 @@
+import { randomUUID } from "node:crypto";
+import { EMPTY_BALLOT, type Ballot } from "@pulse/domain/rules/votes";
+import { doublesVote, Standing, voteWeight } from "@pulse/domain/rules/weight";
+import { sql, type Nullable } from "kysely";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Tables } from "../../infrastructure/database/tables";
+import { given } from "../../infrastructure/database/values";
+import type { Allowance } from "./allowances";
+import type { User } from "../accounts/users";
+
+export type VoteRow = Tables["votes"];
+
+/** A ballot with all else that its row needs, read for a change and then stored again. */
+export interface OpenBallot {
+  user: User;
+  venueKey: number;
+  ballot: Ballot;
+  id: string;
+  savedAt: number | null;
+  wasDealt: boolean;
+  hasVisited: boolean;
+}
+
+export function ballotOf(row: Nullable<Omit<VoteRow, "user_key" | "venue_key">>): Ballot {
+  if (row.id === null) return EMPTY_BALLOT;
+  return {
+    vote: row.kind && { kind: row.kind, at: row.created_at!, standing: row.standing! },
+    beforeSave: row.before_save === null ? null : JSON.parse(row.before_save),
+    saved: row.saved_at !== null,
+    points: row.points!,
+    actedAt: row.acted_at!,
+    actionId: row.action_id,
+  };
+}
+
+export function weightOf({ user, ballot, hasVisited }: OpenBallot): number {
+  return ballot.vote ? voteWeight(user, ballot.vote.standing, hasVisited) : 0;
+}
+
+const CHANGING_COLUMNS = [
+  "kind",
+  "standing",
+  "dealt",
+  "weight",
+  "created_at",
+  "acted_at",
+  "points",
+  "saved_at",
+  "before_save",
+  "action_id",
+] as const;
+
+// Written as SQL, since building this for every batch would cost more than running it.
+const BALLOT_COLUMNS = sql.raw(`
+  given.ordinal, votes.id, ${CHANGING_COLUMNS.map((column) => `votes.${column}`).join(", ")},
+  allowances.swipes, allowances.duels, deals.created_at as dealt_at,
+  (select max(created_at) from check_ins
+    where user_key = given.user_key and venue_key = given.venue_key
+      and (standing = ${Standing.counted} or (standing = ${Standing.held} and given.linked = 1))
+  ) as visited_at`);
+
+type BallotRow = Nullable<
+  VoteRow & Pick<Allowance, "swipes" | "duels"> & { dealt_at: number; visited_at: number }
+> & { ordinal: number };
+
+/** For each locked user and venue, in order: the ballot, and the user's allowance on the given day. */
+export async function openBallots(
+  tx: Queries,
+  wanted: readonly { user: User; venueKey: number; day: number }[],
+  now: number
+): Promise<{ open: OpenBallot; allowance: Allowance }[]> {
+  const keys = given(
+    { ordinal: "bigint", user_key: "bigint", venue_key: "bigint", day: "bigint", linked: "bigint" },
+    wanted.map(({ user, venueKey, day }, ordinal) => ({
+      ordinal,
+      user_key: user.key,
+      venue_key: venueKey,
+      day,
+      linked: Number(!user.isAnonymous),
+    }))
+  );
+  const { rows } = await sql<BallotRow>`
+    select ${BALLOT_COLUMNS} from ${keys}
+    left join votes on votes.user_key = given.user_key and votes.venue_key = given.venue_key
+    left join deals on deals.user_key = given.user_key and deals.venue_key = given.venue_key
+    left join allowances on allowances.user_key = given.user_key and allowances.day = given.day
+    order by given.ordinal`.execute(tx);
+
+  return rows.map((row) => {
+    const { user, venueKey, day } = wanted[row.ordinal]!;
+    const visit = row.visited_at !== null && { at: row.visited_at, standing: Standing.counted };
+    return {
+      open: {
+        user,
+        venueKey,
+        ballot: ballotOf(row),
+        id: row.id ?? randomUUID(),
+        savedAt: row.saved_at,
+        wasDealt: row.dealt === 1 || row.dealt_at !== null,
+        hasVisited: visit && doublesVote(user, visit, now),
+      },
+      allowance: { user_key: user.key, day, swipes: row.swipes ?? 0, duels: row.duels ?? 0 },
+    };
+  });
+}
+
+function rowOf(open: OpenBallot): VoteRow {
+  const { vote, beforeSave, saved, points, actedAt, actionId } = open.ballot;
+  return {
+    user_key: open.user.key,
+    venue_key: open.venueKey,
+    id: open.id,
+    kind: vote?.kind ?? null,
+    standing: vote?.standing ?? Standing.counted,
+    dealt: Number(open.wasDealt),
+    weight: weightOf(open),
+    created_at: vote?.at ?? actedAt,
+    acted_at: actedAt,
+    points,
+    saved_at: saved ? (open.savedAt ?? actedAt) : null,
+    before_save: beforeSave && JSON.stringify(beforeSave),
+    action_id: actionId,
+  };
+}
+
+const NEW_VALUES = Object.fromEntries(
+  CHANGING_COLUMNS.map((column) => [column, sql.ref(`excluded.${column}`)])
+);
+
+export async function storeBallots(tx: Queries, ballots: readonly OpenBallot[]): Promise<void> {
+  await tx
+    .insertInto("votes")
+    .values(ballots.map(rowOf))
+    .onConflict((conflict) => conflict.columns(["user_key", "venue_key"]).doUpdateSet(NEW_VALUES))
+    .execute();
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
+import { USER_POINTS } from "@pulse/domain/rules/points";
+import { allowanceDay } from "@pulse/domain/rules/time";
+import { signalWeight, Standing } from "@pulse/domain/rules/weight";
+import type { DuelRequest } from "@pulse/domain/schemas/duels";
+import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
+import type { Queries } from "../../infrastructure/database/database";
+import { actedAt, performOnce } from "./actions";
+import { readAllowance, storeAllowances } from "./allowances";
+import { awardBadges } from "./badges";
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+import type { Caller } from "../accounts/sessions";
+import { addPoints, presentProfile, type User } from "../accounts/users";
+
+const unknownOffer = () =>
+  new Refusal(404, "unknown_offer", "This duel was not offered to you, or is no longer open.");
+
+async function recordDuel(
+  tx: Queries,
+  user: User,
+  duel: { winner_key: number; loser_key: number; created_at: number },
+  now: number
+): Promise<void> {
+  const allowance = await readAllowance(tx, user.key, allowanceDay(duel.created_at, now));
+  if (++allowance.duels > DUELS_PER_DAY) {
+    throw new Refusal(422, "duel_limit", `A day has ${DUELS_PER_DAY} duels, and they are used up.`);
+  }
+  await storeAllowances(tx, [allowance]);
+  const standing = Standing.counted;
+  const weight = signalWeight(user, standing);
+  await tx
+    .insertInto("duels")
+    .values({ ...duel, id: randomUUID(), user_key: user.key, standing, weight })
+    .execute();
+  await addPoints(tx, user, USER_POINTS.duel);
+  const counts = await tx
+    .selectFrom("duels")
+    .select((eb) => eb.fn.countAll<number>().as("duels"))
+    .where("user_key", "=", user.key)
+    .executeTakeFirstOrThrow();
+  await awardBadges(tx, user, counts, now);
+}
+
+export async function answerDuel(
+  ctx: Context,
+  caller: Caller,
+  request: DuelRequest
+): Promise<ProfileAnswer> {
+  const { catalogue } = await ctx.guide.current();
+  const action = { kind: "duel", actionId: request.action_id } as const;
+  return performOnce(ctx, caller, action, async (tx, user, now) => {
+    const offer = await tx
+      .updateTable("duel_offers")
+      .set({ closed: 1 })
+      .where((eb) => eb.and({ id: request.offer_id, user_key: user.key, closed: 0 }))
+      .where("created_at", ">=", now - ACTION_LIFETIME)
+      .returning(["left_key", "right_key"])
+      .executeTakeFirst();
+    if (!offer) throw unknownOffer();
+
+    if (request.winner_id !== null) {
+      const [left, right] = [catalogue.venueAt(offer.left_key), catalogue.venueAt(offer.right_key)];
+      if (!catalogue.isListed(left) || !catalogue.isListed(right)) throw unknownOffer();
+      const [winner, loser] = left.id === request.winner_id ? [left, right] : [right, left];
+      if (winner.id !== request.winner_id) {
+        throw new Refusal(
+          400,
+          "invalid_request",
+          "winner_id is neither of the two venues offered."
+        );
+      }
+      const created_at = actedAt(request.acted_at, user, now);
+      await recordDuel(tx, user, { winner_key: winner.key, loser_key: loser.key, created_at }, now);
+    }
+    return { profile: presentProfile(user) };
+  });
+}

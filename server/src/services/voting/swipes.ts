@@ -1,0 +1,117 @@
+import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
+import { allowanceDay } from "@pulse/domain/rules/time";
+import {
+  castVote,
+  isApproval,
+  isOutdated,
+  openToAction,
+  type VoteKind,
+} from "@pulse/domain/rules/votes";
+import { Standing } from "@pulse/domain/rules/weight";
+import type { Queries } from "../../infrastructure/database/database";
+import { given } from "../../infrastructure/database/values";
+import type { Network } from "../../infrastructure/network";
+import type { Action } from "./actions";
+import { holdAddressCrowds } from "../fraud/address-crowds";
+import { storeAllowances, type Allowance } from "./allowances";
+import { mayBroadenTaste, recountLikedCategories } from "./badges";
+import { openBallots, storeBallots, weightOf, type OpenBallot } from "./ballots";
+import type { Context } from "../context";
+import { raiseFlag } from "../fraud/flags";
+import type { StoredVenue } from "../guide/catalogue";
+import { flagInstallCrowds } from "../fraud/install-crowds";
+import type { User } from "../accounts/users";
+
+export interface Swipe extends Action {
+  venue: StoredVenue;
+  kind: VoteKind;
+  actedAt: number;
+  network: Network;
+}
+
+export interface SwipeOutcome {
+  /** The vote that stands after the swipe. */
+  kind: VoteKind | null;
+  weight: number;
+  /** A first, counted vote on a dealt card: the only kind that the deck learns from. */
+  teachesDeck: boolean;
+}
+
+/** The first value seen under a name, so that swipes of one batch build on each other. */
+function shared<T>(seen: Map<string, T>, name: string, value: T): T {
+  if (!seen.has(name)) seen.set(name, value);
+  return seen.get(name)!;
+}
+
+async function storeVoters(tx: Queries, voters: readonly User[], now: number): Promise<void> {
+  const rows = voters.map(({ key, points, liked_categories }) => ({
+    key,
+    points,
+    liked_categories,
+  }));
+  await tx
+    .updateTable("profiles")
+    .from(given({ key: "bigint", points: "bigint", liked_categories: "text" }, rows))
+    .set((eb) => ({
+      points: eb.ref("given.points"),
+      liked_categories: eb.ref("given.liked_categories"),
+      last_voted_at: now,
+    }))
+    .whereRef("profiles.key", "=", "given.key")
+    .execute();
+}
+
+/** Applies up to 500 swipes of locked users in order, in a number of statements that does not grow. */
+export async function applySwipes(
+  ctx: Context,
+  tx: Queries,
+  swipes: readonly Swipe[],
+  now: number
+): Promise<SwipeOutcome[]> {
+  if (swipes.length === 0) return [];
+  const voters = [...new Set(swipes.map((swipe) => swipe.user))];
+  const approvals = swipes.filter((swipe) => isApproval(swipe.kind));
+  await flagInstallCrowds(ctx, tx, voters, now);
+  const held = await holdAddressCrowds(ctx, tx, approvals, now);
+  const wanted = swipes.map(({ user, venue, actedAt }) => ({
+    user,
+    venueKey: venue.key,
+    day: allowanceDay(actedAt, now),
+  }));
+  const stored = await openBallots(tx, wanted, now);
+
+  const ballots = new Map<string, OpenBallot>();
+  const allowances = new Map<string, Allowance>();
+  const outcomes: SwipeOutcome[] = [];
+  for (const [index, swipe] of swipes.entries()) {
+    const { user, venue, kind, actedAt } = swipe;
+    const { day } = wanted[index]!;
+    const open = shared(ballots, `${user.key} ${venue.key}`, stored[index]!.open);
+    const allowance = shared(allowances, `${user.key} ${day}`, stored[index]!.allowance);
+    const before = openToAction(open.ballot, actedAt, now);
+
+    if (!isOutdated(before, actedAt)) {
+      const isOverLimit = ++allowance.swipes > SWIPES_PER_DAY;
+      if (isOverLimit) {
+        await raiseFlag(tx, user, { reason: "swipe_limit", occasion: `${day}`, created_at: now });
+      }
+      const isHeld =
+        held.has(swipe) || (isApproval(kind) && before.vote?.standing === Standing.held);
+      const standing = isOverLimit ? Standing.void : isHeld ? Standing.held : Standing.counted;
+      open.ballot = castVote(before, { kind, at: actedAt, standing }, swipe.actionId ?? null);
+      user.points += open.ballot.points - before.points;
+    }
+    const weight = weightOf(open);
+    const teachesDeck = before.actedAt === 0 && open.wasDealt && weight > 0;
+    outcomes.push({ kind: open.ballot.vote?.kind ?? null, weight, teachesDeck });
+  }
+
+  await storeBallots(tx, [...ballots.values()]);
+  await storeAllowances(tx, [...allowances.values()]);
+  const broadened = approvals.filter(({ user, venue }) =>
+    mayBroadenTaste(user, venue.category_key)
+  );
+  await recountLikedCategories(tx, [...new Set(broadened.map((swipe) => swipe.user))], now);
+  await storeVoters(tx, voters, now);
+  return outcomes;
+}

@@ -1,0 +1,132 @@
+import { calendarDay, isoTime } from "@pulse/domain/rules/time";
+import { isApproval, undoVote, type Ballot } from "@pulse/domain/rules/votes";
+import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
+import type {
+  MyVotesAnswer,
+  UndoQuery,
+  VoteAnswer,
+  VoteRequest,
+} from "@pulse/domain/schemas/votes";
+import { batched } from "../../infrastructure/batching";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Network } from "../../infrastructure/network";
+import { actedAt, performEachOnce, performOnce } from "./actions";
+import { ballotOf, openBallots, storeBallots } from "./ballots";
+import { perContext, type Context } from "../context";
+import { teachDeck } from "../deck/deck";
+import type { Guide } from "../guide/guide";
+import { unauthorized, unknownVenue, type Refusal } from "../refusal";
+import type { Caller } from "../accounts/sessions";
+import { applySwipes, type Swipe } from "./swipes";
+import { addPoints, lockUsers, presentProfile, type User } from "../accounts/users";
+
+interface Incoming {
+  caller: Caller;
+  request: VoteRequest;
+  network: Network;
+}
+
+async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: readonly Incoming[]) {
+  const keys = batch.map(({ caller }) => caller.key);
+  const users = await lockUsers(tx, keys);
+  const now = ctx.clock.now();
+  const actions = batch.flatMap((incoming) => {
+    const user = users.get(incoming.caller.key);
+    return user ? [{ incoming, user, actionId: incoming.request.action_id }] : [];
+  });
+
+  const lessons: Swipe[] = [];
+  const answers = await performEachOnce(tx, { kind: "vote", now }, actions, async (fresh) => {
+    const swipes = fresh.map(({ incoming: { request, network }, user, actionId }) => {
+      const venue = guide.catalogue.findVenue(request.venue_id);
+      if (!guide.catalogue.isListed(venue)) return undefined;
+      const time = actedAt(request.acted_at, user, now);
+      return { user, actionId, venue, kind: request.kind, actedAt: time, network };
+    });
+    const valid = swipes.filter((swipe) => swipe !== undefined);
+    const outcomes = await applySwipes(ctx, tx, valid, now);
+    return swipes.map((swipe): VoteAnswer | Refusal => {
+      if (!swipe) return unknownVenue();
+      const { kind, weight, teachesDeck } = outcomes.shift()!;
+      if (teachesDeck) lessons.push(swipe);
+      const vote = kind && { venue_id: swipe.venue.id, kind, weight };
+      return { vote, profile: presentProfile(swipe.user) };
+    });
+  });
+  return {
+    answers: keys.map((key) => (users.has(key) ? answers.shift()! : unauthorized())),
+    lessons,
+  };
+}
+
+/** Votes that arrive together share one transaction, and so one wait for the disk. */
+const voteQueue = perContext((ctx) =>
+  batched<Incoming, VoteAnswer>(async (batch) => {
+    const guide = await ctx.guide.current();
+    const { answers, lessons } = await ctx.db.write((tx) => recordBatch(ctx, guide, tx, batch));
+    for (const { venue, kind } of lessons) teachDeck(guide, venue, isApproval(kind));
+    return answers;
+  })
+);
+
+export function recordVote(
+  ctx: Context,
+  caller: Caller,
+  request: VoteRequest,
+  network: Network
+): Promise<VoteAnswer> {
+  return voteQueue(ctx)({ caller, request, network });
+}
+
+/** Takes something back on a locked user's ballot. A hidden venue's can be changed too. */
+export async function amendBallot(
+  tx: Queries,
+  { user, venueKey, now }: { user: User; venueKey: number | undefined; now: number },
+  amend: (ballot: Ballot) => Ballot
+): Promise<ProfileAnswer> {
+  if (venueKey === undefined) throw unknownVenue();
+  const { open } = (await openBallots(tx, [{ user, venueKey, day: calendarDay(now) }], now))[0]!;
+  const ballot = amend(open.ballot);
+  if (ballot !== open.ballot) {
+    await storeBallots(tx, [{ ...open, ballot }]);
+    await addPoints(tx, user, ballot.points - open.ballot.points);
+  }
+  return { profile: presentProfile(user) };
+}
+
+export async function undoSwipe(
+  ctx: Context,
+  caller: Caller,
+  venueId: string,
+  query: UndoQuery
+): Promise<ProfileAnswer> {
+  const venueKey = (await ctx.guide.current()).catalogue.findVenue(venueId)?.key;
+  return performOnce(ctx, caller, { kind: "undo", actionId: query.action_id }, (tx, user, now) =>
+    amendBallot(tx, { user, venueKey, now }, (ballot) => undoVote(ballot, query.undoes))
+  );
+}
+
+export async function listMyVotes(ctx: Context, caller: Caller): Promise<MyVotesAnswer> {
+  const rows = await ctx.db.read
+    .selectFrom("votes")
+    .selectAll()
+    .where("user_key", "=", caller.key)
+    .execute();
+  const { catalogue } = await ctx.guide.current();
+  const votes = rows.flatMap((row) => {
+    const venue = catalogue.venueAt(row.venue_key);
+    if (!catalogue.isListed(venue)) return [];
+    const { vote, beforeSave, saved, points } = ballotOf(row);
+    return {
+      venue_id: venue.id,
+      city: catalogue.cityAt(venue.city_key).slug,
+      category: catalogue.categoryAt(venue.category_key).slug,
+      kind: vote?.kind ?? null,
+      before_save: beforeSave?.kind ?? null,
+      saved,
+      points,
+      acted_at: isoTime(row.acted_at),
+    };
+  });
+  return { votes };
+}
