@@ -3,9 +3,12 @@ import { Id, Time } from "./common";
 
 export const Reason = z.enum([
   "action_reused",
+  "already_curator",
   "already_decided",
   "already_linked",
   "already_listed",
+  "changed_meanwhile",
+  "city_in_use",
   "city_not_live",
   "code_expired",
   "duel_limit",
@@ -31,8 +34,10 @@ export const Reason = z.enum([
   "other_database",
   "outside_city",
   "rate_limited",
+  "report_limit",
   "sign_in_again",
   "suggestion_limit",
+  "swapped_center",
   "too_far",
   "too_large",
   "too_many_photos",

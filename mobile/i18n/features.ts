@@ -8,6 +8,7 @@ import * as discover from "./strings/discover";
 import * as duel from "./strings/duel";
 import * as how from "./strings/how";
 import * as profile from "./strings/profile";
+import * as refusals from "./strings/refusals";
 import * as saved from "./strings/saved";
 import * as search from "./strings/search";
 import * as suggest from "./strings/suggest";
@@ -27,6 +28,7 @@ export const features = {
   duel,
   how,
   profile,
+  refusals,
   saved,
   search,
   suggest,

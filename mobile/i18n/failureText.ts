@@ -1,0 +1,33 @@
+import { CHECK_IN } from "@pulse/domain/rules/check-in";
+import { MAX_LISTS, MAX_LIST_VENUES, MAX_PHOTOS_PER_VENUE } from "@pulse/domain/rules/limits";
+import { MAX_OPEN_REPORTS } from "@pulse/domain/rules/reports";
+import { PHOTO } from "@pulse/domain/rules/review";
+import { MAX_PENDING_SUGGESTIONS } from "@pulse/domain/rules/suggestions";
+import { reasonOf, type Failure } from "@/api/result";
+import { formatDistance, formatMoment } from "./format";
+import { i18n } from "./index";
+
+const LIMITS = {
+  lists: MAX_LISTS,
+  listVenues: MAX_LIST_VENUES,
+  megabytes: PHOTO.maxMegabytes,
+  megapixels: PHOTO.maxMegapixels,
+  photos: MAX_PHOTOS_PER_VENUE,
+  reports: MAX_OPEN_REPORTS,
+  suggestions: MAX_PENDING_SUGGESTIONS,
+};
+
+/** Says what went wrong with a request and what to do next, in the present language. */
+export function failureText(failure: Failure): string {
+  const language = i18n.language === "tr" ? "tr" : "en";
+  const refusal = "refusal" in failure ? failure.refusal : null;
+  // A newer server may give a reason that this release has no words for.
+  const keys = [`refusals.${reasonOf(failure) ?? failure.kind}`, `refusals.${failure.kind}`];
+  return i18n.t(keys, {
+    ...LIMITS,
+    accuracy: formatDistance(CHECK_IN.worstAccuracyM, language),
+    reach: formatDistance(CHECK_IN.maxDistanceM, language),
+    distance: formatDistance(refusal?.distance_m ?? 0, language),
+    time: formatMoment(refusal?.retry_at ?? Date.now(), language),
+  });
+}
