@@ -8,6 +8,7 @@ import { ignoreBlanks } from "./blanks";
 import { answerError } from "./errors";
 import { addHeaders } from "./headers";
 import { describeRoutes } from "./openapi";
+import { addOrigin, trustProxies } from "./proxies";
 import { serveWebApp } from "./web-app";
 
 /** Routes that take more, such as lists and photos, name their own limit. */
@@ -20,7 +21,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
     requestTimeout: REQUEST_TIMEOUT,
     // A request that reaches a stopping server is still answered, on a connection that then closes.
     return503OnClosing: false,
-    trustProxy: ctx.settings.TRUST_PROXY > 0 && ((_, hop) => hop < ctx.settings.TRUST_PROXY),
+    trustProxy: trustProxies(ctx.settings),
     frameworkErrors: (error, request, reply) => answerError(ctx, error, request, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -39,6 +40,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
     });
   }
 
+  addOrigin(app, ctx.settings);
   await addHeaders(app, ctx);
   guardRoutes(app, ctx);
   ignoreBlanks(app);

@@ -10,12 +10,27 @@ export interface Network {
 /** What a proxy reports that is no address at all falls into one shared, unexempted network. */
 const UNREADABLE: Network = { name: "unreadable", isLocal: false };
 
+/** Some proxies forward `203.0.113.7:51234` or `[2001:db8::1]:51234`. */
+const WITH_PORT = /^\[(?<v6>.+)\](?::\d+)?$|^(?<v4>[\d.]+):\d+$/;
+
+function parseAddress(text: string): ipaddr.IPv4 | ipaddr.IPv6 | undefined {
+  const { v6, v4 } = WITH_PORT.exec(text)?.groups ?? {};
+  const address = v6 ?? v4 ?? text;
+  return ipaddr.isValid(address) ? ipaddr.process(address) : undefined;
+}
+
 export function networkOf(address: string): Network {
-  if (!ipaddr.isValid(address)) return UNREADABLE;
-  const parsed = ipaddr.process(address);
+  const parsed = parseAddress(address);
+  if (!parsed) return UNREADABLE;
   const range = parsed.range();
   return {
     name: parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(":") : parsed.toString(),
     isLocal: range === "loopback" || range === "private",
   };
+}
+
+/** Loopback, RFC 1918 or its IPv6 counterpart: where an operator's own proxies stand. */
+export function isPrivateAddress(address: string): boolean {
+  const range = parseAddress(address)?.range();
+  return range === "loopback" || range === "private" || range === "uniqueLocal";
 }
