@@ -28,6 +28,7 @@ export const TEXT_LENGTHS = {
 } as const satisfies Record<string, LengthRange>;
 
 export const MAX_PHOTOS_PER_VENUE = 10;
+export const MAX_PICKS = 500;
 export const MAX_LISTS = 100;
 export const LAST_LIST_POSITION = 2 ** 31 - 1;
 export const MAX_LIST_VENUES = 200;

@@ -2,7 +2,7 @@ import { isInCooldown } from "./check-in";
 import { pairKey, REMATCH_AFTER, type Pair } from "./duels";
 import { DUELS_PER_DAY } from "./limits";
 import { calendarDay, MINUTE } from "./time";
-import type { Ballot, Vote } from "./votes";
+import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote } from "./votes";
 
 /** How long a merge token is good, and after the merge, how long its answer can be asked for again. */
 export const MERGE_TOKEN_LIFETIME = 10 * MINUTE;
@@ -23,18 +23,25 @@ const inOrder = <D extends Deed>(deeds: readonly D[]): D[] =>
 /** On equal times the second wins, as the later to arrive. */
 const newer = (a: Vote | null, b: Vote | null): Vote | null => (a && (!b || a.at > b.at) ? a : b);
 
-const apartFromSave = ({ vote, beforeSave }: Ballot): Vote | null =>
-  vote?.kind === "save" ? beforeSave : vote;
-
-export function mergeBallots(account: Ballot, guest: Ballot): Ballot {
+function mergeStates(account: BallotState, guest: BallotState): BallotState {
   const vote = newer(account.vote, guest.vote);
   return {
     vote,
-    beforeSave: vote?.kind === "save" ? newer(apartFromSave(account), apartFromSave(guest)) : null,
+    beforeSave: vote?.kind === "save" ? newer(opinionOf(account), opinionOf(guest)) : null,
     saved: account.saved || guest.saved,
     points: Math.max(account.points, guest.points),
+  };
+}
+
+export function mergeBallots(account: Ballot, guest: Ballot): Ballot {
+  const merged = mergeStates(account, guest);
+  const [voter, other] = merged.vote === guest.vote ? [guest, account] : [account, guest];
+  return {
+    ...merged,
     actedAt: Math.max(account.actedAt, guest.actedAt),
-    actionId: (vote === guest.vote ? guest : account).actionId,
+    actionId: voter.actionId,
+    // An Undo that was still queued takes back its own swipe, and nothing of the other side's.
+    beforeSwipe: merged.vote && stateOf(mergeStates(other, undoVote(voter, undefined))),
   };
 }
 

@@ -10,17 +10,23 @@ export interface Vote {
   standing: Standing;
 }
 
-/** All that one user has done about one venue. It outlives the vote, so that points are paid once. */
-export interface Ballot {
+/** The part of a ballot that a swipe changes, and that Undo puts back. */
+export interface BallotState {
   vote: Vote | null;
   /** What a `save` vote replaced, which returns when the bookmark is removed. */
   beforeSave: Vote | null;
   saved: boolean;
   points: number;
+}
+
+/** All that one user has done about one venue. It outlives the vote, so that points are paid once. */
+export interface Ballot extends BallotState {
   /** The time of the latest action. An older one that arrives afterwards changes nothing. */
   actedAt: number;
   /** The action that cast the present vote: the only one that can be undone. */
   actionId: string | null;
+  /** What that action found, or null if it found nothing. */
+  beforeSwipe: BallotState | null;
 }
 
 export const EMPTY_BALLOT: Ballot = {
@@ -30,7 +36,10 @@ export const EMPTY_BALLOT: Ballot = {
   points: 0,
   actedAt: 0,
   actionId: null,
+  beforeSwipe: null,
 };
+
+const NOTHING_TO_UNDO = { actionId: null, beforeSwipe: null };
 
 /** Likes and saves both say "good". */
 export function isApproval(kind: VoteKind): boolean {
@@ -38,6 +47,15 @@ export function isApproval(kind: VoteKind): boolean {
 }
 
 export const APPROVALS = VOTE_KINDS.filter(isApproval);
+
+/** The like or skip that stands, or that lies under a save. */
+export function opinionOf({ vote, beforeSave }: BallotState): Vote | null {
+  return vote?.kind === "save" ? beforeSave : vote;
+}
+
+export function stateOf({ vote, beforeSave, saved, points }: BallotState): BallotState | null {
+  return vote || saved || points > 0 ? { vote, beforeSave, saved, points } : null;
+}
 
 export function isOutdated(ballot: Ballot, actedAt: number): boolean {
   return actedAt < ballot.actedAt;
@@ -48,34 +66,43 @@ export function openToAction(ballot: Ballot, actedAt: number, now: number): Ball
   return ballot.actedAt > now ? { ...ballot, actedAt } : ballot;
 }
 
+function withoutBookmark(state: BallotState): BallotState {
+  return { vote: opinionOf(state), beforeSave: null, saved: false, points: state.points };
+}
+
 // Each change below returns the ballot it was given when it changes nothing.
 
 export function castVote(ballot: Ballot, vote: Vote, actionId: string | null): Ballot {
   if (isOutdated(ballot, vote.at)) return ballot;
-  const replaced = ballot.vote?.kind === "save" ? ballot.beforeSave : ballot.vote;
   const earned = vote.standing === Standing.void ? 0 : USER_POINTS[vote.kind];
   return {
     vote,
-    beforeSave: vote.kind === "save" ? replaced : null,
+    beforeSave: vote.kind === "save" ? opinionOf(ballot) : null,
     saved: ballot.saved || vote.kind === "save",
     points: Math.max(ballot.points, earned),
     actedAt: vote.at,
     actionId,
+    beforeSwipe: stateOf(ballot),
   };
 }
 
+/** Takes back one swipe, and leaves the vote, bookmark and points that came before it. */
 export function undoVote(ballot: Ballot, undoes: string | undefined): Ballot {
   if (!ballot.vote || (undoes !== undefined && undoes !== ballot.actionId)) return ballot;
-  return {
-    ...EMPTY_BALLOT,
-    saved: ballot.saved && ballot.vote.kind !== "save",
-    actedAt: ballot.actedAt,
-  };
+  const before = ballot.beforeSwipe ?? { saved: ballot.saved && ballot.vote.kind !== "save" };
+  return { ...EMPTY_BALLOT, ...before, actedAt: ballot.actedAt };
+}
+
+/** Leaves no vote. The bookmark stays, and so do the points, which a new vote does not earn again. */
+export function withdrawVote(ballot: Ballot, actedAt: number): Ballot {
+  if (!ballot.vote || isOutdated(ballot, actedAt)) return ballot;
+  return { ...ballot, ...NOTHING_TO_UNDO, vote: null, beforeSave: null, actedAt };
 }
 
 export function removeBookmark(ballot: Ballot, actedAt: number): Ballot {
   if (!ballot.saved || isOutdated(ballot, actedAt)) return ballot;
-  const unsaved = { ...ballot, saved: false, actedAt };
-  if (ballot.vote?.kind !== "save") return unsaved;
-  return { ...unsaved, vote: ballot.beforeSave, beforeSave: null, actionId: null };
+  const unsaved = { ...ballot, ...withoutBookmark(ballot), actedAt };
+  if (ballot.vote?.kind === "save") return { ...unsaved, ...NOTHING_TO_UNDO };
+  // Undoing the vote that stands must not bring the bookmark back.
+  return { ...unsaved, beforeSwipe: ballot.beforeSwipe && withoutBookmark(ballot.beforeSwipe) };
 }

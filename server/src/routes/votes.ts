@@ -1,12 +1,16 @@
+import { Queued } from "@pulse/domain/schemas/common";
 import { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import {
   MyVotesAnswer,
+  PicksAnswer,
+  PicksQuery,
   UndoQuery,
   VenueParams,
   VoteAnswer,
   VoteRequest,
 } from "@pulse/domain/schemas/votes";
-import { listMyVotes, recordVote, undoSwipe } from "../services/voting/votes";
+import { listMyVotes, listPicks } from "../services/voting/my-votes";
+import { recordVote, undoSwipe, withdraw } from "../services/voting/votes";
 import type { Routes } from "./api";
 
 export const votesRoutes: Routes = (api, ctx) => {
@@ -15,7 +19,7 @@ export const votesRoutes: Routes = (api, ctx) => {
     {
       config: { access: "identity" },
       schema: {
-        summary: "My votes on listed venues",
+        summary: "My votes on listed venues, and how much of today's allowance is used",
         response: { 200: MyVotesAnswer },
       },
     },
@@ -47,5 +51,32 @@ export const votesRoutes: Routes = (api, ctx) => {
       },
     },
     ({ caller, params, query }) => undoSwipe(ctx, caller, params.venue_id, query)
+  );
+
+  api.get(
+    "/picks",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "The venues I like, duel winners first",
+        querystring: PicksQuery,
+        response: { 200: PicksAnswer },
+      },
+    },
+    ({ caller, query }) => listPicks(ctx, caller, query)
+  );
+
+  api.delete(
+    "/picks/:venue_id",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Withdraw my vote, and keep the bookmark and the points",
+        params: VenueParams,
+        querystring: Queued,
+        response: { 200: ProfileAnswer },
+      },
+    },
+    ({ caller, params, query }) => withdraw(ctx, caller, params.venue_id, query)
   );
 };

@@ -5,7 +5,7 @@ import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
-import { awardBadges, recountLikedCategories } from "../voting/badges";
+import { awardBadges, likedCategories, recountLikedCategories } from "../voting/badges";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
 import type { User } from "./users";
@@ -91,8 +91,13 @@ async function recount(tx: Queries, account: User, now: number): Promise<number>
       ),
     ])
     .executeTakeFirstOrThrow();
-  await awardBadges(tx, account, done, now);
-  await recountLikedCategories(tx, [account], now);
+  await recountLikedCategories(tx, [account]);
+  await awardBadges(
+    tx,
+    account,
+    { ...done, likedCategories: likedCategories(account).length },
+    now
+  );
   return (
     votePoints +
     done.duels * USER_POINTS.duel +

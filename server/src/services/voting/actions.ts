@@ -7,7 +7,18 @@ import { Refusal } from "../refusal";
 import type { Caller } from "../accounts/sessions";
 import { lockUser, presentProfile, type User } from "../accounts/users";
 
-export type ActionKind = "vote" | "undo" | "unsave" | "duel" | "check-in" | "suggestion";
+export type ActionKind =
+  | "vote"
+  | "undo"
+  | "withdraw"
+  | "pass"
+  | "undo-pass"
+  | "unsave"
+  | "report"
+  | "list"
+  | "duel"
+  | "check-in"
+  | "suggestion";
 
 /** A write by a locked user, which the device may send more than once. */
 export interface Action {

@@ -5,35 +5,36 @@ import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { User } from "../accounts/users";
 
-/** Gives a locked user the badges that these counts earn. A badge is never taken back. */
+/** Gives a locked user the badges that these counts earn. Only Undo takes one back. */
 export async function awardBadges(
   tx: Queries,
   user: User,
   achievements: Partial<Achievements>,
-  now: number
+  now: number,
+  action_id: string | null = null
 ): Promise<void> {
   const fresh = badgesEarned(achievements).filter((id) => !user.badges.some((b) => b.id === id));
   if (fresh.length === 0) return;
   await tx
     .insertInto("user_badges")
-    .values(fresh.map((badge_id) => ({ user_key: user.key, badge_id, earned_at: now })))
+    .values(fresh.map((badge_id) => ({ user_key: user.key, badge_id, earned_at: now, action_id })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   user.badges = [...user.badges, ...fresh.map((id) => ({ id, earned_at: isoTime(now) }))];
 }
 
+export function likedCategories(user: User): number[] {
+  return JSON.parse(user.liked_categories);
+}
+
 /** Whether a like in this category can bring the user nearer to the badge for liking many. */
 export function mayBroadenTaste(user: User, categoryKey: number): boolean {
   if (user.badges.some(({ id }) => id === "five_categories")) return false;
-  return !(JSON.parse(user.liked_categories) as number[]).includes(categoryKey);
+  return !likedCategories(user).includes(categoryKey);
 }
 
-/** Awards the badge where due, and sets `liked_categories` on the objects for the caller to store. */
-export async function recountLikedCategories(
-  tx: Queries,
-  users: readonly User[],
-  now: number
-): Promise<void> {
+/** Sets `liked_categories` on the objects for the caller to store. */
+export async function recountLikedCategories(tx: Queries, users: readonly User[]): Promise<void> {
   if (users.length === 0) return;
   const rows = await tx
     .selectFrom("votes")
@@ -51,6 +52,27 @@ export async function recountLikedCategories(
   for (const user of users) {
     const categories = (liked.get(user.key) ?? []).map((row) => row.category_key);
     user.liked_categories = JSON.stringify(categories);
-    await awardBadges(tx, user, { likedCategories: categories.length }, now);
   }
+}
+
+/** Takes back the badge that an undone swipe earned, unless the user's other likes earn it too. */
+export async function takeBackBadge(tx: Queries, user: User, actionId: string): Promise<void> {
+  const badge = await tx
+    .selectFrom("user_badges")
+    .select("badge_id")
+    .where((eb) => eb.and({ user_key: user.key, action_id: actionId }))
+    .executeTakeFirst();
+  if (!badge) return;
+  await recountLikedCategories(tx, [user]);
+  if (badgesEarned({ likedCategories: likedCategories(user).length }).length > 0) return;
+  await tx
+    .deleteFrom("user_badges")
+    .where((eb) => eb.and({ user_key: user.key, badge_id: badge.badge_id }))
+    .execute();
+  await tx
+    .updateTable("profiles")
+    .set({ liked_categories: user.liked_categories })
+    .where("key", "=", user.key)
+    .execute();
+  user.badges = user.badges.filter(({ id }) => id !== badge.badge_id);
 }

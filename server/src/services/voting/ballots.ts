@@ -30,6 +30,7 @@ export function ballotOf(row: Nullable<Omit<VoteRow, "user_key" | "venue_key">>)
     points: row.points!,
     actedAt: row.acted_at!,
     actionId: row.action_id,
+    beforeSwipe: row.before_swipe === null ? null : JSON.parse(row.before_swipe),
   };
 }
 
@@ -47,6 +48,7 @@ const CHANGING_COLUMNS = [
   "points",
   "saved_at",
   "before_save",
+  "before_swipe",
   "action_id",
 ] as const;
 
@@ -105,7 +107,7 @@ export async function openBallots(
 }
 
 function rowOf(open: OpenBallot): VoteRow {
-  const { vote, beforeSave, saved, points, actedAt, actionId } = open.ballot;
+  const { vote, beforeSave, saved, points, actedAt, actionId, beforeSwipe } = open.ballot;
   return {
     user_key: open.user.key,
     venue_key: open.venueKey,
@@ -119,6 +121,7 @@ function rowOf(open: OpenBallot): VoteRow {
     points,
     saved_at: saved ? (open.savedAt ?? actedAt) : null,
     before_save: beforeSave && JSON.stringify(beforeSave),
+    before_swipe: beforeSwipe && JSON.stringify(beforeSwipe),
     action_id: actionId,
   };
 }

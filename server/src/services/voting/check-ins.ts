@@ -11,6 +11,7 @@ import { USER_POINTS } from "@pulse/domain/rules/points";
 import { isoTime } from "@pulse/domain/rules/time";
 import { Standing } from "@pulse/domain/rules/weight";
 import type { CheckIn, CheckInAnswer, CheckInRequest } from "@pulse/domain/schemas/check-ins";
+import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { Network } from "../../infrastructure/network";
 import { performOnce } from "./actions";
@@ -45,6 +46,20 @@ export function presentCheckIn(row: Tables["check_ins"], user: User, venueId: st
   const { id, lat, lng, accuracy_m, distance_m } = row;
   const ids = { id, user_id: user.user_id, venue_id: venueId };
   return { ...ids, lat, lng, accuracy_m, distance_m, created_at: isoTime(row.created_at) };
+}
+
+/** The user's latest check-in at a venue, and when the next is possible. */
+export async function lastCheckIn(
+  db: Queries,
+  userKey: number,
+  venueKey: number
+): Promise<{ created_at: string; next_at: string } | null> {
+  const { at } = await db
+    .selectFrom("check_ins")
+    .select((eb) => eb.fn.max<number | null>("created_at").as("at"))
+    .where((eb) => eb.and({ user_key: userKey, venue_key: venueKey }))
+    .executeTakeFirstOrThrow();
+  return at === null ? null : { created_at: isoTime(at), next_at: isoTime(at + CHECK_IN.cooldown) };
 }
 
 export async function checkIn(

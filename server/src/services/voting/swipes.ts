@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { allowanceDay } from "@pulse/domain/rules/time";
 import {
@@ -14,7 +15,7 @@ import type { Network } from "../../infrastructure/network";
 import type { Action } from "./actions";
 import { holdAddressCrowds } from "../fraud/address-crowds";
 import { storeAllowances, type Allowance } from "./allowances";
-import { mayBroadenTaste, recountLikedCategories } from "./badges";
+import { awardBadges, likedCategories, mayBroadenTaste, recountLikedCategories } from "./badges";
 import { openBallots, storeBallots, weightOf, type OpenBallot } from "./ballots";
 import type { Context } from "../context";
 import { raiseFlag } from "../fraud/flags";
@@ -82,6 +83,7 @@ export async function applySwipes(
 
   const ballots = new Map<string, OpenBallot>();
   const allowances = new Map<string, Allowance>();
+  const broadening = new Map<User, string>();
   const outcomes: SwipeOutcome[] = [];
   for (const [index, swipe] of swipes.entries()) {
     const { user, venue, kind, actedAt } = swipe;
@@ -98,7 +100,11 @@ export async function applySwipes(
       const isHeld =
         held.has(swipe) || (isApproval(kind) && before.vote?.standing === Standing.held);
       const standing = isOverLimit ? Standing.void : isHeld ? Standing.held : Standing.counted;
-      open.ballot = castVote(before, { kind, at: actedAt, standing }, swipe.actionId ?? null);
+      const actionId = swipe.actionId ?? randomUUID();
+      open.ballot = castVote(before, { kind, at: actedAt, standing }, actionId);
+      if (isApproval(kind) && mayBroadenTaste(user, venue.category_key)) {
+        broadening.set(user, actionId);
+      }
       user.points += open.ballot.points - before.points;
     }
     const weight = weightOf(open);
@@ -108,10 +114,10 @@ export async function applySwipes(
 
   await storeBallots(tx, [...ballots.values()]);
   await storeAllowances(tx, [...allowances.values()]);
-  const broadened = approvals.filter(({ user, venue }) =>
-    mayBroadenTaste(user, venue.category_key)
-  );
-  await recountLikedCategories(tx, [...new Set(broadened.map((swipe) => swipe.user))], now);
+  await recountLikedCategories(tx, [...broadening.keys()]);
+  for (const [user, actionId] of broadening) {
+    await awardBadges(tx, user, { likedCategories: likedCategories(user).length }, now, actionId);
+  }
   await storeVoters(tx, voters, now);
   return outcomes;
 }

@@ -1,17 +1,19 @@
-import { calendarDay, isoTime } from "@pulse/domain/rules/time";
-import { isApproval, undoVote, type Ballot } from "@pulse/domain/rules/votes";
+import { calendarDay } from "@pulse/domain/rules/time";
+import {
+  isApproval,
+  openToAction,
+  undoVote,
+  withdrawVote,
+  type Ballot,
+} from "@pulse/domain/rules/votes";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
-import type {
-  MyVotesAnswer,
-  UndoQuery,
-  VoteAnswer,
-  VoteRequest,
-} from "@pulse/domain/schemas/votes";
+import type { UndoQuery, VoteAnswer, VoteRequest } from "@pulse/domain/schemas/votes";
 import { batched } from "../../infrastructure/batching";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Network } from "../../infrastructure/network";
 import { actedAt, performEachOnce, performOnce } from "./actions";
-import { ballotOf, openBallots, storeBallots } from "./ballots";
+import { takeBackBadge } from "./badges";
+import { openBallots, storeBallots } from "./ballots";
 import { perContext, type Context } from "../context";
 import { teachDeck } from "../deck/deck";
 import type { Guide } from "../guide/guide";
@@ -98,35 +100,32 @@ export async function undoSwipe(
   ctx: Context,
   caller: Caller,
   venueId: string,
-  query: UndoQuery
+  { action_id: actionId, undoes }: UndoQuery
 ): Promise<ProfileAnswer> {
   const venueKey = (await ctx.guide.current()).catalogue.findVenue(venueId)?.key;
-  return performOnce(ctx, caller, { kind: "undo", actionId: query.action_id }, (tx, user, now) =>
-    amendBallot(tx, { user, venueKey, now }, (ballot) => undoVote(ballot, query.undoes))
-  );
+  return performOnce(ctx, caller, { kind: "undo", actionId }, async (tx, user, now) => {
+    let undone: string | null = null;
+    await amendBallot(tx, { user, venueKey, now }, (ballot) => {
+      const restored = undoVote(ballot, undoes);
+      if (restored !== ballot) undone = ballot.actionId;
+      return restored;
+    });
+    if (undone) await takeBackBadge(tx, user, undone);
+    return { profile: presentProfile(user) };
+  });
 }
 
-export async function listMyVotes(ctx: Context, caller: Caller): Promise<MyVotesAnswer> {
-  const rows = await ctx.db.read
-    .selectFrom("votes")
-    .selectAll()
-    .where("user_key", "=", caller.key)
-    .execute();
-  const { catalogue } = await ctx.guide.current();
-  const votes = rows.flatMap((row) => {
-    const venue = catalogue.venueAt(row.venue_key);
-    if (!catalogue.isListed(venue)) return [];
-    const { vote, beforeSave, saved, points } = ballotOf(row);
-    return {
-      venue_id: venue.id,
-      city: catalogue.cityAt(venue.city_key).slug,
-      category: catalogue.categoryAt(venue.category_key).slug,
-      kind: vote?.kind ?? null,
-      before_save: beforeSave?.kind ?? null,
-      saved,
-      points,
-      acted_at: isoTime(row.acted_at),
-    };
+export async function withdraw(
+  ctx: Context,
+  caller: Caller,
+  venueId: string,
+  { action_id: actionId, acted_at }: { action_id?: string; acted_at?: string }
+): Promise<ProfileAnswer> {
+  const venueKey = (await ctx.guide.current()).catalogue.findVenue(venueId)?.key;
+  return performOnce(ctx, caller, { kind: "withdraw", actionId }, (tx, user, now) => {
+    const at = actedAt(acted_at, user, now);
+    return amendBallot(tx, { user, venueKey, now }, (ballot) =>
+      withdrawVote(openToAction(ballot, at, now), at)
+    );
   });
-  return { votes };
 }

@@ -27,7 +27,13 @@ export interface PeopleTables {
   };
   sessions: { token_hash: string; user_key: number; created_at: number };
   badges: { id: string; title: string; rule: string };
-  user_badges: { user_key: number; badge_id: string; earned_at: number };
+  user_badges: {
+    user_key: number;
+    badge_id: string;
+    earned_at: number;
+    /** The swipe that earned it, whose Undo takes it back. */
+    action_id: string | null;
+  };
   fraud_flags: {
     id: string;
     user_key: number;

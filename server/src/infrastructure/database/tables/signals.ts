@@ -17,6 +17,8 @@ export interface SignalTables {
     saved_at: number | null;
     /** A `Vote` as JSON. */
     before_save: string | null;
+    /** A `BallotState` as JSON. */
+    before_swipe: string | null;
     id: string;
     action_id: string | null;
   };

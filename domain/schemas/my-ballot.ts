@@ -1,0 +1,38 @@
+// A ballot as `GET /votes` gives it, and the way back.
+import type { MyBallot, MyBallotState } from "./votes";
+import { isoTime } from "../rules/time";
+import type { Ballot, BallotState, VoteKind } from "../rules/votes";
+import { Standing } from "../rules/weight";
+
+type SentBallot = Omit<MyBallot, "venue_id" | "city" | "category">;
+
+function presentState({ vote, beforeSave, saved, points }: BallotState): MyBallotState {
+  return { kind: vote?.kind ?? null, before_save: beforeSave?.kind ?? null, saved, points };
+}
+
+export function presentBallot(ballot: Ballot): SentBallot {
+  return {
+    ...presentState(ballot),
+    acted_at: isoTime(ballot.actedAt),
+    action_id: ballot.actionId,
+    before_swipe: ballot.beforeSwipe && presentState(ballot.beforeSwipe),
+  };
+}
+
+/** A device needs neither each vote's own time nor its standing, so these are not sent. */
+export function ballotFrom(sent: SentBallot): Ballot {
+  const at = Date.parse(sent.acted_at);
+  const voteOf = (kind: VoteKind | null) => kind && { kind, at, standing: Standing.counted };
+  const stateFrom = ({ kind, before_save, saved, points }: MyBallotState): BallotState => ({
+    vote: voteOf(kind),
+    beforeSave: voteOf(before_save),
+    saved,
+    points,
+  });
+  return {
+    ...stateFrom(sent),
+    actedAt: at,
+    actionId: sent.action_id,
+    beforeSwipe: sent.before_swipe && stateFrom(sent.before_swipe),
+  };
+}
