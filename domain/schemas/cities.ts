@@ -11,8 +11,14 @@ export const City = z.object({
 });
 export type City = z.infer<typeof City>;
 
+export const ListedCity = City.extend({
+  /** Active venues, also in a city that is not live yet. */
+  venue_count: z.number().int(),
+});
+export type ListedCity = z.infer<typeof ListedCity>;
+
 export const CitiesAnswer = z.object({
-  cities: z.array(City),
+  cities: z.array(ListedCity),
   database_id: Id,
   /** True when the venues and votes are invented. */
   is_sample: z.boolean(),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { TEXT_LENGTHS } from "../rules/limits";
+import { PAGE_SIZE, TEXT_LENGTHS } from "../rules/limits";
 import { EVENT_KINDS } from "../rules/pulse";
 import { VENUE_TAGS } from "../rules/tags";
 import { VOTE_KINDS } from "../rules/votes";
@@ -38,6 +38,13 @@ export type Venue = z.infer<typeof Venue>;
 
 export const VenuesAnswer = z.object({ venues: z.array(Venue) });
 export type VenuesAnswer = z.infer<typeof VenuesAnswer>;
+
+export const ListedQuery = z.object({
+  ids: z
+    .string()
+    .transform((ids) => ids.split(",").filter(Boolean))
+    .pipe(z.array(Id).max(PAGE_SIZE.max)),
+});
 
 export const SearchQuery = z.object({
   city: Slug,

@@ -1,7 +1,10 @@
 import { CategoriesAnswer, CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { CitiesAnswer } from "@pulse/domain/schemas/cities";
-import { Done } from "@pulse/domain/schemas/common";
+import { CityQuery, Done } from "@pulse/domain/schemas/common";
+import { DistrictsAnswer } from "@pulse/domain/schemas/districts";
+import Negotiator from "negotiator";
 import { listCategories, listCities } from "../services/guide/directory";
+import { districtsOf } from "../services/guide/districts";
 import { checkHealth } from "../services/operations/health";
 import type { Routes } from "./api";
 
@@ -41,5 +44,29 @@ export const directoryRoutes: Routes = (api, ctx) => {
       },
     },
     ({ query }) => listCategories(ctx, query.city)
+  );
+
+  api.get(
+    "/districts",
+    {
+      config: { access: "public" },
+      schema: {
+        summary: "A city's districts, with their venue counts and outlines. Honours If-None-Match",
+        querystring: CityQuery,
+        response: { 200: DistrictsAnswer },
+      },
+    },
+    async (request, reply) => {
+      const { json, gzipped, etag } = await districtsOf(ctx, request.query.city);
+      reply.headers({ etag, "cache-control": "no-cache", vary: "accept-encoding" });
+      if (request.headers["if-none-match"]?.includes(etag)) {
+        return reply.status(304 as never).send(undefined as never);
+      }
+      const takesGzip = new Negotiator(request).encoding(["gzip"]);
+      if (takesGzip) reply.header("content-encoding", "gzip");
+      return reply
+        .type("application/json; charset=utf-8")
+        .send((takesGzip ? gzipped : json) as never);
+    }
   );
 };

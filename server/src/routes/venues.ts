@@ -1,6 +1,12 @@
 import { IdParams } from "@pulse/domain/schemas/common";
-import { SearchAnswer, SearchQuery, VenueDetail } from "@pulse/domain/schemas/venues";
-import { describeVenue, searchVenues } from "../services/guide/venues";
+import {
+  ListedQuery,
+  SearchAnswer,
+  SearchQuery,
+  VenueDetail,
+  VenuesAnswer,
+} from "@pulse/domain/schemas/venues";
+import { describeVenue, listedVenues, searchVenues } from "../services/guide/venues";
 import type { Routes } from "./api";
 
 export const venuesRoutes: Routes = (api, ctx) => {
@@ -15,6 +21,19 @@ export const venuesRoutes: Routes = (api, ctx) => {
       },
     },
     ({ query }) => searchVenues(ctx, query)
+  );
+
+  api.get(
+    "/venues/listed",
+    {
+      config: { access: "public" },
+      schema: {
+        summary: "The present copies of those of up to 100 venues that are still listed",
+        querystring: ListedQuery,
+        response: { 200: VenuesAnswer },
+      },
+    },
+    ({ query }) => listedVenues(ctx, query.ids)
   );
 
   api.get(

@@ -30,6 +30,8 @@ export class Catalogue {
   cities: CityRow[] = [];
   /** Retired ones too; see `openCategories`. */
   categories: CategoryRow[] = [];
+  /** Changes after each load, and never returns to an earlier value. */
+  edition = 0;
   private readonly byKey = new Map<number, StoredVenue>();
   private readonly byId = new Map<string, StoredVenue>();
   private readonly boards = new Map<string, Board>();
@@ -122,6 +124,11 @@ export class Catalogue {
     const city_key = this.liveCity(citySlug).key;
     const categories = categorySlug ? [this.category(categorySlug)] : this.openCategories;
     return categories.map(({ key }) => this.boardOf({ city_key, category_key: key }));
+  }
+
+  /** Hidden ones too, in no order. */
+  venuesIn(city: CityRow): StoredVenue[] {
+    return [...this.byKey.values()].filter((venue) => venue.city_key === city.key);
   }
 
   /** A city's venues, hidden ones too, whose name holds the query; those that begin with it first. */

@@ -3,7 +3,7 @@ import type { CitiesAnswer, City } from "@pulse/domain/schemas/cities";
 import type { Context } from "../context";
 import type { CategoryRow, CityRow } from "./catalogue";
 
-function presentCity({ key: _key, ...city }: CityRow): City {
+export function presentCity({ key: _key, ...city }: CityRow): City {
   return city;
 }
 
@@ -14,7 +14,14 @@ export function presentCategory({ key: _key, retired: _retired, ...row }: Catego
 export async function listCities(ctx: Context): Promise<CitiesAnswer> {
   const { catalogue } = await ctx.guide.current();
   return {
-    cities: catalogue.cities.map(presentCity),
+    cities: catalogue.cities.map((city) => ({
+      ...presentCity(city),
+      venue_count: catalogue.categories.reduce(
+        (sum, { key }) =>
+          sum + catalogue.boardOf({ city_key: city.key, category_key: key }).venues.size,
+        0
+      ),
+    })),
     database_id: ctx.databaseId,
     is_sample: ctx.isSample,
   };

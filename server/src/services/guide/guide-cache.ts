@@ -23,6 +23,7 @@ export class GuideCache {
   private catalogue = new Catalogue();
   private guide = new Guide(this.catalogue, NO_SCORES);
   private revision = -1;
+  private editions = 0;
   private loadingScores: Promise<void> | undefined;
 
   constructor(db: Database, log: Log) {
@@ -110,5 +111,6 @@ export class GuideCache {
       await letOthersRun();
     }
     this.revision = revision;
+    catalogue.edition = ++this.editions;
   }
 }

@@ -5,6 +5,7 @@ import type {
   SearchAnswer,
   SearchQuery,
   VenueDetail,
+  VenuesAnswer,
   ViewPulse,
 } from "@pulse/domain/schemas/venues";
 import type { Context } from "../context";
@@ -41,6 +42,14 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
     query
   );
   return { venues: page.map((venue) => guide.present(venue)), next_cursor };
+}
+
+export async function listedVenues(ctx: Context, ids: readonly string[]): Promise<VenuesAnswer> {
+  const guide = await ctx.guide.current();
+  const venues = [...new Set(ids)]
+    .map((id) => guide.catalogue.findVenue(id))
+    .filter((venue) => guide.catalogue.isListed(venue));
+  return { venues: venues.map((venue) => guide.present(venue)) };
 }
 
 export async function describeVenue(
