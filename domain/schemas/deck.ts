@@ -1,15 +1,44 @@
 import { z } from "zod";
+import { MAX_AREA_DISTRICTS } from "../rules/area";
 import { MAX_EXCLUDED_CARDS } from "../rules/limits";
-import { Id, PageSize, Slug } from "./common";
+import { MAX_PASSES_PER_BATCH } from "../rules/passes";
+import { Id, Latitude, Longitude, PageSize, Queued, Slug, Time } from "./common";
 
-export const DeckQuery = z.object({
-  city: Slug,
-  category: Slug.optional(),
-  limit: PageSize,
-  exclude: z
-    .string()
-    .transform((ids) => ids.split(",").filter(Boolean))
-    .pipe(z.array(Id).max(MAX_EXCLUDED_CARDS))
-    .optional(),
-});
+const CommaSeparated = z.string().transform((items) => items.split(",").filter(Boolean));
+
+export const Near = z
+  .string()
+  .regex(/^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/, "must be lat,lng")
+  .transform((pair) => {
+    const [lat, lng] = pair.split(",").map(Number);
+    return { lat: lat!, lng: lng! };
+  })
+  .pipe(z.object({ lat: Latitude, lng: Longitude }));
+
+export const DeckQuery = z
+  .object({
+    city: Slug,
+    category: Slug.optional(),
+    limit: PageSize,
+    /** The cards in hand, in the order that they will be shown. */
+    exclude: CommaSeparated.pipe(z.array(Id).max(MAX_EXCLUDED_CARDS)).optional(),
+    districts: CommaSeparated.pipe(z.array(z.string()).max(MAX_AREA_DISTRICTS)).optional(),
+    near: Near.optional(),
+  })
+  .refine(({ districts, near }) => !districts?.length || !near, {
+    path: ["near"],
+    error: "cannot be given together with districts",
+  });
 export type DeckQuery = z.infer<typeof DeckQuery>;
+
+export const PassRequest = Queued.extend({
+  venue_ids: z.array(Id).min(1).max(MAX_PASSES_PER_BATCH),
+});
+export type PassRequest = z.infer<typeof PassRequest>;
+
+export const MyPass = z.object({ venue_id: Id, city: Slug, category: Slug, acted_at: Time });
+export type MyPass = z.infer<typeof MyPass>;
+
+/** Those still in force, on listed venues. */
+export const MyPassesAnswer = z.object({ passes: z.array(MyPass) });
+export type MyPassesAnswer = z.infer<typeof MyPassesAnswer>;

@@ -1,4 +1,5 @@
 import { ACTION_LIFETIME, ADDRESS_CROWD } from "@pulse/domain/rules/limits";
+import { PASS_LIFETIME } from "@pulse/domain/rules/passes";
 import { calendarDay } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import type { Database } from "../infrastructure/database/database";
@@ -13,6 +14,9 @@ function expiries(now: number): [table: keyof Tables, column: string, before: nu
     ["actions", "created_at", now - ACTION_LIFETIME],
     ["duel_offers", "created_at", now - ACTION_LIFETIME],
     ["deals", "created_at", now - ACTION_LIFETIME],
+    ["recent_cards", "created_at", now - ACTION_LIFETIME],
+    ["passes", "created_at", now - PASS_LIFETIME],
+    ["pass_crowds", "day", calendarDay(now)],
     ["allowances", "day", calendarDay(now - ACTION_LIFETIME)],
     ["address_marks", "created_at", now - ADDRESS_CROWD.window],
     ["rate_hits", "expires_at", now],

@@ -27,7 +27,7 @@ export async function fillSample(
   const towns = catalogue.cities
     .filter((city) => city.status === "live")
     .map((city): Town => {
-      const venues = [...catalogue.named(city, "")];
+      const venues = [...catalogue.venuesIn(city)];
       const qualityOf = (name: string) => (name === "Kordon Meze" ? 3 : dice.spread());
       return { city, venues, quality: new Map(venues.map((v) => [v.id, qualityOf(v.name)])) };
     });

@@ -6,6 +6,7 @@ import { chunked } from "../../infrastructure/collections";
 import { perContext, type Context } from "../context";
 import { perRankedBoard, type Guide } from "../guide/guide";
 import type { Board, StoredVenue } from "../guide/catalogue";
+import { passesInForce } from "./stored-passes";
 import type { Caller } from "../accounts/sessions";
 
 /** A pile is arranged again after new votes on this share of its cards, which bounds the cost per vote. */
@@ -80,7 +81,10 @@ export async function dealCards(
     .where("user_key", "=", caller.key)
     .where("kind", "is not", null)
     .execute();
-  const excluded = new Set<number | undefined>(voted.map((vote) => vote.venue_key));
+  const passed = await passesInForce(ctx.db.read, caller.key, ctx.clock.now())
+    .select("venue_key")
+    .execute();
+  const excluded = new Set<number | undefined>([...voted, ...passed].map((row) => row.venue_key));
   for (const id of query.exclude ?? []) excluded.add(guide.catalogue.findVenue(id)?.key);
 
   const venues = deal(
