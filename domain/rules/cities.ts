@@ -4,6 +4,7 @@ import { foldName } from "./names";
 interface CentredCity {
   slug: string;
   name: string;
+  status: "live" | "soon";
   center_lat: number;
   center_lng: number;
 }
@@ -32,6 +33,18 @@ const kilometresFrom = (city: CentredCity, point: Point): number =>
 const isWithin = (ring: keyof Extent, city: CentredCity, point: Point): boolean =>
   kilometresFrom(city, point) <= (EXTENTS[city.slug] ?? USUAL_EXTENT)[ring];
 
+export const isWithinReach = (city: CentredCity, point: Point): boolean =>
+  isWithin("reach", city, point);
+
+const swap = ({ lat, lng }: Point): Point => ({ lat: lng, lng: lat });
+
+const isInTurkey = ({ lat, lng }: Point): boolean =>
+  lat >= 35.5 && lat <= 42.5 && lng >= 25.5 && lng <= 45;
+
+/** For a new city's centre: it lies abroad as written, and in Turkey the other way round. */
+export const isSwappedCentre = (centre: Point): boolean =>
+  !isInTurkey(centre) && isInTurkey(swap(centre));
+
 /** Looks a city up by slug or name. In "Alaçatı/İzmir" the first city named is meant. */
 export function cityFinder<City extends CentredCity>(
   cities: readonly City[]
@@ -47,25 +60,29 @@ type Located<City> = { city: City } | { problem: string };
 
 const SWAPPED = { problem: "latitude and longitude are swapped" };
 
-/** Checks a point against the city named for it, or finds the only city that it can be in. */
+/**
+ * Checks a point against the city named for it, or finds the only city that it can be in.
+ * A city that is only announced takes no ground from another.
+ */
 export function locate<City extends CentredCity>(
   point: Point,
   named: City | undefined,
   cities: readonly City[]
 ): Located<City> {
-  const swapped = { lat: point.lng, lng: point.lat };
+  const swapped = swap(point);
   const around = cities.filter((city) => isWithin("core", city, point));
-  const [surely] = around;
+  const live = around.filter(({ status }) => status === "live");
 
   if (!named) {
-    if (surely && around.length === 1) return { city: surely };
+    const [surely, rival] = live.length > 0 ? live : around;
+    if (surely && !rival) return { city: surely };
     if (!surely && cities.some((city) => isWithin("core", city, swapped))) return SWAPPED;
     return { problem: "the coordinates do not tell the city; add a city column or --city" };
   }
   if (around.includes(named)) return { city: named };
   if (isWithin("core", named, swapped)) return SWAPPED;
-  if (surely) {
-    return { problem: `the coordinates are outside ${named.name}, in the city of ${surely.name}` };
+  if (live[0]) {
+    return { problem: `the coordinates are outside ${named.name}, in the city of ${live[0].name}` };
   }
   if (isWithin("reach", named, point)) return { city: named };
   if (isWithin("reach", named, swapped)) return SWAPPED;

@@ -12,7 +12,7 @@ export interface NamedPoint extends Point {
 const BANDS_PER_DEGREE = 1000;
 
 interface Entry<T> {
-  place: NamedPoint;
+  point: NamedPoint;
   item: T;
 }
 
@@ -20,11 +20,11 @@ interface Entry<T> {
 export class Namesakes<T> {
   private readonly bands = new Map<string, Entry<T>[]>();
 
-  add(place: NamedPoint, item: T): void {
-    const key = `${foldName(place.name)} ${Math.floor(place.lat * BANDS_PER_DEGREE)}`;
+  add(point: NamedPoint, item: T): void {
+    const key = `${foldName(point.name)} ${Math.floor(point.lat * BANDS_PER_DEGREE)}`;
     const band = this.bands.get(key);
-    if (band) band.push({ place, item });
-    else this.bands.set(key, [{ place, item }]);
+    if (band) band.push({ point, item });
+    else this.bands.set(key, [{ point, item }]);
   }
 
   within(metres: number, of: NamedPoint): { item: T; distance: number }[] {
@@ -32,7 +32,7 @@ export class Namesakes<T> {
     const band = Math.floor(of.lat * BANDS_PER_DEGREE);
     return [band - 1, band, band + 1]
       .flatMap((at) => this.bands.get(`${name} ${at}`) ?? [])
-      .map(({ place, item }) => ({ item, distance: distanceMetres(place, of) }))
+      .map(({ point, item }) => ({ item, distance: distanceMetres(point, of) }))
       .filter(({ distance }) => distance <= metres);
   }
 }

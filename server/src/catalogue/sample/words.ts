@@ -59,4 +59,10 @@ export const SECOND_WORDS: Record<string, readonly string[]> = {
   pide: ["Pide", "Pidecisi", "Pide Salonu"],
   kofte: ["Köftecisi", "Köfte", "Köfte Evi"],
   lokanta: ["Lokantası", "Ev Yemekleri", "Sofrası"],
+  pub: ["Pub", "Birahanesi", "Şarap Evi"],
+  manti: ["Mantı", "Mantı Evi", "Mantıcısı"],
+  bakery: ["Fırını", "Börekçisi", "Simit Evi"],
+  "street-food": ["Kokoreç", "Midyecisi", "Çiğ Köfte"],
+  world: ["Sushi", "Trattoria", "Taco"],
+  restaurant: ["Restoran", "Bistro", "Brasserie"],
 };

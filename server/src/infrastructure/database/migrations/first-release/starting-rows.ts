@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { randomToken } from "../../../secrets";
 import type { Queries } from "../../database";
-import { STARTING_CATEGORIES } from "../../starting-categories";
+import { FIRST_CATEGORIES } from "./categories";
 
 const CITIES = [
   { slug: "istanbul", name: "İstanbul", center_lat: 41.0082, center_lng: 28.9784 },
@@ -31,7 +31,7 @@ export async function addStartingRows(db: Queries): Promise<void> {
   await db
     .insertInto("categories")
     .values(
-      STARTING_CATEGORIES.map((category, sort) => ({
+      FIRST_CATEGORIES.map((category, sort) => ({
         ...category,
         id: randomUUID(),
         words: JSON.stringify(category.words),

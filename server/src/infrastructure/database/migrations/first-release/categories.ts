@@ -1,12 +1,7 @@
-import type { Category } from "@pulse/domain/schemas/categories";
+export const words = (list: string): string[] => list.split(",").map((word) => word.trim());
 
-const words = (list: string): string[] => list.split(",").map((word) => word.trim());
-
-/**
- * What every new database starts with, in display order. From then on they are the reviewers' data.
- * Words are bare stems, because import adds the Turkish endings (köfte finds Köftecisi).
- */
-export const STARTING_CATEGORIES: readonly Omit<Category, "id" | "sort">[] = [
+/** The categories of release 0.1.0, in its order. Later migrations tell a reviewer's edits by them. */
+export const FIRST_CATEGORIES = [
   {
     slug: "burger",
     name_tr: "Burger",
