@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LAST_LIST_POSITION, MAX_LIST_VENUES, MAX_LISTS, TEXT_LENGTHS } from "../rules/limits";
-import { Id, text, Time } from "./common";
+import { Id, Queued, text, Time } from "./common";
 import { Venue } from "./venues";
 
 /** Bounds the work of one request, which is one transaction. More goes in further requests. */
@@ -41,6 +41,15 @@ export const ListsRequest = z.object({
     ),
 });
 
+export const ListEditRequest = Queued.extend({
+  edit: z.discriminatedUnion("type", [
+    z.object({ type: z.literal("rename"), title: WholeList.shape.title }),
+    z.object({ type: z.enum(["add", "remove"]), venue_id: Id }),
+    z.object({ type: z.literal("reorder"), venue_ids: WholeList.shape.venue_ids }),
+  ]),
+});
+export type ListEditRequest = z.infer<typeof ListEditRequest>;
+
 export const UserList = z.object({
   id: Id,
   title: z.string(),
@@ -52,6 +61,9 @@ export const UserList = z.object({
   venues: z.array(Venue),
 });
 export type UserList = z.infer<typeof UserList>;
+
+export const ListAnswer = z.object({ list: UserList });
+export type ListAnswer = z.infer<typeof ListAnswer>;
 
 export const ListsAnswer = z.object({ lists: z.array(UserList) });
 export type ListsAnswer = z.infer<typeof ListsAnswer>;

@@ -1,12 +1,16 @@
 import { Done, IdParams } from "@pulse/domain/schemas/common";
 import {
+  ListAnswer,
+  ListEditRequest,
   ListsAnswer,
   ListsRequest,
   ShareAnswer,
   SharedList,
   TokenParams,
 } from "@pulse/domain/schemas/lists";
-import { listLists, syncLists } from "../services/lists/lists";
+import { applyListEdit } from "../services/lists/list-edits";
+import { syncLists } from "../services/lists/list-sync";
+import { listLists } from "../services/lists/lists";
 import { sharedList, shareList, unshareList } from "../services/lists/sharing";
 import type { Routes } from "./api";
 
@@ -37,6 +41,20 @@ export const listRoutes: Routes = (api, ctx) => {
     ({ caller, body, network }) => syncLists(ctx, caller, body.lists, network)
   );
 
+  api.patch(
+    "/lists/:id",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Make one edit to a list of mine, as it is now",
+        params: IdParams,
+        body: ListEditRequest,
+        response: { 200: ListAnswer },
+      },
+    },
+    ({ caller, params, body, network }) => applyListEdit(ctx, caller, params.id, body, network)
+  );
+
   api.post(
     "/lists/:id/share",
     {
@@ -47,8 +65,7 @@ export const listRoutes: Routes = (api, ctx) => {
         response: { 200: ShareAnswer },
       },
     },
-    ({ caller, params, protocol, host }) =>
-      shareList(ctx, caller, params.id, `${protocol}://${host}`)
+    ({ caller, params, origin }) => shareList(ctx, caller, params.id, origin)
   );
 
   api.delete(

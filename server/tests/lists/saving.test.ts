@@ -2,6 +2,7 @@ import { MAX_LIST_VENUES, SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { MAX_VENUES_PER_SYNC } from "@pulse/domain/schemas/lists";
 import { expect, it } from "vitest";
 import { chunked } from "../../src/infrastructure/collections";
+import { bookmarkListedVenues } from "../../src/infrastructure/database/migrations/saved-lists";
 import { idsOf, startWithVisitor } from "./support";
 
 const savedIds = async (me) => idsOf((await me.get("/saved")).body.venues);
@@ -26,14 +27,33 @@ it("leaves the vote on a venue that already has a bookmark", async () => {
   expect((await me.export()).votes).toMatchObject([{ kind: "like" }]);
 });
 
-it("keeps a venue whose bookmark is removed, and does not save it again on a rename", async () => {
-  const { me, venues, aList, edited, send } = await startWithVisitor();
-  const list = aList({ venue_ids: [venues[0].id] });
-  await send(list);
-  await me.delete(`/saved/${venues[0].id}`);
-  const { body } = await send(edited(list, { title: "Renamed" }));
-  expect(body.lists[0].venue_ids).toEqual([venues[0].id]);
-  expect(await savedIds(me)).toEqual([]);
+it.each([
+  ["is removed", (me, { id }) => me.delete(`/saved/${id}`)],
+  ["is undone", (me, { id }) => me.delete(`/votes/${id}`)],
+])("takes a venue out of every list when its bookmark %s", async (_, unsave) => {
+  const { world, me, venues, aList, send, myLists } = await startWithVisitor();
+  const [gone, kept] = venues;
+  const other = await world.visitor();
+  await other.put("/lists", { lists: [aList({ venue_ids: [gone.id] })] });
+  await me.vote(gone, "save");
+  await send(
+    aList({ venue_ids: [gone.id] }),
+    aList({ position: 1, venue_ids: idsOf([gone, kept]) })
+  );
+  await unsave(me, gone);
+  expect((await myLists()).map((list) => list.venue_ids)).toEqual([[], [kept.id]]);
+  expect(await savedIds(me)).toEqual([kept.id]);
+  expect((await other.get("/lists")).body.lists[0].venue_ids).toEqual([gone.id]);
+});
+
+it("bookmarks a venue whose list arrives after a later vote, and leaves that vote", async () => {
+  const { world, me, venues, aList, send } = await startWithVisitor();
+  const late = aList({ venue_ids: [venues[0].id] });
+  world.clock.advance(1000);
+  await me.vote(venues[0], "skip");
+  await send(late);
+  expect(await savedIds(me)).toEqual(late.venue_ids);
+  expect((await me.export()).votes).toMatchObject([{ kind: "skip" }]);
 });
 
 it("keeps the bookmark of a venue that leaves a list, or whose list is deleted", async () => {
@@ -64,7 +84,8 @@ it("keeps a hidden venue in a list, marked, and casts no vote for it", async () 
     { id: addedOffline.id, status: "hidden" },
     { id: held.id, status: "hidden" },
   ]);
-  expect(await savedIds(me)).toEqual([held.id]);
+  expect(await savedIds(me)).toEqual([addedOffline.id, held.id]);
+  expect((await me.export()).votes).toMatchObject([{ venue_id: held.id }]);
 });
 
 it("takes the largest request, and gives no weight to saves past the day's limit", async () => {
@@ -77,4 +98,17 @@ it("takes the largest request, and gives no weight to saves past the day's limit
   expect(votes.filter(({ weight }) => weight > 0)).toHaveLength(SWIPES_PER_DAY);
   expect(flags).toHaveLength(1);
   expect(profile.points).toBe(2 * SWIPES_PER_DAY);
+});
+
+it("bookmarks what release 0.1.0 left in a list unsaved, without casting a vote", async () => {
+  const { world, me, venues, aList, send } = await startWithVisitor();
+  await send(aList({ venue_ids: idsOf(venues) }));
+  const [first] = await world.rows("votes");
+  await world.db.write(async (tx) => {
+    await tx.deleteFrom("votes").where("venue_key", "!=", first.venue_key).execute();
+    await tx.updateTable("votes").set({ kind: "like", saved_at: null }).execute();
+    await bookmarkListedVenues(tx);
+  });
+  expect((await savedIds(me)).sort()).toEqual(idsOf(venues).sort());
+  expect((await me.export()).votes).toMatchObject([{ kind: "like" }]);
 });

@@ -3,7 +3,7 @@ import { MAX_LIST_VENUES, MAX_LISTS } from "@pulse/domain/rules/limits";
 import { DAY, isoTime } from "@pulse/domain/rules/time";
 import { MAX_VENUES_PER_SYNC } from "@pulse/domain/schemas/lists";
 import { describe, expect, it } from "vitest";
-import { DELETIONS_REMEMBERED } from "../../src/services/lists/lists";
+import { DELETIONS_REMEMBERED } from "../../src/services/lists/list-sync";
 import { idsOf, startWithVisitor } from "./support";
 
 const several = (count, make) => Array.from({ length: count }, make);

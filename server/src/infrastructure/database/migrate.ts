@@ -6,6 +6,7 @@ import { createFirstRelease } from "./migrations/first-release";
 import { widenHolds } from "./migrations/holds";
 import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
+import { bookmarkListedVenues } from "./migrations/saved-lists";
 import { addVenueDetails } from "./migrations/venue-details";
 
 export const MIGRATION_TABLE = "kysely_migration";
@@ -13,12 +14,13 @@ export const MIGRATION_TABLE = "kysely_migration";
 /** In order. A released migration is never edited: a change is a new entry. */
 const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>> = {
   "0001-first-release": createFirstRelease,
-  "0002-venue-details": addVenueDetails,
-  "0003-more-categories": addMoreCategories,
-  "0004-deck": addDeckTables,
-  "0005-holds": widenHolds,
-  "0006-reports": addReports,
-  "0007-accounts": extendAccounts,
+  "0002-saved-lists": bookmarkListedVenues,
+  "0003-venue-details": addVenueDetails,
+  "0004-more-categories": addMoreCategories,
+  "0005-deck": addDeckTables,
+  "0006-holds": widenHolds,
+  "0007-reports": addReports,
+  "0008-accounts": extendAccounts,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {

@@ -35,10 +35,10 @@ export async function shareList(
   ctx: Context,
   caller: Caller,
   listId: string,
-  requestOrigin: string
+  origin: string
 ): Promise<ShareAnswer> {
   const token = await changeToken(ctx, caller, listId, (present) => present ?? randomToken());
-  return { token, url: (ctx.settings.PUBLIC_URL ?? requestOrigin) + SHARED_PAGE_PATH + token };
+  return { token, url: origin + SHARED_PAGE_PATH + token };
 }
 
 export async function unshareList(ctx: Context, caller: Caller, listId: string): Promise<Done> {

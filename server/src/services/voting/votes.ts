@@ -17,6 +17,7 @@ import { openBallots, storeBallots } from "./ballots";
 import { perContext, type Context } from "../context";
 import { teachDeck } from "../deck/deck";
 import type { Guide } from "../guide/guide";
+import { leaveLists } from "../lists/lists";
 import { unauthorized, unknownVenue, type Refusal } from "../refusal";
 import type { Caller } from "../accounts/sessions";
 import { applySwipes, type Swipe } from "./swipes";
@@ -91,6 +92,7 @@ export async function amendBallot(
   const ballot = amend(open.ballot);
   if (ballot !== open.ballot) {
     await storeBallots(tx, [{ ...open, ballot }]);
+    if (open.ballot.saved && !ballot.saved) await leaveLists(tx, user.key, venueKey);
     await addPoints(tx, user, ballot.points - open.ballot.points);
   }
   return { profile: presentProfile(user) };

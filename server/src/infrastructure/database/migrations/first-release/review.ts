@@ -1,10 +1,11 @@
-import { Standing } from "@pulse/domain/rules/weight";
 import { sql, type ColumnDefinitionBuilder } from "kysely";
 import type { Engine, Queries } from "../../database";
 import { addIndex, primary, required, unique, withKey, withVenue } from "../columns";
 
 const forgettable = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.references("profiles.key").onDelete("set null");
+
+const HELD = 1;
 
 export async function createReviewTables(db: Queries, engine: Engine): Promise<void> {
   await db.schema
@@ -35,7 +36,7 @@ export async function createReviewTables(db: Queries, engine: Engine): Promise<v
       .createIndex(`${table}_held`)
       .on(table)
       .column("venue_key")
-      .where(sql.ref("standing"), "=", sql.lit(Standing.held))
+      .where(sql.ref("standing"), "=", sql.lit(HELD))
       .execute();
   }
 }

@@ -1,0 +1,49 @@
+import { MAX_LIST_VENUES } from "@pulse/domain/rules/limits";
+import { editList, editTime, type ListEdit } from "@pulse/domain/rules/lists";
+import type { ListAnswer, ListEditRequest } from "@pulse/domain/schemas/lists";
+import type { Network } from "../../infrastructure/network";
+import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { Refusal } from "../refusal";
+import { actedAt, performOnce } from "../voting/actions";
+import { saveListed, type ListWrite } from "./implied-saves";
+import { replaceItems, unknownList, venuesById, withVenueKeys } from "./list-items";
+import { listLists, listsOf } from "./lists";
+
+async function storeEdit(write: ListWrite, id: string, edit: ListEdit, at: number): Promise<void> {
+  const { tx, catalogue, user, now } = write;
+  const rows = await listsOf(tx, user.key).selectAll().where("id", "=", id).execute();
+  const [copy] = await withVenueKeys(tx, "list_items", rows);
+  if (!copy) throw unknownList();
+  const held = copy.venueKeys.map((key) => catalogue.venueAt(key)!.id);
+  const { title, venue_ids } = editList({ title: copy.title, venue_ids: held }, edit);
+  if (venue_ids.length > MAX_LIST_VENUES) {
+    throw new Refusal(422, "list_full", `A list holds up to ${MAX_LIST_VENUES} venues.`);
+  }
+
+  const updated_at = Math.min(editTime(copy.updated_at, at), now);
+  await tx.updateTable("user_lists").set({ title, updated_at }).where("id", "=", id).execute();
+  const venues = venuesById(catalogue, venue_ids);
+  await replaceItems(tx, "list_items", [{ id, venues }]);
+  await saveListed(write, new Map(venues.map((venue) => [venue, at])));
+}
+
+/** Applies one edit to the present copy, so that it undoes nothing that another device has done. */
+export async function applyListEdit(
+  ctx: Context,
+  caller: Caller,
+  id: string,
+  { edit, action_id, acted_at }: ListEditRequest,
+  network: Network
+): Promise<ListAnswer> {
+  const { catalogue } = await ctx.guide.current();
+  const action = { kind: "list", actionId: action_id } as const;
+  await performOnce(ctx, caller, action, async (tx, user, now) => {
+    const write = { ctx, tx, catalogue, user, network, now };
+    await storeEdit(write, id, edit, actedAt(acted_at, user, now));
+    return {};
+  });
+  const [list] = (await listLists(ctx, caller, id)).lists;
+  if (!list) throw unknownList();
+  return { list };
+}

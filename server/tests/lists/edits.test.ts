@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto";
+import { MAX_LIST_VENUES } from "@pulse/domain/rules/limits";
+import { expect, it } from "vitest";
+import { idsOf, startWithVisitor } from "./support";
+
+async function startWithList(fields = () => ({})) {
+  const started = await startWithVisitor();
+  const list = started.aList(await fields(started));
+  await started.send(list);
+  const edit = (change, more) => started.me.patch(`/lists/${list.id}`, { edit: change, ...more });
+  return { ...started, list, edit };
+}
+
+it("applies each edit to the present copy, whatever its author had seen", async () => {
+  const { me, venues, list, edit } = await startWithList();
+  const [a, b, c] = idsOf(venues);
+  await edit({ type: "rename", title: " Kahvaltı " });
+  for (const venue_id of [a, b, a]) await edit({ type: "add", venue_id });
+  await edit({ type: "add", venue_id: c }, { acted_at: list.updated_at });
+  await edit({ type: "reorder", venue_ids: [c, randomUUID(), a] });
+  const { body } = await edit({ type: "remove", venue_id: a });
+  expect(body.list).toMatchObject({ title: "Kahvaltı", venue_ids: [c, b] });
+  expect((await me.get("/saved")).body.venues).toHaveLength(3);
+});
+
+it("makes a repeated edit once", async () => {
+  const { edit } = await startWithList();
+  const once = { action_id: randomUUID() };
+  await edit({ type: "rename", title: "First" }, once);
+  await edit({ type: "rename", title: "Second" });
+  expect((await edit({ type: "rename", title: "First" }, once)).body.list.title).toBe("Second");
+});
+
+it("beats a whole copy from before it, and loses to one from after", async () => {
+  const { list, edit, edited, send, stamp } = await startWithList();
+  const earlier = edited(list, { title: "Earlier" });
+  await edit({ type: "rename", title: "Edited" }, { acted_at: stamp() });
+  expect((await send(earlier)).body.lists[0].title).toBe("Edited");
+  expect((await send(edited(list, { title: "Later" }))).body.lists[0].title).toBe("Later");
+});
+
+it("brings no deleted list back, and reaches nobody else's", async () => {
+  const { world, list, edit, edited, send, myLists } = await startWithList();
+  const rename = { type: "rename", title: "Mine" };
+  const stranger = await world.visitor();
+  expect((await stranger.patch(`/lists/${list.id}`, { edit: rename })).status).toBe(404);
+  await send(edited(list, { deleted: true }));
+  expect((await edit(rename)).body.reason).toBe("not_found");
+  expect(await myLists()).toEqual([]);
+});
+
+it("refuses a venue that is unknown or one too many, and changes nothing", async () => {
+  const { venues, list, edit, myLists } = await startWithList(async ({ world }) => ({
+    venue_ids: idsOf(await world.addVenues(MAX_LIST_VENUES - 1)),
+  }));
+  const add = async (venue_id) => (await edit({ type: "add", venue_id })).body.reason;
+  expect(await add(randomUUID())).toBe("unknown_venue");
+  expect(await add(venues[0].id)).toBeUndefined();
+  expect(await add(venues[1].id)).toBe("list_full");
+  expect((await myLists())[0].venue_ids).toEqual([...list.venue_ids, venues[0].id]);
+});
+
+it("ends the link on a deletion that loses", async () => {
+  const { world, me, list, edit, edited, send, stamp } = await startWithList();
+  const { token } = (await me.post(`/lists/${list.id}/share`)).body;
+  const deletion = edited(list, { deleted: true });
+  await edit({ type: "rename", title: "Later" }, { acted_at: stamp() });
+  expect((await send(deletion)).body.lists).toMatchObject([{ title: "Later", share_token: null }]);
+  expect((await world.nobody.get(`/shared/${token}`)).status).toBe(404);
+});
