@@ -31,7 +31,9 @@ export function testClock({ running = false } = {}) {
 function checkAnswers(app) {
   app.addHook("onSend", async (request, reply, payload) => {
     const schema = request.routeOptions.schema?.response?.[reply.statusCode];
-    if (schema?.parse && reply.getHeader("content-type")?.includes("json")) {
+    const isPlainJson =
+      reply.getHeader("content-type")?.includes("json") && !reply.hasHeader("content-encoding");
+    if (schema?.parse && isPlainJson) {
       deepStrictEqual(JSON.parse(payload), schema.parse(JSON.parse(payload)));
     }
     return payload;
