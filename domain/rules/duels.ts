@@ -3,7 +3,7 @@ import { DAY } from "./time";
 export const SWIPES_PER_DUEL = 8;
 export const OFFERS_AHEAD = 5;
 export const REMATCH_AFTER = 7 * DAY;
-const OFFERS_PER_VENUE = 3;
+export const OFFERS_PER_VENUE = 3;
 
 export type Pair = readonly [number, number];
 
