@@ -17,8 +17,22 @@ export const REVIEW_LENGTHS = {
 } as const satisfies Record<string, LengthRange>;
 export const MAX_CATEGORY_WORDS = 100;
 
-/** The most venues that one request moves, and the most identities that it names or blocks. */
+/** The most venues or identities that one request or answer names by id. */
 export const MAX_AT_ONCE = 100;
+/** The most venues that one request changes by naming a filter. */
+export const MAX_MATCHING_VENUES = 2000;
+
+const NAMES_TALLIED = 5;
+
+/** The commonest names in a selection, by which a reviewer can tell that it is the one meant. */
+export function tallyNames(venues: readonly { name: string }[]): { name: string; count: number }[] {
+  const counts = new Map<string, number>();
+  for (const { name } of venues) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return [...counts]
+    .sort(([, a], [, b]) => b - a)
+    .slice(0, NAMES_TALLIED)
+    .map(([name, count]) => ({ name, count }));
+}
 
 export const SCREEN_COUNT_DAYS = { usual: 30, max: 366 } as const;
 
@@ -31,6 +45,8 @@ export const REVIEW_ACTIONS = [
   "hide_venue",
   "unhide_venue",
   "move_venues",
+  "hide_venues",
+  "unhide_venues",
   "add_photo",
   "remove_photo",
   "add_category",
@@ -41,12 +57,19 @@ export const REVIEW_ACTIONS = [
   "add_city",
   "edit_city",
   "launch_city",
+  "remove_city",
   "grant_curator",
+  "rename_curator",
   "revoke_curator",
   "uphold_flag",
   "dismiss_flag",
   "block",
   "lift_block",
   "release_holds",
+  "uphold_flags",
+  "dismiss_flags",
+  "check_watched",
+  "dismiss_reports",
+  "take_down_list",
 ] as const;
 export type ReviewAction = (typeof REVIEW_ACTIONS)[number];

@@ -12,6 +12,8 @@ export const CuratorListRequest = z.object({
   intro: text(TEXT_LENGTHS.curatorIntro).default(""),
   venue_ids: venueIds(MAX_CURATOR_LIST_VENUES),
   status: Status,
+  /** The `version` that the edit started from. If the list has changed since, the edit is refused. */
+  base_version: z.string().max(64).optional(),
 });
 export type CuratorListRequest = z.infer<typeof CuratorListRequest>;
 
@@ -22,6 +24,8 @@ export const CuratorList = z.object({
   intro: z.string(),
   status: Status,
   published_at: Time.nullable(),
+  /** Changes whenever anything that the curator wrote does, the status included. */
+  version: z.string(),
   /** Null only on a draft. */
   curator_name: z.string().nullable(),
   venue_count: z.number().int(),

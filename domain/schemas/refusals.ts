@@ -36,6 +36,7 @@ export const Reason = z.enum([
   "rate_limited",
   "report_limit",
   "sign_in_again",
+  "still_published",
   "suggestion_limit",
   "swapped_center",
   "too_far",
@@ -67,5 +68,7 @@ export const Refusal = z.object({
   retry_at: Time.optional(),
   /** With `already_listed`. */
   venue_id: Id.optional(),
+  /** With `changed_meanwhile` and a `field`: the value that it has now. */
+  present: z.unknown().optional(),
 });
 export type Refusal = z.infer<typeof Refusal>;

@@ -3,10 +3,16 @@ import { TEXT_LENGTHS } from "../rules/limits";
 import { VIEWS } from "../rules/pulse";
 import { MAX_AT_ONCE, REVIEW_ACTIONS, SCREEN_COUNT_DAYS } from "../rules/review";
 import { Email } from "./accounts";
-import { Id, text, Time } from "./common";
-import { SearchQuery, Venue } from "./venues";
+import { Id, PageSize, Slug, text, Time } from "./common";
+import { Venue } from "./venues";
 
-export const PageQuery = SearchQuery.pick({ limit: true, cursor: true });
+export const PageQuery = z.object({
+  limit: PageSize,
+  cursor: z
+    .string()
+    .regex(/^\d{1,12}$/, "must be a next_cursor from an earlier answer")
+    .optional(),
+});
 export type PageQuery = z.infer<typeof PageQuery>;
 
 export interface Page<Item> {
@@ -16,9 +22,13 @@ export interface Page<Item> {
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), next_cursor: z.string().nullable() });
 
-export const CuratorGrant = z.object({
+export const CuratorName = z.object({ display_name: text(TEXT_LENGTHS.displayName) });
+export type CuratorName = z.infer<typeof CuratorName>;
+
+export const CuratorGrant = CuratorName.extend({
   email: Email,
-  display_name: text(TEXT_LENGTHS.displayName),
+  /** Refuses an address that is a curator's, which would otherwise be renamed. */
+  only_new: z.boolean().optional(),
 });
 export type CuratorGrant = z.infer<typeof CuratorGrant>;
 
@@ -83,6 +93,23 @@ export const ScreenCounts = z.object({
 });
 export type ScreenCounts = z.infer<typeof ScreenCounts>;
 
+/** A city or category is given by its slug. */
+export const FieldValue = z.union([z.string(), z.number(), z.array(z.string()), z.null()]);
+export type FieldValue = z.infer<typeof FieldValue>;
+
+export const Change = z.object({ field: z.string(), from: FieldValue, to: FieldValue });
+export type Change = z.infer<typeof Change>;
+
+/** Looked up when the log is read, which holds only the id. A list, or what is gone, has no name. */
+export const ActivitySubject = z.object({
+  id: Id,
+  kind: z.enum(["venue", "city", "category", "suggestion", "flag"]).nullable(),
+  /** Turkish for a category, and the reason for a flag. */
+  name: z.string().nullable(),
+  slug: Slug.optional(),
+});
+export type ActivitySubject = z.infer<typeof ActivitySubject>;
+
 export const Activity = z.object({
   id: Id,
   action: z.enum(REVIEW_ACTIONS),
@@ -90,8 +117,12 @@ export const Activity = z.object({
   reviewer_id: Id.nullable(),
   /** The person acted on, if any, for as long as they exist. */
   user_id: Id.nullable(),
-  /** A venue, category or city is given with its present name, which the log does not hold. */
-  subjects: z.array(z.object({ id: Id, name: z.string().nullable() })),
+  /** That person's public name, if they have been a curator. */
+  display_name: z.string().nullable(),
+  /** The first `MAX_AT_ONCE` of `subject_count`. */
+  subjects: z.array(ActivitySubject),
+  subject_count: z.number().int(),
+  changes: z.array(Change),
   created_at: Time,
 });
 export type Activity = z.infer<typeof Activity>;

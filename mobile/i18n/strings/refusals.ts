@@ -4,12 +4,12 @@ import type { Failure } from "@/api/result";
 export const en: Record<Reason | Failure["kind"], string> = {
   action_reused: "That could not be recorded. Try it again.",
   already_curator: "This address is already a curator's.",
-  already_decided: "Another reviewer has already decided this.",
+  already_decided: "This has already been decided.",
   already_linked: "You are signed in with another address. Sign out first.",
   already_listed: "This venue is already in the guide.",
   changed_meanwhile:
     "This was changed elsewhere in the meantime, so nothing was saved. Look at it again.",
-  city_in_use: "A city with listed venues, votes or curator lists can't be removed.",
+  city_in_use: "The last city stays, as does one with venues, suggestions or curator lists.",
   city_not_live: "This city is not open yet.",
   code_expired: "That code no longer works. Ask for a new one.",
   duel_limit: "That was one duel too many for today. There are more tomorrow.",
@@ -34,12 +34,14 @@ export const en: Record<Reason | Failure["kind"], string> = {
   not_found: "That no longer exists.",
   not_your_list: "This list is someone else's.",
   other_database: "$t(refusals.superseded)",
-  outside_city: "These coordinates are outside the city. Check that they are not swapped.",
+  outside_city:
+    "These coordinates are outside the city. Check the city, and that the latitude comes first.",
   rate_limited: "Too many tries. Try again after {{time}}.",
   refused: "That didn't work. Try again in a moment.",
   report_limit: "You have {{reports}} reports waiting. Send more once the team has reviewed some.",
   server_error: "Pulse has a problem on its side. Try again in a moment.",
   sign_in_again: "$t(refusals.unauthorized)",
+  still_published: "This list is published. Unpublish it first.",
   suggestion_limit:
     "You have {{suggestions}} suggestions waiting. Send more once the team has reviewed some.",
   superseded: "The account or the server changed while this was being sent. Try again.",
@@ -65,12 +67,12 @@ export const en: Record<Reason | Failure["kind"], string> = {
 export const tr: typeof en = {
   action_reused: "Kaydedilemedi. Tekrar dene.",
   already_curator: "Bu adres zaten bir küratörün.",
-  already_decided: "Bunu ekipten başka biri sonuçlandırmış.",
+  already_decided: "Bu zaten sonuçlandırılmış.",
   already_linked: "Başka bir adresle giriş yapmışsın. Önce çıkış yap.",
   already_listed: "Bu mekân zaten rehberde var.",
   changed_meanwhile:
     "Bu arada başka bir yerden değiştirildiği için hiçbir şey kaydedilmedi. Yeniden göz at.",
-  city_in_use: "Rehberde mekânı, oyu ya da küratör listesi olan bir şehir kaldırılamaz.",
+  city_in_use: "Son şehir ile mekânı, önerisi ya da küratör listesi olan şehirler kaldırılamaz.",
   city_not_live: "Bu şehir henüz açılmadı.",
   code_expired: "Bu kod artık geçerli değil. Yeni bir kod iste.",
   duel_limit: "Bugünlük düello hakkın doldu. Yarın devam edebilirsin.",
@@ -95,13 +97,14 @@ export const tr: typeof en = {
   not_found: "Bu kayıt artık yok.",
   not_your_list: "Bu liste başkasına ait.",
   other_database: "$t(refusals.superseded)",
-  outside_city: "Bu koordinatlar şehrin dışında. Enlemle boylam yer değiştirmiş olabilir.",
+  outside_city: "Bu koordinatlar şehrin dışında. Şehri ve enlemle boylamın sırasını kontrol et.",
   rate_limited: "Çok fazla deneme yapıldı. Tekrar deneyebileceğin saat: {{time}}",
   refused: "İşlem tamamlanamadı. Birazdan tekrar dene.",
   report_limit:
     "Bekleyen {{reports}} bildirimin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
   server_error: "Pulse'ta bir sorun var. Birazdan tekrar dene.",
   sign_in_again: "$t(refusals.unauthorized)",
+  still_published: "Bu liste yayında. Önce yayından kaldır.",
   suggestion_limit:
     "Bekleyen {{suggestions}} önerin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
   superseded: "İşlem sürerken hesap ya da sunucu değişti. Tekrar dene.",

@@ -1,15 +1,17 @@
 import { PAGE_SIZE } from "@pulse/domain/rules/limits";
-import { CityQuery, IdParams } from "@pulse/domain/schemas/common";
+import { CityQuery, Done, IdParams } from "@pulse/domain/schemas/common";
 import {
   CuratorListAnswer,
   CuratorListRequest,
   CuratorListsAnswer,
 } from "@pulse/domain/schemas/curators";
 import {
+  deleteDraft,
   listOwn,
   listPublished,
   publishedList,
   storeCuratorList,
+  unpublishOwn,
 } from "../services/lists/curator-lists";
 import type { Routes } from "./api";
 
@@ -52,6 +54,28 @@ export const curatorRoutes: Routes = (api, ctx) => {
       },
     },
     ({ caller, params, body }) => storeCuratorList(ctx, caller, params.id, body)
+  );
+
+  api.post(
+    "/curator-lists/:id/unpublish",
+    {
+      config: { access: "curator" },
+      schema: {
+        summary: "Make a list of mine a draft, changing nothing else",
+        params: IdParams,
+        response: { 200: CuratorListAnswer },
+      },
+    },
+    ({ caller, params }) => unpublishOwn(ctx, caller, params.id)
+  );
+
+  api.delete(
+    "/curator-lists/:id",
+    {
+      config: { access: "curator" },
+      schema: { summary: "Delete a draft of mine", params: IdParams, response: { 200: Done } },
+    },
+    ({ caller, params }) => deleteDraft(ctx, caller, params.id)
   );
 
   api.get(

@@ -126,3 +126,34 @@ it("refuses a curator's 101st list, and still takes edits", async () => {
   expect((await write({}, { to: randomUUID() })).body.reason).toBe("list_limit");
   expect((await write({ title: "Edited" })).status).toBe(200);
 });
+
+it("refuses an edit made from an older version, but not a repeat", async () => {
+  const { curator, id, write, own } = await startCurating();
+  const base_version = (await write()).body.list.version;
+  const renamed = await write({ title: "Tea", base_version });
+  expect((await write({ title: "Tea", base_version })).body).toEqual(renamed.body);
+  const stale = (version) => write({ intro: "From the other tab.", base_version: version });
+  expect((await stale(base_version)).body.reason).toBe("changed_meanwhile");
+
+  const draft = (await curator.post(`/curator-lists/${id}/unpublish`)).body.list;
+  expect((await stale(renamed.body.list.version)).status).toBe(409);
+  expect(await own()).toEqual([draft]);
+  expect(draft).toMatchObject({ title: "Tea", intro: "", status: "draft", venue_count: 3 });
+
+  await curator.delete(`/curator-lists/${id}`);
+  expect([(await stale(draft.version)).status, await own()]).toEqual([409, []]);
+});
+
+it("deletes a draft, and only its own curator's", async () => {
+  const { world, curator, id, write, own } = await startCurating();
+  const [path, other] = [`/curator-lists/${id}`, await world.curator()];
+  await write();
+  expect((await curator.delete(path)).body.reason).toBe("still_published");
+  expect((await other.post(`${path}/unpublish`)).status).toBe(404);
+
+  await curator.post(`${path}/unpublish`);
+  await other.delete(path);
+  expect(await own()).toHaveLength(1);
+  for (const _ of ["first", "repeat"]) expect((await curator.delete(path)).status).toBe(200);
+  expect([await own(), await world.rows("curator_items")]).toEqual([[], []]);
+});

@@ -11,8 +11,8 @@ test("a new category is published last, and keeps its slug when renamed", async 
   await reviewer.post("/review/categories", NEW_CATEGORY);
   expect((await published(world)).at(-1)).toMatchObject(NEW_CATEGORY);
 
-  const renamed = { ...NEW_CATEGORY, name_en: "Manti", color: "#112233", words: ["hingel"] };
-  await reviewer.put("/review/categories/manti", { ...renamed, slug: "other" });
+  const renamed = { ...NEW_CATEGORY, name_en: "Soup", color: "#112233", words: ["udon"] };
+  await reviewer.put("/review/categories/ramen", { ...renamed, slug: "other" });
   expect((await published(world)).at(-1)).toMatchObject(renamed);
 });
 
@@ -25,7 +25,7 @@ test.each([
 ])("a category with %j is refused", async (wrong, status) => {
   const { world, reviewer } = await startReview();
   const answer = await reviewer.post("/review/categories", { ...NEW_CATEGORY, ...wrong });
-  expect([answer.status, (await slugs(world)).length]).toEqual([status, 12]);
+  expect([answer.status, (await slugs(world)).length]).toEqual([status, 18]);
 });
 
 test("an order must name every category once", async () => {
@@ -77,7 +77,7 @@ test("the last category stays, and a retired one can be brought back", async () 
   for (const slug of others) await retire(reviewer, slug);
   expect(refusal(await retire(reviewer, last))).toEqual([422, "last_category"]);
   const { categories } = (await reviewer.get("/review/categories")).body;
-  expect(categories.filter(({ retired }) => retired)).toHaveLength(11);
+  expect(categories.filter(({ retired }) => retired)).toHaveLength(17);
 
   await reviewer.post("/review/categories/cafe/restore");
   expect(await slugs(world)).toEqual([last, "cafe"]);

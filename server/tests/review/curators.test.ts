@@ -68,3 +68,16 @@ test("a curator who is made a reviewer keeps their lists as drafts", async () =>
     { status: "draft", published_at: null },
   ]);
 });
+
+test("adding an existing curator is refused, and a late rename does not bring the role back", async () => {
+  const { world, reviewer } = await startReview();
+  const curator = await world.curator({ display_name: "Ege Sofrası" });
+  const grant = { email: curator.email, display_name: "Other", only_new: true };
+  const { body } = await reviewer.put("/review/curators", grant);
+  expect(body).toMatchObject({ reason: "already_curator", field: "email" });
+
+  await reviewer.delete(`/review/curators/${curator.id}`);
+  const rename = await reviewer.patch(`/review/curators/${curator.id}`, { display_name: "Late" });
+  expect(rename.status).toBe(404);
+  expect(await curator.me()).toMatchObject({ role: "user", display_name: "Ege Sofrası" });
+});

@@ -40,7 +40,8 @@ test("a corrected name also matches, and two spellings from one person pay once"
 
   const { venue } = (await approve(reviewer, misspelt, corrected)).body;
   expect(venue).toMatchObject(corrected);
-  expect((await approve(reviewer, later, corrected)).body.venue.id).toBe(venue.id);
+  const onto = await approve(reviewer, later, { ...corrected, district: "Alsancak" });
+  expect(onto.body).toEqual({ venue, was_listed: true });
 
   expect(await statuses(person)).toEqual(["added", "added", "added"]);
   expect((await person.me()).points).toBe(25);
@@ -74,6 +75,23 @@ test("reviewers on two servers who approve at once add one venue", async () => {
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
   expect(await world.rows("venues")).toHaveLength(1);
   for (const person of people) expect((await person.me()).points).toBe(25);
+});
+
+test("a verdict that is sent again, because its answer was lost, succeeds and is logged once", async () => {
+  const { world, reviewer } = await startReview();
+  const person = await world.visitor();
+  const [good, bad] = [await suggest(person, "Kordon Meze"), await suggest(person, "Nowhere")];
+  const reject = ({ id }) => reviewer.post(`/review/suggestions/${id}/reject`);
+
+  const first = await approve(reviewer, good);
+  expect([first.body.was_listed, (await approve(reviewer, good)).body]).toEqual([
+    false,
+    first.body,
+  ]);
+  expect([(await reject(bad)).status, (await reject(bad)).status]).toEqual([200, 200]);
+
+  expect(refusal(await reject(good))).toEqual([409, "already_decided"]);
+  expect([(await person.me()).points, (await world.rows("activity_log")).length]).toEqual([25, 2]);
 });
 
 test("rejecting decides that suggestion alone, for good", async () => {

@@ -6,13 +6,13 @@ import { startWorld } from "../support";
 export const KONAK = { district: "Konak", lat: 38.4189, lng: 27.1287 };
 export const NEW_VENUE = { name: "Kordon Meze", city: "izmir", category: "meyhane", ...KONAK };
 export const NEW_CATEGORY = {
-  slug: "manti",
-  name_tr: "Mantı",
-  name_en: "Dumplings",
-  description_tr: "Yoğurtlu hamur.",
-  description_en: "Small dumplings under yoghurt.",
+  slug: "ramen",
+  name_tr: "Ramen",
+  name_en: "Noodles",
+  description_tr: "Erişte çorbası.",
+  description_en: "Noodles in broth.",
   color: "#336699",
-  words: ["mantı"],
+  words: ["ramen"],
 };
 export const NEW_CITY = { slug: "bursa", name: "Bursa", center_lat: 40.19, center_lng: 29.06 };
 
@@ -24,6 +24,27 @@ export async function startReview(options) {
 export async function suggest(person, name, more = {}) {
   const request = { name, city: "izmir", category: "meyhane", ...more };
   return (await person.post("/suggestions", request)).body.suggestion;
+}
+
+/** Gives the link's token. */
+export async function shareList(owner, title) {
+  const id = randomUUID();
+  const updated_at = new Date().toISOString();
+  await owner.put("/lists", { lists: [{ id, title, position: 0, venue_ids: [], updated_at }] });
+  return (await owner.post(`/lists/${id}/share`)).body.token;
+}
+
+/** Gives the list's id. */
+export async function publishList(world, curator, title = "Coffee") {
+  const id = randomUUID();
+  const venue_ids = [(await world.addVenue()).id];
+  await curator.put(`/curator-lists/${id}`, {
+    city: "izmir",
+    title,
+    venue_ids,
+    status: "published",
+  });
+  return id;
 }
 
 export async function flag(world, person) {

@@ -1,6 +1,11 @@
 import { IdParams } from "@pulse/domain/schemas/common";
-import { CuratorGrant, CuratorPage, PageQuery } from "@pulse/domain/schemas/review";
-import { grantCurator, listCurators, revokeCurator } from "../../services/review/curators";
+import { CuratorGrant, CuratorName, CuratorPage, PageQuery } from "@pulse/domain/schemas/review";
+import {
+  grantCurator,
+  listCurators,
+  renameCurator,
+  revokeCurator,
+} from "../../services/review/curators";
 import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
 
 export const curatorRoutes: ReviewRoutes = (api) => {
@@ -18,6 +23,17 @@ export const curatorRoutes: ReviewRoutes = (api) => {
       response: DONE,
     }),
     ({ desk, body }) => grantCurator(desk, body).then(done)
+  );
+
+  api.patch(
+    "/curators/:id",
+    writing("rename_curator", {
+      summary: "Change a curator's name",
+      params: IdParams,
+      body: CuratorName,
+      response: DONE,
+    }),
+    ({ desk, params, body }) => renameCurator(desk, params.id, body).then(done)
   );
 
   api.delete(

@@ -1,7 +1,7 @@
 import {
-  CategoryFields,
+  CategoryEdit,
   CategoryOrder,
-  CityFields,
+  CityEdit,
   NewCategory,
   NewCity,
   Retirement,
@@ -16,7 +16,7 @@ import {
   restoreCategory,
   retireCategory,
 } from "../../services/review/categories";
-import { addCity, changeCity } from "../../services/review/cities";
+import { addCity, changeCity, removeCity } from "../../services/review/cities";
 import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
 
 export const categoryRoutes: ReviewRoutes = (api) => {
@@ -35,9 +35,9 @@ export const categoryRoutes: ReviewRoutes = (api) => {
   api.put(
     "/categories/:slug",
     writing("edit_category", {
-      summary: "Change all of a category but its slug",
+      summary: "Change the given fields of a category",
       params: SlugParams,
-      body: CategoryFields,
+      body: CategoryEdit,
       response: DONE,
     }),
     ({ desk, params, body }) => editCategory(desk, params.slug, body).then(done)
@@ -50,7 +50,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       body: CategoryOrder,
       response: DONE,
     }),
-    ({ desk, body }) => orderCategories(desk, body.slugs).then(done)
+    ({ desk, body }) => orderCategories(desk, body).then(done)
   );
 
   api.post(
@@ -87,7 +87,7 @@ export const cityRoutes: ReviewRoutes = (api) => {
     writing("edit_city", {
       summary: "Correct a city's name or centre",
       params: SlugParams,
-      body: CityFields,
+      body: CityEdit,
       response: DONE,
     }),
     ({ desk, params, body }) => changeCity(desk, params.slug, body).then(done)
@@ -97,5 +97,15 @@ export const cityRoutes: ReviewRoutes = (api) => {
     "/cities/:slug/launch",
     writing("launch_city", { summary: "Make a city live", params: SlugParams, response: DONE }),
     ({ desk, params }) => changeCity(desk, params.slug, { status: "live" }).then(done)
+  );
+
+  api.delete(
+    "/cities/:slug",
+    writing("remove_city", {
+      summary: "Remove a city that holds nothing",
+      params: SlugParams,
+      response: DONE,
+    }),
+    ({ desk, params }) => removeCity(desk, params.slug).then(done)
   );
 };

@@ -5,11 +5,13 @@ import { curatorRoutes } from "./curators";
 import { categoryRoutes, cityRoutes } from "./directory";
 import { fraudRoutes } from "./fraud";
 import { recordRoutes } from "./records";
+import { reportQueueRoutes } from "./reports";
 import { suggestionRoutes } from "./suggestions";
 import { uploadRoutes, venueRoutes } from "./venues";
 
 const GROUPS = [
   suggestionRoutes,
+  reportQueueRoutes,
   venueRoutes,
   uploadRoutes,
   categoryRoutes,

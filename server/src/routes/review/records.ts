@@ -4,7 +4,8 @@ import {
   ScreenCounts,
   ScreenCountsQuery,
 } from "@pulse/domain/schemas/review";
-import { countScreens, listActivity } from "../../services/review/records";
+import { listActivity } from "../../services/review/activity";
+import { countScreens } from "../../services/review/records";
 import { reading, type ReviewRoutes } from "./route";
 
 export const recordRoutes: ReviewRoutes = (api) => {

@@ -1,9 +1,9 @@
 import { IdParams } from "@pulse/domain/schemas/common";
 import {
   Approval,
+  ApprovalAnswer,
   SuggestionPage,
   SuggestionsQuery,
-  VenueAnswer,
 } from "@pulse/domain/schemas/review-catalogue";
 import {
   approveSuggestion,
@@ -29,7 +29,7 @@ export const suggestionRoutes: ReviewRoutes = (api) => {
       summary: "Add the suggested venue, and reward everyone who suggested it",
       params: IdParams,
       body: Approval,
-      response: { 200: VenueAnswer },
+      response: { 200: ApprovalAnswer },
     }),
     ({ desk, params, body }) => approveSuggestion(desk, params.id, body)
   );

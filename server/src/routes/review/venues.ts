@@ -1,35 +1,50 @@
 import { MAX_PHOTO_BYTES, PHOTO } from "@pulse/domain/rules/review";
-import { IdParams } from "@pulse/domain/schemas/common";
+import { CityQuery, IdParams } from "@pulse/domain/schemas/common";
 import {
+  BatchAnswer,
+  DistrictNames,
   PhotoQuery,
   VenueAnswer,
   VenueEdit,
   VenueFields,
   VenueMove,
   VenuePage,
+  VenueSelection,
   VenuesQuery,
 } from "@pulse/domain/schemas/review-catalogue";
 import { addPhoto, removePhoto } from "../../services/review/photos";
 import {
-  addVenue,
-  editVenue,
-  findVenues,
+  hideVenues,
   moveVenues,
   setVenueStatus,
-} from "../../services/review/venues";
-import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
+  unhideVenues,
+} from "../../services/review/venue-batches";
+import { findVenues, listDistrictNames } from "../../services/review/venue-filter";
+import { addVenue, editVenue } from "../../services/review/venues";
+import { reading, writing, type ReviewRoutes } from "./route";
 
+const MANY_VENUES = { body: VenueSelection, response: { 200: BatchAnswer } };
 const ONE_VENUE = { params: IdParams, response: { 200: VenueAnswer } };
 
 export const venueRoutes: ReviewRoutes = (api) => {
   api.get(
     "/venues",
     reading({
-      summary: "Find a city's venues, hidden ones too",
+      summary: "A city's venues by name, hidden ones too",
       querystring: VenuesQuery,
       response: { 200: VenuePage },
     }),
     ({ desk, query }) => findVenues(desk, query)
+  );
+
+  api.get(
+    "/districts",
+    reading({
+      summary: "The districts that a city's venues name, hidden ones too",
+      querystring: CityQuery,
+      response: { 200: DistrictNames },
+    }),
+    ({ desk, query }) => listDistrictNames(desk, query.city)
   );
 
   api.post(
@@ -65,9 +80,24 @@ export const venueRoutes: ReviewRoutes = (api) => {
     writing("move_venues", {
       summary: "Move venues to another category",
       body: VenueMove,
-      response: DONE,
+      response: { 200: BatchAnswer },
     }),
-    ({ desk, body }) => moveVenues(desk, body).then(done)
+    ({ desk, body }) => moveVenues(desk, body)
+  );
+
+  api.post(
+    "/venues/hide",
+    writing("hide_venues", { summary: "Hide venues", ...MANY_VENUES }),
+    ({ desk, body }) => hideVenues(desk, body)
+  );
+
+  api.post(
+    "/venues/unhide",
+    writing("unhide_venues", {
+      summary: "List venues again, but for those that would double a listed one",
+      ...MANY_VENUES,
+    }),
+    ({ desk, body }) => unhideVenues(desk, body)
   );
 
   api.delete(

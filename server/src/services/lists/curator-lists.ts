@@ -1,5 +1,7 @@
+import { createHash } from "node:crypto";
 import { MAX_LISTS, PAGE_SIZE } from "@pulse/domain/rules/limits";
 import { isoTime } from "@pulse/domain/rules/time";
+import type { Done } from "@pulse/domain/schemas/common";
 import type {
   CuratorList,
   CuratorListAnswer,
@@ -35,8 +37,14 @@ async function read(db: Queries, query: ReturnType<typeof allLists>): Promise<St
   return withVenueKeys(db, "curator_items", await query.execute());
 }
 
-function present(guide: Guide, list: StoredList): CuratorList {
-  const venues = guide.presentAll(list.venueKeys);
+/** Made from the content, so that no way of changing a list can forget to raise it. */
+function versionOf({ city_key, title, intro, status, venueKeys }: StoredList): string {
+  const content = JSON.stringify([city_key, title, intro, status, venueKeys]);
+  return createHash("sha256").update(content).digest("base64url");
+}
+
+function present(guide: Guide, list: StoredList, venueKeys = list.venueKeys): CuratorList {
+  const venues = guide.presentAll(venueKeys);
   return {
     id: list.id,
     city: guide.catalogue.cityAt(list.city_key).slug,
@@ -44,6 +52,7 @@ function present(guide: Guide, list: StoredList): CuratorList {
     intro: list.intro,
     status: list.status,
     published_at: list.published_at === null ? null : isoTime(list.published_at),
+    version: versionOf(list),
     curator_name: list.display_name,
     venue_count: venues.length,
     venues,
@@ -57,7 +66,7 @@ function presentToReaders(guide: Guide, lists: readonly StoredList[]): CuratorLi
       const venue = guide.catalogue.venueAt(key);
       return guide.catalogue.isListed(venue) && venue.city_key === list.city_key;
     });
-    return venueKeys.length > 0 ? present(guide, { ...list, venueKeys }) : [];
+    return venueKeys.length > 0 ? present(guide, list, venueKeys) : [];
   });
 }
 
@@ -101,7 +110,7 @@ export async function storeCuratorList(
   ctx: Context,
   caller: Caller,
   id: string,
-  { city, title, intro, venue_ids, status }: CuratorListRequest
+  { city, title, intro, venue_ids, status, base_version }: CuratorListRequest
 ): Promise<CuratorListAnswer> {
   const guide = await ctx.guide.current();
   const { key: city_key, name: cityName } = guide.catalogue.liveCity(city);
@@ -120,22 +129,69 @@ export async function storeCuratorList(
     if (!before && own.length >= MAX_LISTS) {
       throw new Refusal(422, "list_limit", `A curator can keep up to ${MAX_LISTS} lists.`);
     }
+    // Editing a published list does not lift it back to the top of the tab.
+    const publishedAt = before?.status === "published" ? before.published_at : ctx.clock.now();
+    const published_at = status === "published" ? publishedAt : null;
+    const row = { id, user_key: curator.key, city_key, title, intro, status, published_at };
+    const venueKeys = venues.map(({ key }) => key);
+    const after = { ...row, display_name: curator.display_name, venueKeys };
+    // A repeat, whose first answer was lost, finds its own result.
+    const expected = [base_version, versionOf(after)];
+    if (base_version && !(before && expected.includes(versionOf(before)))) {
+      throw new Refusal(409, "changed_meanwhile", "The list has been changed or deleted since.");
+    }
     const mayStay = (venue: StoredVenue) =>
       listed.includes(venue) || before?.venueKeys.includes(venue.key);
     if (!venues.every(mayStay)) throw unknownVenue();
     if (status === "published") checkPublishable(curator, listed);
 
-    // Editing a published list does not lift it back to the top of the tab.
-    const publishedAt = before?.status === "published" ? before.published_at : ctx.clock.now();
-    const published_at = status === "published" ? publishedAt : null;
-    const row = { id, user_key: curator.key, city_key, title, intro, status, published_at };
     await tx
       .insertInto("curator_lists")
       .values(row)
       .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
       .execute();
     await replaceItems(tx, "curator_items", [{ id, venues }]);
-    const venueKeys = venues.map(({ key }) => key);
-    return { list: present(guide, { ...row, display_name: curator.display_name, venueKeys }) };
+    return { list: present(guide, after) };
+  });
+}
+
+/** For a list whose curator is locked. */
+export async function unpublish(tx: Queries, id: string): Promise<void> {
+  await tx
+    .updateTable("curator_lists")
+    .set({ status: "draft", published_at: null })
+    .where("id", "=", id)
+    .execute();
+}
+
+async function lockOwnList(tx: Queries, caller: Caller, id: string) {
+  await lockUser(tx, caller.key);
+  return (await ownLists(tx, caller.key)).find((list) => list.id === id);
+}
+
+/** Takes the list down as it is stored, whatever its editor holds. */
+export async function unpublishOwn(
+  ctx: Context,
+  caller: Caller,
+  id: string
+): Promise<CuratorListAnswer> {
+  const guide = await ctx.guide.current();
+  return ctx.db.write(async (tx) => {
+    const list = await lockOwnList(tx, caller, id);
+    if (!list) throw unknownList();
+    await unpublish(tx, id);
+    return { list: present(guide, { ...list, status: "draft", published_at: null }) };
+  });
+}
+
+/** One that is gone already counts as deleted. */
+export function deleteDraft(ctx: Context, caller: Caller, id: string): Promise<Done> {
+  return ctx.db.write(async (tx) => {
+    const list = await lockOwnList(tx, caller, id);
+    if (list?.status === "published") {
+      throw new Refusal(409, "still_published", "Unpublish the list before deleting it.");
+    }
+    if (list) await tx.deleteFrom("curator_lists").where("id", "=", id).execute();
+    return { ok: true };
   });
 }

@@ -14,13 +14,18 @@ export interface CatalogueWrite {
 
 export function writeCatalogue<T extends Touched>(
   desk: Desk,
-  work: (turn: CatalogueWrite) => Promise<T>
+  work: (write: CatalogueWrite) => Promise<T>
 ): Promise<T> {
   return desk.write(async (tx, now) => {
     const revision = await nextRevision(tx);
     const directory = new Catalogue();
     directory.cities = await tx.selectFrom("cities").selectAll().execute();
-    directory.categories = await tx.selectFrom("categories").selectAll().execute();
+    directory.categories = await tx
+      .selectFrom("categories")
+      .selectAll()
+      .orderBy("sort")
+      .orderBy("key")
+      .execute();
     return work({ tx, now, revision, directory });
   });
 }

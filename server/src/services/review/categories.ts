@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { foldName } from "@pulse/domain/rules/names";
 import type {
-  CategoryFields,
+  CategoryEdit,
+  CategoryOrder,
   NewCategory,
   ReviewedCategories,
 } from "@pulse/domain/schemas/review-catalogue";
@@ -12,7 +13,8 @@ import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
-import { recategorise } from "./venue-rows";
+import { changesOf } from "./edits";
+import { reviseVenues } from "./venue-rows";
 
 export async function listAllCategories(desk: Desk): Promise<ReviewedCategories> {
   const { catalogue } = await desk.guide.current();
@@ -34,15 +36,17 @@ function findCategory({ directory }: CatalogueWrite, slug: string): CategoryRow 
   return directory.categories.find((one) => one.slug === slug) ?? directory.category(slug);
 }
 
-const namesOf = (category: Pick<CategoryRow, "slug" | "name_tr" | "name_en">): string[] =>
-  [category.slug, category.name_tr, category.name_en].map(foldName);
+const NAME_FIELDS = ["slug", "name_tr", "name_en"] as const;
+type Names = Pick<CategoryRow, (typeof NAME_FIELDS)[number]>;
 
 /** An import names a category by any of these, so each must lead to one alone. */
-function checkNamesAreFree(others: readonly CategoryRow[], category: NewCategory): void {
-  const names = namesOf(category);
-  const holder = others.find((other) => namesOf(other).some((name) => names.includes(name)));
-  if (holder) {
-    throw new Refusal(409, "name_taken", `The category "${holder.slug}" has that name or slug.`);
+function checkNamesAreFree(others: readonly Names[], category: Names): void {
+  for (const field of NAME_FIELDS) {
+    const name = foldName(category[field]);
+    const holder = others.find((other) => NAME_FIELDS.some((its) => foldName(other[its]) === name));
+    if (!holder) continue;
+    const message = `The category "${holder.slug}" has that name or slug.`;
+    throw new Refusal(409, "name_taken", message, { field });
   }
 }
 
@@ -73,25 +77,37 @@ export async function addCategory(desk: Desk, category: NewCategory): Promise<vo
 export async function editCategory(
   desk: Desk,
   slug: string,
-  fields: CategoryFields
+  { base, ...edit }: CategoryEdit
 ): Promise<void> {
-  await writeCatalogue(desk, (write) => {
+  await writeCatalogue(desk, async (write) => {
     const category = findCategory(write, slug);
+    const present = presentCategory(category);
+    const changes = changesOf(present, edit, base);
+    if (changes.length === 0) return { isRepeat: true };
     const others = write.directory.categories.filter((other) => other !== category);
-    checkNamesAreFree(others, { ...fields, slug });
-    return update(write, category, { ...fields, words: JSON.stringify(fields.words) });
+    checkNamesAreFree(others, { ...present, ...edit });
+    const words = JSON.stringify(edit.words ?? present.words);
+    return { ...(await update(write, category, { ...edit, words })), changes };
   });
 }
 
-export async function orderCategories(desk: Desk, slugs: readonly string[]): Promise<void> {
+export async function orderCategories(desk: Desk, { slugs, base }: CategoryOrder): Promise<void> {
   await writeCatalogue(desk, async (write) => {
     const open = write.directory.openCategories;
     if (slugs.length !== open.length || !open.every(({ slug }) => slugs.includes(slug))) {
       throw new Refusal(409, "incomplete_order", "Name each category that is in use exactly once.");
     }
-    const moved = open.filter(({ slug, sort }) => slugs.indexOf(slug) !== sort);
-    for (const one of moved) await update(write, one, { sort: slugs.indexOf(one.slug) });
-    return { ids: moved.map(({ id }) => id) };
+    const order = open.map(({ slug }) => slug);
+    if (changesOf({ slugs: order }, { slugs }, base && { slugs: base }).length === 0) {
+      return { isRepeat: true };
+    }
+    for (const one of open) await update(write, one, { sort: slugs.indexOf(one.slug) });
+    const moved = slugs.filter((slug, at) => slug !== order[at]);
+    const changes = changesOf(
+      { order: order.filter((slug) => moved.includes(slug)) },
+      { order: moved }
+    );
+    return { ids: moved.map((slug) => write.directory.category(slug).id), changes };
   });
 }
 
@@ -115,12 +131,17 @@ export async function retireCategory(desk: Desk, slug: string, moveTo?: string):
     if (heir === category || (!heir && (await isInUse(write, category)))) {
       const message =
         "Name another category in move_to, for the venues and suggestions of this one.";
-      throw new Refusal(422, "needs_destination", message);
+      throw new Refusal(422, "needs_destination", message, { field: "move_to" });
     }
     await update(write, category, { retired: 1 });
     if (!heir) return { ids: [category.id] };
 
-    await recategorise(write, ["category_key", [category.key]], heir.key);
+    const venues = await write.tx
+      .selectFrom("venues")
+      .select(["key", "edited", "category_key"])
+      .where("category_key", "=", category.key)
+      .execute();
+    await reviseVenues(write, venues, { category_key: heir.key });
     await write.tx
       .updateTable("suggestions")
       .set({ category_key: heir.key })
@@ -128,7 +149,7 @@ export async function retireCategory(desk: Desk, slug: string, moveTo?: string):
       .where("status", "=", "pending")
       .execute();
     await askForRecompute(write.tx);
-    return { ids: [category.id, heir.id] };
+    return { ids: [category.id], changes: changesOf({}, { move_to: heir.slug }) };
   });
 }
 

@@ -1,7 +1,15 @@
-import type { Curator, CuratorGrant, Page, PageQuery } from "@pulse/domain/schemas/review";
+import type {
+  Curator,
+  CuratorGrant,
+  CuratorName,
+  Page,
+  PageQuery,
+} from "@pulse/domain/schemas/review";
+import type { Queries } from "../../infrastructure/database/database";
 import { findOrCreateAccount } from "../accounts/accounts";
 import { Refusal } from "../refusal";
 import { setRole } from "../accounts/roles";
+import type { User } from "../accounts/users";
 import type { Desk } from "./desk";
 import { lockIdentities } from "./identities";
 import { readPage } from "./paging";
@@ -27,28 +35,44 @@ export function listCurators(desk: Desk, query: PageQuery): Promise<Page<Curator
   );
 }
 
-/** Makes the account if the address has none. For a curator, it changes the display name. */
+async function nameCurator(tx: Queries, { key }: User, { display_name }: CuratorName) {
+  await tx
+    .updateTable("profiles")
+    .set({ role: "curator", display_name })
+    .where("key", "=", key)
+    .execute();
+  return { userKeys: [key] };
+}
+
+async function lockCurator(tx: Queries, userId: string): Promise<User> {
+  const [user] = await lockIdentities(tx, [userId]);
+  if (user?.role !== "curator") throw new Refusal(404, "not_found", "There is no such curator.");
+  return user;
+}
+
+/** Makes the account if the address has none. */
 export async function grantCurator(desk: Desk, grant: CuratorGrant): Promise<void> {
   await desk.write(async (tx, now) => {
     const user = await findOrCreateAccount(tx, grant.email, now);
     if (user.role === "reviewer") {
       const message = "This address is a reviewer's, and an account has one role. Use another.";
-      throw new Refusal(409, "is_reviewer", message);
+      throw new Refusal(409, "is_reviewer", message, { field: "email" });
     }
-    await tx
-      .updateTable("profiles")
-      .set({ role: "curator", display_name: grant.display_name })
-      .where("key", "=", user.key)
-      .execute();
-    return { userKeys: [user.key] };
+    if (user.role === "curator" && grant.only_new) {
+      throw new Refusal(409, "already_curator", "This address is a curator's.", { field: "email" });
+    }
+    return nameCurator(tx, user, grant);
   });
+}
+
+export async function renameCurator(desk: Desk, userId: string, name: CuratorName): Promise<void> {
+  await desk.write(async (tx) => nameCurator(tx, await lockCurator(tx, userId), name));
 }
 
 /** Their lists stay as drafts, to be published again if the role returns. */
 export async function revokeCurator(desk: Desk, userId: string): Promise<void> {
   await desk.write(async (tx) => {
-    const [user] = await lockIdentities(tx, [userId]);
-    if (user?.role !== "curator") throw new Refusal(404, "not_found", "There is no such curator.");
+    const user = await lockCurator(tx, userId);
     await setRole(tx, user, "user");
     return { userKeys: [user.key] };
   });

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { ReviewAction } from "@pulse/domain/rules/review";
+import type { Change } from "@pulse/domain/schemas/review";
 import type { Queries } from "../../infrastructure/database/database";
+import { lockUser } from "../accounts/users";
 import type { Context } from "../context";
+import { forbidden } from "../refusal";
 
 /** What a write changed, for the log. */
 export interface Touched {
@@ -9,6 +12,10 @@ export interface Touched {
   ids?: string[];
   /** Of people. Each gets an entry of their own, so that deleting one leaves no trace of them. */
   userKeys?: number[];
+  /** Values of the catalogue only, and never anything about a person: the log is kept for good. */
+  changes?: Change[];
+  /** It had been done already, so there is nothing to log. */
+  isRepeat?: boolean;
 }
 
 /** All that a reviewer's request is given. It has no way to write but the one that logs. */
@@ -26,14 +33,19 @@ export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewActio
     write: (work) =>
       ctx.db.write(async (tx) => {
         if (!action) throw new Error("A reviewer's route that writes must name its action.");
+        // The account or its role may have gone since the token was checked.
+        const reviewer = await lockUser(tx, reviewerKey);
+        if (reviewer.role !== "reviewer") throw forbidden("reviewer");
         const now = ctx.clock.now();
         const touched = await work(tx, now);
+        if (touched.isRepeat) return touched;
         const entries = (touched.userKeys ?? [null]).map((user_key) => ({
           id: randomUUID(),
           action,
           reviewer_key: reviewerKey,
           user_key,
           subject_ids: JSON.stringify(touched.ids ?? []),
+          changes: JSON.stringify(touched.changes ?? []),
           created_at: now,
         }));
         await tx.insertInto("activity_log").values(entries).execute();

@@ -7,7 +7,7 @@ import { PHOTO_PATH } from "../guide/photos";
 import { Refusal } from "../refusal";
 import { writeCatalogue } from "./catalogue-write";
 import type { Desk } from "./desk";
-import { answerWithVenue, readVenue, reviseVenue } from "./venue-rows";
+import { answerWithVenue, readVenue, reviseVenues } from "./venue-rows";
 
 const PROBLEMS = {
   not_an_image: "The file is not a whole JPEG, PNG or WebP picture.",
@@ -29,7 +29,7 @@ export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promi
       .insertInto("photos")
       .values({ id, venue_key: venue.key, webp: prepared.webp, created_at: write.now })
       .execute();
-    await reviseVenue(write, venue, { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
+    await reviseVenues(write, [venue], { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
     return { ids: [venueId] };
   });
   return answerWithVenue(desk, venueId);
@@ -49,7 +49,7 @@ export async function removePhoto(desk: Desk, venueId: string, url: string): Pro
         .execute();
     }
     const kept = urls.filter((other) => other !== url);
-    await reviseVenue(write, venue, { photo_urls: JSON.stringify(kept) });
+    await reviseVenues(write, [venue], { photo_urls: JSON.stringify(kept) });
     return { ids: [venueId] };
   });
   return answerWithVenue(desk, venueId);

@@ -4,9 +4,9 @@ import { isoTime } from "@pulse/domain/rules/time";
 import type { Page } from "@pulse/domain/schemas/review";
 import type {
   Approval,
+  ApprovalAnswer,
   ReviewedSuggestion,
   SuggestionsQuery,
-  VenueAnswer,
 } from "@pulse/domain/schemas/review-catalogue";
 import { awardBadges } from "../voting/badges";
 import type { VenueRow } from "../guide/catalogue";
@@ -14,14 +14,17 @@ import { Refusal } from "../refusal";
 import { addPoints, lockUsers } from "../accounts/users";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
+import { changesOf } from "./edits";
 import { readPage } from "./paging";
 import {
   alreadyListed,
   answerWithVenue,
   checkPosition,
   contentOf,
+  fieldsOf,
   findTwins,
   insertVenue,
+  readVenue,
 } from "./venue-rows";
 
 /** Pending ones oldest first, as a queue; decided ones newest first. */
@@ -54,23 +57,23 @@ export async function listSuggestions(
   return { ...page, items };
 }
 
-async function readPending({ tx }: CatalogueWrite, id: string) {
+async function readSuggestion({ tx }: CatalogueWrite, id: string) {
   const row = await tx
     .selectFrom("suggestions")
     .selectAll()
     .where("id", "=", id)
     .executeTakeFirst();
   if (!row) throw new Refusal(404, "not_found", "There is no such suggestion.");
-  if (row.status !== "pending") {
-    throw new Refusal(409, "already_decided", `This suggestion was already ${row.status}.`);
-  }
   return row;
 }
+
+const alreadyDecided = (status: string): Refusal =>
+  new Refusal(409, "already_decided", `This suggestion was already ${status}.`);
 
 /** Marks the city's pending suggestions of these names as added, and pays each person once. */
 export async function acceptSuggestions(
   { tx, now }: CatalogueWrite,
-  venue: VenueRow,
+  venue: Pick<VenueRow, "key" | "city_key">,
   names: readonly string[]
 ): Promise<string[]> {
   const folded = names.map(foldName);
@@ -105,30 +108,43 @@ export async function acceptSuggestions(
   return ids;
 }
 
-/** If the venue has been listed on that spot since it was suggested, that one is credited. */
+/**
+ * If the venue has been listed on that spot since it was suggested, that one is credited. So a
+ * repeat of an approval, whose answer was lost, finds its own venue and succeeds.
+ */
 export async function approveSuggestion(
   desk: Desk,
   id: string,
   approval: Approval
-): Promise<VenueAnswer> {
-  const { ids } = await writeCatalogue(desk, async (write) => {
-    const { name, city_key, category_key } = await readPending(write, id);
+): Promise<ApprovalAnswer> {
+  const { ids, was_listed } = await writeCatalogue(desk, async (write) => {
+    const { name, city_key, category_key, status, venue_key } = await readSuggestion(write, id);
     const city = write.directory.cityAt(city_key).slug;
     const category = write.directory.categoryAt(category_key).slug;
-    const content = contentOf(write, { name, city, category, ...approval });
-    checkPosition(write, content);
+    const fields = { name, city, category, ...approval };
+    const content = contentOf(write, fields);
     const twins = await findTwins(write, content);
+    if (status !== "pending") {
+      const added = twins.find(({ key }) => key === venue_key);
+      if (!added) throw alreadyDecided(status);
+      const dropped = changesOf(fieldsOf(write, await readVenue(write, added.id)), fields);
+      return { ids: [added.id], was_listed: dropped.length > 0, isRepeat: true };
+    }
+    checkPosition(write, content);
     const listed = twins.find((twin) => twin.status === "active" && twin.city_key === city_key);
     if (!listed && twins[0]) throw alreadyListed(twins[0]);
     const venue = listed ?? (await insertVenue(write, content));
-    return { ids: [venue.id, ...(await acceptSuggestions(write, venue, [name, venue.name]))] };
+    const accepted = await acceptSuggestions(write, venue, [name, venue.name]);
+    return { ids: [venue.id, ...accepted], was_listed: Boolean(listed) };
   });
-  return answerWithVenue(desk, ids[0]!);
+  return { ...(await answerWithVenue(desk, ids[0]!)), was_listed };
 }
 
 export async function rejectSuggestion(desk: Desk, id: string): Promise<void> {
   await writeCatalogue(desk, async (write) => {
-    await readPending(write, id);
+    const { status } = await readSuggestion(write, id);
+    if (status === "rejected") return { isRepeat: true };
+    if (status === "added") throw alreadyDecided(status);
     await write.tx
       .updateTable("suggestions")
       .set({ status: "rejected" })

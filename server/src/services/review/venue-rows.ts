@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { locate } from "@pulse/domain/rules/cities";
+import type { Point } from "@pulse/domain/rules/geo";
 import { Namesakes, SAME_SPOT_M } from "@pulse/domain/rules/namesakes";
+import type { DETAIL_LENGTHS } from "@pulse/domain/rules/venue-details";
 import type { VenueAnswer, VenueFields } from "@pulse/domain/schemas/review-catalogue";
+import { groupBy, inChunks } from "../../infrastructure/collections";
 import type { VenueRow } from "../guide/catalogue";
 import { Refusal, unknownVenue } from "../refusal";
 import type { CatalogueWrite } from "./catalogue-write";
@@ -10,10 +13,12 @@ import type { Desk } from "./desk";
 export type Content = Pick<
   VenueRow,
   "name" | "city_key" | "category_key" | "district" | "lat" | "lng"
->;
+> &
+  Partial<Pick<VenueRow, keyof typeof DETAIL_LENGTHS | "tags">>;
 
 /** A hundred metres or so: all that the database needs to return when looking for a twin. */
 const NEARBY_DEGREES = 0.001;
+const KEYS_PER_STATEMENT = 2000;
 
 export async function readVenue({ tx }: CatalogueWrite, id: string): Promise<VenueRow> {
   const venue = await tx.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirst();
@@ -21,39 +26,67 @@ export async function readVenue({ tx }: CatalogueWrite, id: string): Promise<Ven
   return venue;
 }
 
+/** What a reviewer can edit, as the API gives it. */
+export function fieldsOf({ directory }: CatalogueWrite, venue: VenueRow): Required<VenueFields> {
+  const { name, district, lat, lng, address, neighbourhood, branch, opening_hours, website } =
+    venue;
+  const city = directory.cityAt(venue.city_key).slug;
+  const category = directory.categoryAt(venue.category_key).slug;
+  const details = { address, neighbourhood, branch, opening_hours, website };
+  return { name, city, category, district, lat, lng, ...details, tags: JSON.parse(venue.tags) };
+}
+
 export function contentOf(
   { directory }: CatalogueWrite,
-  { city, category, ...rest }: VenueFields
+  { city, category, tags, ...rest }: VenueFields
 ): Content {
   return {
     ...rest,
+    ...(tags && { tags: JSON.stringify(tags) }),
     city_key: directory.city(city).key,
     category_key: directory.category(category).key,
   };
 }
 
-export function checkPosition({ directory }: CatalogueWrite, venue: Content): void {
-  const located = locate(venue, directory.cityAt(venue.city_key), directory.cities);
+/** A venue that was in its city `before` another city was drawn around it may stay there. */
+export function checkPosition(
+  { directory }: CatalogueWrite,
+  venue: Content,
+  before?: Content
+): void {
+  const city = directory.cityAt(venue.city_key);
+  const isEnclosed =
+    before?.city_key === city.key && "problem" in locate(before, city, directory.cities);
+  const located = locate(venue, city, isEnclosed ? [city] : directory.cities);
   if ("problem" in located) {
-    throw new Refusal(422, "outside_city", `Check the position: ${located.problem}.`);
+    const message = `Check the position: ${located.problem}.`;
+    throw new Refusal(422, "outside_city", message, { field: "lat" });
   }
 }
 
-/** Venues of the same name on the same spot, hidden ones too. */
-export async function findTwins({ tx }: CatalogueWrite, venue: Content): Promise<VenueRow[]> {
-  const rows = await tx
+/** At least all that lie on the spot of one of these, hidden ones too. */
+export function venuesAround({ tx }: CatalogueWrite, points: readonly Point[]) {
+  const lats = points.map(({ lat }) => lat);
+  return tx
     .selectFrom("venues")
-    .selectAll()
-    .where((eb) => eb.between("lat", venue.lat - NEARBY_DEGREES, venue.lat + NEARBY_DEGREES))
+    .select(["key", "id", "name", "city_key", "lat", "lng", "status"])
+    .where("lat", ">=", Math.min(...lats) - NEARBY_DEGREES)
+    .where("lat", "<=", Math.max(...lats) + NEARBY_DEGREES)
     .execute();
-  const namesakes = new Namesakes<VenueRow>();
+}
+
+/** Venues of the same name on the same spot, hidden ones too. */
+export async function findTwins(write: CatalogueWrite, venue: Content) {
+  const rows = await venuesAround(write, [venue]);
+  const namesakes = new Namesakes<(typeof rows)[number]>();
   for (const row of rows) namesakes.add(row, row);
   return namesakes.within(SAME_SPOT_M, venue).map(({ item }) => item);
 }
 
-export const alreadyListed = (twin: VenueRow): Refusal =>
+export const alreadyListed = (twin: Pick<VenueRow, "id" | "name" | "status">): Refusal =>
   new Refusal(409, "already_listed", `${twin.name} is already on this spot (${twin.status}).`, {
     venue_id: twin.id,
+    field: "name",
   });
 
 export function insertVenue(
@@ -67,42 +100,28 @@ export function insertVenue(
     .executeTakeFirstOrThrow();
 }
 
-const withEdited = (edited: string, columns: readonly string[]): string =>
-  JSON.stringify([...new Set([...JSON.parse(edited), ...columns])]);
+type Revision = Partial<Content & Pick<VenueRow, "photo_urls" | "status">>;
 
 /** Notes which columns differ, so that imports leave those alone and still update the rest. */
-export async function reviseVenue(
+export async function reviseVenues(
   { tx, revision }: CatalogueWrite,
-  venue: VenueRow,
-  changes: Partial<Content & Pick<VenueRow, "photo_urls" | "status">>
+  venues: readonly (Pick<VenueRow, "key" | "edited"> & Revision)[],
+  changes: Revision
 ): Promise<void> {
-  const changed = Object.entries(changes)
-    .filter(([column, value]) => value !== venue[column as keyof VenueRow])
-    .map(([column]) => column);
-  await tx
-    .updateTable("venues")
-    .set({ ...changes, revision, edited: withEdited(venue.edited, changed) })
-    .where("key", "=", venue.key)
-    .execute();
-}
-
-/** Moves the venues that have one of `values` in `column`. Their votes stay with them. */
-export async function recategorise(
-  { tx, revision }: CatalogueWrite,
-  [column, values]: ["id", string[]] | ["category_key", number[]],
-  category_key: number
-): Promise<void> {
-  const moving = tx
-    .selectFrom("venues")
-    .where(column, "in", values)
-    .where("category_key", "!=", category_key);
-  // One statement for each way of having been edited: a handful, however many venues move.
-  for (const { edited } of await moving.select("edited").distinct().execute()) {
-    await tx
-      .updateTable("venues")
-      .set({ category_key, revision, edited: withEdited(edited, ["category_key"]) })
-      .where("key", "in", moving.select("key").where("edited", "=", edited))
-      .execute();
+  const columns = Object.keys(changes) as (keyof Revision)[];
+  const byEdited = groupBy(venues, (venue) => {
+    const changed = columns.filter((column) => changes[column] !== venue[column]);
+    return JSON.stringify([...new Set([...JSON.parse(venue.edited), ...changed])]);
+  });
+  for (const [edited, alike] of byEdited) {
+    const keys = alike.map(({ key }) => key);
+    for (const some of inChunks(keys, KEYS_PER_STATEMENT)) {
+      await tx
+        .updateTable("venues")
+        .set({ ...changes, revision, edited })
+        .where("key", "in", some)
+        .execute();
+    }
   }
 }
 

@@ -1,44 +1,32 @@
-import type { Page } from "@pulse/domain/schemas/review";
-import type {
-  VenueAnswer,
-  VenueEdit,
-  VenueFields,
-  VenueMove,
-  VenuesQuery,
-} from "@pulse/domain/schemas/review-catalogue";
-import type { Venue } from "@pulse/domain/schemas/venues";
+import type { ReportReason } from "@pulse/domain/rules/reports";
+import type { VenueAnswer, VenueEdit, VenueFields } from "@pulse/domain/schemas/review-catalogue";
 import { askForRecompute } from "../ranking/recompute";
-import { unknownVenue } from "../refusal";
-import { pageOfVenues } from "../guide/venues";
 import { writeCatalogue } from "./catalogue-write";
 import type { Desk } from "./desk";
+import { changesOf } from "./edits";
+import { resolveReports } from "./reports";
 import { acceptSuggestions } from "./suggestions";
 import {
   alreadyListed,
   answerWithVenue,
   checkPosition,
   contentOf,
+  fieldsOf,
   findTwins,
   insertVenue,
   readVenue,
-  recategorise,
-  reviseVenue,
+  reviseVenues,
 } from "./venue-rows";
 
-/** Unlike the public search, this finds hidden venues and those of a city that is not live yet. */
-export async function findVenues(desk: Desk, query: VenuesQuery): Promise<Page<Venue>> {
-  const guide = await desk.guide.current();
-  const category = query.category && guide.catalogue.category(query.category);
-  const { page, next_cursor } = pageOfVenues(
-    guide.catalogue,
-    guide.catalogue.city(query.city),
-    (venue) =>
-      (!query.status || venue.status === query.status) &&
-      (!category || venue.category_key === category.key),
-    query
-  );
-  return { items: page.map((venue) => guide.present(venue)), next_cursor };
-}
+/** The reports that a change of each field answers. */
+const ANSWERS: Record<string, ReportReason> = {
+  category: "wrong_category",
+  city: "wrong_place",
+  district: "wrong_place",
+  address: "wrong_place",
+  lat: "wrong_place",
+  lng: "wrong_place",
+};
 
 export async function addVenue(desk: Desk, fields: VenueFields): Promise<VenueAnswer> {
   const { ids } = await writeCatalogue(desk, async (write) => {
@@ -52,45 +40,35 @@ export async function addVenue(desk: Desk, fields: VenueFields): Promise<VenueAn
   return answerWithVenue(desk, ids[0]!);
 }
 
-export async function editVenue(desk: Desk, id: string, edit: VenueEdit): Promise<VenueAnswer> {
-  await writeCatalogue(desk, async (write) => {
-    const venue = await readVenue(write, id);
-    const { name, district, lat, lng } = venue;
-    const city = write.directory.cityAt(venue.city_key).slug;
-    const category = write.directory.categoryAt(venue.category_key).slug;
-    const content = contentOf(write, { name, district, lat, lng, city, category, ...edit });
-    const isMoved =
-      content.city_key !== venue.city_key || content.lat !== lat || content.lng !== lng;
-    if (isMoved) checkPosition(write, content);
-    if (isMoved || content.name !== name) {
-      const twin = (await findTwins(write, content)).find((other) => other.id !== id);
-      if (twin?.status === "active") throw alreadyListed(twin);
-    }
-    await reviseVenue(write, venue, content);
-    return { ids: [id] };
-  });
-  return answerWithVenue(desk, id);
-}
-
-export async function setVenueStatus(
+export async function editVenue(
   desk: Desk,
   id: string,
-  status: Venue["status"]
+  { base, ...edit }: VenueEdit
 ): Promise<VenueAnswer> {
   await writeCatalogue(desk, async (write) => {
-    await reviseVenue(write, await readVenue(write, id), { status });
-    return { ids: [id] };
+    const venue = await readVenue(write, id);
+    const present = fieldsOf(write, venue);
+    const changes = changesOf(present, edit, base);
+    if (changes.length === 0) return { isRepeat: true };
+    const hasChanged = (...fields: string[]) => changes.some(({ field }) => fields.includes(field));
+
+    const content = contentOf(write, { ...present, ...edit });
+    if (hasChanged("city", "lat", "lng")) checkPosition(write, content, venue);
+    if (hasChanged("name", "city", "lat", "lng")) {
+      const twins = await findTwins(write, content);
+      const twin = twins.find((other) => other.id !== id && other.status === "active");
+      if (twin) throw alreadyListed(twin);
+    }
+    await reviseVenues(write, [venue], content);
+    if (hasChanged("neighbourhood", "city", "lat", "lng")) {
+      // It was a guess from the old position. The next import makes a new one.
+      const guess = write.tx.updateTable("venues").set({ near_neighbourhood: null });
+      await guess.where("key", "=", venue.key).execute();
+    }
+    const answered = changes.flatMap(({ field }) => ANSWERS[field] ?? []);
+    await resolveReports(write.tx, [venue.key], answered);
+    if (hasChanged("city", "category")) await askForRecompute(write.tx);
+    return { ids: [id], changes };
   });
   return answerWithVenue(desk, id);
-}
-
-export async function moveVenues(desk: Desk, move: VenueMove): Promise<void> {
-  const ids = [...new Set(move.venue_ids)];
-  const { catalogue } = await desk.guide.current();
-  if (!ids.every((id) => catalogue.findVenue(id))) throw unknownVenue();
-  await writeCatalogue(desk, async (write) => {
-    await recategorise(write, ["id", ids], write.directory.category(move.category).key);
-    await askForRecompute(write.tx);
-    return { ids };
-  });
 }

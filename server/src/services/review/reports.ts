@@ -1,0 +1,137 @@
+import type { ReportReason } from "@pulse/domain/rules/reports";
+import { isoTime } from "@pulse/domain/rules/time";
+import type { ReportedSubject } from "@pulse/domain/schemas/reports";
+import type { Page, PageQuery } from "@pulse/domain/schemas/review";
+import type { ExpressionBuilder } from "kysely";
+import type { Queries } from "../../infrastructure/database/database";
+import type { Tables } from "../../infrastructure/database/tables";
+import { lockUsers } from "../accounts/users";
+import { unpublish } from "../lists/curator-lists";
+import { Refusal } from "../refusal";
+import type { Desk } from "./desk";
+import { readPage } from "./paging";
+import { kindOf, SUBJECT_COLUMNS, type ReportRow, type Subject } from "./reporting";
+
+const isOpenAbout = (subject: Subject) => (eb: ExpressionBuilder<Tables, "reports">) => {
+  const column = SUBJECT_COLUMNS.find((one) => subject[one] !== null)!;
+  return eb(column, "=", subject[column]).and("status", "=", "open");
+};
+
+/** With its owner, and whether anyone else can read it. Nothing for a venue. */
+async function readList(db: Queries, { list_id, curator_list_id }: Subject) {
+  if (list_id !== null) {
+    const query = db.selectFrom("user_lists").selectAll().where("id", "=", list_id);
+    const list = await query.executeTakeFirst();
+    return list && { ...list, intro: "", is_public: list.share_token !== null };
+  }
+  if (curator_list_id === null) return undefined;
+  const query = db.selectFrom("curator_lists").selectAll().where("id", "=", curator_list_id);
+  const list = await query.executeTakeFirst();
+  return list && { ...list, is_public: list.status === "published" };
+}
+
+/** A list that has gone private since it was reported is no longer for reviewers to read. */
+async function presentList(db: Queries, subject: Subject): Promise<ReportedSubject["list"]> {
+  const list = await readList(db, subject);
+  return list?.is_public ? { title: list.title, intro: list.intro } : null;
+}
+
+const countPeople = (eb: ExpressionBuilder<Tables, "reports">) =>
+  eb.fn.count<number>("user_key").distinct().as("people");
+
+export async function listReports(desk: Desk, query: PageQuery): Promise<Page<ReportedSubject>> {
+  const reports = desk.read.selectFrom("reports");
+  const page = await readPage(
+    reports
+      .select(SUBJECT_COLUMNS)
+      .select((eb) => [
+        eb.fn.min("id").as("first_id"),
+        eb.fn.min("created_at").as("since"),
+        countPeople(eb),
+      ])
+      .where("status", "=", "open")
+      .groupBy(SUBJECT_COLUMNS)
+      .orderBy("people", "desc")
+      .orderBy("since")
+      .orderBy("first_id"),
+    query
+  );
+  const guide = await desk.guide.current();
+  const items: ReportedSubject[] = [];
+  for (const row of page.items) {
+    items.push({
+      id: row.first_id,
+      subject: kindOf(row),
+      venue: row.venue_key === null ? null : guide.presentAll([row.venue_key])[0]!,
+      list: await presentList(desk.read, row),
+      reasons: await reports
+        .select((eb) => ["reason", countPeople(eb)])
+        .where(isOpenAbout(row))
+        .groupBy("reason")
+        .orderBy("people", "desc")
+        .orderBy("reason")
+        .execute(),
+      first_reported_at: isoTime(row.since),
+    });
+  }
+  return { ...page, items };
+}
+
+async function readReport(tx: Queries, id: string): Promise<ReportRow> {
+  const query = tx.selectFrom("reports").selectAll().where("id", "=", id);
+  const report = await query.executeTakeFirst();
+  if (!report) throw new Refusal(404, "not_found", "There is no such report.");
+  return report;
+}
+
+async function close(tx: Queries, subject: Subject, status: "resolved" | "dismissed") {
+  await tx.updateTable("reports").set({ status }).where(isOpenAbout(subject)).execute();
+}
+
+/** Closes the open reports that a change to these venues has answered. */
+export async function resolveReports(
+  tx: Queries,
+  venueKeys: readonly number[],
+  reasons: readonly ReportReason[]
+): Promise<void> {
+  if (venueKeys.length === 0 || reasons.length === 0) return;
+  await tx
+    .updateTable("reports")
+    .set({ status: "resolved" })
+    .where("venue_key", "in", venueKeys)
+    .where("reason", "in", reasons)
+    .where("status", "=", "open")
+    .execute();
+}
+
+/** A repeat leaves alone any reports that have come in since. */
+export async function dismissReports(desk: Desk, id: string): Promise<void> {
+  const { catalogue } = await desk.guide.current();
+  await desk.write(async (tx) => {
+    const report = await readReport(tx, id);
+    if (report.status !== "open") return { isRepeat: true };
+    await close(tx, report, "dismissed");
+    const { venue_key, list_id, curator_list_id } = report;
+    return { ids: [list_id ?? curator_list_id ?? catalogue.venueAt(venue_key!)!.id] };
+  });
+}
+
+/** The owner keeps the list. */
+export async function takeDownList(desk: Desk, id: string): Promise<void> {
+  await desk.write(async (tx) => {
+    const report = await readReport(tx, id);
+    const list = await readList(tx, report);
+    if (!list) throw new Refusal(404, "not_found", "This report is of no list.");
+    if (report.status === "resolved") return { isRepeat: true };
+    await lockUsers(tx, [list.user_key]);
+    if (report.list_id === null) await unpublish(tx, list.id);
+    else
+      await tx
+        .updateTable("user_lists")
+        .set({ share_token: null })
+        .where("id", "=", list.id)
+        .execute();
+    await close(tx, report, "resolved");
+    return { ids: [list.id] };
+  });
+}

@@ -1,0 +1,76 @@
+import { foldName, foldWords } from "@pulse/domain/rules/names";
+import { tallyNames } from "@pulse/domain/rules/review";
+import type {
+  DistrictNames,
+  VenueFilter,
+  VenuePage,
+  VenueSelection,
+  VenuesQuery,
+} from "@pulse/domain/schemas/review-catalogue";
+import type { Catalogue, StoredVenue } from "../guide/catalogue";
+import { venuesById } from "../lists/list-items";
+import { Refusal } from "../refusal";
+import type { Desk } from "./desk";
+import { slicePage } from "./paging";
+
+/** From the start of a word: "ciya" is in "Kurukahveci Yavuz", but does not name it. */
+function isNamed({ name, foldedName }: StoredVenue, folded: string): boolean {
+  const at = foldedName.indexOf(folded);
+  if (at <= 0) return at === 0;
+  return foldWords(name).some((_, first, words) => words.slice(first).join("").startsWith(folded));
+}
+
+/**
+ * Unlike the public search this forgives no typo, since all that it finds may be hidden at once. It
+ * also finds hidden venues, and those of a city that is not live yet.
+ */
+function filterVenues(catalogue: Catalogue, filter: VenueFilter): StoredVenue[] {
+  const { q = "", district, status } = filter;
+  const category = filter.category && catalogue.category(filter.category);
+  const folded = foldName(q);
+  if (q && !folded) return [];
+  return catalogue
+    .venuesIn(catalogue.city(filter.city))
+    .filter(
+      (venue) =>
+        (!status || venue.status === status) &&
+        (!category || venue.category_key === category.key) &&
+        (!district || venue.district === district) &&
+        isNamed(venue, folded)
+    );
+}
+
+/** A collator takes several times as long over a whole city. */
+const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+export async function findVenues(desk: Desk, query: VenuesQuery): Promise<VenuePage> {
+  const guide = await desk.guide.current();
+  const found = filterVenues(guide.catalogue, query).sort(
+    (a, b) =>
+      compare(a.foldedName, b.foldedName) || compare(a.district, b.district) || a.key - b.key
+  );
+  const { items, next_cursor } = slicePage(found, query);
+  return {
+    items: items.map((venue) => guide.present(venue)),
+    next_cursor,
+    total: found.length,
+    names: tallyNames(found),
+  };
+}
+
+export async function listDistrictNames(desk: Desk, city: string): Promise<DistrictNames> {
+  const { catalogue } = await desk.guide.current();
+  const names = new Set(filterVenues(catalogue, { city }).map(({ district }) => district));
+  return { districts: [...names].filter(Boolean).sort(new Intl.Collator("tr").compare) };
+}
+
+/** The keys of the selected venues. Refuses a filter that no longer finds what the reviewer saw. */
+export async function selectedKeys(desk: Desk, selection: VenueSelection): Promise<number[]> {
+  const { catalogue } = await desk.guide.current();
+  const { matching, venue_ids = [] } = selection;
+  const venues = matching ? filterVenues(catalogue, matching) : venuesById(catalogue, venue_ids);
+  if (matching && venues.length !== matching.total) {
+    throw new Refusal(409, "changed_meanwhile", `${venues.length} venues match now.`);
+  }
+  return venues.map(({ key }) => key);
+}
