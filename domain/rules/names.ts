@@ -1,9 +1,21 @@
 import type { LengthRange } from "./limits";
 
+/**
+ * Normalizing sorts each run of accents in quadratic time. Unicode's remedy (UAX 15, stream-safe
+ * text) breaks a run of over 30, which no language has, with a grapheme joiner.
+ */
+const LONG_RUN = /(?:(?!\u034F)[\p{M}\uFF9E\uFF9F]){30}(?=(?!\u034F)[\p{M}\uFF9E\uFF9F])/gu;
+
+function normalize(text: string, form: "NFC" | "NFKD"): string {
+  return text.replace(LONG_RUN, "$&\u034F").normalize(form);
+}
+
+/** Not a space, a bare accent, a filler, a format character or a blank of Braille or music. */
+const VISIBLE = /[^\s\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\uFFFC\u{1D159}]/u;
+
 /** The words of a name without case or diacritics. I, İ, ı and i are one letter. */
 export function foldWords(name: string): string[] {
-  return name
-    .normalize("NFKD")
+  return normalize(name, "NFKD")
     .toLowerCase()
     .replace(/[\p{M}'’‘ʼ`]/gu, "")
     .replace(/ı/g, "i")
@@ -16,9 +28,9 @@ export function foldName(name: string): string {
   return foldWords(name).join("");
 }
 
-/** The form in which people's text is stored. */
+/** The form in which people's text is stored. Text that shows nothing is empty. */
 export function tidyText(text: string): string {
-  return text.normalize("NFC").trim();
+  return VISIBLE.test(text) ? normalize(text, "NFC").trim() : "";
 }
 
 /** Lengths count code points, so that an emoji is one character. */

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { TEXT_LENGTHS } from "../rules/limits";
 import { fitsLength, foldName, foldWords, tidyText } from "../rules/names";
 
@@ -43,6 +43,34 @@ describe("foldWords", () => {
 
 it("stores text trimmed and composed, with its case and diacritics", () => {
   expect(tidyText("  S\u0327ile I\u0307skelesi ½\n")).toBe("Şile İskelesi ½");
+});
+
+it.each([
+  "\u200B",
+  "\u200D\u2060 \uFEFF",
+  "\u3164",
+  "\u2800",
+  "\u00AD",
+  "\u0301\uFE0F",
+  "\u202E",
+  "\u{E0020}",
+])("takes %j, which shows nothing, for empty", (text) => {
+  expect(tidyText(text)).toBe("");
+  expect(fitsLength(text, TEXT_LENGTHS.listTitle)).toBe(false);
+});
+
+it("keeps the invisible characters that join an emoji", () => {
+  expect(tidyText("👩\u200D🍳❤\uFE0F")).toBe("👩\u200D🍳❤\uFE0F");
+});
+
+it("never hands the normalizer a run of over 30 accents, which it sorts in quadratic time", () => {
+  const normalize = vi.spyOn(String.prototype, "normalize");
+  const text = `a${"\u0301\u0323\uFF9E".repeat(1000)}`;
+  expect(fitsLength(text, TEXT_LENGTHS.listTitle)).toBe(false);
+  expect(foldWords(text)).toEqual(["a"]);
+  const runs = normalize.mock.contexts.flatMap((given) => given.slice(1).split("\u034F"));
+  normalize.mockRestore();
+  expect(Math.max(...runs.map((run) => run.length))).toBe(30);
 });
 
 describe("fitsLength", () => {
