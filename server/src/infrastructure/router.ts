@@ -6,6 +6,9 @@ import { z } from "zod";
 /** Half of the app's own timeout, so that straight lines still reach it in time. */
 const TIMEOUT = 5 * SECOND;
 
+/** Left unlimited, a stop beyond the router's map is moved to its nearest street, however far. */
+const METRES_TO_A_STREET = 300;
+
 const Route = z.object({
   distance: z.number().min(0),
   geometry: z.object({ coordinates: z.array(z.tuple([Longitude, Latitude], z.number())).min(2) }),
@@ -18,7 +21,8 @@ export type RouterResult = { points: Point[]; metres: number } | { failure: stri
 /** Asks an OSRM-compatible server, which writes its coordinates as longitude, latitude. */
 export async function askRouter(baseUrl: string, stops: readonly Point[]): Promise<RouterResult> {
   const path = stops.map(({ lat, lng }) => `${lng.toFixed(6)},${lat.toFixed(6)}`).join(";");
-  const url = `${baseUrl}/route/v1/foot/${path}?overview=full&geometries=geojson`;
+  const radiuses = stops.map(() => METRES_TO_A_STREET).join(";");
+  const url = `${baseUrl}/route/v1/foot/${path}?overview=full&geometries=geojson&radiuses=${radiuses}`;
   try {
     const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT), redirect: "manual" });
     if (!response.ok) {

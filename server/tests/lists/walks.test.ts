@@ -58,7 +58,7 @@ it("asks the router in longitude, latitude, and turns its answer back", async ()
   });
   expect(asked).toEqual([
     "/osrm/route/v1/foot/27.140000,38.430000;27.140000,38.440000;27.150000,38.440000" +
-      "?overview=full&geometries=geojson",
+      "?overview=full&geometries=geojson&radiuses=300;300;300",
   ]);
 });
 
