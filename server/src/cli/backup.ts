@@ -13,6 +13,7 @@ export const backupCommand = databaseCommand("backup")
       throw new Error("DATABASE_URL is set: back PostgreSQL up with pg_dump.");
     }
     if (sample) await withContext({ sample }, async () => {});
-    await backUp(embeddedFile(settings, sample), resolve(file));
-    console.log(`Wrote ${file}.`);
+    const source = embeddedFile(settings, sample);
+    const { venues, users } = await backUp(source, resolve(file));
+    console.log(`Wrote ${file}, a copy of ${source} (venues: ${venues}, users: ${users}).`);
   });

@@ -16,5 +16,7 @@ export const moveCommand = new Command("move-to-postgres")
 
     const target = await openDatabase(settings, false);
     await moveToPostgres(file, target).finally(() => target.close());
-    console.log(`Moved. Start the servers with DATABASE_URL set; ${file} is no longer used.`);
+    console.log(
+      `Moved. Start the servers with DATABASE_URL set; ${file} is no longer used, and can be deleted.`
+    );
   });

@@ -1,6 +1,6 @@
 import { Email } from "@pulse/domain/schemas/accounts";
 import { Command, InvalidArgumentError } from "commander";
-import { addReviewer } from "../services/accounts/accounts";
+import { addReviewer, removeReviewer } from "../services/accounts/accounts";
 import { databaseCommand, withContext, type DatabaseOptions } from "./command";
 
 function parseEmail(text: string): string {
@@ -20,6 +20,18 @@ const addCommand = databaseCommand("add")
     })
   );
 
+const removeCommand = databaseCommand("remove")
+  .description("make a reviewer an ordinary user, at once")
+  .argument("<email>", "the reviewer's address", parseEmail)
+  .showSuggestionAfterError(false)
+  .action((email: string, options: DatabaseOptions) =>
+    withContext(options, async (ctx) => {
+      if (!(await removeReviewer(ctx, email))) throw new Error(`${email} is not a reviewer.`);
+      console.log(`${email} is no longer a reviewer.`);
+    })
+  );
+
 export const reviewerCommand = new Command("reviewer")
   .description("manage the team's reviewers")
-  .addCommand(addCommand);
+  .addCommand(addCommand)
+  .addCommand(removeCommand);

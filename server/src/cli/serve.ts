@@ -3,8 +3,11 @@ import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@pulse/domain/rules/time";
+import type { FastifyInstance } from "fastify";
 import { checkpointInBackground } from "../infrastructure/database/checkpoints";
 import { embeddedFile } from "../infrastructure/database/open";
+import { senderOf } from "../infrastructure/mail";
 import { scheduleRecomputes } from "../jobs/schedule";
 import { recomputeInWorker } from "../jobs/worker";
 import type { Context } from "../services/context";
@@ -16,8 +19,26 @@ const BUILT_WEB_APP = join(import.meta.dirname, "../web");
 /** A small database is ranked before the first request; a large one is served meanwhile. */
 const FIRST_RUN_PATIENCE = 3000;
 
-async function serve(ctx: Context): Promise<void> {
-  const { HOST, PORT, PULSE_WEB_DIR } = ctx.settings;
+/** What is left of a stop once no request is under way, unless the database hangs. */
+const LAST_GRACE = 4 * SECOND;
+
+/** Requests under way get the time that they always have. No client or database adds to it. */
+async function stopServing(app: FastifyInstance, { settings, log }: Context): Promise<void> {
+  const grace = settings.ANSWER_SECONDS * SECOND;
+  // A kept-alive connection that was busy at the signal would hold the process for another minute.
+  setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => app.server.closeAllConnections(), grace).unref();
+  setTimeout(() => {
+    log.error("stopped without closing the database");
+    process.exit(1);
+  }, grace + LAST_GRACE).unref();
+  await app.close();
+}
+
+async function serve(ctx: Context, sayIfNew: () => void): Promise<void> {
+  const { HOST, PORT, PULSE_WEB_DIR, SMTP_URL } = ctx.settings;
+  // Better to fail now than at someone's first sign-in.
+  if (SMTP_URL) senderOf(ctx.settings, SMTP_URL);
   const stopping = new AbortController();
   const stopped = once(stopping.signal, "abort");
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stopping.abort());
@@ -39,11 +60,10 @@ async function serve(ctx: Context): Promise<void> {
 
     const { address, family, port } = app.server.address() as AddressInfo;
     const url = `http://${family === "IPv6" ? `[${address}]` : address}:${port}/`;
+    sayIfNew();
     console.log(`Pulse is running${ctx.isSample ? " on sample data" : ""} at ${url}`);
     await stopped;
-    // A kept-alive connection that was busy at the signal would hold the process for another minute.
-    setInterval(() => app.server.closeIdleConnections(), 50).unref();
-    await app.close();
+    await stopServing(app, ctx);
     await ctx.guide.loaded();
   } finally {
     stopping.abort();

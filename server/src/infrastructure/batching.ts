@@ -1,4 +1,5 @@
 import DataLoader from "dataloader";
+import { RowsLocked, type Database, type Write } from "./database/database";
 
 const LARGEST_BATCH = 500;
 
@@ -25,4 +26,24 @@ export function batched<Item, Result>(
     }
   );
   return (item) => loader.load(item);
+}
+
+/**
+ * Like `batched`, for work that makes one transaction with the `write` that it is given. A batch
+ * that meets a lock steps aside and goes on item by item, so that only the lock's own user waits.
+ */
+export function batchedWrites<Item, Result>(
+  db: Database,
+  work: (items: readonly Item[], write: Write) => Promise<(Result | Error)[]>
+): (item: Item) => Promise<Result> {
+  const together = batched((items: readonly Item[]) =>
+    work(items, db.writeUnlessLocked ?? db.write)
+  );
+  return (item) =>
+    together(item).catch(async (error) => {
+      if (!(error instanceof RowsLocked)) throw error;
+      const [result] = await work([item], db.write);
+      if (result instanceof Error) throw result;
+      return result!;
+    });
 }

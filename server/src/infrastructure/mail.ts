@@ -1,6 +1,9 @@
 import { Socket } from "node:net";
+import { hostname } from "node:os";
 import { SECOND } from "@pulse/domain/rules/time";
 import { createTransport } from "nodemailer";
+import { isPrivateAddress } from "./network";
+import type { Settings } from "./settings";
 
 /** Under the phone's own timeout, so that it hears a refusal and not silence. */
 const PATIENCE = 7 * SECOND;
@@ -15,6 +18,24 @@ export interface Mail {
 /** Holds only error codes, since a mail server's own words may quote the recipient. */
 class MailNotSent extends Error {
   override name = "MailNotSent";
+}
+
+const isLocal = (host: string): boolean => /(^|\.)localhost$/.test(host) || isPrivateAddress(host);
+
+/**
+ * Mail from a made-up address is refused or lands in spam, so without a known one this fails. A
+ * relay of the operator's own completes the machine's name, as it does for any local mail.
+ */
+export function senderOf(settings: Settings, smtpUrl: string): string {
+  if (settings.MAIL_FROM) return settings.MAIL_FROM;
+  const smtp = new URL(smtpUrl);
+  const publicHost = settings.PUBLIC_URL && new URL(settings.PUBLIC_URL).hostname;
+  const login = decodeURIComponent(smtp.username);
+  if (publicHost && !isLocal(publicHost)) return `Pulse <no-reply@${publicHost}>`;
+  if (login.includes("@")) return `Pulse <${login}>`;
+  if (settings.OPERATOR_EMAIL) return `Pulse <${settings.OPERATOR_EMAIL}>`;
+  if (isLocal(smtp.hostname) && !isLocal(hostname())) return `Pulse <no-reply@${hostname()}>`;
+  throw new Error("SMTP_URL is set, but codes have no sender. Set MAIL_FROM.");
 }
 
 /** Resolves once the SMTP server has taken the mail. */

@@ -32,7 +32,28 @@ const Settings = z.object({
   ROUTER_URL: webAddress("http://localhost:5000").optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email("must be an e-mail address").optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.[\w.-]+$/,
+      "must be a team id and a bundle id, such as ABCDE12345.com.example.pulse"
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, "must be a package name such as com.example.pulse")
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.split(",").map((one) => one.trim().toUpperCase()))
+    .refine(
+      (list) => list.every((one) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)),
+      "must be fingerprints such as 14:6D:…:E5, with commas between"
+    )
+    .optional(),
   TRUST_PROXY: whole(0, 10).optional(),
+  /** Under the phone's own timeout, so that it hears a 503 and not silence. */
+  ANSWER_SECONDS: whole(1, 600).default(9),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   REQUESTS_PER_IDENTITY_MINUTE: limit(1200),
   REQUESTS_PER_ADDRESS_MINUTE: limit(30_000),

@@ -6,16 +6,20 @@ export type Engine = "sqlite" | "postgres";
 /** Something to query: the database itself, or a transaction on it. */
 export type Queries = Kysely<Tables>;
 
+export type Write = <T>(work: (tx: Queries) => Promise<T>) => Promise<T>;
+
 /** All that differs between SQLite and PostgreSQL lies behind this. */
 export interface Database {
   engine: Engine;
   /** For reads outside a transaction. It never waits for a writer. */
   read: Queries;
   /**
-   * One transaction, on disk before it resolves. `work` may run again after a deadlock, so it must
-   * have no effect outside the database, and must not call `write` itself.
+   * One transaction, on disk before it resolves. `work` may run again if it meets a lock, so it
+   * must have no effect outside the database, and must not call `write` itself.
    */
-  write<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
+  write: Write;
+  /** Where rows are locked singly: a `write` that fails with `RowsLocked` rather than wait long. */
+  writeUnlessLocked?: Write;
   /** Reads that all see one moment, while writers go on. */
   snapshot<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
   /** Makes other transactions that lock one of these names wait until `tx` ends. */
@@ -33,5 +37,11 @@ export class DatabaseUnavailable extends Error {
 
   constructor(detail: string) {
     super(`The database is unavailable: ${detail}`);
+  }
+}
+
+export class RowsLocked extends DatabaseUnavailable {
+  constructor() {
+    super("another transaction holds the rows");
   }
 }

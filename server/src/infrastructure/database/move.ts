@@ -4,6 +4,7 @@ import { inChunks } from "../collections";
 import { openExisting } from "./backup";
 import type { Database, Queries } from "./database";
 import { MIGRATION_TABLE } from "./migrate";
+import { markAsMoved } from "./moved";
 
 type Row = Record<string, unknown>;
 
@@ -62,6 +63,8 @@ export async function moveToPostgres(file: string, target: Database): Promise<vo
         await sql`select setval(pg_get_serial_sequence(${name}, 'key'), ${seq})`.execute(tx);
       }
       await sql`analyze`.execute(tx);
+      // Before the commit, so that no crash can leave both databases open to writes.
+      markAsMoved(file);
     });
   } finally {
     source.close();

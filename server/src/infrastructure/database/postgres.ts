@@ -1,84 +1,73 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { Kysely, PostgresDialect, sql, type PostgresPoolClient } from "kysely";
+import { Kysely, sql } from "kysely";
+import pLimit from "p-limit";
 import pg from "pg";
-import { DatabaseUnavailable, type Database, type Queries } from "./database";
+import { RowsLocked, type Database, type Queries, type Write } from "./database";
+import { createPool, postgresDialect } from "./postgres-driver";
 import type { Tables } from "./tables";
 
-/** Lost connections, exhausted resources, shutdowns, I/O errors and a read-only standby. */
-const OUTAGE = /^(08|53|57|58|25006)/;
-const DEADLOCK = "40P01";
-const WRITE_TRIES = 4;
+const CONNECTIONS = 10;
+/** Only so many connections ever wait long for a lock, which leaves the rest to everyone else. */
+const WAITING_CONNECTIONS = 3;
+const BRIEF_LOCK_WAIT = 150;
+/** PostgreSQL ends a transaction whose process has been silent so long, which frees its locks. */
+const FROZEN_AFTER = 5000;
 
-/** Times and counts fit a JavaScript number, yet pg returns 64-bit integers as strings. */
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
+const BEGIN_WRITE = `begin;
+  set local lock_timeout = ${BRIEF_LOCK_WAIT};
+  set local idle_in_transaction_session_timeout = ${FROZEN_AFTER}`;
 
-function unavailable(error: Error & { code?: string }): DatabaseUnavailable {
-  return new DatabaseUnavailable(error.message || String(error.code));
+/** A lock that did not come in time, and a deadlock. */
+const LOCKED_OUT = ["55P03", "40P01"];
+
+async function tryToHold(holder: Queries, name: string): Promise<boolean> {
+  const { rows } = await sql<{ held: boolean }>`
+    select pg_try_advisory_lock(hashtextextended(${name}, 1)) as held`.execute(holder);
+  return rows[0]!.held;
 }
 
-async function borrowClient(pool: pg.Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect().catch((error: Error) => Promise.reject(unavailable(error)));
-  let outage: DatabaseUnavailable | undefined;
-  const query = async (text: string, values: unknown[]) => {
-    if (outage) throw outage;
+/** A write gives up on locks that others hold after `patience` milliseconds. */
+export function openPostgres(connectionString: string, patience: number): Database {
+  const pool = createPool(connectionString, CONNECTIONS);
+  const db = new Kysely<Tables>({ dialect: postgresDialect(pool) });
+  const writes = new Kysely<Tables>({ dialect: postgresDialect(pool, BEGIN_WRITE) });
+  const amongWaiters = pLimit(WAITING_CONNECTIONS);
+
+  const writeUnlessLocked: Write = async (work) => {
     try {
-      return await client.query(text, values);
+      return await writes.transaction().execute(work);
     } catch (error) {
-      if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? "")) throw error;
-      outage = unavailable(error as Error);
-      throw outage;
+      const isLockedOut = error instanceof pg.DatabaseError && LOCKED_OUT.includes(error.code!);
+      throw isLockedOut ? new RowsLocked() : error;
     }
   };
-  return {
-    query: query as unknown as PostgresPoolClient["query"],
-    release: () => client.release(outage),
-  };
-}
 
-export function openPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    max: 10,
-    keepAlive: true,
-    connectionTimeoutMillis: 5000,
-    query_timeout: 30_000,
-  });
-  // A dropped connection fails the next query on it; left unheard, the event would end the process.
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", () => {}));
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: { connect: () => borrowClient(pool), end: () => pool.end() },
-    }),
-  });
-
-  const tryToHold = async (holder: Queries, name: string): Promise<boolean> => {
-    const { rows } = await sql<{ held: boolean }>`
-      select pg_try_advisory_lock(hashtextextended(${name}, 1)) as held`.execute(holder);
-    return rows[0]!.held;
+  const write: Write = async (work) => {
+    const deadline = performance.now() + patience;
+    const waiting = async (tx: Queries) => {
+      const left = Math.max(BRIEF_LOCK_WAIT, Math.ceil(deadline - performance.now()));
+      await sql`set local lock_timeout = ${sql.lit(left)}`.execute(tx);
+      return work(tx);
+    };
+    for (let attempt = writeUnlessLocked(work); ;) {
+      try {
+        return await attempt;
+      } catch (error) {
+        if (!(error instanceof RowsLocked) || performance.now() >= deadline) throw error;
+        attempt = amongWaiters(() => writeUnlessLocked(waiting));
+      }
+    }
   };
 
   return {
     engine: "postgres",
     read: db,
     writer: db,
-    async write(work) {
-      for (let attempt = 1; ; attempt++) {
-        try {
-          return await db.transaction().execute(work);
-        } catch (error) {
-          if (!(error instanceof pg.DatabaseError && error.code === DEADLOCK)) throw error;
-          if (attempt === WRITE_TRIES) throw unavailable(error);
-        }
-      }
-    },
+    write,
+    writeUnlessLocked,
     snapshot: (work) => db.transaction().setIsolationLevel("repeatable read").execute(work),
     async lock(tx, names) {
-      await sql`
-        select pg_advisory_xact_lock(hashtextextended(name, 0))
-        from unnest(${[...names].sort()}::text[]) as name`.execute(tx);
+      await sql`select take_locks(${names}::text[])`.execute(tx);
     },
     exclusively: (name, work) =>
       db.connection().execute(async (holder) => {
@@ -89,6 +78,6 @@ export function openPostgres(connectionString: string): Database {
           await sql`select pg_advisory_unlock_all()`.execute(holder);
         }
       }),
-    close: () => db.destroy(),
+    close: () => pool.end(),
   };
 }

@@ -25,22 +25,22 @@ export function reportingOutages<T>(work: () => T): T {
 }
 
 /** Waits for the write lock between tries: SQLite's own waiting would block the thread. */
-export async function beginWriting(connection: Connection, patience: number): Promise<void> {
+export async function beginWriting(connection: Connection, deadline: number): Promise<void> {
   const started = performance.now();
   for (;;) {
     try {
       connection.exec("begin immediate");
       return;
     } catch (error) {
-      const waited = performance.now() - started;
+      const now = performance.now();
       const isBusy =
         error instanceof BetterSqlite.SqliteError && error.code.startsWith("SQLITE_BUSY");
-      if (!isBusy || waited > patience) {
+      if (!isBusy || now > deadline) {
         return reportingOutages(() => {
           throw error;
         });
       }
-      await sleep(waited < 1000 ? 1 : 20);
+      await sleep(now - started < 1000 ? 1 : 20);
     }
   }
 }

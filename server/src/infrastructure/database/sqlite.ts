@@ -2,12 +2,11 @@ import { appendFileSync, existsSync, mkdirSync, statSync } from "node:fs";
 import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { Kysely } from "kysely";
-import { DatabaseUnavailable, type Database } from "./database";
+import pLimit from "p-limit";
+import { DatabaseUnavailable, type Database, type Write } from "./database";
 import { beginWriting, reportingOutages, sqliteDialect, type Connection } from "./sqlite-driver";
 import type { Tables } from "./tables";
 
-/** Under the phone's own timeout, so that it hears a 503 and not silence. */
-const WRITE_PATIENCE = 8000;
 const LARGEST_LOG_PAGES = 16_000;
 
 function connectWriter(file: string): Connection {
@@ -24,7 +23,8 @@ function connectWriter(file: string): Connection {
   return connection;
 }
 
-export function openSqlite(file: string): Database {
+/** A write gives up on a database that another process holds after `patience` milliseconds. */
+export function openSqlite(file: string, patience: number): Database {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   // It will hold e-mail addresses, and SQLite would make it readable by every user of the machine.
   if (!existsSync(file)) appendFileSync(file, "", { mode: 0o600 });
@@ -36,24 +36,33 @@ export function openSqlite(file: string): Database {
   const snapshots = new Kysely<Tables>({
     dialect: sqliteDialect(() => new BetterSqlite(file, { fileMustExist: true }), beginReading),
   });
+  let deadline = Infinity;
   const writer = new Kysely<Tables>({
     dialect: sqliteDialect(
       () => connectWriter(file),
-      (connection) => beginWriting(connection, WRITE_PATIENCE)
+      (connection) => beginWriting(connection, deadline)
     ),
   });
+
+  const inOrder = pLimit(1);
+  const write: Write = async (work) => {
+    // SQLite would go on writing to a deleted file, and all of it would vanish at the next start.
+    if (statSync(file, { throwIfNoEntry: false })?.ino !== ino) {
+      throw new DatabaseUnavailable("its file was moved or deleted");
+    }
+    // Counted from now, or each write in the queue would add its own wait to those behind it.
+    const ownDeadline = performance.now() + patience;
+    return inOrder(() => {
+      deadline = ownDeadline;
+      return writer.transaction().execute(work);
+    });
+  };
 
   return {
     engine: "sqlite",
     read,
     writer,
-    async write(work) {
-      // SQLite would go on writing to a deleted file, and all of it would vanish at the next start.
-      if (statSync(file, { throwIfNoEntry: false })?.ino !== ino) {
-        throw new DatabaseUnavailable("its file was moved or deleted");
-      }
-      return writer.transaction().execute(work);
-    },
+    write,
     snapshot: (work) => snapshots.transaction().execute(work),
     lock: async () => {},
     async exclusively(name, work) {

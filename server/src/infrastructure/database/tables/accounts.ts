@@ -1,7 +1,7 @@
 import type { ScreenName } from "@pulse/domain/rules/screens";
 
 export interface AccountTables {
-  /** The latest code mailed to each mailbox, until it is used, tried out or old. */
+  /** The codes mailed to each mailbox, until one is used or they are old. */
   email_codes: {
     mailbox: string;
     /** The address that the code went to, and so the only one that it proves. */
@@ -20,6 +20,8 @@ export interface AccountTables {
     guest_session: string;
     expires_at: number;
   };
+  /** Lets the retry of a deletion whose answer was lost read as done. */
+  deletion_receipts: { receipt: string; expires_at: number };
   /** `day` is a `calendarDay`. */
   screen_counts: { day: number; screen: ScreenName; views: number };
 }
