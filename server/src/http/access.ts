@@ -3,6 +3,7 @@ import type { Role } from "@pulse/domain/schemas/profile";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { networkOf, type Network } from "../infrastructure/network";
 import { hashToken } from "../infrastructure/secrets";
+import { wasEndedByDeletion } from "../services/accounts/deletion";
 import { wasEndedByMerge } from "../services/accounts/merge-tokens";
 import type { Context } from "../services/context";
 import { forbidden, Refusal, unauthorized } from "../services/refusal";
@@ -14,8 +15,8 @@ interface Rule {
   role?: Role;
   /** The sign-in must be no older than this. */
   signedInWithin?: number;
-  /** Also lets in a token that a merge has just revoked. */
-  orJustMerged?: true;
+  /** Also lets in a token that this very route has revoked, to retry after a lost answer. */
+  orRetry?: (ctx: Context, tokenHash: string) => Promise<boolean>;
 }
 
 const ACCESS_RULES = {
@@ -23,8 +24,8 @@ const ACCESS_RULES = {
   /** Open to all, and more personal with a token. */
   optional: { token: "optional" },
   identity: { token: "required" },
-  /** An identity, or its retry of a merge whose answer was lost. */
-  merging: { token: "required", orJustMerged: true },
+  merging: { token: "required", orRetry: wasEndedByMerge },
+  deleting: { token: "required", orRetry: wasEndedByDeletion },
   curator: { token: "required", role: "curator" },
   reviewer: { token: "required", role: "reviewer", signedInWithin: 12 * HOUR },
 } as const satisfies Record<string, Rule>;
@@ -36,9 +37,9 @@ declare module "fastify" {
     access?: Access;
   }
   interface FastifyRequest {
-    /** Set under every rule that requires a token, but for `merging`. */
+    /** Set under every rule that requires a token and takes no retry. */
     caller: Caller;
-    /** The caller under the `optional` rule. */
+    /** The caller under the other rules, if there is one. */
     maybeCaller: Caller | undefined;
     /** Set under every rule that requires a token. */
     tokenHash: string;
@@ -55,7 +56,7 @@ async function admit(ctx: Context, request: FastifyRequest, rule: Rule): Promise
   request.tokenHash = hashToken(token);
   const caller = await findCaller(ctx, request.tokenHash);
   if (!caller) {
-    if (rule.orJustMerged && (await wasEndedByMerge(ctx, request.tokenHash))) return;
+    if (await rule.orRetry?.(ctx, request.tokenHash)) return;
     throw unauthorized();
   }
   await countRequest(ctx, `user ${caller.key}`, ctx.settings.REQUESTS_PER_IDENTITY_MINUTE);

@@ -1,3 +1,4 @@
+import { SECOND } from "@pulse/domain/rules/time";
 import Fastify, { type FastifyError, type FastifyInstance } from "fastify";
 import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { ROUTES } from "../routes";
@@ -5,20 +6,27 @@ import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 import { guardRoutes } from "./access";
 import { ignoreBlanks } from "./blanks";
+import { answerInTime } from "./deadline";
 import { answerError } from "./errors";
 import { addHeaders } from "./headers";
+import { sendLargeAnswers } from "./large-answers";
 import { describeRoutes } from "./openapi";
 import { addOrigin, trustProxies } from "./proxies";
+import { queueByClient } from "./queues";
 import { serveWebApp } from "./web-app";
 
 /** Routes that take more, such as lists and photos, name their own limit. */
 const BODY_LIMIT = 64 * 1024;
-const REQUEST_TIMEOUT = 60_000;
+const REQUEST_TIMEOUT = 60 * SECOND;
+/** How long a client may neither send nor read, beyond the time that its answer may take. */
+const SILENCE = 20 * SECOND;
 
 export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyInstance> {
+  const patience = ctx.settings.ANSWER_SECONDS * SECOND;
   const app = Fastify({
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT,
+    connectionTimeout: patience + SILENCE,
     // A request that reaches a stopping server is still answered, on a connection that then closes.
     return503OnClosing: false,
     trustProxy: trustProxies(ctx.settings),
@@ -42,7 +50,10 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
 
   addOrigin(app, ctx.settings);
   await addHeaders(app, ctx);
+  answerInTime(app, patience);
   guardRoutes(app, ctx);
+  queueByClient(app);
+  sendLargeAnswers(app);
   ignoreBlanks(app);
   await describeRoutes(app);
   for (const addRoutes of ROUTES) await addRoutes(app.withTypeProvider<ZodTypeProvider>(), ctx);

@@ -3,7 +3,7 @@ import type { Reason } from "@pulse/domain/schemas/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseUnavailable } from "../infrastructure/database/database";
 import type { Context } from "../services/context";
-import { Refusal } from "../services/refusal";
+import { Refusal, unavailable } from "../services/refusal";
 
 const REASONS: Record<number, Reason> = {
   404: "not_found",
@@ -13,9 +13,7 @@ const REASONS: Record<number, Reason> = {
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable) {
-    return new Refusal(503, "unavailable", "The service is unavailable. Try again shortly.");
-  }
+  if (error instanceof DatabaseUnavailable) return unavailable();
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll("/", ".") || undefined;

@@ -26,3 +26,6 @@ export const forbidden = (role: Role): Refusal =>
 
 export const unknownVenue = (): Refusal =>
   new Refusal(404, "unknown_venue", "No listed venue has this id.");
+
+export const unavailable = (): Refusal =>
+  new Refusal(503, "unavailable", "The service is unavailable. Try again shortly.");

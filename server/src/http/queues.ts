@@ -1,0 +1,60 @@
+import { setImmediate as letOthersIn } from "node:timers/promises";
+import type { FastifyInstance, preValidationHookHandler } from "fastify";
+import pLimit, { type LimitFunction } from "p-limit";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    leaveQueue: (() => void) | undefined;
+  }
+}
+
+/** How many requests to one route are worked on at once. A carrier puts many people on a network. */
+const AT_ONCE = { identity: 1, network: 16 };
+
+/** These get cheaper the more arrive together: they share a transaction, or a ready answer. */
+const UNQUEUED = ["PUT /votes", "GET /top10"];
+
+type Work = () => Promise<unknown>;
+
+/** One queue for each name, which exists only while it is in use. */
+function queuesOf(concurrency: number): (name: string, work: Work) => Promise<void> {
+  const queues = new Map<string, { limit: LimitFunction; length: number }>();
+  return async (name, work) => {
+    const queue = queues.get(name) ?? { limit: pLimit(concurrency), length: 0 };
+    queues.set(name, queue);
+    const mustWait = ++queue.length > concurrency;
+    await queue.limit(mustWait ? () => letOthersIn().then(work) : work);
+    if (--queue.length === 0) queues.delete(name);
+  };
+}
+
+function queueForRoute(): preValidationHookHandler {
+  const [ofIdentity, ofNetwork] = [queuesOf(AT_ONCE.identity), queuesOf(AT_ONCE.network)];
+  return (request, reply, done) => {
+    const handle = async () => {
+      if (reply.sent) return;
+      await new Promise<void>((resolve) => {
+        request.leaveQueue = resolve;
+        done();
+      });
+    };
+    const inNetwork = () => ofNetwork(request.network.name, handle);
+    void (request.maybeCaller ? ofIdentity(`${request.maybeCaller.key}`, inNetwork) : inNetwork());
+  };
+}
+
+/**
+ * A client that sends many requests at once waits for its own, so that it cannot fill the memory,
+ * the database's connections or the thread with them.
+ */
+export function queueByClient(app: FastifyInstance): void {
+  app.decorateRequest("leaveQueue");
+  app.addHook("onRoute", (route) => {
+    if (UNQUEUED.includes(`${route.method} ${route.url}`)) return;
+    route.preValidation = [route.preValidation ?? [], queueForRoute()].flat();
+  });
+  app.addHook("onSend", (request, _reply, _payload, done) => {
+    request.leaveQueue?.();
+    done();
+  });
+}
