@@ -13,6 +13,10 @@ export type EmailStartRequest = z.infer<typeof EmailStartRequest>;
 
 export const EmailVerifyRequest = EmailStartRequest.extend({
   code: z.string().trim().regex(CODE_PATTERN, `must be ${CODE.digits} digits`),
+  link: z
+    .boolean()
+    .optional()
+    .describe("With false, an address without an account gives no_account and the code stays good"),
 });
 export type EmailVerifyRequest = z.infer<typeof EmailVerifyRequest>;
 

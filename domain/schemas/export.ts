@@ -3,11 +3,13 @@ import { CheckIn } from "./check-ins";
 import { Id, Slug, Time } from "./common";
 import { CuratorList } from "./curators";
 import { Profile } from "./profile";
+import { Report } from "./reports";
 import { Suggestion } from "./suggestions";
 import { Kind } from "./votes";
 
 const Owned = z.object({ id: Id, user_id: Id });
 const Dated = Owned.extend({ created_at: Time });
+const Mark = z.object({ venue_id: Id, created_at: Time });
 
 export const ExportAnswer = z.object({
   profile: Profile.extend({
@@ -17,9 +19,10 @@ export const ExportAnswer = z.object({
     created_at: Time,
   }),
   votes: z.array(Dated.extend({ venue_id: Id, kind: Kind, weight: z.number() })),
+  passes: z.array(Mark),
   duels: z.array(Dated.extend({ winner_id: Id, loser_id: Id, weight: z.number() })),
   checkins: z.array(CheckIn),
-  saved: z.array(z.object({ venue_id: Id, created_at: Time })),
+  saved: z.array(Mark),
   lists: z.array(
     Owned.extend({
       title: z.string(),
@@ -48,6 +51,7 @@ export const ExportAnswer = z.object({
       venue_id: Id.nullable(),
     })
   ),
+  reports: z.array(Report),
   flags: z.array(Dated.extend({ reason: z.string(), resolved: z.boolean(), status: z.string() })),
 });
 export type ExportAnswer = z.infer<typeof ExportAnswer>;

@@ -10,6 +10,7 @@ const LET_IN = {
   optional: ["nobody", ...SIGNED_IN],
   identity: SIGNED_IN,
   merging: SIGNED_IN,
+  deleting: SIGNED_IN,
   curator: ["a curator"],
   reviewer: ["a reviewer"],
 };
@@ -32,7 +33,7 @@ const PROMISED = {
   "POST /auth/email/verify": "optional",
   "POST /auth/merge": "merging",
   "POST /auth/signout": "identity",
-  "DELETE /me": "identity",
+  "DELETE /me": "deleting",
   "GET /me": "identity",
   "GET /me/export": "identity",
   "GET /cities": "public",

@@ -6,8 +6,9 @@ import {
 } from "@pulse/domain/schemas/accounts";
 import { Done } from "@pulse/domain/schemas/common";
 import { SessionAnswer } from "@pulse/domain/schemas/profile";
-import { deleteUser, signOut } from "../services/accounts/accounts";
+import { signOut } from "../services/accounts/accounts";
 import { sendCode } from "../services/accounts/codes";
+import { deleteUser } from "../services/accounts/deletion";
 import { redeemMergeToken } from "../services/accounts/merge-tokens";
 import { verifyEmail } from "../services/accounts/verify";
 import { readersLanguage } from "../services/language";
@@ -66,9 +67,10 @@ export const accountRoutes: Routes = (api, ctx) => {
   api.delete(
     "/me",
     {
-      config: { access: "identity" },
+      config: { access: "deleting" },
       schema: { summary: "Delete all that is stored about me", response: { 200: Done } },
     },
-    ({ caller }) => deleteUser(ctx, caller)
+    async ({ maybeCaller }): Promise<Done> =>
+      maybeCaller ? deleteUser(ctx, maybeCaller) : { ok: true }
   );
 };

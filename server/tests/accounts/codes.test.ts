@@ -1,5 +1,7 @@
 import { DAY, HOUR, MINUTE } from "@pulse/domain/rules/time";
 import { describe, expect, test } from "vitest";
+import { senderOf } from "../../src/infrastructure/mail";
+import { readSettings } from "../../src/infrastructure/settings";
 import { startWorld, times } from "../support";
 import { EMAIL, otherThan, outcome, startMailWorld } from "./support";
 
@@ -18,6 +20,18 @@ describe("the mail", () => {
     await ask(EMAIL, { headers: { "accept-language": language } });
     expect(mail.messages).toMatchObject([{ from: "codes@example.org", to: EMAIL, subject }]);
     expect(mail.messages[0].text.match(/\d{3,}/g)).toEqual([expect.stringMatching(/^\d{6}$/)]);
+  });
+
+  test.each([
+    [{ PUBLIC_URL: "https://pulse.example" }, "smtp://mail.example", "no-reply@pulse.example"],
+    [
+      { PUBLIC_URL: "http://localhost:3000" },
+      "smtp://a%40b.example:pw@mail.example",
+      "a@b.example",
+    ],
+    [{ OPERATOR_EMAIL: "team@pulse.example" }, "smtp://key:pw@mail.example", "team@pulse.example"],
+  ])("with %j and %s comes from %s", (env, url, sender) => {
+    expect(senderOf(readSettings(env), url)).toBe(`Pulse <${sender}>`);
   });
 
   test("is not sent to anything but one plain address", async () => {
@@ -58,14 +72,49 @@ describe("a code", () => {
     expect((await world.rows("profiles")).filter((row) => row.email)).toHaveLength(1);
   });
 
-  test("is replaced by the next, and is good for its own mailbox only", async () => {
+  test("stays good beside later ones, also once no more are sent, until one is used", async () => {
+    const { world, ask, newCode, enter } = await startMailWorld();
+    const [first, second] = [await newCode(), await newCode()];
+    expect(tally(await times(4, () => ask()))).toEqual({ "200 ok": 3, "429 rate_limited": 1 });
+    expect(outcome(await enter(await world.visitor(), first))).toBe("200 linked");
+    expect(outcome(await enter(world.nobody, second))).toBe("422 code_expired");
+  });
+
+  test("gains neither time nor tries from a later one", async () => {
     const { world, newCode, enter } = await startMailWorld();
     const visitor = await world.visitor();
-    const [first, second] = [await newCode(), await newCode()];
-    expect(outcome(await enter(visitor, first))).toBe("422 wrong_code");
-    expect(outcome(await enter(visitor, "000000"))).toBe("422 wrong_code");
-    expect(outcome(await enter(visitor, second, "other@example.com"))).toBe("422 code_expired");
-    expect(outcome(await enter(visitor, second))).toBe("200 linked");
+    const aged = await newCode();
+    world.clock.advance(9 * MINUTE);
+    const tried = await newCode();
+    world.clock.advance(2 * MINUTE);
+    expect(outcome(await enter(visitor, aged))).toBe("422 wrong_code");
+    await times(3, () => enter(visitor, "000000"));
+    const last = await newCode();
+    await enter(visitor, "000000");
+    expect(outcome(await enter(visitor, tried))).toBe("422 wrong_code");
+    expect(outcome(await enter(visitor, last))).toBe("200 linked");
+  });
+
+  test("is good for its own mailbox only", async () => {
+    const { world, newCode, enter } = await startMailWorld();
+    const [visitor, code] = [await world.visitor(), await newCode()];
+    expect(outcome(await enter(visitor, code, "other@example.com"))).toBe("422 code_expired");
+    expect(outcome(await enter(visitor, code))).toBe("200 linked");
+  });
+
+  test("with link: false, says that there is no account and is still good for linking", async () => {
+    const { world, newCode, enter } = await startMailWorld();
+    const signIn = (person, code) =>
+      person.post("/auth/email/verify", { email: EMAIL, code, link: false });
+    const [visitor, code] = [await world.visitor(), await newCode()];
+    expect(outcome(await signIn(visitor, otherThan(code)))).toBe("422 wrong_code");
+    expect(tally(await times(6, () => signIn(visitor, code)))).toEqual({ "404 no_account": 6 });
+    expect(outcome(await enter(world.nobody, code))).toBe("404 no_account");
+    expect((await visitor.me()).is_anonymous).toBe(true);
+
+    expect(outcome(await enter(visitor, code))).toBe("200 linked");
+    const other = await world.visitor();
+    expect(outcome(await signIn(other, await newCode()))).toBe("200 existing_account");
   });
 
   test.each([
@@ -134,7 +183,7 @@ describe("limits", () => {
 
 describe("without working mail", () => {
   test.each(["refusing", "silent"])(
-    "a %s server costs no allowance and no earlier code",
+    "a %s server costs the mailbox no allowance and no earlier code",
     { timeout: 30_000 },
     async (mood) => {
       const { world, mail, ask, newCode, enter } = await startMailWorld();
@@ -149,9 +198,13 @@ describe("without working mail", () => {
     }
   );
 
-  test("a server that is down gives mail_unavailable", async () => {
-    const { mail, ask } = await startMailWorld();
+  test("a network address still has its limit, which bounds the rows left behind", async () => {
+    const { world, mail, ask } = await startMailWorld({ CODES_PER_ADDRESS_HOUR: "3" });
     await mail.close();
-    expect(outcome(await ask())).toBe("503 mail_unavailable");
+    const answers = [];
+    for (let n = 0; n < 8; n++) answers.push(await ask(`${n}@example.com`));
+    expect(tally(answers)).toEqual({ "503 mail_unavailable": 3, "429 rate_limited": 5 });
+    expect(await world.rows("rate_hits")).toHaveLength(3);
+    expect(await world.rows("email_codes")).toEqual([]);
   });
 });

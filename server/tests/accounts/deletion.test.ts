@@ -1,61 +1,17 @@
-import { randomUUID } from "node:crypto";
+import { DAY } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
 import { readRecomputeState } from "../../src/services/ranking/recompute";
-import {
-  addList,
-  duel,
-  EMAIL,
-  everyTable,
-  outcome,
-  profileRow,
-  startMailWorld,
-  suggest,
-} from "./support";
+import { startWorld, times } from "../support";
+import { addBusyUser } from "./busy-user";
+import { EMAIL, everyTable, outcome, profileRow, startMailWorld } from "./support";
 
 const PERSON_COLUMN = /^(user|guest|reviewer)_key$/;
 
-/** Leaves a row in every table that can hold one about a user. */
 async function busyUser() {
   const kit = await startMailWorld();
-  const { world, prove, ask } = kit;
-  const venues = await world.addVenues(3);
-  const faraway = await world.addVenue({ city: "ankara" });
-  const installId = randomUUID();
-  const user = await world.visitor({ installId, from: "203.0.113.7" });
-  await user.get("/venues", { city: "izmir" });
-  await user.vote(venues[0], "save");
-  await duel(user);
-  await user.checkIn(venues[1]);
-  await user.checkIn(faraway);
-  await suggest(user, "Unheard-of Place");
-  const list = await addList(world, user, "Secret tour", [venues[0]]);
-  const share = (await user.post(`/lists/${list.id}/share`)).body;
-  await prove(user);
-  await (
-    await world.reviewer()
-  ).put("/review/curators", { email: EMAIL, display_name: "Gourmand" });
-  const curatorListId = randomUUID();
-  await user.put(`/curator-lists/${curatorListId}`, {
-    city: "izmir",
-    title: "Chosen few",
-    intro: "",
-    venue_ids: [venues[0].id],
-    status: "published",
-  });
-  await prove(await world.visitor());
-  await ask();
-
+  const { world } = kit;
+  const { user, share, words } = await addBusyUser(kit);
   const { key } = await profileRow(world, user);
-  const words = [
-    user.id,
-    EMAIL,
-    installId,
-    list.id,
-    share.token,
-    curatorListId,
-    "Gourmand",
-    "Unheard-of",
-  ];
   const isAboutUser = (row) =>
     Object.entries(row).some(([column, value]) =>
       PERSON_COLUMN.test(column) ? value === key : words.some((word) => `${value}`.includes(word))
@@ -64,7 +20,7 @@ async function busyUser() {
     Object.entries(await everyTable(world))
       .filter(([, rows]) => rows.some(isAboutUser))
       .map(([name]) => name);
-  return { ...kit, user, venues, share, tablesAboutUser };
+  return { world, user, share, tablesAboutUser };
 }
 
 test("after Delete my data, no table holds anything of the user", async () => {
@@ -106,4 +62,24 @@ test("the address is free again afterwards", async () => {
   await (await world.linked({ email: EMAIL })).delete("/me");
   expect(outcome(await prove(world.nobody))).toBe("404 no_account");
   expect(outcome(await prove(await world.visitor()))).toBe("200 linked");
+});
+
+test("a repeated deletion reads as done for 30 days, and its token opens nothing else", async () => {
+  const world = await startWorld();
+  const [user, signedOut] = [await world.visitor(), await world.linked()];
+  expect((await times(3, () => user.delete("/me"))).map(outcome)).toEqual(Array(3).fill("200 ok"));
+  world.clock.advance(30 * DAY);
+  expect(outcome(await user.delete("/me"))).toBe("200 ok");
+  expect(outcome(await user.get("/me"))).toBe("401 unauthorized");
+  world.clock.advance(1);
+  expect(outcome(await user.delete("/me"))).toBe("401 unauthorized");
+
+  await signedOut.post("/auth/signout");
+  expect(outcome(await signedOut.delete("/me"))).toBe("401 unauthorized");
+});
+
+test("the export has something in each of its parts", async () => {
+  const parts = Object.entries(await (await busyUser()).user.export());
+  expect(parts.map(([name]) => name)).toEqual(expect.arrayContaining(["passes", "reports"]));
+  expect(parts.filter(([, rows]) => rows.length === 0)).toEqual([]);
 });

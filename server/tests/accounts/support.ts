@@ -8,11 +8,11 @@ export const EMAIL = "deniz@example.com";
 export const outcome = ({ status, body }) => `${status} ${body.reason ?? body.status ?? "ok"}`;
 export const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, "0");
 
-/** A world that sends its mail to a real SMTP server. */
-export async function startMailWorld(env = {}) {
+/** A world that sends its mail to a real SMTP server. `start` may make it another way. */
+export async function startMailWorld(env = {}, start = startWorld) {
   const mail = await startMailServer();
   onTestFinished(() => mail.close());
-  const world = await startWorld({ env: { ...mail.env, ...env } });
+  const world = await start({ env: { ...mail.env, ...env } });
   const ask = (email = EMAIL, options = {}) =>
     world.nobody.post("/auth/email/start", { email }, options);
   const enter = (person, code, email = EMAIL) => person.post("/auth/email/verify", { email, code });

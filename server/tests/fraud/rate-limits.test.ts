@@ -4,7 +4,7 @@ import { startWorld, times } from "../support";
 
 const passed = (answers) => answers.filter(({ status }) => status === 200).length;
 const enrol = (world, options) =>
-  world.nobody.post("/auth/anonymous", { install_id: "a" }, options);
+  world.nobody.post("/auth/anonymous", { install_id: "a" }, { from: "203.0.113.1", ...options });
 
 test("an address gets 300 new identities an hour over all servers, whatever header it forges", async () => {
   const world = await startWorld();

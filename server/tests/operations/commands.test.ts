@@ -1,16 +1,14 @@
-import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { copyFileSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { DAY } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
-import sharp from "sharp";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { addList, duel, EMAIL, suggest } from "../accounts/support";
-import { flag, upload } from "../review/support";
+import { fillEveryTable } from "../accounts/busy-user";
+import { everyTable, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
 import { runPulse, servePulse } from "../support/cli";
 import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 import { clientAt } from "../support/http";
-import { startMailServer } from "../support/mail";
 import { createWorld, testClock } from "../support/world";
 
 async function embedded() {
@@ -21,46 +19,20 @@ async function embedded() {
 
 /** A world on a database that outlives it, with rows in every table. */
 async function filledWorld(env) {
-  const mail = await startMailServer();
-  onTestFinished(() => mail.close());
-  const world = await createWorld({
-    beside: { env },
-    env: mail.env,
-    clock: testClock({ running: true }),
-  });
-  const venues = await world.addVenues(3);
-  const [me] = await world.addVotes(venues[0], 5, "save");
-  await me.checkIn(venues[0]);
-  await duel(me);
-  await suggest(me, "Boyozcu 🥐");
-  await addList(world, me, "Akşam turu", [venues[0]]);
-  await flag(world, me);
-
-  const guest = await world.visitor({ from: "203.0.113.7" });
-  await guest.get("/venues", { city: "izmir" });
-  await guest.vote(venues[1]);
-  await guest.post("/events", { screen: "Top10", session_id: "one" });
-  for (const email of [me.email, EMAIL]) await guest.post("/auth/email/start", { email });
-  await guest.post("/auth/email/verify", { email: me.email, code: mail.codeFor(me.email) });
-
-  const list = { city: "izmir", title: "Best", venue_ids: [venues[0].id], status: "published" };
-  await (await world.curator()).put(`/curator-lists/${venues[0].id}`, list);
-  const create = { width: 9, height: 9, channels: 3, background: "red" };
-  await upload(await world.reviewer(), venues[0], await sharp({ create }).jpeg().toBuffer());
-  await world.recompute();
-
-  const tables = Object.entries(await everyRow(world));
+  const kit = await startMailWorld({}, (options) =>
+    createWorld({ ...options, beside: { env }, clock: testClock({ running: true }) })
+  );
+  const { user, venues } = await fillEveryTable(kit);
+  const tables = Object.entries(await everyRow(kit.world));
   expect(tables.filter(([, rows]) => rows.length === 0)).toEqual([]);
-  return { world, me, venues };
+  return { world: kit.world, me: user, venues };
 }
 
+/** But for `locks`, which only PostgreSQL has and which is always empty. */
 async function everyRow(world) {
-  const tables = await world.db.read.introspection.getTables();
-  const entries = tables.map(async ({ name }) => {
-    const rows = await world.rows(name);
-    return [name, rows.map((row) => JSON.stringify(row)).sort()];
-  });
-  return Object.fromEntries(await Promise.all(entries));
+  const tables = Object.entries(await everyTable(world)).filter(([name]) => name !== "locks");
+  const sorted = (rows) => rows.map((row) => JSON.stringify(row)).sort();
+  return Object.fromEntries(tables.map(([name, rows]) => [name, sorted(rows)]));
 }
 
 function expectOneLine({ status, stderr }, pattern) {
@@ -74,8 +46,31 @@ test.for([
   [["recompute", "--fast"], {}, /unknown option/],
   [["backup", "copy.db"], {}, /no database at/],
   [["move-to-postgres"], {}, /DATABASE_URL/],
+  [["serve"], { SMTP_URL: "smtp://key:hunter2@mail.example" }, /MAIL_FROM(?!.*hunter2)/],
+  [["reviewer", "remove", "a@example.com"], {}, /not a reviewer.*new database at/],
 ])("pulse %j with %j fails in one line", async ([args, env, pattern]) => {
   expectOneLine(await runPulse(args, { ...(await embedded()), ...env }), pattern);
+});
+
+test("a command that makes a database says where, and a backup says what it copied", async () => {
+  const [env, either] = [await embedded(), await emptyDatabase()];
+  onTestFinished(either.remove);
+  const add = (settings) => runPulse(["reviewer", "add", "a@example.com"], settings);
+  const file = join(env.PULSE_DATA_DIR, "pulse.db");
+  expect((await add(env)).stderr).toBe(`Made a new database at ${file}.\n`);
+  expect((await runPulse(["backup", `${file}.copy`], env)).stdout).toContain(
+    `${file} (venues: 0, users: 1)`
+  );
+  expect((await add(either.env)).stderr).toMatch(/^Made a new database at [^@]*pulse[._]/);
+  expect((await add(either.env)).stderr).toBe("");
+});
+
+test("pulse reviewer remove closes the admin to open sessions, and keeps the account", async () => {
+  const world = await startWorld();
+  const reviewer = await world.reviewer({ email: "a@example.com" });
+  expect((await runPulse(["reviewer", "remove", "A@example.com"], world.env)).status).toBe(0);
+  expect((await reviewer.get("/review/curators")).status).toBe(403);
+  expect(await reviewer.me()).toMatchObject({ role: "user", email: "a@example.com" });
 });
 
 test("a port that is taken fails in one line", async () => {
@@ -155,7 +150,13 @@ describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
     expect(await everyRow(moved)).toEqual(before);
     expect((await moved.as(me.token).vote(venues[1])).status).toBe(200);
     expect((await (await moved.visitor()).vote(await moved.addVenue())).status).toBe(200);
+    for (const command of [["serve"], ["recompute"], ["backup", `${from.PULSE_DATA_DIR}/copy`]]) {
+      expectOneLine(await runPulse(command, from), /moved to PostgreSQL: set DATABASE_URL/);
+    }
+
+    rmSync(join(from.PULSE_DATA_DIR, "pulse.db.moved"));
     expectOneLine(await move(), /already in use/);
+    expect((await runPulse(["recompute"], from)).status).toBe(0);
   });
 });
 

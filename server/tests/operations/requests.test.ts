@@ -8,13 +8,13 @@ import { emptyDatabase } from "../support/databases";
 
 const JSON_BODY = { headers: { "content-type": "application/json" } };
 
-test("a new database has the five cities and twelve categories, and no venue", async () => {
+test("a new database has the five cities and eighteen categories, and no venue", async () => {
   const world = await startWorld();
   const { body, headers } = await world.nobody.get("/cities");
   expect(body.cities.map(({ slug }) => slug).join()).toBe("istanbul,ankara,izmir,alacati,bodrum");
   expect(body).toMatchObject({ is_sample: false, database_id: headers["pulse-database"] });
   const { categories } = (await world.nobody.get("/categories")).body;
-  expect(categories.map((category) => category.venue_count)).toEqual(Array(12).fill(0));
+  expect(categories.map((category) => category.venue_count)).toEqual(Array(18).fill(0));
   expect(await world.top10()).toEqual({ computed_at: null, entries: [], contenders: [] });
 });
 

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import type { Done } from "@pulse/domain/schemas/common";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
-import { askForRecompute } from "../ranking/recompute";
 import { setRole } from "./roles";
 import type { Caller } from "./sessions";
 import { lockUser, type User } from "./users";
@@ -43,20 +42,19 @@ export function addReviewer(ctx: Context, email: string): Promise<void> {
   });
 }
 
+/** The account stays, as an ordinary user's. Gives false if it was no reviewer's. */
+export function removeReviewer(ctx: Context, email: string): Promise<boolean> {
+  return ctx.db.write(async (tx) => {
+    const account = await findAccount(tx, email);
+    if (account?.role !== "reviewer") return false;
+    await setRole(tx, account, "user");
+    return true;
+  });
+}
+
 export async function signOut(ctx: Context, caller: Caller): Promise<Done> {
   await ctx.db.write((tx) =>
     tx.deleteFrom("sessions").where("token_hash", "=", caller.tokenHash).execute()
   );
   return { ok: true };
-}
-
-/** All other rows about the user go with the profile, by their foreign keys. */
-export function deleteUser(ctx: Context, caller: Caller): Promise<Done> {
-  return ctx.db.write(async (tx) => {
-    const { key, mailbox } = await lockUser(tx, caller.key);
-    if (mailbox) await tx.deleteFrom("email_codes").where("mailbox", "=", mailbox).execute();
-    await tx.deleteFrom("profiles").where("key", "=", key).execute();
-    await askForRecompute(tx);
-    return { ok: true };
-  });
 }

@@ -1,6 +1,6 @@
 import { CODE } from "@pulse/domain/rules/codes";
 import { MINUTE } from "@pulse/domain/rules/time";
-import { sendMail } from "../../infrastructure/mail";
+import { senderOf, sendMail } from "../../infrastructure/mail";
 import type { Context } from "../context";
 import type { Language } from "../language";
 import { Refusal } from "../refusal";
@@ -33,13 +33,13 @@ export async function mailCode(
   code: string,
   language: Language
 ): Promise<void> {
-  const { SMTP_URL, MAIL_FROM, PUBLIC_URL = "http://localhost" } = ctx.settings;
+  const { SMTP_URL } = ctx.settings;
   if (!SMTP_URL) {
     if (!ctx.isSample) throw mailUnavailable();
     console.log(`Sign-in code for ${to}: ${code}`);
     return;
   }
-  const from = MAIL_FROM ?? `Pulse <no-reply@${new URL(PUBLIC_URL).hostname}>`;
+  const from = senderOf(ctx.settings, SMTP_URL);
   try {
     await sendMail(SMTP_URL, { from, to, ...WORDING[language](code) });
   } catch (error) {

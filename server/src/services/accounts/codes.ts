@@ -8,7 +8,7 @@ import type { Network } from "../../infrastructure/network";
 import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import type { Language } from "../language";
-import { addHits, refuseIfSpent, spendRate, type Rate } from "../fraud/rate-limits";
+import { refundHit, refuseIfSpent, spendRate, type Rate } from "../fraud/rate-limits";
 import { Refusal } from "../refusal";
 import { findAccount } from "./accounts";
 import { mailCode } from "./code-mail";
@@ -17,7 +17,7 @@ import { mailboxOf } from "./mailbox";
 const hashCode = (ctx: Context, mailbox: string, code: string): string =>
   keyedHash(ctx.secret, `code ${mailbox} ${code}`);
 
-/** Checking this rate also locks it, which puts all work on one mailbox's code in one order. */
+/** Checking this rate also locks it, which puts all work on one mailbox's codes in one order. */
 const wrongTries = (ctx: Context, mailbox: string): Rate => ({
   name: `wrong codes ${mailbox}`,
   limit: ctx.settings.WRONG_CODES_PER_MAILBOX_DAY,
@@ -28,8 +28,8 @@ export const codeExpired = (): Refusal =>
   new Refusal(422, "code_expired", "This code is old, used or tried too often. Ask for a new one.");
 
 /**
- * The allowance is taken before the mail goes, so that requests at once cannot overdraw it, and is
- * given back if it fails. The code is stored afterwards, so that a failure spares the earlier one.
+ * Earlier codes stay good, since any of them may still be on its way. A mail that fails costs the
+ * mailbox nothing, but counts for the network address, which bounds what one client can set off.
  */
 export async function sendCode(
   ctx: Context,
@@ -39,69 +39,72 @@ export async function sendCode(
 ): Promise<Done> {
   const mailbox = mailboxOf(email);
   const { CODES_PER_ADDRESS_HOUR, CODES_PER_MAILBOX_HOUR } = ctx.settings;
-  const rates = [
-    { name: `codes from ${network.name}`, limit: CODES_PER_ADDRESS_HOUR, window: HOUR },
-    { name: `codes to ${mailbox}`, limit: CODES_PER_MAILBOX_HOUR, window: HOUR },
-  ];
-  const askedAt = ctx.clock.now();
-  const charge = async (tx: Queries, amount: number) => {
-    for (const { name, window } of rates) await addHits(ctx, tx, name, amount, askedAt + window);
+  const ofNetwork = {
+    name: `codes from ${network.name}`,
+    limit: CODES_PER_ADDRESS_HOUR,
+    window: HOUR,
   };
+  const ofMailbox = { name: `codes to ${mailbox}`, limit: CODES_PER_MAILBOX_HOUR, window: HOUR };
 
-  const recipient = await ctx.db.write(async (tx) => {
-    for (const rate of [...rates, wrongTries(ctx, mailbox)]) await refuseIfSpent(ctx, tx, rate);
-    await charge(tx, 1);
-    return (await findAccount(tx, email))?.email ?? email;
+  // The allowances are taken before the mail goes, so that requests at once cannot overdraw them.
+  const { recipient, hitEnds } = await ctx.db.write(async (tx) => {
+    await spendRate(ctx, tx, ofNetwork);
+    const hitEnds = await spendRate(ctx, tx, ofMailbox);
+    await refuseIfSpent(ctx, tx, wrongTries(ctx, mailbox));
+    return { hitEnds, recipient: (await findAccount(tx, email))?.email ?? email };
   });
 
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, "0");
   try {
     await mailCode(ctx, recipient, code, language);
   } catch (error) {
-    await ctx.db.write((tx) => charge(tx, -1));
+    await ctx.db.write((tx) => refundHit(ctx, tx, ofMailbox.name, hitEnds));
     throw error;
   }
 
-  const fresh = {
-    recipient,
-    code_hash: hashCode(ctx, mailbox, code),
-    tries_left: CODE.tries,
-    expires_at: ctx.clock.now() + CODE.lifetime,
-  };
+  const fresh = { recipient, tries_left: CODE.tries, expires_at: ctx.clock.now() + CODE.lifetime };
   await ctx.db.write((tx) =>
     tx
       .insertInto("email_codes")
-      .values({ mailbox, ...fresh })
-      .onConflict((conflict) => conflict.column("mailbox").doUpdateSet(fresh))
+      .values({ mailbox, code_hash: hashCode(ctx, mailbox, code), ...fresh })
+      .onConflict((conflict) => conflict.columns(["mailbox", "code_hash"]).doUpdateSet(fresh))
       .execute()
   );
   return { ok: true };
 }
 
 /**
- * Uses up a right code and gives the address that it went to. The refusal of a wrong one is
- * returned, not thrown, since the try must be committed.
+ * Gives the address that a right code went to. A wrong one is a try at each of the mailbox's good
+ * codes; its refusal is returned, not thrown, since those tries must be committed.
  */
-export async function redeemCode(
+export async function checkCode(
   ctx: Context,
   tx: Queries,
   { email, code }: EmailVerifyRequest
 ): Promise<string | Refusal> {
   const mailbox = mailboxOf(email);
   await refuseIfSpent(ctx, tx, wrongTries(ctx, mailbox));
-  const tried = await tx
-    .updateTable("email_codes")
-    .set((eb) => ({ tries_left: eb("tries_left", "-", 1) }))
+  const good = await tx
+    .selectFrom("email_codes")
+    .select(["recipient", "code_hash"])
     .where("mailbox", "=", mailbox)
     .where("tries_left", ">", 0)
     .where("expires_at", ">=", ctx.clock.now())
-    .returning(["recipient", "code_hash"])
-    .executeTakeFirst();
-  if (!tried) return codeExpired();
-  if (tried.code_hash !== hashCode(ctx, mailbox, code)) {
-    await spendRate(ctx, tx, wrongTries(ctx, mailbox));
-    return new Refusal(422, "wrong_code", "This is not the code that was sent last.");
-  }
-  await tx.deleteFrom("email_codes").where("mailbox", "=", mailbox).execute();
-  return tried.recipient;
+    .execute();
+  if (good.length === 0) return codeExpired();
+  const match = good.find(({ code_hash }) => code_hash === hashCode(ctx, mailbox, code));
+  if (match) return match.recipient;
+
+  await tx
+    .updateTable("email_codes")
+    .set((eb) => ({ tries_left: eb("tries_left", "-", 1) }))
+    .where("mailbox", "=", mailbox)
+    .execute();
+  await spendRate(ctx, tx, wrongTries(ctx, mailbox));
+  return new Refusal(422, "wrong_code", "This code is wrong, or no longer good.");
+}
+
+/** Using one of a mailbox's codes ends them all. */
+export async function endCodes(tx: Queries, email: string): Promise<void> {
+  await tx.deleteFrom("email_codes").where("mailbox", "=", mailboxOf(email)).execute();
 }

@@ -1,80 +1,60 @@
 import { isoTime } from "@pulse/domain/rules/time";
 import type { ExportAnswer } from "@pulse/domain/schemas/export";
+import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { presentCheckIn } from "../voting/check-ins";
 import type { Context } from "../context";
+import { passesInForce } from "../deck/stored-passes";
+import type { Catalogue } from "../guide/catalogue";
+import { reportsOf } from "../review/reporting";
 import type { Caller } from "./sessions";
 import { presentProfile, readUser } from "./users";
 
-async function readRows(tx: Queries, key: number) {
-  const itemsOf = async (items: "list_items" | "curator_items", lists: keyof Tables) => {
-    const owned = tx
-      .selectFrom(lists as "user_lists")
-      .select("id")
-      .where("user_key", "=", key);
+type Dated = "votes" | "duels" | "check_ins" | "fraud_flags" | "suggestions";
+
+async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: number) {
+  const oldestFirst = async <Table extends Dated>(table: Table) => {
+    const { rows } = await sql<Selectable<Tables[Table]>>`
+      select * from ${sql.table(table)} where user_key = ${key} order by created_at`.execute(tx);
+    return rows;
+  };
+  const lists = tx.selectFrom("user_lists").where("user_key", "=", key);
+  const curatorLists = tx.selectFrom("curator_lists").where("user_key", "=", key);
+  const itemsOf = async (
+    items: "list_items" | "curator_items",
+    listIds: SelectQueryBuilder<Tables, never, { id: string }>
+  ) => {
     const rows = await tx
       .selectFrom(items)
       .selectAll()
-      .where("list_id", "in", owned)
+      .where("list_id", "in", listIds)
       .orderBy("position")
       .execute();
     return groupBy(rows, (row) => row.list_id);
   };
-  const mine = ["user_key", "=", key] as const;
-  const byTime = "created_at";
   return {
     user: await readUser(tx, key),
-    votes: await tx
-      .selectFrom("votes")
-      .selectAll()
-      .where(...mine)
-      .orderBy(byTime)
-      .execute(),
-    duels: await tx
-      .selectFrom("duels")
-      .selectAll()
-      .where(...mine)
-      .orderBy(byTime)
-      .execute(),
-    checkIns: await tx
-      .selectFrom("check_ins")
-      .selectAll()
-      .where(...mine)
-      .orderBy(byTime)
-      .execute(),
-    flags: await tx
-      .selectFrom("fraud_flags")
-      .selectAll()
-      .where(...mine)
-      .orderBy(byTime)
-      .execute(),
-    suggestions: await tx
-      .selectFrom("suggestions")
-      .selectAll()
-      .where(...mine)
-      .orderBy(byTime)
-      .execute(),
-    lists: await tx
-      .selectFrom("user_lists")
-      .selectAll()
-      .where(...mine)
-      .orderBy("position")
-      .execute(),
-    curatorLists: await tx
-      .selectFrom("curator_lists")
-      .selectAll()
-      .where(...mine)
-      .execute(),
-    listItems: await itemsOf("list_items", "user_lists"),
-    curatorItems: await itemsOf("curator_items", "curator_lists"),
+    votes: await oldestFirst("votes"),
+    passes: await passesInForce(tx, key, now).selectAll().orderBy("created_at").execute(),
+    duels: await oldestFirst("duels"),
+    checkIns: await oldestFirst("check_ins"),
+    flags: await oldestFirst("fraud_flags"),
+    suggestions: await oldestFirst("suggestions"),
+    reports: await reportsOf(tx, catalogue, key),
+    lists: await lists.selectAll().orderBy("position").execute(),
+    curatorLists: await curatorLists.selectAll().execute(),
+    listItems: await itemsOf("list_items", lists.select("id")),
+    curatorItems: await itemsOf("curator_items", curatorLists.select("id")),
   };
 }
 
 export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAnswer> {
-  const { user, ...rows } = await ctx.db.snapshot((tx) => readRows(tx, caller.key));
   const { catalogue } = await ctx.guide.current();
+  const { user, ...rows } = await ctx.db.snapshot((tx) =>
+    readRows(tx, catalogue, caller.key, ctx.clock.now())
+  );
   const venueId = (key: number) => catalogue.venueAt(key)!.id;
   const venueIds = (items: { venue_key: number }[] = []) => items.map((i) => venueId(i.venue_key));
   const stamp = (row: { id: string; created_at: number }) => ({
@@ -94,6 +74,10 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
     votes: rows.votes.flatMap(({ kind, weight, ...row }) =>
       kind ? [{ ...stamp(row), venue_id: venueId(row.venue_key), kind, weight }] : []
     ),
+    passes: rows.passes.map((row) => ({
+      venue_id: venueId(row.venue_key),
+      created_at: isoTime(row.created_at),
+    })),
     duels: rows.duels.map((row) => ({
       ...stamp(row),
       winner_id: venueId(row.winner_key),
@@ -131,6 +115,7 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       status: row.status,
       venue_id: row.venue_key === null ? null : venueId(row.venue_key),
     })),
+    reports: rows.reports,
     flags: rows.flags.map(({ reason, status, ...row }) => ({
       ...stamp(row),
       reason,

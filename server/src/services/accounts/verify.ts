@@ -5,7 +5,7 @@ import { Refusal } from "../refusal";
 import { openSession, type Caller } from "./sessions";
 import { lockUser, presentProfile, readUser } from "./users";
 import { findAccount, linkedTo } from "./accounts";
-import { codeExpired, redeemCode } from "./codes";
+import { checkCode, codeExpired, endCodes } from "./codes";
 import { mailboxOf } from "./mailbox";
 import { issueMergeToken } from "./merge-tokens";
 
@@ -19,17 +19,18 @@ async function verify(
   if (user && !user.isAnonymous && user.mailbox !== mailboxOf(request.email)) {
     return new Refusal(409, "already_linked", "This account has another address. Sign out first.");
   }
-  const proven = await redeemCode(ctx, tx, request);
+  const proven = await checkCode(ctx, tx, request);
   if (proven instanceof Refusal) return proven;
 
   const now = ctx.clock.now();
   const account = await findAccount(tx, proven);
   // The account was made after the code went out, and what passes for an alias may be a stranger's.
   if (account && account.email!.toLowerCase() !== proven.toLowerCase()) return codeExpired();
-  if (!caller) {
-    if (!account) return new Refusal(404, "no_account", "No account has this address.");
-    return { status: "signed_in", ...(await openSession(tx, account, now)) };
+  if (!account && (!caller || request.link === false)) {
+    return new Refusal(404, "no_account", "No account has this address.");
   }
+  await endCodes(tx, proven);
+  if (!caller) return { status: "signed_in", ...(await openSession(tx, account!, now)) };
   if (!account) {
     await tx
       .updateTable("profiles")

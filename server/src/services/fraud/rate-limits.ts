@@ -50,12 +50,34 @@ export async function addHits(
     .execute();
 }
 
+/** Takes back one of the hits that end at `expiresAt`, leaving no row for it. */
+export async function refundHit(
+  ctx: Context,
+  tx: Queries,
+  name: string,
+  expiresAt: number
+): Promise<void> {
+  const bucket = keyedHash(ctx.secret, name);
+  await ctx.db.lock(tx, [bucket]);
+  const rows = await tx
+    .deleteFrom("rate_hits")
+    .where("bucket", "=", bucket)
+    .where("expires_at", "=", expiresAt)
+    .returning("amount")
+    .execute();
+  const others = rows.reduce((sum, { amount }) => sum + amount, 0) - 1;
+  if (others > 0) await addHits(ctx, tx, name, others, expiresAt);
+}
+
 export async function refuseIfSpent(ctx: Context, tx: Queries, rate: Rate): Promise<void> {
   const { hits, easesAt } = await readHits(ctx, tx, rate.name);
   if (hits >= rate.limit) throw rateLimited(easesAt);
 }
 
-export async function spendRate(ctx: Context, tx: Queries, rate: Rate): Promise<void> {
+/** Gives the time at which the hit stops counting. */
+export async function spendRate(ctx: Context, tx: Queries, rate: Rate): Promise<number> {
   await refuseIfSpent(ctx, tx, rate);
-  await addHits(ctx, tx, rate.name, 1, ctx.clock.now() + rate.window);
+  const expiresAt = ctx.clock.now() + rate.window;
+  await addHits(ctx, tx, rate.name, 1, expiresAt);
+  return expiresAt;
 }
