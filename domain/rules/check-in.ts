@@ -1,5 +1,5 @@
 import { distanceMetres, type Point } from "./geo";
-import { HOUR } from "./time";
+import { DAY, HOUR } from "./time";
 
 export const CHECK_IN = {
   maxDistanceM: 150,
@@ -7,6 +7,9 @@ export const CHECK_IN = {
   cooldown: 12 * HOUR,
   maxSpeedKmh: 200,
 } as const;
+
+/** Enough for a weekly regular to count in full. */
+export const COUNTED_CHECK_INS = { most: 5, window: 30 * DAY } as const;
 
 export interface CheckInAttempt {
   distanceM: number;
@@ -33,13 +36,23 @@ export function checkInRefusal(attempt: CheckInAttempt): CheckInRefusal | null {
   return previousAt !== null && isInCooldown(previousAt, attempt.now) ? "too_soon" : null;
 }
 
+/** Takes the times of the user's earlier check-ins that count at this venue. */
+export function isExtraCheckIn(countedAt: readonly number[], at: number): boolean {
+  const { most, window } = COUNTED_CHECK_INS;
+  return countedAt.filter((earlier) => at - earlier < window).length >= most;
+}
+
 export interface Visit {
   venue: Point;
   at: number;
 }
 
-/** Judged by the least distance the user can have covered: each check-in may be 150 m off. */
-export function isImpossibleTrip(from: Visit, to: Visit): boolean {
+/** By the least distance the user can have covered: each check-in may be 150 m off. */
+export function leastSpeedKmh(from: Visit, to: Visit): number {
   const leastKm = (distanceMetres(from.venue, to.venue) - 2 * CHECK_IN.maxDistanceM) / 1000;
-  return leastKm > (CHECK_IN.maxSpeedKmh * Math.abs(to.at - from.at)) / HOUR;
+  return leastKm > 0 ? (leastKm * HOUR) / Math.abs(to.at - from.at) : 0;
+}
+
+export function isImpossibleTrip(from: Visit, to: Visit): boolean {
+  return leastSpeedKmh(from, to) > CHECK_IN.maxSpeedKmh;
 }

@@ -1,5 +1,5 @@
-import { isInCooldown } from "./check-in";
-import { pairKey, REMATCH_AFTER, type Pair } from "./duels";
+import { isExtraCheckIn, isInCooldown } from "./check-in";
+import { OFFERS_PER_VENUE, pairKey, REMATCH_AFTER, type Pair } from "./duels";
 import { DUELS_PER_DAY } from "./limits";
 import { calendarDay, MINUTE } from "./time";
 import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote } from "./votes";
@@ -56,36 +56,67 @@ export function surplusCheckIns<C extends Deed & { venue: number }>(checkIns: re
   });
 }
 
-const isRematch = (a: PairDeed, b: PairDeed): boolean =>
-  a.byGuest !== b.byGuest &&
-  Math.abs(a.at - b.at) < REMATCH_AFTER &&
-  pairKey(a.pair) === pairKey(b.pair);
-
-/**
- * The duels that repeat a pair or overfill a day. Only a clash between the two sides counts: duels
- * that were answered or sent late can rightly look like either within one side.
- */
-export function surplusDuels<D extends PairDeed>(duels: readonly D[]): D[] {
-  const sideDays = new Set(duels.map(({ byGuest, at }) => `${byGuest} ${calendarDay(at)}`));
-  const keptOnDay = new Map<number, number>();
-  const keptOfPair = new Map<string, D[]>();
-  return inOrder(duels).filter((duel) => {
-    const day = calendarDay(duel.at);
-    const count = keptOnDay.get(day) ?? 0;
-    const earlier = keptOfPair.get(pairKey(duel.pair)) ?? [];
-    if (count >= DUELS_PER_DAY && sideDays.has(`${!duel.byGuest} ${day}`)) return true;
-    if (earlier.some((other) => isRematch(duel, other))) return true;
-    keptOnDay.set(day, count + 1);
-    keptOfPair.set(pairKey(duel.pair), [...earlier, duel]);
+/** Of check-ins that each count on their own side, those past the five in 30 days. */
+export function extraCheckIns<C extends Deed & { venue: number }>(checkIns: readonly C[]): C[] {
+  const countedAt = new Map<number, number[]>();
+  return inOrder(checkIns).filter(({ venue, at }) => {
+    const earlier = countedAt.get(venue) ?? [];
+    if (isExtraCheckIn(earlier, at)) return true;
+    countedAt.set(venue, [...earlier, at]);
     return false;
   });
 }
 
-/** Open offers of a pair that the other side had too. Of two, the guest's stays: it may be queued. */
+/**
+ * The duels or offers that one account keeps. Only a clash between the two sides counts: duels
+ * that were answered or sent late can rightly look like one within a side.
+ */
+class KeptPairs {
+  private readonly byVenue = new Map<number, PairDeed[]>();
+
+  add(deed: PairDeed): void {
+    for (const venue of deed.pair) this.byVenue.set(venue, [...this.at(venue), deed]);
+  }
+
+  /** Whether it repeats a pair within seven days, or is one too many for either of its venues. */
+  clashesWith(deed: PairDeed): boolean {
+    return deed.pair.some((venue) => {
+      const near = this.at(venue).filter(({ at }) => Math.abs(at - deed.at) < REMATCH_AFTER);
+      const others = near.filter(({ byGuest }) => byGuest !== deed.byGuest);
+      const isRematch = others.some(({ pair }) => pairKey(pair) === pairKey(deed.pair));
+      return isRematch || (others.length > 0 && near.length >= OFFERS_PER_VENUE);
+    });
+  }
+
+  private at(venue: number): PairDeed[] {
+    return this.byVenue.get(venue) ?? [];
+  }
+}
+
+/** The duels that clash with earlier ones, or overfill a day on which both sides fought. */
+export function surplusDuels<D extends PairDeed>(duels: readonly D[]): D[] {
+  const sideDays = new Set(duels.map(({ byGuest, at }) => `${byGuest} ${calendarDay(at)}`));
+  const keptOnDay = new Map<number, number>();
+  const kept = new KeptPairs();
+  return inOrder(duels).filter((duel) => {
+    const day = calendarDay(duel.at);
+    const count = keptOnDay.get(day) ?? 0;
+    if (count >= DUELS_PER_DAY && sideDays.has(`${!duel.byGuest} ${day}`)) return true;
+    if (kept.clashesWith(duel)) return true;
+    keptOnDay.set(day, count + 1);
+    kept.add(duel);
+    return false;
+  });
+}
+
+/** The open offers that clash. The guest's come before the account's, since an answer may be queued. */
 export function surplusOffers<O extends PairDeed & { isOpen: boolean }>(offers: readonly O[]): O[] {
-  return offers.filter(
-    (offer) =>
-      offer.isOpen &&
-      offers.some((other) => isRematch(offer, other) && (!other.isOpen || other.byGuest))
-  );
+  const kept = new KeptPairs();
+  return offers
+    .toSorted((a, b) => +a.isOpen - +b.isOpen || +b.byGuest - +a.byGuest)
+    .filter((offer) => {
+      if (offer.isOpen && kept.clashesWith(offer)) return true;
+      kept.add(offer);
+      return false;
+    });
 }

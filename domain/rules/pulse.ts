@@ -47,6 +47,8 @@ export interface UserSignals extends Voter {
   votes: readonly VoteSignal[];
   duels: readonly DuelSignal[];
   checkIns: readonly CheckInSignal[];
+  /** The venues at which the user is held now. */
+  heldAt?: ReadonlySet<number>;
 }
 
 /** The weight that each of a user's signals has now, in the order they were given. */
@@ -87,19 +89,20 @@ export function weighEvents(
   now: number,
   onEvent: (venue: number, kind: EventKind, weight: number, at: number) => void
 ): AppliedWeights {
+  const isHeld = (venue: number): boolean => user.heldAt?.has(venue) ?? false;
   const visited = new Set<number>();
   for (const checkIn of user.checkIns) {
-    const weight = signalWeight(user, checkIn.standing);
+    const weight = signalWeight(user, checkIn.standing, isHeld(checkIn.venue));
     if (weight > 0) onEvent(checkIn.venue, "checkin", weight, checkIn.at);
-    if (doublesVote(user, checkIn, now)) visited.add(checkIn.venue);
+    if (doublesVote(checkIn, now, isHeld(checkIn.venue))) visited.add(checkIn.venue);
   }
   const votes = user.votes.map((vote) => {
-    const weight = voteWeight(user, vote.standing, visited.size > 0 && visited.has(vote.venue));
+    const weight = voteWeight(user, vote.standing, visited.has(vote.venue), isHeld(vote.venue));
     if (weight > 0) onEvent(vote.venue, vote.kind, weight, vote.at);
     return weight;
   });
   const duels = user.duels.map((duel) => {
-    const weight = signalWeight(user, duel.standing);
+    const weight = signalWeight(user, duel.standing, isHeld(duel.winner) || isHeld(duel.loser));
     if (weight > 0) {
       onEvent(duel.winner, "duel_win", weight, duel.at);
       onEvent(duel.loser, "duel_loss", weight, duel.at);

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { MERGE_TOKEN_LIFETIME, mergeBallots } from "../rules/merge";
-import { surplusCheckIns, surplusDuels, surplusOffers } from "../rules/merge";
+import { extraCheckIns, surplusCheckIns, surplusDuels, surplusOffers } from "../rules/merge";
 import { DAY, HOUR } from "../rules/time";
-import { castVote, EMPTY_BALLOT, removeBookmark } from "../rules/votes";
+import { castVote, EMPTY_BALLOT, removeBookmark, undoVote } from "../rules/votes";
 import { Standing } from "../rules/weight";
 
 const MIDNIGHT = Date.parse("2027-03-10T00:00:00+03:00");
@@ -43,6 +43,15 @@ describe("mergeBallots", () => {
     expect(merged).toMatchObject({ saved: true, points: 2, beforeSave: null });
   });
 
+  it("leaves the other side's vote and points when the newer vote is undone", () => {
+    const merged = mergeBallots(ballotOf({ like: 1 }), ballotOf({ save: 2 }));
+    expect(undoVote(merged, "save")).toMatchObject({
+      vote: { kind: "like" },
+      saved: false,
+      points: 1,
+    });
+  });
+
   it("returns to the newer earlier vote when the bookmark is removed", () => {
     const merged = mergeBallots(ballotOf({ like: 1, save: 3 }), ballotOf({ skip: 2 }));
     expect(removeBookmark(merged, 4).vote.kind).toBe("skip");
@@ -67,15 +76,30 @@ describe("surplusCheckIns", () => {
   });
 });
 
+it("finds the sixth check-in at a venue within 30 days extra", () => {
+  const five = [0, 1, 2, 3, 4].map((day) => account(day * DAY, { venue: 1 }));
+  const sixth = guest(30 * DAY - 1, { venue: 1 });
+  const others = [guest(30 * DAY, { venue: 1 }), guest(5 * DAY, { venue: 2 })];
+  expect(extraCheckIns([sixth, ...five, ...others])).toEqual([sixth]);
+});
+
 describe("surplusDuels", () => {
   const duelsBy = (side, count) =>
-    Array.from({ length: count }, (_, index) => side(index, { pair: [100, index] }));
+    Array.from({ length: count }, (_, index) => side(index, { pair: [100 + index, index + 200] }));
 
   it("drops the other side's repeat of a pair within seven days", () => {
     const first = account(0, { pair: [1, 2] });
     const repeat = guest(7 * DAY - 1, { pair: [2, 1] });
     expect(surplusDuels([repeat, first])).toEqual([repeat]);
     expect(surplusDuels([guest(7 * DAY, { pair: [2, 1] }), first])).toEqual([]);
+  });
+
+  it("drops a venue's fourth duel within seven days, won or lost", () => {
+    const three = [2, 3, 4].map((rival) => account(0, { pair: [1, rival] }));
+    const fourth = guest(7 * DAY - 1, { pair: [5, 1] });
+    expect(surplusDuels([fourth, ...three])).toEqual([fourth]);
+    expect(surplusDuels([fourth, ...three.slice(1)])).toEqual([]);
+    expect(surplusDuels([guest(7 * DAY, { pair: [5, 1] }), ...three])).toEqual([]);
   });
 
   it("drops the 31st duel of a day that both sides used", () => {

@@ -22,7 +22,7 @@ const variedSignal = {
       fc.constantFrom(0, 14 * DAY, 14 * DAY + 1, 30 * DAY, 30 * DAY + 1)
     )
     .map((age) => NOW - age),
-  standing: mostly("counted", "held", "void"),
+  standing: mostly("counted", "cleared", "void", "extra"),
 };
 
 const votesOf = (fields) =>
@@ -34,6 +34,7 @@ const votesOf = (fields) =>
 
 const variedPerson = fc.record({
   anonymous: fc.boolean(),
+  heldAt: fc.subarray(VENUES, { maxLength: 2 }),
   trust: mostly(1, 0.7, 0.4, 0.1, 0),
   votes: votesOf({ kind: fc.constantFrom("like", "save", "skip"), ...variedSignal }),
   duels: fc.array(
@@ -103,6 +104,7 @@ function tallyOf(users) {
     tally.addUser({
       isAnonymous: user.anonymous,
       trust: user.trust,
+      heldAt: new Set(user.heldAt?.map((id) => VENUES.indexOf(id))),
       votes: user.votes.map(signal),
       duels: user.duels.map(signal),
       checkIns: user.checkIns.map(signal),

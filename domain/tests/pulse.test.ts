@@ -103,7 +103,7 @@ describe("distinct users", () => {
 
   it.each([
     ["void", {}, Standing.void],
-    ["held", { isAnonymous: true }, Standing.held],
+    ["held", { heldAt: new Set([1]) }, Standing.counted],
     ["without trust", { trust: 0 }, Standing.counted],
   ])("leaves out a user whose signals are %s", (_, voter, standing) => {
     const signals = {

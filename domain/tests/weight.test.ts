@@ -1,12 +1,20 @@
 import { describe, expect, it } from "vitest";
 import { DAY } from "../rules/time";
-import { doublesVote, rounded, signalWeight, Standing, trustOf, voteWeight } from "../rules/weight";
+import {
+  canBeHeld,
+  doublesVote,
+  rounded,
+  signalWeight,
+  Standing,
+  trustOf,
+  voteWeight,
+} from "../rules/weight";
 
 const linked = { isAnonymous: false, trust: 1 };
 const anonymous = { isAnonymous: true, trust: 1 };
 
 it("keeps the numbers under which standings are stored", () => {
-  expect(Standing).toEqual({ counted: 0, held: 1, void: 2 });
+  expect(Standing).toEqual({ cleared: 0, counted: 1, void: 2, extra: 3 });
 });
 
 describe("rounded", () => {
@@ -38,12 +46,24 @@ describe("signalWeight", () => {
     ["anonymous", anonymous, "counted", 0.4],
     ["flagged linked", { ...linked, trust: 0.7 }, "counted", 0.7],
     ["flagged anonymous", { ...anonymous, trust: 0.7 }, "counted", 0.28],
-    ["anonymous", anonymous, "held", 0],
-    ["linked", linked, "held", 1],
+    ["linked", linked, "cleared", 1],
+    ["linked", linked, "extra", 0],
     ["anonymous", anonymous, "void", 0],
     ["linked", linked, "void", 0],
   ])("gives a %s user %j whose signal is %s a weight of %d", (_, voter, standing, weight) => {
     expect(signalWeight(voter, Standing[standing])).toBe(weight);
+  });
+});
+
+describe("a hold", () => {
+  it("takes the weight of all but what release 0.1.0 had counted", () => {
+    expect(signalWeight(linked, Standing.counted, true)).toBe(0);
+    expect(signalWeight(linked, Standing.cleared, true)).toBe(1);
+  });
+
+  it("reaches a guest, and an account until it has been linked for seven days", () => {
+    expect([canBeHeld(null, 99 * DAY), canBeHeld(0, 7 * DAY - 1)]).toEqual([true, true]);
+    expect(canBeHeld(0, 7 * DAY)).toBe(false);
   });
 });
 
@@ -52,14 +72,14 @@ describe("the visit bonus", () => {
   const checkIn = (age, standing = Standing.counted) => ({ at: now - age, standing });
 
   it("lasts exactly 30 days", () => {
-    expect(doublesVote(linked, checkIn(30 * DAY), now)).toBe(true);
-    expect(doublesVote(linked, checkIn(30 * DAY + 1), now)).toBe(false);
+    expect(doublesVote(checkIn(30 * DAY), now)).toBe(true);
+    expect(doublesVote(checkIn(30 * DAY + 1), now)).toBe(false);
   });
 
-  it("needs a check-in that weighs something, however little", () => {
-    expect(doublesVote({ ...anonymous, trust: 0.1 }, checkIn(0), now)).toBe(true);
-    expect(doublesVote(anonymous, checkIn(0, Standing.held), now)).toBe(false);
-    expect(doublesVote(linked, checkIn(0, Standing.void), now)).toBe(false);
+  it("comes from an extra check-in too, but not from a held or a void one", () => {
+    expect(doublesVote(checkIn(0, Standing.extra), now)).toBe(true);
+    expect(doublesVote(checkIn(0), now, true)).toBe(false);
+    expect(doublesVote(checkIn(0, Standing.void), now)).toBe(false);
   });
 
   it("doubles a vote, but not a void one", () => {

@@ -10,13 +10,15 @@ export interface PlainUser {
   id: string;
   anonymous: boolean;
   trust: number;
+  /** The venues at which the user is held. */
+  heldAt?: string[];
 }
 
 export interface PlainSignal {
   user: string;
   at: PlainTime;
   /** "counted" when left out. */
-  standing?: "counted" | "held" | "void";
+  standing?: "cleared" | "counted" | "void" | "extra";
 }
 
 export interface PlainVote extends PlainSignal {
@@ -67,23 +69,27 @@ const ms = (time: PlainTime): number => new Date(time).getTime();
 const daysOld = (time: PlainTime, now: PlainTime): number => (ms(now) - ms(time)) / 86_400_000;
 const sixDecimals = (value: number): number => Number(value.toFixed(6)) || 0;
 
-/** The weight of a duel or a check-in. A hold ends when its user links an e-mail address. */
-export function plainWeight(rows: PlainRows, signal: PlainSignal): number {
+/** The weight of a duel or a check-in. */
+export function plainWeight(rows: PlainRows, signal: PlainDuel | PlainCheckIn): number {
   const user = rows.users.find(({ id }) => id === signal.user);
   if (!user) throw new Error(`No row for the user ${signal.user}`);
-  if (signal.standing === "void") return 0;
-  if (signal.standing === "held" && user.anonymous) return 0;
+  if (signal.standing === "void" || signal.standing === "extra") return 0;
+  const venues = "winner" in signal ? [signal.winner, signal.loser] : [signal.venue];
+  if (signal.standing !== "cleared" && venues.some((id) => user.heldAt?.includes(id))) return 0;
   return (user.anonymous ? 0.4 : 1.0) * user.trust;
 }
 
-/** A check-in that weighs nothing, being held or void, doubles nothing. */
+/** A check-in that is held or void doubles nothing; one past the five in 30 days does. */
 export function plainVoteWeight(rows: PlainRows, vote: PlainVote, now: PlainTime): number {
   const hasVisited = rows.checkIns.some(
     (checkIn) =>
       checkIn.user === vote.user &&
       checkIn.venue === vote.venue &&
       daysOld(checkIn.at, now) <= 30 &&
-      plainWeight(rows, checkIn) > 0
+      plainWeight(
+        rows,
+        checkIn.standing === "extra" ? { ...checkIn, standing: "counted" } : checkIn
+      ) > 0
   );
   return plainWeight(rows, vote) * (hasVisited ? 2 : 1);
 }

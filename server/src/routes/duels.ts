@@ -9,11 +9,11 @@ export const duelsRoutes: Routes = (api, ctx) => {
     {
       config: { access: "identity" },
       schema: {
-        summary: "Pick the winner of an offered duel, or pass",
+        summary: "Pick the winner of an offered duel, or neither",
         body: DuelRequest,
         response: { 200: ProfileAnswer },
       },
     },
-    ({ caller, body }) => answerDuel(ctx, caller, body)
+    ({ caller, body, network }) => answerDuel(ctx, caller, body, network)
   );
 };

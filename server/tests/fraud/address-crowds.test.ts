@@ -1,10 +1,9 @@
 import { DAY } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
-import { startMailWorld } from "../accounts/support";
+import { EMAIL, startMailWorld } from "../accounts/support";
+import { items, scoreOf } from "../review/support";
 import { startWorld, times } from "../support";
-
-// Requests are injected into the server, so these documentation addresses never meet a network.
-const FARM = "203.0.113.7";
+import { FARM, winDuels } from "./support";
 
 async function crowded(from = FARM, env = {}) {
   const world = await startWorld({ env });
@@ -28,10 +27,8 @@ test("20 visitors from one address count at a venue, and the next is held with n
   expect((await late.export()).flags).toEqual([]);
 
   expect((await late.vote(await world.addVenue())).body.vote.weight).toBe(0.4);
-  expect((await late.vote(venue, "skip")).body.vote.weight).toBe(0.4);
+  expect((await world.as(late.token).vote(venue, "skip")).body.vote.weight).toBe(0);
   expect(await like("203.0.113.8")).toBe(0.4);
-  const linked = world.as((await world.linked()).token, { from: FARM });
-  expect((await linked.vote(venue)).body.vote.weight).toBe(1);
 });
 
 test("exactly 20 count when 30 reach two servers at once", async () => {
@@ -85,19 +82,74 @@ test("a forged proxy header escapes nothing, with or without a proxy in front", 
   expect(await through("198.51.100.99")).toBe(0.4);
 });
 
-test("linked users are no part of a crowd", async () => {
+test("accounts linked for seven days are never held, and are no part of a crowd", async () => {
   const { world, venue, like } = await crowded();
-  await times(20, async () => world.as((await world.linked()).token, { from: FARM }).vote(venue));
-  expect(await like()).toBe(0.4);
+  const email_linked_at = world.clock.now() - 7 * DAY;
+  const vote = async () =>
+    world.as((await world.linked({ email_linked_at })).token, { from: FARM }).vote(venue);
+  await times(20, vote);
+  expect(await times(20, () => like())).toEqual(Array(20).fill(0.4));
+  expect((await vote()).body.vote.weight).toBe(1);
 });
 
-test("a held check-in doubles a vote only once its user has linked an address", async () => {
-  const { world, prove } = await startMailWorld();
+test("of 40 new mailboxes 20 count, and the rest once they are a week old", async () => {
+  const { world, venue } = await crowded();
+  await times(40, async () => world.as((await world.linked()).token, { from: FARM }).vote(venue));
+  world.clock.advance(7 * DAY - 1);
+  expect(await scoreOf(world, venue)).toBe(20);
+  world.clock.advance(1);
+  expect(await scoreOf(world, venue)).toBe(40);
+});
+
+test("a hold follows its guest through linking, and through a merge into a new account", async () => {
+  const { world, prove, merge } = await startMailWorld();
   const venue = await world.addVenue();
   await times(20, async () => (await world.visitor({ from: FARM })).vote(venue));
-  const held = await world.visitor({ from: FARM });
-  await held.checkIn(venue);
-  expect((await held.vote(venue, "skip")).body.vote.weight).toBe(0.4);
-  await prove(held);
-  expect((await held.vote(venue, "skip")).body.vote.weight).toBe(2);
+  const [linking, merging] = await times(2, () => world.visitor({ from: FARM }));
+  for (const guest of [linking, merging]) await guest.vote(venue);
+  await prove(linking, "other@example.com");
+  await world.linked({ email: EMAIL });
+  await merge(merging);
+  expect(await scoreOf(world, venue)).toBe(8);
+  world.clock.advance(7 * DAY);
+  expect(await scoreOf(world, venue)).toBe(10);
+});
+
+test("whoever stays active keeps one of the 20 places", async () => {
+  const { world, venue, like } = await crowded();
+  const first = await times(20, () => world.visitor({ from: FARM }));
+  for (const kind of ["skip", "like"]) {
+    await Promise.all(first.map((person) => person.vote(venue, kind)));
+    world.clock.advance(0.75 * DAY);
+  }
+  expect(await like()).toBe(0);
+});
+
+test.each(["like", "skip", "no vote"])(
+  "of 30 guests who give a venue %s and then win its duel, 20 count at either venue",
+  async (kind) => {
+    const { world, venue } = await crowded();
+    const rival = await world.addVenue();
+    const weights = [];
+    for (let n = 0; n < 30; n++) {
+      const guest = await world.visitor({ from: FARM });
+      if (kind !== "no vote") await guest.vote(venue, kind);
+      // After a held vote, the duel is held from any address.
+      await winDuels(kind === "no vote" ? guest : world.as(guest.token), venue);
+      weights.push((await guest.export()).duels[0].weight);
+    }
+    expect(weights).toEqual([...Array(20).fill(0.4), ...Array(10).fill(0)]);
+    expect(await scoreOf(world, venue)).toBe({ like: 14.4, skip: 4, "no vote": 6.4 }[kind]);
+    expect(await scoreOf(world, rival)).toBe(-3.2);
+  }
+);
+
+test("of 60 guests who skip the leader 20 count, and reviewers see the other 40", async () => {
+  const { world, venue } = await crowded();
+  await world.addVotes(venue, 6);
+  await times(60, async () => (await world.visitor({ from: FARM })).vote(venue, "skip"));
+  expect(await scoreOf(world, venue)).toBe(3.6);
+  expect(await items(await world.reviewer(), "/review/holds")).toMatchObject([
+    { venue: { id: venue.id }, identity_count: 40 },
+  ]);
 });

@@ -41,9 +41,11 @@ async function playOut(world, random) {
     for (const venue of [...dealt.map(() => pick(local)), pick(local), pick(local)]) {
       const kind = pick(["like", "like", "skip", "save"]);
       await person.vote(venue, kind, { acted_at });
-      forget(user, venue.id);
-      if (random() < 0.1) await person.delete(`/votes/${venue.id}`);
-      else rows.votes.push({ user, venue: venue.id, kind, at });
+      const fate = pick(["undone", "withdrawn", ...Array(14).fill("kept")]);
+      if (fate === "undone") await person.delete(`/votes/${venue.id}`);
+      else forget(user, venue.id);
+      if (fate === "withdrawn") await person.delete(`/picks/${venue.id}`, { acted_at });
+      if (fate === "kept") rows.votes.push({ user, venue: venue.id, kind, at });
     }
 
     const [offer] = (await person.get("/duels/next", { city })).body.offers;

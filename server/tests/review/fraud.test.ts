@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { HOUR } from "@pulse/domain/rules/time";
+import { DAY, HOUR } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
 import { times } from "../support";
 import { flag, items, refusal, scoreOf, startReview } from "./support";
@@ -87,6 +87,16 @@ test("a held like that a save replaced is released too", async () => {
   await person.delete(`/saved/${venue.id}`, { action_id: randomUUID() });
 
   expect(await scoreOf(world, venue)).toBe(8.4);
+});
+
+test("a released identity is not held at that venue again", async () => {
+  const { world, reviewer, venues, neighbour } = await startCrowded(1);
+  const [person, [venue]] = [await neighbour(), venues];
+  await person.vote(venue);
+  await reviewer.post(`/review/venues/${venue.id}/release`);
+  world.clock.advance(2 * DAY);
+  await times(20, async () => (await neighbour()).vote(venue));
+  expect((await person.vote(venue, "save")).body.vote.weight).toBe(0.4);
 });
 
 test("a blocked identity no longer waits for release", async () => {

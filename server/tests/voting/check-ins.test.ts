@@ -67,6 +67,35 @@ test("it doubles a vote made before or after it, never twice, for 30 days", asyn
   expect(await weight()).toBe(0.4);
 });
 
+test("five in any 30 days count, and further ones still earn points and double the vote", async () => {
+  const { world, me, venue } = await oneVenue();
+  const start = world.clock.now();
+  const pulse = async () => {
+    await world.recompute();
+    return (await me.get(`/venues/${venue.id}`)).body.pulse.all_time.breakdown;
+  };
+  await me.vote(venue);
+  for (const at of [0, DAY, 2 * DAY, 3 * DAY, 4 * DAY, 5 * DAY, 29 * DAY]) {
+    world.clock.set(start + at);
+    await me.checkIn(venue);
+  }
+  expect([(await pulse()).checkin.count, (await me.me()).points]).toEqual([5, 71]);
+  world.clock.set(start + 50 * DAY);
+  expect((await pulse()).like.points).toBe(0.8);
+  await me.checkIn(venue);
+  expect((await pulse()).checkin.count).toBe(6);
+});
+
+test("a weekly regular counts in full", async () => {
+  const { world, me, venue } = await oneVenue();
+  for (let week = 0; week < 9; week++) {
+    await me.checkIn(venue);
+    world.clock.advance(7 * DAY);
+  }
+  await world.recompute();
+  expect((await me.get(`/venues/${venue.id}`)).body.pulse.all_time.score).toBe(7.2);
+});
+
 test.each([
   { metres: 280, after: 1000, flags: 0 },
   { metres: 200_299, after: HOUR, flags: 0 },

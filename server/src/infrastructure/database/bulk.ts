@@ -1,20 +1,33 @@
-// A million rows cost several times less as plain numbers than as an object each.
-import { CompiledQuery, sql, type RawBuilder } from "kysely";
+import { CompiledQuery, PostgresAdapter, sql, type RawBuilder, type Selectable } from "kysely";
 import type { Queries } from "./database";
 import type { Tables } from "./tables";
 
-/** An aggregate that joins whole-number SQL expressions, row after row, into one text. */
-export function packed(...expressions: string[]): RawBuilder<string | null> {
-  return sql.raw(`string_agg(${expressions.map((one) => `(${one})`).join(" || ',' || ")}, ',')`);
-}
+type Tuple<Row, Columns extends readonly (keyof Row)[]> = {
+  [At in keyof Columns]: Row[Columns[At]];
+};
 
-export function unpack(text: string | null | undefined): number[] {
-  return text ? JSON.parse(`[${text}]`) : [];
+/**
+ * Rows as arrays of the named columns, in no order. They leave the database as one JSON text, since
+ * the drivers take over twice as long to hand over a million rows one by one.
+ */
+export async function selectTuples<
+  Table extends keyof Tables,
+  const Columns extends readonly (keyof Selectable<Tables[Table]> & string)[],
+>(
+  db: Queries,
+  table: Table,
+  columns: Columns,
+  where: RawBuilder<unknown>
+): Promise<Tuple<Selectable<Tables[Table]>, Columns>[]> {
+  const values = sql.join(columns.map((column) => sql.ref(column)));
+  const all =
+    db.getExecutor().adapter instanceof PostgresAdapter
+      ? sql`cast(json_agg(json_build_array(${values})) as text)`
+      : sql`json_group_array(json_array(${values}))`;
+  const { rows } = await sql<{ json: string | null }>`
+    select ${all} as json from ${sql.table(table)} where ${where}`.execute(db);
+  return JSON.parse(rows[0]!.json ?? "[]");
 }
-
-/** A number of six decimals, such as a score or a weight, as a whole number for `packed`. */
-export const millionths = (column: string): string => `cast(round(${column} * 1e6) as bigint)`;
-export const fromMillionths = (value: number): number => value / 1e6;
 
 /** Gives a function that inserts rows with the same fields, building a statement once per row count. */
 export function bulkInserter<Table extends keyof Tables>(table: Table) {

@@ -1,4 +1,5 @@
 import {
+  extraCheckIns,
   mergeBallots,
   surplusCheckIns,
   surplusDuels,
@@ -40,7 +41,7 @@ export async function uniteBallots(
         id: row.id,
         ballot: mergeBallots(open.ballot, ballotOf(row)),
         savedAt: open.savedAt ?? row.saved_at,
-        wasDealt: open.wasDealt || row.dealt === 1,
+        dealt: open.dealt || row.dealt,
       };
     });
     await storeBallots(tx, united);
@@ -63,14 +64,26 @@ export async function voidSurplus(tx: Queries, { account, guest }: Sides): Promi
     .where(...ofBoth)
     .where(...notVoid)
     .execute();
-  const visits = checkIns.map((row) => ({ ...deed(row), venue: row.venue_key }));
-  for (const ids of idBatches(surplusCheckIns(visits))) {
-    await tx
-      .updateTable("check_ins")
-      .set({ standing: Standing.void })
-      .where(...ofBoth)
-      .where("id", "in", ids)
-      .execute();
+  const visits = checkIns.map((row) => ({
+    ...deed(row),
+    venue: row.venue_key,
+    standing: row.standing,
+  }));
+  const tooSoon = new Set(surplusCheckIns(visits));
+  const counting = visits.filter((one) => !tooSoon.has(one) && one.standing !== Standing.extra);
+  const extra = extraCheckIns(counting).filter(({ standing }) => standing !== Standing.cleared);
+  for (const [standing, rows] of [
+    [Standing.void, [...tooSoon]],
+    [Standing.extra, extra],
+  ] as const) {
+    for (const ids of idBatches(rows)) {
+      await tx
+        .updateTable("check_ins")
+        .set({ standing })
+        .where(...ofBoth)
+        .where("id", "in", ids)
+        .execute();
+    }
   }
 
   const duels = await tx
@@ -100,6 +113,7 @@ export async function voidSurplus(tx: Queries, { account, guest }: Sides): Promi
   const offered = offers.map((row) => ({
     ...deed(row),
     pair: [row.left_key, row.right_key] as const,
+    at: row.answered_at ?? row.created_at,
     isOpen: row.closed === 0,
   }));
   for (const ids of idBatches(surplusOffers(offered))) {

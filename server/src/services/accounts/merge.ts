@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { awardBadges, likedCategories, recountLikedCategories } from "../voting/badges";
+import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
 import type { User } from "./users";
@@ -23,9 +24,12 @@ const HANDED_OVER = {
   duel_offers: ["id"],
   duels: ["id"],
   fraud_flags: ["id"],
+  holds: ["venue_key"],
+  reports: ["id"],
   suggestions: ["id"],
   user_badges: ["badge_id"],
   user_lists: ["id"],
+  watch_checks: ["venue_key"],
 } satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
 
 async function handOver(tx: Queries, { account, guest }: Sides): Promise<void> {
@@ -114,8 +118,9 @@ export async function mergeUsers(tx: Queries, sides: Sides, now: number): Promis
   await handOver(tx, sides);
   await addUpAllowances(tx, sides);
   account.blocked = Math.max(account.blocked, guest.blocked);
-  await refreshTrust(tx, account);
+  await refreshTrust(tx, [account]);
   await uniteBallots(tx, sides, now);
+  await mergePasses(tx, sides, now);
 
   const points = await recount(tx, account, now);
   await tx

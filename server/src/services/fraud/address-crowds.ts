@@ -1,78 +1,84 @@
 import { ADDRESS_CROWD } from "@pulse/domain/rules/limits";
+import { canBeHeld } from "@pulse/domain/rules/weight";
+import { sql } from "kysely";
 import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import { given } from "../../infrastructure/database/values";
 import type { Network } from "../../infrastructure/network";
 import { keyedHash } from "../../infrastructure/secrets";
-import type { Context } from "../context";
 import type { User } from "../accounts/users";
+import type { Context } from "../context";
 
-/** A like, a save or a check-in, and where it came from. */
-export interface Backing {
+/** A locked user's vote, check-in or side of a duel, and where it came from. */
+export interface Signal {
   user: User;
   venue: { key: number };
   network: Network;
 }
 
-const crowdName = (mark: { address_hash: string; venue_key: number }): string =>
-  `${mark.address_hash} ${mark.venue_key}`;
+type Mark = { address_hash: string; venue_key: number; user_key: number };
 
-/** Records the backings and returns those that come after too many others from the same network. */
-export async function holdAddressCrowds<B extends Backing>(
+const crowdOf = (mark: Mark): string => `${mark.address_hash} ${mark.venue_key}`;
+
+function distinctMarks(ctx: Context, signals: readonly Signal[]): Mark[] {
+  const marks = signals.map(({ user, venue, network }): [string, Mark] => {
+    const address_hash = keyedHash(ctx.secret, network.name);
+    const mark = { address_hash, venue_key: venue.key, user_key: user.key };
+    return [`${crowdOf(mark)} ${user.key}`, mark];
+  });
+  return [...new Map(marks).values()];
+}
+
+/** The marks of those who are new to their crowd, in order, each with the crowd's size up to the limit. */
+async function readNewcomers(tx: Queries, marks: readonly Mark[], since: number) {
+  const rows = given(
+    { ordinal: "bigint", address_hash: "text", venue_key: "bigint", user_key: "bigint" },
+    marks.map((mark, ordinal) => ({ ...mark, ordinal }))
+  );
+  const crowd = sql`
+    select 1 from address_marks as marks
+    where marks.address_hash = given.address_hash and marks.venue_key = given.venue_key
+      and marks.created_at >= ${since}`;
+  const newcomers = await sql<{ ordinal: number; size: number }>`
+    select ordinal,
+      (select count(*) from (${crowd} limit ${sql.lit(ADDRESS_CROWD.identities)}) as crowd) as size
+    from ${rows}
+    where not exists (${crowd} and marks.user_key = given.user_key)
+    order by ordinal`.execute(tx);
+  return newcomers.rows.map(({ ordinal, size }) => ({ ...marks[ordinal]!, size }));
+}
+
+/** Records the signals, and holds at a venue whoever comes after too many from the same network. */
+export async function holdAddressCrowds(
   ctx: Context,
   tx: Queries,
-  backings: readonly B[],
+  signals: readonly Signal[],
   now: number
-): Promise<Set<B>> {
-  const held = new Set<B>();
-  const watched = backings
-    .filter(({ user, network }) => user.isAnonymous && !network.isLocal)
-    .map((backing) => ({
-      backing,
-      address_hash: keyedHash(ctx.secret, backing.network.name),
-      venue_key: backing.venue.key,
-    }));
-  if (watched.length === 0) return held;
+): Promise<void> {
+  const marks = distinctMarks(
+    ctx,
+    signals.filter(({ user, network }) => !network.isLocal && canBeHeld(user.email_linked_at, now))
+  );
+  if (marks.length === 0) return;
 
-  await ctx.db.lock(tx, watched.map(crowdName));
-  const targets = [...groupBy(watched, crowdName).values()].map(([first]) => ({
-    address_hash: first!.address_hash,
-    venue_key: first!.venue_key,
-  }));
-  const recent = await tx
-    .selectFrom(given({ address_hash: "text", venue_key: "bigint" }, targets))
-    .innerJoin("address_marks as marks", (join) =>
-      join
-        .onRef("marks.address_hash", "=", "given.address_hash")
-        .onRef("marks.venue_key", "=", "given.venue_key")
+  await ctx.db.lock(tx, marks.map(crowdOf));
+  const newcomers = await readNewcomers(tx, marks, now - ADDRESS_CROWD.window);
+  const held = [...groupBy(newcomers, crowdOf).values()].flatMap((joining) =>
+    joining.slice(ADDRESS_CROWD.identities - joining[0]!.size)
+  );
+
+  // Each signal renews its mark, so that whoever stays active keeps taking one of the places.
+  await tx
+    .insertInto("address_marks")
+    .values(marks.map((mark) => ({ ...mark, created_at: now })))
+    .onConflict((conflict) =>
+      conflict.columns(["address_hash", "venue_key", "user_key"]).doUpdateSet({ created_at: now })
     )
-    .selectAll("marks")
-    .where("created_at", ">=", now - ADDRESS_CROWD.window)
     .execute();
-
-  const crowds = groupBy(recent, crowdName);
-  const added: typeof recent = [];
-  for (const { backing, ...target } of watched) {
-    const crowd = crowds.get(crowdName(target)) ?? [];
-    let mark = crowd.find(({ user_key }) => user_key === backing.user.key);
-    if (!mark) {
-      const isOneTooMany = crowd.length >= ADDRESS_CROWD.identities;
-      mark = { ...target, user_key: backing.user.key, held: Number(isOneTooMany), created_at: now };
-      crowds.set(crowdName(target), [...crowd, mark]);
-      added.push(mark);
-    }
-    if (mark.held) held.add(backing);
-  }
-  if (added.length > 0) {
-    await tx
-      .insertInto("address_marks")
-      .values(added)
-      .onConflict((conflict) =>
-        conflict
-          .columns(["address_hash", "venue_key", "user_key"])
-          .doUpdateSet((eb) => ({ held: eb.ref("excluded.held"), created_at: now }))
-      )
-      .execute();
-  }
-  return held;
+  if (held.length === 0) return;
+  await tx
+    .insertInto("holds")
+    .values(held.map(({ user_key, venue_key }) => ({ user_key, venue_key })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

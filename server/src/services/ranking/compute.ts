@@ -1,4 +1,4 @@
-import { PulseTally, VIEWS } from "@pulse/domain/rules/pulse";
+import { breakdownOf, PulseTally, VIEWS } from "@pulse/domain/rules/pulse";
 import { nextHistory, rankVenues } from "@pulse/domain/rules/ranking";
 import { isApproval } from "@pulse/domain/rules/votes";
 import { groupBy } from "../../infrastructure/collections";
@@ -24,7 +24,7 @@ async function tallySignals(tx: Queries, highestVenue: number, now: number) {
   const dealtVotes = new Uint32Array(highestVenue + 1);
   const dealtLikes = new Uint32Array(highestVenue + 1);
   const staleUsers: number[] = [];
-  for await (const users of everyonesSignals(tx)) {
+  for await (const users of everyonesSignals(tx, now)) {
     for (const user of users) {
       const applied = tally.addUser(user);
       if (hasStaleWeights(user, applied)) staleUsers.push(user.key);
@@ -75,6 +75,7 @@ function* scoreRows(venues: VenueRow[], tallied: Tallied, last: Scores, now: num
       const rank = ranks[index]![venue.key] || null;
       const before = rankedRow(last, view, venue);
       const history = rank === null ? null : nextHistory(before && historyOf(before), rank, now);
+      const { like, save } = breakdownOf(scored.parts);
       yield {
         generation: last.generation + 1,
         venue_key: venue.key,
@@ -85,6 +86,8 @@ function* scoreRows(venues: VenueRow[], tallied: Tallied, last: Scores, now: num
         rank,
         prev_rank: before?.rank ?? null,
         distinct_voters: scored.distinctVoters,
+        likes: like.count,
+        saves: save.count,
         parts: JSON.stringify(scored.parts),
         largest_share: scored.largestShare,
         entered_at: history?.enteredAt ?? 0,

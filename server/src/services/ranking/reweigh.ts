@@ -3,7 +3,7 @@ import { chunked } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import { given } from "../../infrastructure/database/values";
 import { lockUsers } from "../accounts/users";
-import { readSignals, type StoredSignals } from "./signals";
+import { readSignals, type StoredDuel, type StoredSignals } from "./signals";
 
 const ROWS_PER_STATEMENT = 1000;
 
@@ -23,21 +23,19 @@ export async function reweigh(
   const locked = [...(await lockUsers(tx, userKeys)).values()];
   if (locked.length === 0) return;
   const votes: { user_key: number; venue_key: number; weight: number }[] = [];
-  const duels: { user_key: number; standing: number; weight: number }[] = [];
-  for (const user of await readSignals(tx, locked)) {
+  const duels: (Pick<StoredDuel, "winner" | "loser" | "standing" | "weight"> & {
+    user_key: number;
+  })[] = [];
+  for (const user of await readSignals(tx, locked, now)) {
     const applied = weighEvents(user, now, () => {});
     user.votes.forEach((vote, index) => {
       const weight = applied.votes[index]!;
       if (weight !== vote.weight) votes.push({ user_key: user.key, venue_key: vote.venue, weight });
     });
-    // All of a user's duels of one standing weigh the same.
-    const duelWeights = new Map<number, number>();
     user.duels.forEach((duel, index) => {
       const weight = applied.duels[index]!;
-      if (weight !== duel.weight) duelWeights.set(duel.standing, weight);
+      if (weight !== duel.weight) duels.push({ ...duel, user_key: user.key, weight });
     });
-    for (const [standing, weight] of duelWeights)
-      duels.push({ user_key: user.key, standing, weight });
   }
 
   for (const rows of chunked(votes, ROWS_PER_STATEMENT)) {
@@ -49,12 +47,26 @@ export async function reweigh(
       .whereRef("votes.venue_key", "=", "given.venue_key")
       .execute();
   }
+  // A user's duels weigh the same when their venues and standing are the same.
   for (const rows of chunked(duels, ROWS_PER_STATEMENT)) {
     await tx
       .updateTable("duels")
-      .from(given({ user_key: "bigint", standing: "bigint", weight: "double precision" }, rows))
+      .from(
+        given(
+          {
+            user_key: "bigint",
+            winner: "bigint",
+            loser: "bigint",
+            standing: "bigint",
+            weight: "double precision",
+          },
+          rows
+        )
+      )
       .set((eb) => ({ weight: eb.ref("given.weight") }))
       .whereRef("duels.user_key", "=", "given.user_key")
+      .whereRef("duels.winner_key", "=", "given.winner")
+      .whereRef("duels.loser_key", "=", "given.loser")
       .whereRef("duels.standing", "=", "given.standing")
       .execute();
   }

@@ -1,11 +1,12 @@
 import type { CheckInSignal, DuelSignal, UserSignals, VoteSignal } from "@pulse/domain/rules/pulse";
-import { VOTE_KINDS } from "@pulse/domain/rules/votes";
-import type { Standing } from "@pulse/domain/rules/weight";
-import { fromMillionths, millionths, packed, unpack } from "../../infrastructure/database/bulk";
+import { sql } from "kysely";
+import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
+import type { User } from "../accounts/users";
+import { readHolds } from "../fraud/holds";
 
 type StoredVote = VoteSignal & { weight: number; dealt: number };
-type StoredDuel = DuelSignal & { weight: number };
+export type StoredDuel = DuelSignal & { weight: number };
 
 /** A user's signals, each vote and duel with the weight that is stored for it. */
 export interface StoredSignals extends UserSignals {
@@ -15,115 +16,63 @@ export interface StoredSignals extends UserSignals {
   checkIns: CheckInSignal[];
 }
 
-interface VoterRow {
-  key: number;
-  is_anonymous: number;
-  trust: number;
-}
+export const VOTER_COLUMNS = ["key", "is_anonymous", "email_linked_at", "trust"] as const;
+type VoterRow = Pick<User, (typeof VOTER_COLUMNS)[number]>;
 
-/** How a table's rows travel as numbers: the SQL for each, and the way back from the row at `at`. */
-interface Packing<Signal> {
-  table: "votes" | "duels" | "check_ins";
-  cells: string[];
-  decode(cells: readonly number[], at: number): Signal;
-}
+const VOTE = [
+  "user_key",
+  "venue_key",
+  "kind",
+  "created_at",
+  "standing",
+  "weight",
+  "dealt",
+] as const;
+const DUEL = ["user_key", "winner_key", "loser_key", "created_at", "standing", "weight"] as const;
+const CHECK_IN = ["user_key", "venue_key", "created_at", "standing"] as const;
 
-// A withdrawn vote has no kind, which makes its whole text null and so leaves it out.
-const KIND = `case kind ${VOTE_KINDS.map((kind, index) => `when '${kind}' then ${index}`).join(" ")} end`;
-
-/** A vote's four small fields share one number, since each number costs a conversion to text. */
-const VOTES: Packing<StoredVote> = {
-  table: "votes",
-  cells: [
-    "venue_key",
-    "created_at",
-    `${KIND} + 4 * standing + 16 * dealt + 32 * ${millionths("weight")}`,
-  ],
-  decode(cells, at) {
-    const bits = cells[at + 2]!;
-    return {
-      venue: cells[at]!,
-      at: cells[at + 1]!,
-      kind: VOTE_KINDS[bits & 3]!,
-      standing: ((bits >> 2) & 3) as Standing,
-      dealt: (bits >> 4) & 1,
-      weight: fromMillionths(bits >> 5),
-    };
-  },
-};
-
-const DUELS: Packing<StoredDuel> = {
-  table: "duels",
-  cells: ["winner_key", "loser_key", "created_at", "standing", millionths("weight")],
-  decode: (cells, at) => ({
-    winner: cells[at]!,
-    loser: cells[at + 1]!,
-    at: cells[at + 2]!,
-    standing: cells[at + 3] as Standing,
-    weight: fromMillionths(cells[at + 4]!),
-  }),
-};
-
-const CHECK_INS: Packing<CheckInSignal> = {
-  table: "check_ins",
-  cells: ["venue_key", "created_at", "standing"],
-  decode: (cells, at) => ({
-    venue: cells[at]!,
-    at: cells[at + 1]!,
-    standing: cells[at + 2] as Standing,
-  }),
-};
-
-async function readPacked<Signal>(tx: Queries, packing: Packing<Signal>, userKeys: number[]) {
-  const rows = await tx
-    .selectFrom(packing.table)
-    .select(["user_key", packed(...packing.cells).as("text")])
-    .where("user_key", "in", userKeys)
-    .groupBy("user_key")
-    .execute();
-  const texts = new Map(rows.map((row) => [row.user_key, row.text]));
-  return (userKey: number): Signal[] => {
-    const cells = unpack(texts.get(userKey));
-    const signals: Signal[] = [];
-    for (let at = 0; at < cells.length; at += packing.cells.length) {
-      signals.push(packing.decode(cells, at));
-    }
-    return signals;
-  };
-}
-
+/** In the order of `users`. */
 export async function readSignals(
   tx: Queries,
-  users: readonly VoterRow[]
+  users: readonly VoterRow[],
+  now: number
 ): Promise<StoredSignals[]> {
-  const keys = users.map((user) => user.key);
-  const votesOf = await readPacked(tx, VOTES, keys);
-  const duelsOf = await readPacked(tx, DUELS, keys);
-  const checkInsOf = await readPacked(tx, CHECK_INS, keys);
-  return users.map(({ key, is_anonymous, trust }) => ({
-    key,
-    isAnonymous: is_anonymous === 1,
-    trust,
-    votes: votesOf(key),
-    duels: duelsOf(key),
-    checkIns: checkInsOf(key),
-  }));
+  const holds = await readHolds(tx, users, now);
+  const byKey = new Map<number, StoredSignals>();
+  for (const { key, is_anonymous, trust } of users) {
+    const voter = { key, isAnonymous: is_anonymous === 1, trust, heldAt: holds.get(key) };
+    byKey.set(key, { ...voter, votes: [], duels: [], checkIns: [] });
+  }
+  const theirs = sql`user_key in (${sql.join([...byKey.keys()])})`;
+
+  const votes = await selectTuples(tx, "votes", VOTE, theirs);
+  for (const [key, venue, kind, at, standing, weight, dealt] of votes) {
+    if (kind) byKey.get(key)!.votes.push({ venue, kind, at, standing, weight, dealt });
+  }
+  const duels = await selectTuples(tx, "duels", DUEL, theirs);
+  for (const [key, winner, loser, at, standing, weight] of duels) {
+    byKey.get(key)!.duels.push({ winner, loser, at, standing, weight });
+  }
+  for (const [key, venue, at, standing] of await selectTuples(tx, "check_ins", CHECK_IN, theirs)) {
+    byKey.get(key)!.checkIns.push({ venue, at, standing });
+  }
+  return [...byKey.values()];
 }
 
 const USERS_PER_PAGE = 200;
 
 /** Everybody's signals, a page of users at a time. Call within a snapshot. */
-export async function* everyonesSignals(tx: Queries): AsyncGenerator<StoredSignals[]> {
+export async function* everyonesSignals(tx: Queries, now: number): AsyncGenerator<StoredSignals[]> {
   for (let after = 0; ;) {
     const users = await tx
       .selectFrom("profiles")
-      .select(["key", "is_anonymous", "trust"])
+      .select(VOTER_COLUMNS)
       .where("key", ">", after)
       .orderBy("key")
       .limit(USERS_PER_PAGE)
       .execute();
     if (users.length === 0) return;
-    yield await readSignals(tx, users);
+    yield await readSignals(tx, users, now);
     after = users.at(-1)!.key;
   }
 }

@@ -35,7 +35,7 @@ function readBackers(db: Queries, venue: number) {
   return db
     .selectFrom(signals.as("signals"))
     .innerJoin("profiles", "profiles.key", "signals.user_key")
-    .select(["key", ...IDENTITY_COLUMNS])
+    .select(["key", "email_linked_at", ...IDENTITY_COLUMNS])
     .where("trust", ">", 0)
     .groupBy("key")
     .orderBy((eb) => eb.fn.countAll(), "desc")
@@ -53,7 +53,7 @@ export async function findDominant(
   let leader: IdentityRow | undefined;
   let most = 0;
   for (const backers of chunked(await readBackers(db, row.venue_key), USERS_PER_PAGE)) {
-    (await readSignals(db, backers)).forEach((user, index) => {
+    (await readSignals(db, backers, computedAt)).forEach((user, index) => {
       let points = 0;
       weighEvents(user, computedAt, (venue, kind, weight, at) => {
         if (venue !== row.venue_key || at > computedAt) return;

@@ -45,7 +45,7 @@ export async function judgeFlag(
     const user = flag && (await lockUsers(tx, [flag.user_key])).get(flag.user_key);
     if (!user) throw new Refusal(404, "not_found", "There is no such flag.");
     const trustBefore = user.trust;
-    await refreshTrust(tx, user);
+    await refreshTrust(tx, [user]);
     if (user.trust !== trustBefore) await askForRecompute(tx);
     return { ids: [id], userKeys: [user.key] };
   });

@@ -76,7 +76,10 @@ export async function setBlocked(
     const userKeys = users.map(({ key }) => key);
     const blocked = Number(isBlocked);
     await tx.updateTable("profiles").set({ blocked }).where("key", "in", userKeys).execute();
-    for (const user of users) await refreshTrust(tx, { ...user, blocked });
+    await refreshTrust(
+      tx,
+      users.map((user) => ({ ...user, blocked }))
+    );
     await askForRecompute(tx);
     return { userKeys };
   });

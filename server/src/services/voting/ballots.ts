@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { Dealt } from "@pulse/domain/rules/deck-counts";
 import { EMPTY_BALLOT, type Ballot } from "@pulse/domain/rules/votes";
-import { doublesVote, Standing, voteWeight } from "@pulse/domain/rules/weight";
+import { canBeHeld, doublesVote, Standing, voteWeight } from "@pulse/domain/rules/weight";
 import { sql, type Nullable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
@@ -17,8 +18,10 @@ export interface OpenBallot {
   ballot: Ballot;
   id: string;
   savedAt: number | null;
-  wasDealt: boolean;
+  dealt: Dealt;
   hasVisited: boolean;
+  hasPassed: boolean;
+  isHeld: boolean;
 }
 
 export function ballotOf(row: Nullable<Omit<VoteRow, "user_key" | "venue_key">>): Ballot {
@@ -34,8 +37,8 @@ export function ballotOf(row: Nullable<Omit<VoteRow, "user_key" | "venue_key">>)
   };
 }
 
-export function weightOf({ user, ballot, hasVisited }: OpenBallot): number {
-  return ballot.vote ? voteWeight(user, ballot.vote.standing, hasVisited) : 0;
+export function weightOf({ user, ballot, hasVisited, isHeld }: OpenBallot): number {
+  return ballot.vote ? voteWeight(user, ballot.vote.standing, hasVisited, isHeld) : 0;
 }
 
 const CHANGING_COLUMNS = [
@@ -55,14 +58,20 @@ const CHANGING_COLUMNS = [
 // Written as SQL, since building this for every batch would cost more than running it.
 const BALLOT_COLUMNS = sql.raw(`
   given.ordinal, votes.id, ${CHANGING_COLUMNS.map((column) => `votes.${column}`).join(", ")},
-  allowances.swipes, allowances.duels, deals.created_at as dealt_at,
+  allowances.swipes, allowances.duels, deals.dealt as dealt_as, holds.released,
+  passes.created_at as passed_at,
   (select max(created_at) from check_ins
-    where user_key = given.user_key and venue_key = given.venue_key
-      and (standing = ${Standing.counted} or (standing = ${Standing.held} and given.linked = 1))
+    where user_key = given.user_key and venue_key = given.venue_key and standing != ${Standing.void}
   ) as visited_at`);
 
+const BALLOT_JOINS = sql.raw(`
+  ${["votes", "deals", "holds", "passes"].map((table) => `left join ${table} using (user_key, venue_key)`).join(" ")}
+  left join allowances using (user_key, day)`);
+
 type BallotRow = Nullable<
-  VoteRow & Pick<Allowance, "swipes" | "duels"> & { dealt_at: number; visited_at: number }
+  VoteRow &
+    Pick<Allowance, "swipes" | "duels"> &
+    Record<"released" | "passed_at" | "visited_at", number> & { dealt_as: Dealt }
 > & { ordinal: number };
 
 /** For each locked user and venue, in order: the ballot, and the user's allowance on the given day. */
@@ -72,20 +81,16 @@ export async function openBallots(
   now: number
 ): Promise<{ open: OpenBallot; allowance: Allowance }[]> {
   const keys = given(
-    { ordinal: "bigint", user_key: "bigint", venue_key: "bigint", day: "bigint", linked: "bigint" },
+    { ordinal: "bigint", user_key: "bigint", venue_key: "bigint", day: "bigint" },
     wanted.map(({ user, venueKey, day }, ordinal) => ({
       ordinal,
       user_key: user.key,
       venue_key: venueKey,
       day,
-      linked: Number(!user.isAnonymous),
     }))
   );
   const { rows } = await sql<BallotRow>`
-    select ${BALLOT_COLUMNS} from ${keys}
-    left join votes on votes.user_key = given.user_key and votes.venue_key = given.venue_key
-    left join deals on deals.user_key = given.user_key and deals.venue_key = given.venue_key
-    left join allowances on allowances.user_key = given.user_key and allowances.day = given.day
+    select ${BALLOT_COLUMNS} from ${keys} ${BALLOT_JOINS}
     order by given.ordinal`.execute(tx);
 
   return rows.map((row) => {
@@ -98,8 +103,10 @@ export async function openBallots(
         ballot: ballotOf(row),
         id: row.id ?? randomUUID(),
         savedAt: row.saved_at,
-        wasDealt: row.dealt === 1 || row.dealt_at !== null,
-        hasVisited: visit && doublesVote(user, visit, now),
+        dealt: row.dealt || row.dealt_as || Dealt.never,
+        hasVisited: visit && doublesVote(visit, now),
+        hasPassed: row.passed_at !== null,
+        isHeld: row.released === 0 && canBeHeld(user.email_linked_at, now),
       },
       allowance: { user_key: user.key, day, swipes: row.swipes ?? 0, duels: row.duels ?? 0 },
     };
@@ -114,7 +121,7 @@ function rowOf(open: OpenBallot): VoteRow {
     id: open.id,
     kind: vote?.kind ?? null,
     standing: vote?.standing ?? Standing.counted,
-    dealt: Number(open.wasDealt),
+    dealt: open.dealt,
     weight: weightOf(open),
     created_at: vote?.at ?? actedAt,
     acted_at: actedAt,

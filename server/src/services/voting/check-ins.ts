@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import {
   CHECK_IN,
   checkInRefusal,
+  COUNTED_CHECK_INS,
+  isExtraCheckIn,
   isImpossibleTrip,
   type CheckInAttempt,
   type CheckInRefusal,
@@ -18,6 +20,7 @@ import { performOnce } from "./actions";
 import { holdAddressCrowds } from "../fraud/address-crowds";
 import { awardBadges } from "./badges";
 import type { Context } from "../context";
+import { replacePasses } from "../deck/stored-passes";
 import { raiseFlag } from "../fraud/flags";
 import { Refusal } from "../refusal";
 import type { Caller } from "../accounts/sessions";
@@ -62,6 +65,24 @@ export async function lastCheckIn(
   return at === null ? null : { created_at: isoTime(at), next_at: isoTime(at + CHECK_IN.cooldown) };
 }
 
+async function standingOfNext(
+  tx: Queries,
+  userKey: number,
+  venueKey: number,
+  now: number
+): Promise<Standing> {
+  const counted = await tx
+    .selectFrom("check_ins")
+    .select("created_at")
+    .where((eb) => eb.and({ user_key: userKey, venue_key: venueKey }))
+    .where("standing", "in", [Standing.cleared, Standing.counted])
+    .orderBy("created_at", "desc")
+    .limit(COUNTED_CHECK_INS.most)
+    .execute();
+  const times = counted.map((row) => row.created_at);
+  return isExtraCheckIn(times, now) ? Standing.extra : Standing.counted;
+}
+
 export async function checkIn(
   ctx: Context,
   caller: Caller,
@@ -91,7 +112,8 @@ export async function checkIn(
     if (refusal) throw explain(refusal, attempt);
 
     const last = await latest.executeTakeFirst();
-    const held = await holdAddressCrowds(ctx, tx, [{ user, venue, network }], now);
+    await replacePasses(tx, [{ user_key: user.key, venue_key: venue.key }]);
+    await holdAddressCrowds(ctx, tx, [{ user, venue, network }], now);
     const row = {
       id: randomUUID(),
       user_key: user.key,
@@ -100,7 +122,7 @@ export async function checkIn(
       lng: request.lng,
       accuracy_m: attempt.accuracyM!,
       distance_m: attempt.distanceM,
-      standing: held.size > 0 ? Standing.held : Standing.counted,
+      standing: await standingOfNext(tx, user.key, venue.key, now),
       created_at: now,
     };
     await tx.insertInto("check_ins").values(row).execute();

@@ -1,15 +1,19 @@
 import { randomUUID } from "node:crypto";
-import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
+import { DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { allowanceDay } from "@pulse/domain/rules/time";
 import { signalWeight, Standing } from "@pulse/domain/rules/weight";
 import type { DuelRequest } from "@pulse/domain/schemas/duels";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import type { Queries } from "../../infrastructure/database/database";
+import type { Network } from "../../infrastructure/network";
 import { actedAt, performOnce } from "./actions";
 import { readAllowance, storeAllowances } from "./allowances";
 import { awardBadges } from "./badges";
 import type { Context } from "../context";
+import { closeOffer } from "../deck/stored-offers";
+import { holdAddressCrowds } from "../fraud/address-crowds";
+import { readHolds } from "../fraud/holds";
 import { Refusal } from "../refusal";
 import type { Caller } from "../accounts/sessions";
 import { addPoints, presentProfile, type User } from "../accounts/users";
@@ -29,7 +33,9 @@ async function recordDuel(
   }
   await storeAllowances(tx, [allowance]);
   const standing = Standing.counted;
-  const weight = signalWeight(user, standing);
+  const heldAt = (await readHolds(tx, [user], now)).get(user.key);
+  const isHeld = heldAt?.has(duel.winner_key) || heldAt?.has(duel.loser_key);
+  const weight = signalWeight(user, standing, isHeld);
   await tx
     .insertInto("duels")
     .values({ ...duel, id: randomUUID(), user_key: user.key, standing, weight })
@@ -46,18 +52,13 @@ async function recordDuel(
 export async function answerDuel(
   ctx: Context,
   caller: Caller,
-  request: DuelRequest
+  request: DuelRequest,
+  network: Network = { name: "127.0.0.1", isLocal: true }
 ): Promise<ProfileAnswer> {
   const { catalogue } = await ctx.guide.current();
   const action = { kind: "duel", actionId: request.action_id } as const;
   return performOnce(ctx, caller, action, async (tx, user, now) => {
-    const offer = await tx
-      .updateTable("duel_offers")
-      .set({ closed: 1 })
-      .where((eb) => eb.and({ id: request.offer_id, user_key: user.key, closed: 0 }))
-      .where("created_at", ">=", now - ACTION_LIFETIME)
-      .returning(["left_key", "right_key"])
-      .executeTakeFirst();
+    const offer = await closeOffer(tx, user.key, request.offer_id, now);
     if (!offer) throw unknownOffer();
 
     if (request.winner_id !== null) {
@@ -71,6 +72,12 @@ export async function answerDuel(
           "winner_id is neither of the two venues offered."
         );
       }
+      await holdAddressCrowds(
+        ctx,
+        tx,
+        [left, right].map((venue) => ({ user, venue, network })),
+        now
+      );
       const created_at = actedAt(request.acted_at, user, now);
       await recordDuel(tx, user, { winner_key: winner.key, loser_key: loser.key, created_at }, now);
     }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { Lesson } from "@pulse/domain/rules/deck-counts";
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { allowanceDay } from "@pulse/domain/rules/time";
 import {
@@ -18,6 +19,7 @@ import { storeAllowances, type Allowance } from "./allowances";
 import { awardBadges, likedCategories, mayBroadenTaste, recountLikedCategories } from "./badges";
 import { openBallots, storeBallots, weightOf, type OpenBallot } from "./ballots";
 import type { Context } from "../context";
+import { replacePasses } from "../deck/stored-passes";
 import { raiseFlag } from "../fraud/flags";
 import type { StoredVenue } from "../guide/catalogue";
 import { flagInstallCrowds } from "../fraud/install-crowds";
@@ -34,8 +36,8 @@ export interface SwipeOutcome {
   /** The vote that stands after the swipe. */
   kind: VoteKind | null;
   weight: number;
-  /** A first, counted vote on a dealt card: the only kind that the deck learns from. */
-  teachesDeck: boolean;
+  /** Only a first vote that weighs something teaches the deck. */
+  lesson: Lesson | null;
 }
 
 /** The first value seen under a name, so that swipes of one batch build on each other. */
@@ -71,9 +73,8 @@ export async function applySwipes(
 ): Promise<SwipeOutcome[]> {
   if (swipes.length === 0) return [];
   const voters = [...new Set(swipes.map((swipe) => swipe.user))];
-  const approvals = swipes.filter((swipe) => isApproval(swipe.kind));
   await flagInstallCrowds(ctx, tx, voters, now);
-  const held = await holdAddressCrowds(ctx, tx, approvals, now);
+  await holdAddressCrowds(ctx, tx, swipes, now);
   const wanted = swipes.map(({ user, venue, actedAt }) => ({
     user,
     venueKey: venue.key,
@@ -97,9 +98,7 @@ export async function applySwipes(
       if (isOverLimit) {
         await raiseFlag(tx, user, { reason: "swipe_limit", occasion: `${day}`, created_at: now });
       }
-      const isHeld =
-        held.has(swipe) || (isApproval(kind) && before.vote?.standing === Standing.held);
-      const standing = isOverLimit ? Standing.void : isHeld ? Standing.held : Standing.counted;
+      const standing = isOverLimit ? Standing.void : Standing.counted;
       const actionId = swipe.actionId ?? randomUUID();
       open.ballot = castVote(before, { kind, at: actedAt, standing }, actionId);
       if (isApproval(kind) && mayBroadenTaste(user, venue.category_key)) {
@@ -108,11 +107,16 @@ export async function applySwipes(
       user.points += open.ballot.points - before.points;
     }
     const weight = weightOf(open);
-    const teachesDeck = before.actedAt === 0 && open.wasDealt && weight > 0;
-    outcomes.push({ kind: open.ballot.vote?.kind ?? null, weight, teachesDeck });
+    const lesson = before.actedAt === 0 && weight > 0 ? { dealt: open.dealt, answer: kind } : null;
+    outcomes.push({ kind: open.ballot.vote?.kind ?? null, weight, lesson });
   }
 
   await storeBallots(tx, [...ballots.values()]);
+  const passed = [...ballots.values()].filter(({ hasPassed, ballot }) => hasPassed && ballot.vote);
+  await replacePasses(
+    tx,
+    passed.map(({ user, venueKey }) => ({ user_key: user.key, venue_key: venueKey }))
+  );
   await storeAllowances(tx, [...allowances.values()]);
   await recountLikedCategories(tx, [...broadening.keys()]);
   for (const [user, actionId] of broadening) {

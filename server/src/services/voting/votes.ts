@@ -1,26 +1,22 @@
+import type { Lesson } from "@pulse/domain/rules/deck-counts";
 import { calendarDay } from "@pulse/domain/rules/time";
-import {
-  isApproval,
-  openToAction,
-  undoVote,
-  withdrawVote,
-  type Ballot,
-} from "@pulse/domain/rules/votes";
+import { openToAction, undoVote, withdrawVote, type Ballot } from "@pulse/domain/rules/votes";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import type { UndoQuery, VoteAnswer, VoteRequest } from "@pulse/domain/schemas/votes";
-import { batched } from "../../infrastructure/batching";
+import { batchedWrites } from "../../infrastructure/batching";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Network } from "../../infrastructure/network";
 import { actedAt, performEachOnce, performOnce } from "./actions";
 import { takeBackBadge } from "./badges";
 import { openBallots, storeBallots } from "./ballots";
 import { perContext, type Context } from "../context";
-import { teachDeck } from "../deck/deck";
+import { teachDeck } from "../deck/piles";
+import type { StoredVenue } from "../guide/catalogue";
 import type { Guide } from "../guide/guide";
 import { leaveLists } from "../lists/lists";
 import { unauthorized, unknownVenue, type Refusal } from "../refusal";
 import type { Caller } from "../accounts/sessions";
-import { applySwipes, type Swipe } from "./swipes";
+import { applySwipes } from "./swipes";
 import { addPoints, lockUsers, presentProfile, type User } from "../accounts/users";
 
 interface Incoming {
@@ -38,7 +34,7 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
     return user ? [{ incoming, user, actionId: incoming.request.action_id }] : [];
   });
 
-  const lessons: Swipe[] = [];
+  const lessons: [StoredVenue, Lesson][] = [];
   const answers = await performEachOnce(tx, { kind: "vote", now }, actions, async (fresh) => {
     const swipes = fresh.map(({ incoming: { request, network }, user, actionId }) => {
       const venue = guide.catalogue.findVenue(request.venue_id);
@@ -50,8 +46,8 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
     const outcomes = await applySwipes(ctx, tx, valid, now);
     return swipes.map((swipe): VoteAnswer | Refusal => {
       if (!swipe) return unknownVenue();
-      const { kind, weight, teachesDeck } = outcomes.shift()!;
-      if (teachesDeck) lessons.push(swipe);
+      const { kind, weight, lesson } = outcomes.shift()!;
+      if (lesson) lessons.push([swipe.venue, lesson]);
       const vote = kind && { venue_id: swipe.venue.id, kind, weight };
       return { vote, profile: presentProfile(swipe.user) };
     });
@@ -64,10 +60,10 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
 
 /** Votes that arrive together share one transaction, and so one wait for the disk. */
 const voteQueue = perContext((ctx) =>
-  batched<Incoming, VoteAnswer>(async (batch) => {
+  batchedWrites<Incoming, VoteAnswer>(ctx.db, async (batch, write) => {
     const guide = await ctx.guide.current();
-    const { answers, lessons } = await ctx.db.write((tx) => recordBatch(ctx, guide, tx, batch));
-    for (const { venue, kind } of lessons) teachDeck(guide, venue, isApproval(kind));
+    const { answers, lessons } = await write((tx) => recordBatch(ctx, guide, tx, batch));
+    for (const [venue, lesson] of lessons) teachDeck(ctx, venue, lesson);
     return answers;
   })
 );

@@ -12,6 +12,9 @@ export interface RankingTables {
     rank: number | null;
     prev_rank: number | null;
     distinct_voters: number;
+    /** How many of each count in this view. */
+    likes: number;
+    saves: number;
     /** `VenueScore.parts` as JSON. */
     parts: string;
     /** The most points that any one user gave. */

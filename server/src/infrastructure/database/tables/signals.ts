@@ -1,5 +1,7 @@
+import type { Dealt } from "@pulse/domain/rules/deck-counts";
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Standing } from "@pulse/domain/rules/weight";
+import type { Generated } from "kysely";
 
 export interface SignalTables {
   /** A `Ballot`: the row stays, with a null `kind`, when its vote is withdrawn. */
@@ -8,7 +10,7 @@ export interface SignalTables {
     venue_key: number;
     kind: VoteKind | null;
     standing: Standing;
-    dealt: number;
+    dealt: Dealt;
     weight: number;
     created_at: number;
     acted_at: number;
@@ -42,12 +44,10 @@ export interface SignalTables {
     standing: Standing;
     created_at: number;
   };
-  /** Which anonymous identities backed a venue from one network in the last day. */
-  address_marks: {
-    address_hash: string;
-    venue_key: number;
-    user_key: number;
-    held: number;
-    created_at: number;
-  };
+  /** Who gave a venue a signal from one network in the last day, and when they last did. */
+  address_marks: { address_hash: string; venue_key: number; user_key: number; created_at: number };
+  /** In force until released, for as long as the user `canBeHeld`. A release is for good. */
+  holds: { user_key: number; venue_key: number; released: Generated<number> };
+  /** Identities that a reviewer has looked at, which no longer put this venue on the watch list. */
+  watch_checks: { user_key: number; venue_key: number };
 }
