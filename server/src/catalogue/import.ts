@@ -1,16 +1,21 @@
 import { stat } from "node:fs/promises";
 import { cityFinder } from "@pulse/domain/rules/cities";
+import type { Outline } from "@pulse/domain/schemas/districts";
 import type { Context } from "../services/context";
 import { presentCategory } from "../services/guide/directory";
 import type { CategoryRow, CityRow } from "../services/guide/catalogue";
+import { changeCatalogue } from "../services/guide/catalogue-changes";
+import { readBoundaries, type Boundaries } from "./districts/boundaries";
+import { simplified } from "./districts/outlines";
+import { storeOutlines } from "./districts/store";
 import { ImportError } from "./import-error";
 import { rowJudge } from "./judge";
-import { readDistricts } from "./placing/districts";
+import { fillNearNeighbourhoods } from "./near-neighbourhoods";
 import { planImport, type Plan } from "./plan";
 import { readVenueFile } from "./readers/venue-file";
 import { writeSkipped } from "./skipped-file";
 import { quoted } from "./skips";
-import { listedVenues, writeSteps } from "./store";
+import { hideClosed, storedVenues, writeSteps } from "./store";
 
 export interface ImportOptions {
   city?: string;
@@ -27,6 +32,19 @@ export interface ImportOptions {
 export interface ImportResult extends Plan {
   /** Retired ones too, in display order. */
   categories: CategoryRow[];
+  outlines: CityOutlines[];
+}
+
+interface CityOutlines {
+  city: CityRow;
+  byDistrict: Map<string, Outline>;
+}
+
+function outlinesOf(cities: readonly CityRow[], boundaries?: Boundaries): CityOutlines[] {
+  return cities.flatMap((city) => {
+    const shapes = boundaries?.around(city);
+    return shapes?.size ? [{ city, byDistrict: simplified(shapes) }] : [];
+  });
 }
 
 function cityNamed(name: string, cities: readonly CityRow[]): CityRow {
@@ -56,7 +74,7 @@ export async function importFile(
   const cities = await db.read.selectFrom("cities").selectAll().orderBy("key").execute();
   const defaultCity = city === undefined ? undefined : cityNamed(city, cities);
   const { rows, usesSemicolons } = await readVenueFile(path, options.sheet);
-  const findDistrict = districts === undefined ? undefined : await readDistricts(districts);
+  const boundaries = districts === undefined ? undefined : await readBoundaries(districts);
 
   return db.exclusively("import", async () => {
     const categories = await db.read
@@ -68,13 +86,30 @@ export async function importFile(
     const inUse = categories
       .filter(({ retired }) => !retired)
       .map((row) => ({ ...presentCategory(row), key: row.key }));
-    const judged = rows.map(rowJudge({ cities, categories: inUse, defaultCity, findDistrict }));
-    const plan = planImport(judged, await listedVenues(db.read).orderBy("key").execute());
+    const judge = rowJudge({
+      cities,
+      categories: inUse,
+      defaultCity,
+      boundaries,
+      now: clock.now(),
+    });
+    const plan = planImport(rows.map(judge), await storedVenues(db.read).orderBy("key").execute());
+    const filled = cities.filter(
+      (one) => one === defaultCity || plan.steps.some(({ candidate }) => candidate.city === one)
+    );
+    const outlines = outlinesOf(filled, boundaries);
 
     if (skipped)
       await writeSkipped(skipped, plan.skips, { usesSemicolons, city: defaultCity?.slug });
     options.onPlanned?.(rows.length);
-    if (!options.dryRun) await writeSteps(db, clock, plan.steps, options.onWritten);
-    return { ...plan, categories };
+    if (!options.dryRun) {
+      await writeSteps(db, clock, plan.steps, options.onWritten);
+      await hideClosed(db, plan.closings);
+      for (const { key } of filled) await fillNearNeighbourhoods(db, key);
+      for (const one of outlines) {
+        await changeCatalogue(db, (tx) => storeOutlines(tx, one.city.key, one.byDistrict));
+      }
+    }
+    return { ...plan, categories, outlines };
   });
 }

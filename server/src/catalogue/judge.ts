@@ -4,9 +4,11 @@ import { foldName } from "@pulse/domain/rules/names";
 import type { NamedPoint } from "@pulse/domain/rules/namesakes";
 import { text } from "@pulse/domain/schemas/common";
 import type { CityRow } from "../services/guide/catalogue";
-import { CategoryPlacer, type PlacingCategory, type Unplaced } from "./placing/categories";
-import { DistrictName, type DistrictFinder } from "./placing/districts";
+import { DistrictName, type Boundaries } from "./districts/boundaries";
+import { CategoryPlacer, type PlacingCategory, type Refused } from "./placing/categories";
+import { closure } from "./rows/closure";
 import { coordinateTexts, parsePoint } from "./rows/coordinates";
+import { readDetails, type ReadDetails } from "./rows/details";
 import type { Fields, SourceRow } from "./rows/fields";
 import { parsePhotoUrls } from "./rows/photos";
 import { isOsmId, sourceIdOf } from "./rows/source-ids";
@@ -18,15 +20,18 @@ export interface JudgeSetup {
   categories: readonly PlacingCategory[];
   /** For rows that name no city. */
   defaultCity?: CityRow;
-  findDistrict?: DistrictFinder;
+  boundaries?: Boundaries;
+  now: number;
 }
 
 /** A row that describes a venue. */
-export interface Candidate extends NamedPoint {
+export interface Candidate extends NamedPoint, ReadDetails {
   source: SourceRow;
   city: CityRow;
   /** Without one the row can update a venue that is listed already, but not add one. */
   category: PlacingCategory | undefined;
+  /** A guessed category does not move a venue that is listed already. */
+  isGuess: boolean;
   district: string;
   photoUrls: string[];
   sourceId: string | undefined;
@@ -58,15 +63,20 @@ function valueProblem({ name = "", district, sourceId }: Fields): string | undef
   return undefined;
 }
 
-function placingReason(kind: Exclude<Unplaced, "unplaced">, fields: Fields): string {
-  return kind === "not_food"
-    ? "not a place to eat or drink; if it is one, fill in the category"
-    : `unknown category ${quoted(statedCategory(fields) ?? "")}`;
+const IF_WRONG = "if it belongs in the guide, fill in the category";
+
+function placingReason(kind: Refused, fields: Fields): string {
+  return {
+    not_food: `not a place to eat or drink; ${IF_WRONG}`,
+    not_public: `not open to the public; ${IF_WRONG}`,
+    no_own_name: "no name of its own, only a word for its category",
+    unknown_category: `unknown category ${quoted(statedCategory(fields) ?? "")}`,
+  }[kind];
 }
 
 /** Gives the function that turns a row into a candidate or says why it is none. */
 export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | Skip {
-  const { cities, defaultCity, findDistrict } = setup;
+  const { cities, defaultCity, boundaries, now } = setup;
   const placer = new CategoryPlacer(setup.categories);
   const findCity = cityFinder(cities);
 
@@ -77,6 +87,8 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
     if (source.misaligned) {
       return skip("invalid", "more cells than the header; put quotes around a value with a comma");
     }
+    const closed = closure(fields, now);
+    if (closed) return skip("closed", `closed: ${closed}`);
     if (!fields.name || !foldName(fields.name)) return skip("no_name", "no name");
     const problem = valueProblem(fields);
     if (problem) return skip("invalid", problem);
@@ -104,9 +116,13 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
     if ("problem" in located) return skip("location", located.problem);
 
     const placed = placer.place({ ...fields, category: statedCategory(fields) });
-    if (placed === "not_food" || placed === "unknown_category") {
-      return skip(placed, placingReason(placed, fields));
-    }
+    if (typeof placed === "string") return skip(placed, placingReason(placed, fields));
+
+    const typed = fields.district ?? "";
+    const district = boundaries?.districtAt(point) ?? boundaries?.spelling(typed) ?? typed;
+    const { details, leftOut } = readDetails(fields, district);
+    // Mappers also use the branch tag for what a place sells.
+    if (fromOsm && details.branch && placer.isCategoryWord(details.branch)) details.branch = null;
 
     return {
       source,
@@ -114,8 +130,11 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
       lat: point.lat,
       lng: point.lng,
       city: located.city,
-      category: placed === "unplaced" ? undefined : placed,
-      district: findDistrict?.(point) ?? fields.district ?? "",
+      category: placed?.category,
+      isGuess: placed?.isGuess ?? false,
+      district,
+      details,
+      leftOut,
       photoUrls,
       sourceId,
       fromOsm,

@@ -1,18 +1,20 @@
 import { Namesakes, SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
 import type { Candidate } from "./judge";
-import { isOsmId, parsePlaceId, placeId } from "./rows/source-ids";
+import { isOsmId, parseSpotId, spotId } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
 /** How far a row without an id may be corrected between imports and still find its venue. */
-const CORRECTION_M = 50;
+export const CORRECTION_M = 50;
 
 export interface Matchable extends NamedPoint {
   source_id: string | null;
 }
 
+export type Identified = NamedPoint & Pick<Candidate, "sourceId">;
+
 /** The id that a file gave the venue, as against one made from its name and place. */
 export const givenId = ({ source_id }: Matchable): string | undefined =>
-  source_id === null || parsePlaceId(source_id) ? undefined : source_id;
+  source_id === null || parseSpotId(source_id) ? undefined : source_id;
 
 /** Whoever numbers their own venues has said that two numbers are two venues. */
 const isOwnId = (id: string | undefined): boolean => id !== undefined && !isOsmId(id);
@@ -54,25 +56,25 @@ function mayBeOne(rowId: string | undefined, venueId: string | undefined, metres
 }
 
 /** Pairs rows with listed venues, one to one: by id, and then by name, the nearest pairs first. */
-export function matchListed<Venue extends Matchable>(
-  candidates: readonly Candidate[],
-  listed: readonly Venue[]
-): Map<Candidate, Venue> {
-  const matches = new Map<Candidate, Venue>();
-  const free = new Set(listed);
-  const pair = (candidate: Candidate, venue: Venue | undefined): void => {
+export function matchVenues<Row extends Identified, Venue extends Matchable>(
+  candidates: readonly Row[],
+  venues: readonly Venue[]
+): Map<Row, Venue> {
+  const matches = new Map<Row, Venue>();
+  const free = new Set(venues);
+  const pair = (candidate: Row, venue: Venue | undefined): void => {
     if (venue && !matches.has(candidate) && free.delete(venue)) matches.set(candidate, venue);
   };
 
-  const byId = new Map(listed.map((venue) => [venue.source_id, venue]));
+  const byId = new Map(venues.map((venue) => [venue.source_id, venue]));
   for (const candidate of candidates) {
-    pair(candidate, byId.get(candidate.sourceId ?? placeId(candidate)));
+    pair(candidate, byId.get(candidate.sourceId ?? spotId(candidate)));
   }
 
   const namesakes = new Namesakes<Venue>();
   for (const venue of free) {
     namesakes.add(venue, venue);
-    const asImported = parsePlaceId(venue.source_id);
+    const asImported = parseSpotId(venue.source_id);
     if (asImported) namesakes.add(asImported, venue);
   }
   const near = candidates

@@ -1,7 +1,9 @@
 import { foldName } from "@pulse/domain/rules/names";
+import { findClosed, type Closing } from "./closings";
 import type { Candidate } from "./judge";
-import { matchListed, withoutRepeats } from "./matching";
-import { revised, type Listed } from "./revise";
+import { matchVenues, withoutRepeats } from "./matching";
+import { revised, type StoredVenue } from "./revise";
+import { unifyNeighbourhoods } from "./rows/details";
 import { quoted, type Skip } from "./skips";
 
 export type Outcome = "added" | "updated" | "unchanged";
@@ -13,16 +15,20 @@ export interface Step {
   categoryKey: number;
   /** Unless the venue is new. */
   venueKey?: number;
+  /** The category that it leaves, if it moves. */
+  formerCategoryKey?: number;
 }
 
 export interface Plan {
   steps: Step[];
   /** In the order of the file. */
   skips: Skip[];
+  /** Listed venues that a row skipped as closed takes out of the guide. */
+  closings: Closing[];
 }
 
 /** Two cities' sheets may both count from 1, and one must not overwrite the other's venues. */
-function isAnotherVenue(venue: Listed, candidate: Candidate): boolean {
+function isAnotherVenue(venue: StoredVenue, candidate: Candidate): boolean {
   return (
     venue.city_key !== candidate.city.key &&
     foldName(venue.name) !== foldName(candidate.name) &&
@@ -30,7 +36,7 @@ function isAnotherVenue(venue: Listed, candidate: Candidate): boolean {
   );
 }
 
-function stepFor(candidate: Candidate, venue: Listed | undefined): Step | Skip {
+function stepFor(candidate: Candidate, venue: StoredVenue | undefined): Step | Skip {
   const { source, category, sourceId } = candidate;
   if (!venue) {
     if (category) return { outcome: "added", candidate, categoryKey: category.key };
@@ -43,18 +49,28 @@ function stepFor(candidate: Candidate, venue: Listed | undefined): Step | Skip {
   }
   const next = revised(venue, candidate);
   const categoryKey = (next ?? venue).category_key;
-  return { outcome: next ? "updated" : "unchanged", candidate, categoryKey, venueKey: venue.key };
+  const formerCategoryKey = categoryKey === venue.category_key ? undefined : venue.category_key;
+  const outcome = next ? "updated" : "unchanged";
+  return { outcome, candidate, categoryKey, venueKey: venue.key, formerCategoryKey };
 }
 
 /** Decides every row's fate without writing anything. */
-export function planImport(judged: readonly (Candidate | Skip)[], listed: readonly Listed[]): Plan {
+export function planImport(
+  judged: readonly (Candidate | Skip)[],
+  venues: readonly StoredVenue[]
+): Plan {
   const { unique, repeats } = withoutRepeats(judged.filter((row) => "city" in row));
-  const matches = matchListed(unique, listed);
+  unifyNeighbourhoods(unique);
+  const matches = matchVenues(unique, venues);
   const decided = unique.map((candidate) => stepFor(candidate, matches.get(candidate)));
-  return {
-    steps: decided.filter((step) => "outcome" in step),
-    skips: [...judged, ...repeats, ...decided]
-      .filter((row) => "reason" in row)
-      .sort((a, b) => a.source.row - b.source.row),
-  };
+  const skips = [...judged, ...repeats, ...decided]
+    .filter((row) => "reason" in row)
+    .sort((a, b) => a.source.row - b.source.row);
+  // A venue that another row lists as open has only moved or been mapped anew.
+  const open = new Set(matches.values());
+  const closings = findClosed(
+    skips,
+    venues.filter((venue) => !open.has(venue))
+  );
+  return { steps: decided.filter((step) => "outcome" in step), skips, closings };
 }

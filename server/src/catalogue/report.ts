@@ -1,28 +1,74 @@
 import { groupBy } from "../infrastructure/collections";
 import type { ImportResult } from "./import";
-import type { Outcome, Plan, Step } from "./plan";
+import type { Outcome, Step } from "./plan";
+import type { SourceRow } from "./rows/fields";
 import { quoted, SKIP_KINDS, type Skip } from "./skips";
 
+interface Remark {
+  row: number;
+  name: string;
+  reason: string;
+}
+
+interface Move {
+  from: string;
+  to: string;
+  count: number;
+  examples: string[];
+}
+
+/** The last three are there only when they hold something. */
 export interface ImportSummary extends Record<Outcome, number> {
-  skipped: { row: number; name: string; reason: string }[];
+  skipped: Remark[];
+  moved?: Move[];
+  hidden?: Remark[];
+  /** Rows that were imported without one of their values. */
+  incomplete?: Remark[];
 }
 
 const OUTCOMES = ["added", "updated", "unchanged"] as const;
 const EXAMPLES_PER_KIND = 5;
+const EXAMPLES_PER_MOVE = 3;
 
 const count = (steps: readonly Step[], wanted: Outcome): number =>
   steps.filter(({ outcome }) => outcome === wanted).length;
 
-export function summarise({ steps, skips }: Plan): ImportSummary {
+const remark = ({ row, fields }: SourceRow, reason: string, name = fields.name ?? ""): Remark => ({
+  row,
+  name,
+  reason,
+});
+const remarkOn = ({ source, reason }: Skip): Remark => remark(source, reason);
+const ifAny = <T>(items: T[]): T[] | undefined => (items.length > 0 ? items : undefined);
+
+/** The largest first. */
+function moves({ steps, categories }: ImportResult): Move[] {
+  const slugs = new Map(categories.map(({ key, slug }) => [key, slug]));
+  const moving = steps.filter((step) => step.formerCategoryKey !== undefined);
+  return [...groupBy(moving, (step) => `${step.formerCategoryKey} ${step.categoryKey}`).values()]
+    .map((group) => ({
+      from: slugs.get(group[0]!.formerCategoryKey!)!,
+      to: slugs.get(group[0]!.categoryKey)!,
+      count: group.length,
+      examples: [...new Set(group.map((step) => step.candidate.name))].slice(0, EXAMPLES_PER_MOVE),
+    }))
+    .sort((a, b) => b.count - a.count);
+}
+
+export function summarise(result: ImportResult): ImportSummary {
+  const { steps, skips, closings } = result;
   return {
     added: count(steps, "added"),
     updated: count(steps, "updated"),
     unchanged: count(steps, "unchanged"),
-    skipped: skips.map(({ source, reason }) => ({
-      row: source.row,
-      name: source.fields.name ?? "",
-      reason,
-    })),
+    skipped: skips.map(remarkOn),
+    moved: ifAny(moves(result)),
+    hidden: ifAny(closings.map(({ skip, venue }) => remark(skip.source, skip.reason, venue.name))),
+    incomplete: ifAny(
+      steps.flatMap(({ candidate: { source, leftOut } }) =>
+        leftOut ? remark(source, leftOut) : []
+      )
+    ),
   };
 }
 
@@ -43,31 +89,55 @@ function categoryTable({ steps, categories }: ImportResult): string[] {
   );
 }
 
-function example({ source, reason }: Skip): string {
-  const { name } = source.fields;
-  return `  row ${source.row}${name ? ` ${quoted(name)}` : ""}: ${reason}`;
+function moveList(moved: readonly Move[] = []): string[] {
+  if (moved.length === 0) return [];
+  const total = moved.reduce((sum, move) => sum + move.count, 0);
+  return [
+    `${total} moved to another category`,
+    ...moved.map(
+      (move) =>
+        `  ${move.count} from ${move.from} to ${move.to}: ${move.examples.map(quoted).join(", ")}`
+    ),
+  ];
 }
 
-function skippedList(skips: readonly Skip[]): string[] {
-  return [...groupBy(skips, ({ kind }) => kind)].flatMap(([kind, group]) => [
-    "",
-    `${group.length} skipped: ${SKIP_KINDS[kind]}`,
-    ...group.slice(0, EXAMPLES_PER_KIND).map(example),
-    ...(group.length > EXAMPLES_PER_KIND
-      ? [`  and ${group.length - EXAMPLES_PER_KIND} more; --skipped FILE or --json lists them all`]
-      : []),
-  ]);
+function remarkList(title: string, remarks: readonly Remark[] = []): string[] {
+  if (remarks.length === 0) return [];
+  const more = remarks.length - EXAMPLES_PER_KIND;
+  return [
+    `${remarks.length} ${title}`,
+    ...remarks
+      .slice(0, EXAMPLES_PER_KIND)
+      .map(({ row, name, reason }) => `  row ${row}${name && ` ${quoted(name)}`}: ${reason}`),
+    ...(more > 0 ? [`  and ${more} more; --json lists them all`] : []),
+  ];
 }
 
-/** The result for a person: a table by category, then what was left out and why. */
-export function describeImport(result: ImportResult): string {
-  const lacking = result.steps.filter(
-    (step) => step.outcome === "added" && !step.candidate.district
-  );
+function districtLines({ steps, outlines }: ImportResult): string[] {
+  const lacking = steps.filter((step) => step.outcome === "added" && !step.candidate.district);
   const advice = `New venues without a district: ${lacking.length}. --districts FILE can give them one.`;
   return [
-    ...categoryTable(result),
-    ...(lacking.length > 0 ? ["", advice] : []),
-    ...skippedList(result.skips),
-  ].join("\n");
+    ...outlines.map(
+      ({ city, byDistrict }) => `District outlines of ${city.name}: ${byDistrict.size}`
+    ),
+    ...(lacking.length > 0 ? [advice] : []),
+  ];
+}
+
+/** The result for a person: a table by category, what changes place, and what was left out and why. */
+export function describeImport(result: ImportResult): string {
+  const { moved, hidden, incomplete } = summarise(result);
+  return [
+    categoryTable(result),
+    districtLines(result),
+    moveList(moved),
+    remarkList("hidden, having closed", hidden),
+    remarkList("imported without one of their values", incomplete),
+    ...[...groupBy(result.skips, ({ kind }) => kind)].map(([kind, group]) =>
+      remarkList(`skipped: ${SKIP_KINDS[kind]}`, group.map(remarkOn))
+    ),
+  ]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join("\n"))
+    .join("\n\n");
 }

@@ -1,7 +1,7 @@
 import type { VenueRow } from "../services/guide/catalogue";
 import type { Candidate } from "./judge";
 import { givenId } from "./matching";
-import { placeId } from "./rows/source-ids";
+import { spotId } from "./rows/source-ids";
 
 const CONTENT = [
   "city_key",
@@ -11,18 +11,31 @@ const CONTENT = [
   "lat",
   "lng",
   "photo_urls",
+  "address",
+  "neighbourhood",
+  "branch",
+  "opening_hours",
+  "website",
+  "tags",
 ] as const;
 type ContentColumn = (typeof CONTENT)[number];
 
-/** The columns of a venue that an import may write. Its status is not among them. */
+/** The columns of a venue that a row of a file fills. */
 export const IMPORTED_COLUMNS = [...CONTENT, "source_id", "from_osm", "edited"] as const;
 export type Imported = Pick<VenueRow, (typeof IMPORTED_COLUMNS)[number]>;
-export type Listed = Imported & { key: number };
+export type StoredVenue = Imported & Pick<VenueRow, "key" | "status">;
 
 /** Whoever moves a venue has also settled what follows from its position. */
-const WITH_POSITION: ContentColumn[] = ["lat", "lng", "city_key", "district"];
+const WITH_POSITION: ContentColumn[] = [
+  "lat",
+  "lng",
+  "city_key",
+  "district",
+  "address",
+  "neighbourhood",
+];
 
-const isEmpty = (value: unknown): boolean => value === "" || value === "[]";
+const isEmpty = (value: unknown): boolean => value === null || value === "" || value === "[]";
 
 export function asVenue(candidate: Candidate, categoryKey: number): Imported {
   return {
@@ -33,7 +46,8 @@ export function asVenue(candidate: Candidate, categoryKey: number): Imported {
     lat: candidate.lat,
     lng: candidate.lng,
     photo_urls: JSON.stringify(candidate.photoUrls),
-    source_id: candidate.sourceId ?? placeId(candidate),
+    ...candidate.details,
+    source_id: candidate.sourceId ?? spotId(candidate),
     from_osm: Number(candidate.fromOsm),
     edited: "[]",
   };
@@ -47,8 +61,9 @@ function editedColumns(venue: Imported): string[] {
 }
 
 /** The venue as the row leaves it, or nothing when the row changes nothing. */
-export function revised(venue: Listed, candidate: Candidate): Listed | undefined {
-  const offered = asVenue(candidate, candidate.category?.key ?? venue.category_key);
+export function revised(venue: StoredVenue, candidate: Candidate): StoredVenue | undefined {
+  const told = candidate.isGuess ? undefined : candidate.category;
+  const offered = asVenue(candidate, told?.key ?? venue.category_key);
   const edited = editedColumns(venue);
   const ownId = givenId(venue);
   // Two sources for one venue would otherwise undo each other at every import.
@@ -63,7 +78,7 @@ export function revised(venue: Listed, candidate: Candidate): Listed | undefined
       !isEmpty(offered[column]) &&
       (isEmpty(venue[column]) || !onlyIfEmpty.includes(column))
   );
-  const next: Listed = {
+  const next: StoredVenue = {
     ...venue,
     ...Object.fromEntries(taken.map((column) => [column, offered[column]])),
     source_id: ownId ?? candidate.sourceId ?? asFirstImported ?? offered.source_id,

@@ -3,13 +3,25 @@ import Papa from "papaparse";
 import { ImportError } from "./import-error";
 import { statedCategory } from "./judge";
 import { coordinateTexts } from "./rows/coordinates";
+import { firstHeading, type Field } from "./rows/fields";
 import { NEEDS_ESCAPE } from "./rows/formulas";
 import { sourceIdOf } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
-/** The plain format, then the tags, so that a row left as it is gets the same verdict again. */
-const HEADER =
-  "name,city,category,district,lat,lng,photo_urls,source_id,amenity,shop,cuisine,disused:amenity,row,reason";
+const PLAIN_HEADER = "name,city,category,district,lat,lng,photo_urls,source_id".split(",");
+const IN_PLAIN_COLUMNS: readonly Field[] = [
+  "name",
+  "city",
+  "category",
+  "district",
+  "lat",
+  "lng",
+  "position",
+  "photos",
+  "sourceId",
+  "id",
+  "type",
+];
 /** Without it Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
@@ -20,7 +32,11 @@ export interface SkippedFormat {
   city: string | undefined;
 }
 
-function cellsOf({ source, reason }: Skip, format: SkippedFormat): unknown[] {
+function cellsOf(
+  { source, reason }: Skip,
+  others: readonly Field[],
+  format: SkippedFormat
+): unknown[] {
   const { fields } = source;
   const coordinates = coordinateTexts(fields).map((text) =>
     format.usesSemicolons ? text.replace(/^(\d{1,2})\.(\d+)$/, "$1,$2") : text
@@ -33,10 +49,7 @@ function cellsOf({ source, reason }: Skip, format: SkippedFormat): unknown[] {
     ...coordinates,
     fields.photos,
     sourceIdOf(fields),
-    fields.amenity,
-    fields.shop,
-    fields.cuisine,
-    fields.disused,
+    ...others.map((field) => fields[field]),
     source.row,
     reason,
   ];
@@ -47,7 +60,11 @@ export async function writeSkipped(
   skips: readonly Skip[],
   format: SkippedFormat
 ): Promise<void> {
-  const csv = Papa.unparse([HEADER.split(","), ...skips.map((skip) => cellsOf(skip, format))], {
+  // With its tags and details, a row left as it is gets the same verdict, and a corrected one loses nothing.
+  const filled = new Set(skips.flatMap(({ source }) => Object.keys(source.fields) as Field[]));
+  const others = [...filled].filter((field) => !IN_PLAIN_COLUMNS.includes(field));
+  const header = [...PLAIN_HEADER, ...others.map(firstHeading), "row", "reason"];
+  const csv = Papa.unparse([header, ...skips.map((skip) => cellsOf(skip, others, format))], {
     delimiter: format.usesSemicolons ? ";" : ",",
     escapeFormulae: NEEDS_ESCAPE,
     // A spreadsheet set to the other delimiter must not find a formula after one.

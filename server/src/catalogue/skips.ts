@@ -3,6 +3,9 @@ import type { SourceRow } from "./rows/fields";
 /** The kinds of rows that an import leaves out, as its summary names them. */
 export const SKIP_KINDS = {
   no_name: "no name",
+  no_own_name: "no name of its own",
+  closed: "closed",
+  not_public: "not open to the public",
   not_food: "no place to eat or drink",
   unplaced: "no category found",
   unknown_category: "unknown category",

@@ -5,15 +5,15 @@ import type { Database, Queries } from "../infrastructure/database/database";
 import { writeInPieces } from "../infrastructure/database/pieces";
 import { given } from "../infrastructure/database/values";
 import { nextRevision } from "../services/guide/catalogue-changes";
+import { askForRecompute } from "../services/ranking/recompute";
+import { mayHide, type Closing } from "./closings";
 import { ImportError } from "./import-error";
+import { VENUES_PER_WRITE } from "./limits";
 import type { Step } from "./plan";
-import { asVenue, IMPORTED_COLUMNS, revised, type Listed } from "./revise";
+import { asVenue, IMPORTED_COLUMNS, revised, type StoredVenue } from "./revise";
 
-/** Few enough that a vote waits only milliseconds for its turn. */
-const VENUES_PER_WRITE = 250;
-
-export const listedVenues = (db: Queries) =>
-  db.selectFrom("venues").select(["key", ...IMPORTED_COLUMNS]);
+export const storedVenues = (db: Queries) =>
+  db.selectFrom("venues").select(["key", "status", ...IMPORTED_COLUMNS]);
 
 async function add(tx: Queries, steps: Step[], revision: number, now: number): Promise<void> {
   if (steps.length === 0) return;
@@ -26,7 +26,7 @@ async function add(tx: Queries, steps: Step[], revision: number, now: number): P
   await tx.insertInto("venues").values(rows).execute();
 }
 
-/** The plan is older than this turn at the catalogue, and a retired category's venues are in no deck. */
+/** The plan is older than this transaction, and a retired category's venues are in no deck. */
 async function refuseRetired(tx: Queries, steps: readonly Step[]): Promise<void> {
   const retired = await tx
     .selectFrom("categories")
@@ -40,6 +40,8 @@ async function refuseRetired(tx: Queries, steps: readonly Step[]): Promise<void>
     );
 }
 
+type Update = Omit<StoredVenue, "status">;
+
 const COLUMN_TYPES = {
   key: "bigint",
   city_key: "bigint",
@@ -49,23 +51,29 @@ const COLUMN_TYPES = {
   lat: "double precision",
   lng: "double precision",
   photo_urls: "text",
+  address: "text",
+  neighbourhood: "text",
+  branch: "text",
+  opening_hours: "text",
+  website: "text",
+  tags: "text",
   source_id: "text",
   from_osm: "bigint",
   edited: "text",
-} as const satisfies Record<keyof Listed, string>;
+} as const satisfies Record<keyof Update, string>;
 
 /** Reads the venues again, since a reviewer may have edited one after the plan was made. */
 async function update(tx: Queries, steps: Step[], revision: number): Promise<void> {
   if (steps.length === 0) return;
   const candidates = new Map(steps.map(({ venueKey, candidate }) => [venueKey!, candidate]));
-  const venues = await listedVenues(tx)
+  const venues = await storedVenues(tx)
     .where("key", "in", [...candidates.keys()])
     .execute();
   const rows = venues.flatMap((venue) => revised(venue, candidates.get(venue.key)!) ?? []);
   if (rows.length === 0) return;
   await tx
     .updateTable("venues")
-    .from(given<Listed>(COLUMN_TYPES, rows))
+    .from(given<Update>(COLUMN_TYPES, rows))
     .set((eb) => ({
       ...Object.fromEntries(IMPORTED_COLUMNS.map((name) => [name, eb.ref(`given.${name}`)])),
       revision,
@@ -95,5 +103,21 @@ export async function writeSteps(
     const having = (wanted: Step["outcome"]) => batch.filter(({ outcome }) => outcome === wanted);
     await add(tx, having("added"), revision, clock.now());
     await update(tx, having("updated"), revision);
+    if (batch.some((step) => step.formerCategoryKey !== undefined)) await askForRecompute(tx);
+  });
+}
+
+export async function hideClosed(db: Database, closings: readonly Closing[]): Promise<void> {
+  await writeInPieces(db, chunked(closings, VENUES_PER_WRITE), async (tx, batch) => {
+    const revision = await nextRevision(tx);
+    const planned = batch.map(({ venue }) => venue.key);
+    const venues = await storedVenues(tx).where("key", "in", planned).execute();
+    const keys = venues.filter(mayHide).map(({ key }) => key);
+    if (keys.length === 0) return;
+    await tx
+      .updateTable("venues")
+      .set({ status: "hidden", revision })
+      .where("key", "in", keys)
+      .execute();
   });
 }

@@ -19,10 +19,13 @@ function progress(): Pick<ImportOptions, "onPlanned" | "onWritten"> {
 }
 
 export const importCommand = databaseCommand("import")
-  .description("add or update venues from an OpenStreetMap export or a spreadsheet")
-  .argument("<file>", "GeoJSON, xlsx, CSV or TSV")
+  .description("add or update venues from a map or a spreadsheet")
+  .argument("<file>", "GeoJSON, Overpass or Google Takeout JSON, KML, KMZ, GPX, xlsx, CSV or TSV")
   .option("--city <slug>", "the city of rows that name none")
-  .option("--districts <file>", "take districts from these GeoJSON boundaries")
+  .option(
+    "--districts <file>",
+    "take districts and their outlines from these GeoJSON or KML boundaries"
+  )
   .option("--skipped <file>", "write the rows left out as a CSV, to fill in and import")
   .option("--sheet <name>", "the sheet to read, if several in a workbook hold venues")
   .option("--dry-run", "report without changing the database")
@@ -31,7 +34,8 @@ export const importCommand = databaseCommand("import")
     "after",
     `
 The plain format is a UTF-8 CSV headed name,city,category,district,lat,lng, with optional
-photo_urls and source_id. A file may have up to ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB and ${IMPORT_LIMITS.rows} rows.`
+photo_urls, source_id, address, neighbourhood, opening_hours and website.
+A file may have up to ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB and ${IMPORT_LIMITS.rows} rows.`
   )
   .action((file: string, options: DatabaseOptions & ImportOptions & { json?: boolean }) =>
     withContext(options, async (ctx) => {

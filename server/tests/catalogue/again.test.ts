@@ -124,13 +124,13 @@ describe("a reviewer's work stays", () => {
       await tx.updateTable("categories").set({ retired: 1 }).where("slug", "=", "pizza").execute();
       await tx
         .updateTable("categories")
-        .set({ words: '["mantı"]' })
+        .set({ words: '["keşkek"]' })
         .where("slug", "=", "lokanta")
         .execute();
     });
-    await catalogue.run(plainCsv("Roma Pizza,,,,38.43,27.14", "Sinop Mantıcısı,,,,38.43,27.14"));
+    await catalogue.run(plainCsv("Roma Pizza,,,,38.43,27.14", "Aydın Keşkekçisi,,,,38.43,27.14"));
     expect(await catalogue.venues()).toMatchObject([
-      { name: "Sinop Mantıcısı", category: "lokanta" },
+      { name: "Aydın Keşkekçisi", category: "lokanta" },
     ]);
   });
 });

@@ -14,7 +14,7 @@ test("each bad row is reported with its number and reason, and the good one goes
     ["K\uFFFDfteci,izmir,kofte,,38.43,27.14", "lost letters"],
     [`Mola,izmir,cafe,${"a".repeat(61)},38.43,27.14`, "district must be"],
     ["Mola,Paris,cafe,,38.43,27.14", 'unknown city "Paris"'],
-    ["Mola,izmir,sushi,,38.43,27.14", 'unknown category "sushi"'],
+    ["Mola,izmir,füzyon,,38.43,27.14", 'unknown category "füzyon"'],
     ["Mola,izmir,,,38.43,27.14", "fill in the category"],
     ["Mola İnternet Kafe,izmir,,,38.43,27.14", "not a place to eat or drink"],
     ["Mola,izmir,cafe,,,27.14", "missing coordinates"],
@@ -67,7 +67,7 @@ test("boundaries give the district, and the column is used outside them", async 
   expect(await catalogue.venues()).toMatchObject([{ district: "Konak" }, { district: "Bornova" }]);
 });
 
-test("photo addresses are parted, and keep their own commas", async () => {
+test("photo addresses are parted, keep their own commas, and become https", async () => {
   const catalogue = await emptyCatalogue();
   const urls = [
     "https://example.com/w_1,h_2/a.jpg",
@@ -75,7 +75,9 @@ test("photo addresses are parted, and keep their own commas", async () => {
     "https://example.com/c",
   ];
   await catalogue.run(plainCsv(`Vapur,,cafe,,38.43,27.14,"${urls[0]},${urls[1]} | ${urls[2]}"`));
-  expect(JSON.parse((await catalogue.venues())[0].photo_urls)).toEqual(urls);
+  expect(JSON.parse((await catalogue.venues())[0].photo_urls)).toEqual(
+    urls.with(1, "https://example.com/b")
+  );
 });
 
 test.each([
@@ -108,11 +110,21 @@ describe("the file of skipped rows", () => {
     return fileWith(Papa.unparse(rows, { delimiter: meta.delimiter }));
   };
 
-  test("once filled in, adds its venues, which the first file then finds", async () => {
+  test("once filled in, adds its venues, which keep their category when a later export only says restaurant", async () => {
     const catalogue = await emptyCatalogue();
     const skipped = newPath("csv");
     const source = geoJson(
-      point({ "@id": "node/1", name: "Müjgan", amenity: "restaurant" }, 38.323, 26.303),
+      point(
+        {
+          "@id": "node/1",
+          name: "Müjgan",
+          amenity: "restaurant",
+          access: "private",
+          "addr:street": "Kale Sk.",
+        },
+        38.323,
+        26.303
+      ),
       point({ "@id": "node/2", name: "Kaptan Balık", shop: "seafood" }, 38.44, 27.14)
     );
     await catalogue.run(source, { city: "izmir", skipped });
@@ -122,9 +134,19 @@ describe("the file of skipped rows", () => {
     );
     expect(second).toMatchObject({ added: 1, skipped: [{ name: "Kaptan Balık" }] });
     expect(await catalogue.venues()).toMatchObject([
-      { name: "Müjgan", city: "izmir", category: "meyhane", source_id: "node/1", from_osm: 1 },
+      {
+        name: "Müjgan",
+        city: "izmir",
+        category: "meyhane",
+        source_id: "node/1",
+        from_osm: 1,
+        address: "Kale Sokağı",
+      },
     ]);
-    expect(await catalogue.run(source, { city: "izmir" })).toMatchObject({
+    const opened = geoJson(
+      point({ "@id": "node/1", name: "Müjgan", amenity: "restaurant" }, 38.323, 26.303)
+    );
+    expect(await catalogue.run(opened, { city: "izmir" })).toMatchObject({
       added: 0,
       unchanged: 1,
     });

@@ -1,139 +1,162 @@
 import { foldName, foldWords } from "@pulse/domain/rules/names";
 import type { Category } from "@pulse/domain/schemas/categories";
 import type { Fields } from "../rows/fields";
+import { findChain } from "./chains";
+import { foodKinds, type FoodKinds } from "./kinds";
 import * as known from "./known-words";
 import { Lexicon, type Mention } from "./lexicon";
 
 export interface PlacingCategory extends Pick<Category, "slug" | "name_tr" | "name_en" | "words"> {
   key: number;
 }
-export type Signs = Pick<Fields, "name" | "category" | "amenity" | "shop" | "cuisine" | "disused">;
-export type Unplaced = "unknown_category" | "not_food" | "unplaced";
+export interface Placed {
+  category: PlacingCategory;
+  /** Nothing said more than that it serves meals. */
+  isGuess: boolean;
+}
+export type Refused = "unknown_category" | "not_food" | "not_public" | "no_own_name";
 
-type Meaning = PlacingCategory | "restaurant" | "other_trade" | "business" | "doubtful" | "nothing";
-type Sign = Mention<Meaning>;
+type Meaning = PlacingCategory | "business" | "shop" | "club" | "not_public" | "nothing";
+type Sign = Mention<PlacingCategory>;
 
 /** What joins the items of a list on a shop sign. */
 const LIST_JOINS = /[&,+/|]|\s(?:ve|and|[-–])\s/i;
-
 /** A longer list is a menu, and says little about what the place is. */
 const MAX_TELLING_CUISINES = 3;
+/** "customers" and "visitors" are not among them: any café is for those. */
+const CLOSED_TO_PUBLIC = /^(?:private|no|staff|employees|members|students|military|permit)$/i;
+const CANTEEN_OR_LOUNGE = /^(?:cafeteria|canteen|lounge)$/i;
 
-const isCategory = (meaning: Meaning | undefined): meaning is PlacingCategory =>
-  typeof meaning === "object";
 const namesOf = ({ slug, name_tr, name_en }: PlacingCategory): string[] => [slug, name_tr, name_en];
-const isTrade = ({ meaning }: Sign): boolean => isCategory(meaning) || meaning === "other_trade";
-const isDish = (sign: Sign): boolean =>
-  isTrade(sign) && !known.PREMISES_WORDS.has(sign.stem) && !known.VAGUE_WORDS.has(sign.stem);
-const tagValues = (tag = ""): string[] => tag.split(/[;,]/).map(foldName).filter(Boolean);
+const isSign = (mention: Mention<Meaning>): mention is Sign => typeof mention.meaning === "object";
+const vagueness = ({ stem }: Sign): number => known.VAGUE_WORDS.indexOf(stem);
+const isVague = (sign: Sign): boolean => vagueness(sign) >= 0;
+const isPremises = ({ stem }: Sign): boolean => known.PREMISES_WORDS.has(stem);
+const isOrigin = ({ stem }: Sign): boolean => known.ORIGIN_WORDS.has(stem);
+const isDish = (sign: Sign): boolean => !isVague(sign) && !isPremises(sign) && !isOrigin(sign);
 
-function theOnly(signs: Sign[]): Meaning | undefined {
-  const meanings = new Set(signs.map(({ meaning }) => meaning));
-  return meanings.size === 1 ? signs[0]?.meaning : undefined;
+function theOnly(signs: Sign[]): Sign | undefined {
+  return new Set(signs.map(({ meaning }) => meaning)).size === 1 ? signs[0] : undefined;
 }
 
 /** A sign lists its main trade first (Kebap & Künefe), but a compound ends in it (Balıkçı Kahvesi). */
-function mainDish(parts: Sign[][]): Meaning | undefined {
+function mainDish(parts: Sign[][]): Sign | undefined {
   const dishes = parts.map((signs) => signs.filter(isDish)).find((signs) => signs.length > 0);
-  return (dishes?.findLast(({ isHead }) => isHead) ?? dishes?.[0])?.meaning;
+  return dishes?.findLast(({ isHead }) => isHead) ?? dishes?.[0];
 }
+
+const asInRestaurant = (text: string): string =>
+  known.IN_A_RESTAURANT.reduce((read, [written, meant]) => read.replace(written, meant), text);
 
 /** Places venues among the given categories, by their words alone. */
 export class CategoryPlacer {
   private readonly lexicon: Lexicon<Meaning>;
-  private readonly byName: Map<string, PlacingCategory>;
-  private readonly chains = new Map(
-    Object.entries(known.CHAINS).flatMap(([word, names]) =>
-      names.map((name) => [foldName(name), word] as const)
-    )
-  );
 
   constructor(categories: readonly PlacingCategory[]) {
     const each = (words: string[], meaning: Meaning) =>
       words.map((word) => [word, meaning] as const);
     this.lexicon = new Lexicon([
       ...each(known.FALSE_FRIENDS, "nothing"),
-      ...each(known.RESTAURANT_WORDS, "restaurant"),
-      ...each(known.OTHER_TRADES, "other_trade"),
       ...each(known.OTHER_BUSINESSES, "business"),
-      ...each(known.DOUBTFUL_BUSINESSES, "doubtful"),
+      ...each(known.SHOPS, "shop"),
+      ...each(known.CLUBS, "club"),
+      ...each(known.NOT_PUBLIC, "not_public"),
       ...categories.flatMap((category) => each(category.words, category)),
-      // Last, so that a new category named Börek takes the word from breakfast.
+      // Last, so that a new category named Simit takes the word from the bakeries.
       ...categories.flatMap((category) => each(namesOf(category), category)),
     ]);
-    this.byName = new Map(
-      categories.flatMap((category) => namesOf(category).map((name) => [foldName(name), category]))
+  }
+
+  /** Nothing when no sign tells the category, or that this is a place to eat or drink at all. */
+  place(fields: Fields): Placed | Refused | undefined {
+    const stated = fields.category ? this.stated(fields.category) : undefined;
+    if (fields.category && !stated) return "unknown_category";
+    // "Restoran" is what people write for anything, so the name may still tell better.
+    if (stated && stated.meaning.slug !== "restaurant") {
+      return { category: stated.meaning, isGuess: false };
+    }
+
+    const kinds = foodKinds(fields);
+    const read = kinds.eatery === "restaurant" && !kinds.premises ? asInRestaurant : String;
+    const chain = findChain(fields.name ?? "");
+    const name = read(chain?.rest ?? fields.name ?? "");
+    const mentions = name.split(LIST_JOINS).map((part) => this.lexicon.mentions(part));
+    const parts = mentions.map((part) => part.filter(isSign));
+    const ofChain = chain && (this.signOf(chain.name) ?? this.signOf(chain.word));
+
+    const refused = stated ? undefined : this.refusal(fields, kinds, mentions.flat(), ofChain);
+    if (refused) return refused;
+    const served = this.served(read(fields.cuisine ?? ""));
+    const sign = mainDish(parts) ?? ofChain ?? this.byPremises(parts.flat(), served, kinds, stated);
+    if (!sign) return undefined;
+    const isGuess = known.GUESSES.has(sign.stem) && sign !== stated && sign !== ofChain;
+    return { category: sign.meaning, isGuess };
+  }
+
+  /** The name is a trade as anyone would call it (Çay Ocağı), or only such as "Cafe & Restaurant". */
+  isCategoryWord(name: string): boolean {
+    const whole = this.signOf(name);
+    if (whole) return whole.isCommon && !isOrigin(whole);
+    const isFiller = (word: string): boolean => known.VAGUE_WORDS.includes(word) || word === "ve";
+    return known.NAMELESS.has(foldName(name)) || foldWords(name).every(isFiller);
+  }
+
+  private signOf(word = ""): Sign | undefined {
+    const mention = this.lexicon.whole(word);
+    return mention && isSign(mention) ? mention : undefined;
+  }
+
+  private stated(text: string): Sign | undefined {
+    const mentions = this.lexicon.mentions(text);
+    const signs = mentions.filter(isSign);
+    if (signs.length < mentions.length) return undefined;
+    const telling = [isDish, isPremises, isOrigin].map((test) => signs.filter(test));
+    const isBare =
+      signs.length === foldWords(text).length || signs[0]?.meaning.slug !== "restaurant";
+    return (
+      this.signOf(text) ??
+      theOnly(telling.find((some) => some.length > 0) ?? (isBare ? signs.slice(0, 1) : []))
     );
   }
 
-  place(signs: Signs): PlacingCategory | Unplaced {
-    const stated = signs.category ? this.stated(signs.category) : undefined;
-    if (stated) return stated;
+  private refusal(
+    { name = "", amenity = "", access = "", service = "" }: Fields,
+    kinds: FoodKinds,
+    inName: Mention<Meaning>[],
+    ofChain: Sign | undefined
+  ): Refused | undefined {
+    const says = (meaning: Meaning): boolean =>
+      inName.some((mention) => mention.meaning === meaning && !mention.isJoined);
+    const isCanteen = [amenity, service].some((tag) => CANTEEN_OR_LOUNGE.test(tag));
+    if (isCanteen || CLOSED_TO_PUBLIC.test(access) || says("not_public")) return "not_public";
+    if (says("business") || (kinds.isOther && !kinds.isFood)) return "not_food";
+    if (ofChain) return undefined;
 
-    const tagWords = this.tagWords(signs);
-    const parts = (signs.name ?? "").split(LIST_JOINS).map((part) => this.lexicon.mentions(part));
-    const inName = parts.flat().filter((sign) => isTrade(sign) || !sign.isJoined);
-    const says = (meaning: Meaning): boolean => inName.some((sign) => sign.meaning === meaning);
-    if (!tagWords || says("business")) return "not_food";
-    if (says("doubtful") && !inName.some(isTrade)) return "not_food";
-
-    const meaning =
-      mainDish(parts) ??
-      this.chain(signs.name ?? "") ??
-      this.byPremises(inName, this.meaningOf(tagWords), signs.cuisine ?? "");
-    return isCategory(meaning) ? meaning : "unplaced";
+    const signs = inName.filter(isSign);
+    const isCafeByTagAlone = kinds.isOther && kinds.premises === "cafe" && !kinds.eatery;
+    if ((says("club") || isCafeByTagAlone) && signs.length === 0) return "not_food";
+    const isMoreThanCafe = (sign: Sign): boolean => !isVague(sign) || sign.meaning.slug !== "cafe";
+    if (says("shop") && !signs.some(isMoreThanCafe)) return "not_food";
+    return this.isCategoryWord(name) ? "no_own_name" : undefined;
   }
 
-  /** Nothing when the column only says "restaurant", which leaves it to the name. */
-  private stated(text: string): PlacingCategory | "unknown_category" | undefined {
-    const named = this.byName.get(foldName(text));
-    if (named) return named;
-    const signs = this.lexicon.mentions(text);
-    if (signs[0]?.meaning === "restaurant" && signs[0].stem === foldName(text)) return undefined;
-    const telling = signs.filter(({ meaning }) => meaning !== "restaurant");
-    const isPlain = telling.every(isTrade) && telling.some(isDish);
-    const meaning = theOnly(isPlain ? telling.filter(isDish) : telling);
-    return isCategory(meaning) ? meaning : "unknown_category";
-  }
-
-  /** The words for the tagged kind of place, or nothing when it is no place to eat or drink. */
-  private tagWords({ amenity, shop, disused }: Signs): string[] | undefined {
-    const kinds = [
-      ...tagValues(shop).map((value) => known.FOOD_SHOPS.get(value)),
-      ...tagValues(amenity).map((value) => known.FOOD_AMENITIES.get(value)),
-    ];
-    const words = kinds.filter((word) => word !== undefined);
-    return words.length === 0 && (kinds.length > 0 || disused) ? undefined : words;
-  }
-
-  private meaningOf(words: string[]): Meaning | undefined {
-    return words.flatMap((word) => this.lexicon.mentions(word))[0]?.meaning;
-  }
-
-  /** A branch puts its district after the chain's name. */
-  private chain(name: string): Meaning | undefined {
-    let start = "";
-    for (const word of foldWords(name)) {
-      const trade = this.chains.get((start += word));
-      if (trade) return this.meaningOf([trade]) ?? "other_trade";
-    }
-    return undefined;
+  private served(cuisine: string): Sign[] {
+    const values = cuisine.split(/[;,]/);
+    if (values.length > MAX_TELLING_CUISINES) return [];
+    const signs = values.flatMap((value) => this.lexicon.mentions(value).filter(isSign));
+    return /\bturkish\b/i.test(cuisine) ? signs.filter((sign) => !isOrigin(sign)) : signs;
   }
 
   /** For a name without a dish: its kind of premises, weighed against the tags. */
-  private byPremises(inName: Sign[], tagged: Meaning | undefined, cuisine: string) {
-    const premises = inName.filter(isTrade);
-    if (premises.some(({ meaning }) => meaning === tagged)) return tagged;
-
-    const cuisines = cuisine.split(/[;,]/);
-    const served = theOnly(
-      cuisines.flatMap((value) => this.lexicon.mentions(value).filter(isTrade))
-    );
-    if (served && cuisines.length <= MAX_TELLING_CUISINES) return served;
-
-    const named = premises.find(({ stem }) => !known.VAGUE_WORDS.has(stem));
-    // "Restaurant & Bar" is a restaurant of unknown kind, whatever else it offers.
-    if (inName.some(({ meaning }) => meaning === "restaurant")) return undefined;
-    return named?.meaning ?? tagged ?? premises[0]?.meaning;
+  private byPremises(inName: Sign[], served: Sign[], kinds: FoodKinds, stated: Sign | undefined) {
+    const tagged = stated ? undefined : this.signOf(kinds.premises);
+    const vague = inName.filter(isVague).sort((a, b) => vagueness(a) - vagueness(b));
+    const agreed = vague.some(({ meaning }) => meaning === tagged?.meaning) ? tagged : undefined;
+    const told =
+      inName.find(isPremises) ?? agreed ?? theOnly(served.filter((sign) => !isOrigin(sign)));
+    if (told) return told;
+    // A pub's or a pastry shop's tag is not vague, and so no word goes before it.
+    if (tagged) return vague.find((sign) => vagueness(sign) < vagueness(tagged)) ?? tagged;
+    return [...inName, ...served].find(isOrigin) ?? stated ?? vague[0] ?? this.signOf(kinds.eatery);
   }
 }

@@ -6,6 +6,7 @@ export interface Mention<Meaning> {
   /** The folded word without its endings. */
   stem: string;
   isHead: boolean;
+  isCommon: boolean;
   /** Found at the end of a longer word, which is weaker evidence. */
   isJoined?: true;
 }
@@ -25,10 +26,16 @@ export class Lexicon<Meaning> {
       .map(([word, meaning]) => ({ stem: foldName(word), meaning }))
       .filter(({ stem }) => stem !== "");
     for (const { stem, meaning } of stems) {
-      for (const { form, isHead } of wordForms(stem))
-        this.forms.set(form, { meaning, stem, isHead });
+      for (const { form, ...use } of wordForms(stem))
+        this.forms.set(form, { meaning, stem, ...use });
     }
-    for (const { stem, meaning } of stems) this.forms.set(stem, { meaning, stem, isHead: false });
+    for (const { stem, meaning } of stems)
+      this.forms.set(stem, { meaning, stem, isHead: false, isCommon: true });
+  }
+
+  /** The word or phrase that the text is, with nothing beside it. */
+  whole(text: string): Mention<Meaning> | undefined {
+    return this.forms.get(foldName(text));
   }
 
   /** In reading order. The longest phrase wins, so "çiğ köfte" hides "köfte". */

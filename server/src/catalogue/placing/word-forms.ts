@@ -2,6 +2,8 @@ export interface WordForm {
   form: string;
   /** It ends a Turkish compound, and so says what the place is: a Balıkçı Kahvesi is a kahve. */
   isHead: boolean;
+  /** Anyone would call the trade so (Kahveci, Kahve Evi), where Kahvem and Kahve Sarayı are names. */
+  isCommon: boolean;
 }
 
 // Folded, so vowel harmony leaves two vowels of four: ı and i are i, u and ü are u.
@@ -9,7 +11,9 @@ const SOFTENED: Record<string, string> = { p: "b", k: "g", t: "d" };
 const TRADE = ["ci", "cu", "cilik", "culuk"];
 const PREMISES = ["hane", "ocak", "bahce", "bas"];
 /** These close a whole list, as in Kebap Künefe Salonu, and single out none of it. */
-const SHARED_PREMISES = ["ev", "salon", "saray", "dukkan"];
+const SHARED_PREMISES = ["ev", "salon"];
+/** These too, and they make a name of a trade. */
+const GRAND_PREMISES = ["saray", "dunya", "diyar", "durak", "dukkan"];
 
 const endsInVowel = (word: string): boolean => /[aeiou]$/.test(word);
 
@@ -27,11 +31,11 @@ function possessives(word: string): string[] {
 }
 
 /** Plurals, English ones too, and the "my" of Köftem and Dönerim. */
-function plainEndings(word: string): string[] {
+function namingEndings(word: string): string[] {
   const mine = endsInVowel(word)
     ? [`${word}m`]
     : beforeVowel(word).flatMap((stem) => [`${stem}im`, `${stem}um`]);
-  return [word, `${word}lar`, `${word}ler`, `${word}s`, ...mine];
+  return [`${word}lar`, `${word}ler`, `${word}s`, ...mine];
 }
 
 /**
@@ -41,9 +45,15 @@ function plainEndings(word: string): string[] {
 export function wordForms(word: string): WordForm[] {
   const derived = [...TRADE, ...PREMISES].map((ending) => word + ending);
   const bases = [word, ...derived, ...beforeVowel(word).slice(1)];
-  const shared = SHARED_PREMISES.flatMap((ending) => possessives(word + ending));
+  const closedBy = (endings: string[]) => endings.flatMap((ending) => possessives(word + ending));
+  const named = [...bases.flatMap(namingEndings), ...closedBy(GRAND_PREMISES)];
   return [
-    ...[...bases.flatMap(plainEndings), ...shared].map((form) => ({ form, isHead: false })),
-    ...bases.flatMap(possessives).map((form) => ({ form, isHead: true })),
+    ...named.map((form) => ({ form, isHead: false, isCommon: false })),
+    ...[...bases, ...closedBy(SHARED_PREMISES)].map((form) => ({
+      form,
+      isHead: false,
+      isCommon: true,
+    })),
+    ...bases.flatMap(possessives).map((form) => ({ form, isHead: true, isCommon: true })),
   ];
 }

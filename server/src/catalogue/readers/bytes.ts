@@ -1,5 +1,6 @@
 import { createReadStream } from "node:fs";
 import { readFile, stat } from "node:fs/promises";
+import { ReadableStream, TextDecoderStream } from "node:stream/web";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS, MEGABYTE } from "../limits";
 
@@ -21,6 +22,13 @@ export async function readBytes(path: string): Promise<Buffer> {
   return readFile(path);
 }
 
+function explained(error: unknown): unknown {
+  if ((error as NodeJS.ErrnoException).code !== "ERR_ENCODING_INVALID_ENCODED_DATA") return error;
+  return new ImportError(
+    'the file is not UTF-8 text; save it as UTF-8 (in Excel: Save As, "CSV UTF-8") or as .xlsx'
+  );
+}
+
 /** The file's text, piece by piece. */
 export async function* readUtf8(path: string): AsyncGenerator<string> {
   await checkSize(path);
@@ -29,10 +37,15 @@ export async function* readUtf8(path: string): AsyncGenerator<string> {
       new TextDecoderStream("utf-8", { fatal: true })
     );
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== "ERR_ENCODING_INVALID_ENCODED_DATA") throw error;
-    throw new ImportError(
-      'the file is not UTF-8 text; save it as UTF-8 (in Excel: Save As, "CSV UTF-8") or as .xlsx'
-    );
+    throw explained(error);
+  }
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw explained(error);
   }
 }
 

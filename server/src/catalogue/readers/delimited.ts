@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { ImportError } from "../import-error";
-import { IMPORT_LIMITS } from "../limits";
-import type { SourceRow } from "../rows/fields";
+import { IMPORT_LIMITS, MEGABYTE } from "../limits";
+import { checkCellLength, type SourceRow } from "../rows/fields";
 import { bestHeader, isBlank, mostComplete, rowReader } from "./table";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -10,11 +10,28 @@ const SEPARATOR_HINT = /^sep=.\n/i;
 /** Where the header is looked for. With a wrong delimiter, one quoted cell can span all the text. */
 const OPENING_LENGTH = 100_000;
 
+/** Blank lines cost memory too, so there may be only so many more lines than rows. */
+const MOST_LINES = 20 * IMPORT_LIMITS.rows;
+
+/** Before parsing, which takes many times the size of a line. */
+function checkLines(text: string): void {
+  let line = 0;
+  for (const [content] of text.matchAll(/[^\r\n]*(?:\r\n?|\n|$)/g)) {
+    if (++line > MOST_LINES) throw new ImportError(`the file has more than ${MOST_LINES} lines`);
+    if (content.length > IMPORT_LIMITS.recordLength) {
+      throw new ImportError(
+        `line ${line} is longer than the limit of ${IMPORT_LIMITS.recordLength / MEGABYTE} MB`
+      );
+    }
+  }
+}
+
 /**
  * Reads CSV or TSV, and returns its delimiter: the one that reveals a header.
  * Counting delimiters instead would be misled by decimal commas and titles.
  */
 export function readDelimited(source: string, onRow: (row: SourceRow) => void): string {
+  checkLines(source);
   const text = source.replace(/\r\n?/g, "\n").replace(SEPARATOR_HINT, "");
   const opening = text.slice(0, OPENING_LENGTH);
   const { delimiter, header } = mostComplete(
@@ -43,6 +60,7 @@ export function readDelimited(source: string, onRow: (row: SourceRow) => void): 
           `row ${index + 1} has a misplaced or unclosed quote ("); inside a quoted cell, write it twice`
         );
       }
+      for (const cell of cells) checkCellLength(cell, index + 1);
       const row = readRow(cells, index++);
       if (!row) return;
       onRow(cells.slice(header.columns.length).every(isBlank) ? row : { ...row, misaligned: true });

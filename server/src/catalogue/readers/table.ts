@@ -1,6 +1,6 @@
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS } from "../limits";
-import { columnFor, pickFields, type Column, type Field, type SourceRow } from "../rows/fields";
+import { columnFor, readRow, type Column, type Field, type SourceRow } from "../rows/fields";
 import { unescapeFormula } from "../rows/formulas";
 
 export type Cells = readonly unknown[];
@@ -17,6 +17,19 @@ const NEEDED: readonly { label: string; fields: Field[] }[] = [
   { label: "name (Ad)", fields: ["name"] },
   { label: "lat (Enlem)", fields: ["lat", "position"] },
   { label: "lng (Boylam)", fields: ["lng", "position"] },
+];
+
+/** Of two columns under one of these headings, neither can be preferred. */
+const UNAMBIGUOUS: readonly Field[] = [
+  "name",
+  "city",
+  "category",
+  "district",
+  "lat",
+  "lng",
+  "position",
+  "photos",
+  "sourceId",
 ];
 
 export const isBlank = (cell: unknown): boolean => String(cell ?? "").trim() === "";
@@ -50,9 +63,8 @@ export function mostComplete<T extends { header: Header }>(readings: readonly T[
 /** Gives nothing for the rows that hold no venue: titles, blanks and the header, repeated or not. */
 export function rowReader(header: Header): (cells: Cells, index: number) => SourceRow | undefined {
   const { columns } = header;
-  // Two ids are no conflict: flattened OpenStreetMap files hold both "id" and "@id".
   const twice = columns.find(
-    (column, at) => column && column.field !== "id" && columns.indexOf(column) < at
+    (column, at) => column && UNAMBIGUOUS.includes(column.field) && columns.indexOf(column) < at
   );
   if (twice) {
     throw new ImportError(`row ${header.index + 1} has two ${twice.field} columns; remove one`);
@@ -62,6 +74,6 @@ export function rowReader(header: Header): (cells: Cells, index: number) => Sour
   return (cells, index) => {
     if (index <= header.index || cells.every(isBlank)) return undefined;
     if (columnFor(String(cells[placeAt] ?? "")) === columns[placeAt]) return undefined;
-    return { row: index + 1, fields: pickFields(columns, cells.map(unescapeFormula)) };
+    return readRow(index + 1, columns, cells.map(unescapeFormula));
   };
 }

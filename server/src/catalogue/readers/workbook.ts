@@ -1,31 +1,15 @@
-import { unzipSync, zipSync, type Unzipped } from "fflate";
+import { zipSync } from "fflate";
 import readXlsxFile, { type Sheet } from "read-excel-file/universal";
 import { ImportError } from "../import-error";
-import { IMPORT_LIMITS, MEGABYTE } from "../limits";
+import { IMPORT_LIMITS } from "../limits";
 import type { SourceRow } from "../rows/fields";
 import { bestHeader, mostComplete, rowReader } from "./table";
+import { unpack } from "./zip";
 
 /** The opening tag of a cell that has content, with its column letters and row number. */
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
 /** No spreadsheet has such a row, and the parser would count up to it even if it is empty. */
 const IMPOSSIBLE_ROW = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br=["'][A-Z]*\d{8}/;
-
-/** Each part is unpacked into a buffer of its declared size, so a false size gains nothing. */
-function unpack(bytes: Uint8Array): Unzipped {
-  let total = 0;
-  return unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      total += Math.max(size, originalSize);
-      if (total > IMPORT_LIMITS.unpackedBytes) {
-        throw new ImportError(
-          `the workbook unpacks to more than the limit of ${IMPORT_LIMITS.unpackedBytes / MEGABYTE} MB; split it or save it as CSV UTF-8`
-        );
-      }
-      return true;
-    },
-  });
-}
 
 function cellsSpanned(part: Uint8Array): number {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString("latin1");
@@ -42,7 +26,7 @@ function cellsSpanned(part: Uint8Array): number {
 
 /** The workbook without compression, so that the parser sees only bytes that passed the limits. */
 function withinLimits(bytes: Uint8Array): Uint8Array {
-  const parts = unpack(bytes);
+  const parts = unpack(bytes, /\.(xml|rels)$/);
   const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
   if (cells > IMPORT_LIMITS.workbookCells) {
     throw new ImportError(

@@ -1,5 +1,6 @@
 import type { Point } from "@pulse/domain/rules/geo";
 import type { Fields } from "./fields";
+import { centreOfWkt } from "./geometry";
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 /** 41.0082, 41,0082° or 41°00'29.5"N. Turkey lies north (kuzey) and east (doğu). */
@@ -20,9 +21,22 @@ function parseDegrees(text: string): number | undefined {
   return match[1] === "-" ? -value : value;
 }
 
-/** The two coordinates as written, whether in two columns or pasted from a map into one. */
+const WKT = /^(?:SRID=\d+;)?((?:MULTI)?(?:POINT|POLYGON|LINESTRING)[ ZM]*(?:\(|EMPTY).*)$/i;
+/** The pin of a Google Maps link. What follows its @ is only the middle of the screen. */
+const PIN = /(?:!3d|\/search\/|[?&](?:q|query)=)(-?\d+\.\d+)(?:!4d|,\+?|%2C)(-?\d+\.\d+)/;
+
+/** The two coordinates as written: in two columns, or in one as a pair, as WKT or in a link. */
 export function coordinateTexts({ lat, lng, position }: Fields): [lat: string, lng: string] {
   if (lat || lng || !position) return [lat ?? "", lng ?? ""];
+  if (/^(?:https?:|www\.)/i.test(position)) {
+    const [, pinLat = "", pinLng = ""] = PIN.exec(position) ?? [];
+    return [pinLat, pinLng];
+  }
+  const wkt = WKT.exec(position)?.[1];
+  if (wkt) {
+    const centre = centreOfWkt(wkt);
+    return centre ? [String(centre.lat), String(centre.lng)] : ["", ""];
+  }
   const pair = [/ ?; ?/, /, /, /,/, / /]
     .map((separator) => position.split(separator))
     .find((parts) => parts.length === 2);

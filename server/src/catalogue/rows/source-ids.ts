@@ -22,16 +22,16 @@ export function sourceIdOf({ sourceId, id = "", type = "" }: Fields): string | u
   return osmId(id) ?? osmId(`${type}/${id}`);
 }
 
-const PLACE_ID = /^place:([^@]+)@(-?[\d.]+),(-?[\d.]+)$/;
+const SPOT_ID = /^place:([^@]+)@(-?[\d.]+),(-?[\d.]+)$/;
 
 /**
- * The source id of a venue whose file gave none. It records the name and place in the file,
+ * The source id of a venue whose file gave none. It records the name and position in the file,
  * so the row still finds its venue after a reviewer has renamed or moved it.
  */
-export const placeId = ({ name, lat, lng }: NamedPoint): string =>
+export const spotId = ({ name, lat, lng }: NamedPoint): string =>
   `place:${foldName(name)}@${lat},${lng}`;
 
-export function parsePlaceId(id: string | null): NamedPoint | undefined {
-  const [, name, lat, lng] = PLACE_ID.exec(id ?? "") ?? [];
+export function parseSpotId(id: string | null): NamedPoint | undefined {
+  const [, name, lat, lng] = SPOT_ID.exec(id ?? "") ?? [];
   return name ? { name, lat: Number(lat), lng: Number(lng) } : undefined;
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Engine, Queries } from "../database";
 import { clusteredBy, refersTo, required, startsAt } from "./columns";
 
@@ -14,6 +15,12 @@ export async function addVenueDetails(db: Queries, engine: Engine): Promise<void
   const venues = db.schema.alterTable("venues");
   for (const column of DETAILS) await venues.addColumn(column, "text").execute();
   await venues.addColumn("tags", "text", startsAt("[]")).execute();
+  // Phones and the web app load images over https only, so these never showed.
+  await db
+    .updateTable("venues")
+    .set({ photo_urls: sql`replace(photo_urls, '"http://', '"https://')` })
+    .where("photo_urls", "like", '%"http://%')
+    .execute();
 
   await db.schema
     .createTable("district_outlines")

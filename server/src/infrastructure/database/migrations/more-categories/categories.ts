@@ -18,10 +18,10 @@ export const ADDED_CATEGORIES = [
     slug: "manti",
     name_tr: "Mantı",
     name_en: "Mantı",
-    description_tr: "Sarımsaklı yoğurt ve kızgın tereyağıyla gelen el açması mantı ile gözleme.",
-    description_en: "Tiny hand-folded dumplings under garlic yoghurt, and gözleme off the griddle.",
+    description_tr: "Sarımsaklı yoğurt ve kızgın tereyağıyla gelen el açması mantı.",
+    description_en: "Tiny hand-folded dumplings under garlic yoghurt and sizzling butter.",
     color: "#7D6491",
-    words: words("mantı, gözleme, hingel, çiğ börek, çibörek"),
+    words: words("mantı, hingel"),
   },
   {
     slug: "bakery",
@@ -43,7 +43,7 @@ export const ADDED_CATEGORIES = [
     description_en: "Kokoreç, stuffed mussels, çiğ köfte and whatever else is eaten standing up.",
     color: "#272F6E",
     words: words(
-      `kokoreç, kokereç, midye, çiğ köfte, içli köfte, kumpir, kumrucu, söğüş, balık ekmek, tavuk pilav,
+      `kokoreç, kokereç, midye, çiğ köfte, içli köfte, kumpir, gözleme, kumrucu, söğüş, balık ekmek, tavuk pilav,
        tavuklu pilav, nohut pilav, tost, sandviç, sosisli, hot dog, patso, büfe, sokak lezzeti`
     ),
   },
@@ -55,7 +55,7 @@ export const ADDED_CATEGORIES = [
     description_en: "The cooking of other countries, from sushi and pasta to tacos and falafel.",
     color: "#93289B",
     words: words(
-      `sushi, suşi, ramen, noodle, wok, dim sum, taco, burrito, falafel, makarna, lasagna, tapas, schnitzel,
+      `sushi, suşi, ramen, noodle, wok, dim sum, dumpling, taco, burrito, falafel, makarna, lasagna, tapas, schnitzel,
        curry, trattoria, osteria, ristorante, cucina, çin lokantası, çin mutfağı, çin restoranı, chinese,
        japon, japanese, kore, korean, thai, vietnamese, indonesian, asian, uzak doğu, hint, indian, meksika,
        mexican, peruvian, italyan, italian, fransız, french, spanish, russian, gürcü, georgian, lübnan,
@@ -78,16 +78,16 @@ export const ADDED_CATEGORIES = [
 
 /** Words that the first release's categories gain. */
 export const ADDED_WORDS: Record<string, string[]> = {
-  breakfast: words("bazlama, mıhlama"),
-  kebab: words("cağ, kanatçı, adana işi"),
-  pizza: words("pizzaria, pizzetta"),
+  breakfast: words("bazlama, mıhlama, muhlama"),
+  kebab: words("kanatçı, büryan"),
+  pizza: words("pizzaria, pizzetta, pinsa"),
+  meyhane: words("ouzo, uzo, tavern"),
   cafe: words("cafeteria, kaffee, caffee, kurukahve, roasting, nargile, hookah, shisha"),
-  meyhane: words("çilingir sofrası"),
   dessert: words(
-    "pasta, lokma, lokum, şekerleme, ekler, kurabiye, trileçe, boza, pastry, chocolatier, cookie, churros"
+    "pasta, lokum, şekerleme, kurabiye, trileçe, tulumbacı, boza, pastry, chocolatier, cookie, churros"
   ),
   cocktail: words("coctail"),
-  pide: words("etli pide, cantık"),
+  pide: words("cantık"),
   lokanta: words("paça, sofrası, mutfağı"),
 };
 

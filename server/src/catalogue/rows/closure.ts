@@ -1,0 +1,49 @@
+import { foldName, foldWords } from "@pulse/domain/rules/names";
+import { foodKinds } from "../placing/kinds";
+import { quoted } from "../skips";
+import type { Fields } from "./fields";
+import { saysYes } from "./tags";
+
+/** These mean one thing wherever they stand. */
+const GONE =
+  "kapandi|kapanmis(?:tir)?|kapatildi|tasindi|yikildi|permanently closed|closed permanently";
+/** These only when they stand alone, unlike in Kapalı Çarşı or Never Closed. */
+const SHUT = new RegExp(
+  `^(?:(?:kalici|gecici)(?: olarak)? |artik |now |temporarily )?(?:${GONE}|kapali|closed(?: down| temporarily)?|faal degil|disused|abandoned)(?: \\d+)*$`
+);
+const GONE_AT_AN_END = new RegExp(`^(?:${GONE}) | (?:${GONE})$`);
+/** What sets a remark off from a name. */
+const REMARK_MARKS = /[()[\]*!:,/|–—-]/;
+
+const spaced = (text: string): string => foldWords(text).join(" ");
+const saysShut = (text = ""): boolean => SHUT.test(spaced(text));
+
+/** The name without a remark that the place has closed, or nothing if it has no such remark. */
+export function nameBeforeClosing(name = ""): string | undefined {
+  const parts = name.split(REMARK_MARKS);
+  if (parts.some(saysShut)) return parts.filter((part) => !saysShut(part)).join(" ");
+  const words = spaced(name);
+  if (GONE_AT_AN_END.test(words)) return words.replace(GONE_AT_AN_END, "");
+  const shouted = /^(.*\p{Ll}.*) (?:KAPALI|CLOSED)$/u.exec(name);
+  return shouted?.[1];
+}
+
+/** A year or a month counts once it is over. */
+function isPast(date: string, now: number): boolean {
+  const today = new Date(now).toISOString().slice(0, 10);
+  return /^\d{4}(?:-\d\d){0,2}$/.test(date) && date < today.slice(0, date.length);
+}
+
+/** What says that the place has closed, if anything does. */
+export function closure(fields: Fields, now: number): string | undefined {
+  const { closed, status, hours = "", endDate = "", formerly, shop } = fields;
+  if (saysYes(closed)) return "it is marked so";
+  if (status && saysShut(status)) return `its status is ${quoted(status)}`;
+  if (foldName(hours) === "off" || saysShut(hours)) return `its hours are ${quoted(hours)}`;
+  if (isPast(endDate, now)) return `it ended in ${endDate}`;
+  if (nameBeforeClosing(fields.name) !== undefined) return "its name says so";
+  // A café may well be a former clothes shop.
+  if (foodKinds(fields).isFood) return undefined;
+  if (formerly) return `it is a former ${quoted(formerly)}`;
+  return shop === "vacant" ? "the shop is vacant" : undefined;
+}
