@@ -11,6 +11,7 @@ import {
   rmSync,
   symlinkSync,
 } from "node:fs";
+import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -22,6 +23,8 @@ const scratch = mkdtempSync(join(tmpdir(), "pulse-phone-"));
 const SETTINGS = {
   EXPO_PUBLIC_API_URL: "https://api.pulse.example",
   GOOGLE_MAPS_API_KEY: "maps-key-for-this-check",
+  EXPO_PUBLIC_SENTRY_DSN: "",
+  PULSE_BUILD_NUMBER: "",
 };
 const ANDROID_PERMISSIONS = [
   "ACCESS_COARSE_LOCATION",
@@ -29,7 +32,20 @@ const ANDROID_PERMISSIONS = [
   "INTERNET",
   "VIBRATE",
 ];
-const IOS_PERMISSION = "NSLocationWhenInUseUsageDescription";
+/** Each usage text, with a word of it in English and in Turkish. */
+const IOS_USAGE_TEXTS = {
+  NSLocationWhenInUseUsageDescription: { en: "location", tr: "konum" },
+  NSMotionUsageDescription: { en: "motion", tr: "hareket" },
+};
+const COLLECTED_DATA = [
+  "DeviceID",
+  "EmailAddress",
+  "OtherUserContent",
+  "PreciseLocation",
+  "ProductInteraction",
+  "UserID",
+];
+const LINK_HOST = new URL(SETTINGS.EXPO_PUBLIC_API_URL).host;
 const NOT_FOR_PHONES = /\/mobile\/(admin|tests)\/|\/node_modules\/(leaflet|react-native-web|zod)\//;
 
 /** Hermes's compiler has no build for Arm Linux. */
@@ -71,6 +87,12 @@ function checkAndroid(project) {
     .map((tag) => /permission\.(\w+)/.exec(tag)[1]);
   deepStrictEqual(permissions.sort(), ANDROID_PERMISSIONS);
   ok(manifest.includes('android:scheme="pulse"'), "Android lacks the pulse:// links");
+  const [appLinks] = /<intent-filter[^>]*autoVerify="true".*?<\/intent-filter>/s.exec(manifest) ?? [
+    "",
+  ];
+  for (const path of ["/s/", "/t/", "/v/"]) {
+    match(appLinks, RegExp(`android:host="${LINK_HOST}" android:pathPrefix="${path}"`));
+  }
   ok(manifest.includes(SETTINGS.GOOGLE_MAPS_API_KEY), "Android lacks the Google Maps key");
   match(read(main, "res/values/strings.xml"), /name="app_name">Pulse</);
   for (const picture of ["ic_launcher_foreground", "splashscreen_logo"]) {
@@ -84,13 +106,42 @@ function checkAndroid(project) {
 function checkIos(project) {
   const app = join(project, "ios/Pulse");
   const info = read(app, "Info.plist");
-  deepStrictEqual(info.match(/NS\w+UsageDescription/g), [IOS_PERMISSION]);
+  deepStrictEqual(info.match(/NS\w+UsageDescription/g).sort(), Object.keys(IOS_USAGE_TEXTS));
+  for (const [key, words] of Object.entries(IOS_USAGE_TEXTS)) {
+    for (const [language, word] of Object.entries(words)) {
+      match(read(app, `Supporting/${language}.lproj/InfoPlist.strings`), RegExp(`${key}.*${word}`));
+    }
+  }
   ok(info.includes("<string>pulse</string>"), "iOS lacks the pulse:// links");
-  match(read(app, "Supporting/en.lproj/InfoPlist.strings"), RegExp(`${IOS_PERMISSION}.*location`));
-  match(read(app, "Supporting/tr.lproj/InfoPlist.strings"), RegExp(`${IOS_PERMISSION}.*konum`));
+  ok(
+    read(app, "Pulse.entitlements").includes(`applinks:${LINK_HOST}`),
+    "iOS lacks universal links"
+  );
+  // With the first alone, the app would start to a black screen.
+  match(info, /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+  match(read(app, "AppDelegate.swift"), /class AppDelegate:.*ExpoReactNativeFactoryProvider/);
+  const privacy = read(app, "PrivacyInfo.xcprivacy");
+  const declared = privacy.match(/(?<=<string>NSPrivacyCollectedDataType)(?!Purpose)\w+/g);
+  deepStrictEqual(declared.sort(), COLLECTED_DATA);
+  match(privacy, /NSPrivacyTracking<\/key>\s*<false/);
   for (const picture of ["AppIcon.appiconset", "SplashScreenLogo.imageset"]) {
     ok(existsSync(join(app, "Images.xcassets", picture)), `iOS lacks ${picture}`);
   }
+}
+
+function checkBuildNumbers(project) {
+  const [, ios] = /CFBundleVersion<\/key>\s*<string>(\d+)</.exec(
+    read(project, "ios/Pulse/Info.plist")
+  );
+  const [, android] = /versionCode (\d+)/.exec(read(project, "android/app/build.gradle"));
+  ok(ios > 1 && android > 1, `The build numbers are ${ios} and ${android}`);
+}
+
+/** `npm run phone` tells the app where the server is, and must find the computer as Expo does. */
+function checkAddressLibrary() {
+  const resolve = (from, name) => createRequire(from).resolve(name);
+  const cli = resolve(resolve(import.meta.url, "expo/package.json"), "@expo/cli/package.json");
+  deepStrictEqual(resolve(import.meta.url, "lan-network"), resolve(cli, "lan-network"));
 }
 
 /** Fails on syntax and regular expressions that the phones' engine does not know. */
@@ -123,7 +174,9 @@ try {
   const project = prebuild();
   checkAndroid(project);
   checkIos(project);
-  console.log("Native projects: name, pictures, links and permissions are right.");
+  checkBuildNumbers(project);
+  checkAddressLibrary();
+  console.log("Native projects: name, pictures, links, permissions and declarations are right.");
 
   const output = join(scratch, "bundles");
   // Bytecode would hide the strings checked here.
