@@ -28,8 +28,13 @@ export function rankVenues<T extends Candidate>(candidates: readonly T[]): T[] {
     .sort(byMerit);
 }
 
+/** Enough people have voted, and they left it without a score above zero. */
+export const isVotedDown = (venue: Candidate): boolean =>
+  venue.distinctVoters >= MIN_VOTERS && venue.score <= 0;
+
 /** The venues that lack only voters, nearest to a rank first, to fill a list that is short of ten. */
 export function pickContenders<T extends Candidate>(candidates: readonly T[], ranked: number): T[] {
+  if (ranked >= TOP_SIZE) return [];
   const isDisliked = (venue: T): number => Number(venue.score < 0);
   return candidates
     .filter((venue) => venue.distinctVoters < MIN_VOTERS)
@@ -37,7 +42,7 @@ export function pickContenders<T extends Candidate>(candidates: readonly T[], ra
       (a, b) =>
         isDisliked(a) - isDisliked(b) || b.distinctVoters - a.distinctVoters || byMerit(a, b)
     )
-    .slice(0, Math.max(0, TOP_SIZE - ranked));
+    .slice(0, TOP_SIZE - ranked);
 }
 
 export interface RankHistory {
@@ -57,9 +62,14 @@ export function nextHistory(last: RankHistory | undefined, rank: number, now: nu
 /** Places gained (or, below 0, lost) lately, or "new" for a venue that has just been ranked. */
 export type Movement = number | "new";
 
-export function movementOf(history: RankHistory, now: number): Movement {
-  if (now - history.enteredAt <= ARROW_LIFETIME) return "new";
-  return now - history.movedAt <= ARROW_LIFETIME ? history.movedBy : 0;
+/** For each row of a list. Where all have just been ranked, "new" would tell nothing. */
+export function movementsOf(list: readonly RankHistory[], now: number): Movement[] {
+  const isRecent = (time: number): boolean => now - time <= ARROW_LIFETIME;
+  const isNewList = list.every(({ enteredAt }) => isRecent(enteredAt));
+  return list.map(({ enteredAt, movedAt, movedBy }) => {
+    if (isRecent(enteredAt) && !isNewList) return "new";
+    return isRecent(movedAt) ? movedBy : 0;
+  });
 }
 
 export type Ranks = Record<View, number | null>;

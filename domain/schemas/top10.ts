@@ -11,7 +11,10 @@ export const Top10Entry = z.object({
   prev_rank: z.number().int().nullable(),
   movement: z.union([z.number().int(), z.literal("new")]),
   score: z.number(),
+  /** Those who skipped it too. */
   distinct_voters: z.number().int(),
+  likes: z.number().int(),
+  saves: z.number().int(),
   venue: Venue,
 });
 export type Top10Entry = z.infer<typeof Top10Entry>;
@@ -25,5 +28,13 @@ export const Top10Answer = z.object({
   entries: z.array(Top10Entry),
   /** The venues nearest to a rank, as many as the list lacks of ten. */
   contenders: z.array(Contender),
+  /** All of the city's venues in the category. */
+  venue_count: z.number().int(),
+  /** How many of them have a rank, in each view. */
+  ranked_counts: z.record(z.enum(VIEWS), z.number().int()),
+  /** How many have enough voters in this view, but no score above zero. */
+  voted_down_count: z.number().int(),
+  /** This list's page for people. */
+  url: z.string(),
 });
 export type Top10Answer = z.infer<typeof Top10Answer>;

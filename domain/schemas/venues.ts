@@ -4,6 +4,7 @@ import { EVENT_KINDS } from "../rules/pulse";
 import { VENUE_TAGS } from "../rules/tags";
 import { VOTE_KINDS } from "../rules/votes";
 import { Id, Latitude, Longitude, PageSize, Slug, text, Time } from "./common";
+import { Near } from "./deck";
 
 const Rank = z.number().int().nullable();
 
@@ -50,10 +51,13 @@ export const SearchQuery = z.object({
   city: Slug,
   q: text(TEXT_LENGTHS.search).optional(),
   category: Slug.optional(),
+  near: Near.optional(),
+  /** Puts the best ranked first among equal matches, as a query without `near` does by itself. */
+  order: z.literal("rank").optional(),
   limit: PageSize,
   cursor: z
     .string()
-    .regex(/^\d{1,12}$/, "must be a next_cursor from an earlier answer")
+    .regex(/^\d{1,9}-\d{1,9}-\d{1,12}$/, "must be a next_cursor from an earlier answer")
     .optional(),
 });
 export type SearchQuery = z.infer<typeof SearchQuery>;
@@ -73,6 +77,10 @@ export const ViewPulse = z.object({
 export type ViewPulse = z.infer<typeof ViewPulse>;
 
 export const VenueDetail = Venue.extend({
+  /** The venue's page for people. */
+  url: z.string(),
+  /** The caller's latest check-in here, and when the next is possible. */
+  my_check_in: z.object({ created_at: Time, next_at: Time }).nullable(),
   my_vote: z.enum(VOTE_KINDS).nullable(),
   pulse: z.object({ trend: ViewPulse, all_time: ViewPulse }),
   computed_at: Time.nullable(),

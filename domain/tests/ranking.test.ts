@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { headlineRank, movementOf, nextHistory } from "../rules/ranking";
+import { headlineRank, movementsOf, nextHistory } from "../rules/ranking";
 import { pickContenders, rankVenues } from "../rules/ranking";
 import { DAY } from "../rules/time";
 
@@ -71,6 +71,12 @@ describe("pickContenders", () => {
 
 describe("movement", () => {
   const entered = nextHistory(undefined, 7, 100 * DAY);
+  const movementOf = (history, now) => movementsOf([history, nextHistory(undefined, 1, 0)], now)[0];
+
+  it("is not New where the whole list is, which keeps its arrows", () => {
+    const rose = nextHistory(entered, 4, 100.5 * DAY);
+    expect(movementsOf([rose, entered], 101 * DAY)).toEqual([3, 0]);
+  });
 
   it("is New for exactly 24 hours, even if the rank changes meanwhile", () => {
     expect(movementOf(entered, 101 * DAY)).toBe("new");

@@ -2,7 +2,6 @@ import { CategoriesAnswer, CategoriesQuery } from "@pulse/domain/schemas/categor
 import { CitiesAnswer } from "@pulse/domain/schemas/cities";
 import { CityQuery, Done } from "@pulse/domain/schemas/common";
 import { DistrictsAnswer } from "@pulse/domain/schemas/districts";
-import Negotiator from "negotiator";
 import { listCategories, listCities } from "../services/guide/directory";
 import { districtsOf } from "../services/guide/districts";
 import { checkHealth } from "../services/operations/health";
@@ -56,17 +55,11 @@ export const directoryRoutes: Routes = (api, ctx) => {
         response: { 200: DistrictsAnswer },
       },
     },
-    async (request, reply) => {
-      const { json, gzipped, etag } = await districtsOf(ctx, request.query.city);
-      reply.headers({ etag, "cache-control": "no-cache", vary: "accept-encoding" });
-      if (request.headers["if-none-match"]?.includes(etag)) {
-        return reply.status(304 as never).send(undefined as never);
-      }
-      const takesGzip = new Negotiator(request).encoding(["gzip"]);
-      if (takesGzip) reply.header("content-encoding", "gzip");
-      return reply
-        .type("application/json; charset=utf-8")
-        .send((takesGzip ? gzipped : json) as never);
+    async ({ query, headers }, reply) => {
+      const { json, etag } = await districtsOf(ctx, query.city);
+      reply.headers({ etag, "cache-control": "no-cache" });
+      if (headers["if-none-match"]?.includes(etag)) return reply.status(304 as never).send();
+      return reply.type("application/json; charset=utf-8").send(json as never);
     }
   );
 };

@@ -13,7 +13,9 @@ export const top10Routes: Routes = (api, ctx) => {
         response: { 200: Top10Answer },
       },
     },
-    async ({ query }, reply) =>
-      reply.type("application/json; charset=utf-8").send((await top10Json(ctx, query)) as never)
+    async ({ query, origin }, reply) =>
+      reply
+        .type("application/json; charset=utf-8")
+        .send((await top10Json(ctx, query, origin)) as never)
   );
 };

@@ -6,7 +6,8 @@ import {
   VenueDetail,
   VenuesAnswer,
 } from "@pulse/domain/schemas/venues";
-import { describeVenue, listedVenues, searchVenues } from "../services/guide/venues";
+import { searchVenues } from "../services/search/search";
+import { describeVenue, listedVenues } from "../services/guide/venues";
 import type { Routes } from "./api";
 
 export const venuesRoutes: Routes = (api, ctx) => {
@@ -15,7 +16,7 @@ export const venuesRoutes: Routes = (api, ctx) => {
     {
       config: { access: "public" },
       schema: {
-        summary: "Find a city's venues by name, or page through them all",
+        summary: "Find a city's venues as people type, or page through them all",
         querystring: SearchQuery,
         response: { 200: SearchAnswer },
       },
@@ -41,11 +42,11 @@ export const venuesRoutes: Routes = (api, ctx) => {
     {
       config: { access: "optional" },
       schema: {
-        summary: "A venue, why it ranks, and my vote",
+        summary: "A venue, why it ranks, my vote and my last check-in",
         params: IdParams,
         response: { 200: VenueDetail },
       },
     },
-    ({ maybeCaller, params }) => describeVenue(ctx, maybeCaller, params.id)
+    ({ maybeCaller, params, origin }) => describeVenue(ctx, maybeCaller, params.id, origin)
   );
 };

@@ -1,86 +1,160 @@
-import { foldName } from "@pulse/domain/rules/names";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { NameIndex } from "../../src/services/guide/name-index";
+import { changeCatalogue } from "../../src/services/guide/catalogue-changes";
 import { startWorld } from "../support";
 
 const search = async (world, query) =>
   (await world.nobody.get("/venues/search", { city: "izmir", ...query })).body;
-const names = async (world, q) => (await search(world, { q })).venues.map(({ name }) => name);
+const names = async (world, q, more) =>
+  (await search(world, { q, ...more })).venues.map(({ name }) => name);
 
-test("finds any part of a name whatever its case, diacritics and spacing, beginnings first", async () => {
+/** Each page from the next of `worlds`. */
+async function allPages(worlds, query) {
+  const venues = [];
+  for (let [page, cursor] = [0, ""]; cursor !== null; page++) {
+    const answer = await search(worlds[page % worlds.length], { ...query, cursor });
+    venues.push(...answer.venues);
+    cursor = answer.next_cursor;
+  }
+  return venues;
+}
+
+test("finds a venue as people type it", async () => {
   const world = await startWorld();
-  const all = ["Eski İskele", "İskele Kahvesi", "Kırçiçeği", "Ali'nin Yeri", "100% Pizza"];
-  await world.addVenues(all.map((name) => ({ name })));
-  await world.addVenues([{ city: "bodrum" }, { status: "hidden" }], { name: "İskele" });
-  expect(await names(world, "ISKELE")).toEqual(["İskele Kahvesi", "Eski İskele"]);
-  expect(await names(world, "kir cicegi")).toEqual(["Kırçiçeği"]);
-  expect(await names(world, "alinin")).toEqual(["Ali'nin Yeri"]);
-  expect(await names(world, "z")).toEqual(["100% Pizza"]);
-  for (const q of ["%", "_", "' or 1=1 --"]) expect(await names(world, q)).toEqual([]);
+  await world.addVenues([
+    { name: "Van Kahvaltı Evi", category: "breakfast" },
+    { name: "Çiya Kebap", category: "kebab", address: "Güneşlibahçe Sokağı 48" },
+    { name: "Kurukahveci Yavuz" },
+    { name: "Starbucks", district: "Karşıyaka", neighbourhood: "Bostanlı" },
+    { name: "Caffè Nero", branch: "Kordon" },
+    { name: "Turna", category: "meyhane", district: "Karşıyaka" },
+    { name: "Et & Ekmek", category: "burger" },
+    { name: "Tuz ve Biber", category: "lokanta" },
+    { name: "Ali'nin Yeri", category: "pide", near_neighbourhood: "Alsancak" },
+    { name: "Kırçiçeği", category: "pide" },
+    { name: "100% Pizza", category: "pizza" },
+    { name: "Turna", city: "bodrum" },
+    { name: "Turna", status: "hidden" },
+  ]);
+  const expected = {
+    "Van Kahvaltı Evi": ["van evi", "EVİ VAN", "vankahvaltievi", "vna evi", "van kahv"],
+    "Çiya Kebap": ["çiya", "kebap ciya", "ciya kebapçısı", "guneslibahce 48"],
+    Starbucks: ["starbuks", "satrbucks", "starbuk", "star bucks karsiyaka", "bostanlı'da kafe"],
+    "Caffè Nero": ["cafe nero", "nero kordon"],
+    Turna: ["karşıyaka meyhane", "karsi yaka turna"],
+    "Et & Ekmek": ["et ve ekmek", "et ekmek", "et and ekmek", "etveekmek"],
+    "Tuz ve Biber": ["tuz & biber", "tuzbiber"],
+    "Ali'nin Yeri": ["alinin", "ali nin yeri", "alsancak pide"],
+    Kırçiçeği: ["kir cicegi", "KIRCICEGI"],
+    "100% Pizza": ["100", "pizza"],
+  };
+  for (const [name, queries] of Object.entries(expected)) {
+    for (const q of queries) expect([q, await names(world, q)]).toEqual([q, [name]]);
+  }
+  for (const q of ["%", "' or 1=1 --", "101", "starbucks konak", "stxrbxcks"]) {
+    expect([q, await names(world, q)]).toEqual([q, []]);
+  }
 });
 
-test("follows a rename and a move to another city", async () => {
+test("the whole name comes first, then a word of it, its beginning, the district, a typo and the street", async () => {
+  const world = await startWorld();
+  const venues = [
+    { name: "Liman" },
+    { name: "Eski Liman" },
+    { name: "Limanköy Balık" },
+    { name: "Turna", district: "Liman" },
+    { name: "Taze Limon" },
+    { name: "Lodos", address: "Limanlar Caddesi" },
+  ];
+  await world.addVenues(venues.toReversed());
+  expect(await names(world, "liman")).toEqual(venues.map(({ name }) => name));
+});
+
+test("equal matches come nearest first, or else best ranked first", async () => {
+  const world = await startWorld();
+  const branches = ["Far", "Ranked", "Near"].map((branch, n) => ({ branch, lat: 38.5 - n / 100 }));
+  const venues = await world.addVenues(branches, { name: "Lodos", lng: 27 });
+  await world.addVotes(venues[1], 5);
+  await world.recompute();
+  const order = async (query) => (await search(world, query)).venues.map(({ branch }) => branch);
+  for (const query of [{ q: "lodos" }, { category: "cafe" }]) {
+    expect(await order({ ...query, near: "38.4,27" })).toEqual(["Near", "Ranked", "Far"]);
+    expect(await order({ ...query, order: "rank" })).toEqual(["Ranked", "Far", "Near"]);
+  }
+  expect(await order({ q: "lodos" })).toEqual(["Ranked", "Far", "Near"]);
+  expect(await order({})).toEqual(["Far", "Ranked", "Near"]);
+});
+
+test("follows a rename, a hiding, a move to another city and a renamed category", async () => {
   const world = await startWorld();
   const venue = await world.addVenue({ name: "Lodos" });
+  await world.addVenues(3, { category: "pide" });
+  expect(await names(world, "lodos")).toEqual(["Lodos"]);
   await world.changeVenue(venue, { name: "Poyraz" });
   expect([await names(world, "lodos"), await names(world, "poyraz")]).toEqual([[], ["Poyraz"]]);
-  await world.changeVenue(venue, { city_key: 1 });
+  await world.changeVenue(venue, { status: "hidden" });
   expect(await names(world, "poyraz")).toEqual([]);
-  expect((await search(world, { city: "istanbul" })).venues).toHaveLength(1);
+  await changeCatalogue(world.db, (tx) =>
+    tx.updateTable("categories").set({ name_en: "Flatbread" }).where("slug", "=", "pide").execute()
+  );
+  expect(await names(world, "flatbread")).toHaveLength(3);
+  await world.changeVenue(venue, { status: "active", city_key: 1 });
+  expect(await names(world, "poyraz")).toEqual([]);
+  expect(await names(world, "poyraz", { city: "istanbul" })).toEqual(["Poyraz"]);
 });
 
-test("without a query it pages through every venue once", async () => {
+test("a namesake is of just that name, and of no former one", async () => {
+  const world = await startWorld();
+  const all = ["Kordon Meze", "KORDONMEZE", "Kordon Mezem", "Kordon Meze"];
+  const venues = await world.addVenues(all.map((name) => ({ name })));
+  await world.addVenue({ name: "Kordon Meze", city: "bodrum" });
+  await world.changeVenue(venues[3], { name: "Lodos" });
+  const { catalogue } = await world.ctx.guide.current();
+  const found = catalogue.namesakes(catalogue.city("izmir"), "kordon meze");
+  expect(found.map(({ name }) => name)).toEqual(all.slice(0, 2));
+});
+
+test("without a query it pages through every venue of a category once", async () => {
   const world = await startWorld();
   const venues = await world.addVenues(1100);
   await world.addVenue({ category: "pide" });
-  const seen = [];
-  let page = { next_cursor: undefined };
-  while (page.next_cursor !== null) {
-    const cursor = page.next_cursor && { cursor: page.next_cursor };
-    page = await search(world, { category: "cafe", limit: 100, ...cursor });
-    seen.push(...page.venues);
-  }
-  expect(seen).toEqual(venues);
+  expect(await allPages([world], { category: "cafe", limit: 100 })).toEqual(venues);
 });
 
-test("the index finds what reading every name would, through any renames", () => {
-  const name = fc.string({ unit: fc.constantFrom(..."aİık "), maxLength: 8 }).map(foldName);
-  const writes = fc.array(fc.record({ key: fc.nat(8), foldedName: name }), { maxLength: 40 });
-  fc.assert(
-    fc.property(writes, name, (entries, query) => {
-      const index = new NameIndex();
-      for (const entry of entries) index.set(entry);
-      const latest = [...new Map(entries.map((entry) => [entry.key, entry])).values()];
-      const keys = (found) => found.map(({ key }) => key).sort();
-      const expected = latest.filter(({ foldedName }) => foldedName.includes(query));
-      expect(keys([...index.find(query)])).toEqual(keys(expected));
-    }),
-    { seed: 7, numRuns: 500 }
-  );
-});
-
-test("a server that starts after an edit pages in the same order as the others", async () => {
+test("pages taken from two servers in turn are the one long answer", async () => {
   const world = await startWorld();
-  const venues = await world.addVenues(3);
+  const words = ["liman", "limon", "eski", "kafe"];
+  const venues = await world.addVenues(
+    Array.from({ length: 16 }, (_, n) => ({
+      name: `${words[n % 4]} ${words[n >> 2]}`,
+      lat: 38.4 + (n % 3) / 100,
+    }))
+  );
+  await search(world, { q: "liman" });
   await world.changeVenue(venues[0], { district: "Urla" });
   const later = await startWorld({ beside: world });
-  for (const q of ["", "venue", "enu"])
-    expect(await names(later, q)).toEqual(await names(world, q));
+  const query = fc.record({
+    q: fc.subarray([...words, "li"], { maxLength: 2 }).map((typed) => typed.join(" ")),
+    near: fc.constantFrom("", "38.41,27.1"),
+    limit: fc.integer({ min: 1, max: 7 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(query, async (asked) => {
+      const whole = await search(later, { ...asked, limit: 100 });
+      expect(await allPages([world, later], asked)).toEqual(whole.venues);
+    }),
+    { seed: 14, numRuns: 30 }
+  );
 });
 
 test("a cursor goes on where the page ended, though venues before it have gone", async () => {
   const world = await startWorld();
-  const all = ["Eski Liman", "Liman A", "Yeni Liman", "Liman B", "Liman C"];
-  const venues = await world.addVenues(all.map((name) => ({ name })));
-  const first = await search(world, { q: "liman", limit: 2 });
-  await world.changeVenue(venues[1], { status: "hidden" });
-  const second = await search(world, { q: "liman", limit: 2, cursor: first.next_cursor });
-  const third = await search(world, { q: "liman", limit: 2, cursor: second.next_cursor });
-  expect([first, second, third].map((page) => page.venues.map(({ name }) => name))).toEqual([
-    ["Liman A", "Liman B"],
-    ["Liman C", "Eski Liman"],
-    ["Yeni Liman"],
-  ]);
-  expect(third.next_cursor).toBeNull();
+  const venues = await world.addVenues(["Liman A", "Liman B", "Liman C"].map((name) => ({ name })));
+  const { next_cursor } = await search(world, { q: "liman", limit: 2 });
+  await world.changeVenue(venues[0], { status: "hidden" });
+  expect(await search(world, { q: "liman", limit: 2, cursor: next_cursor })).toEqual({
+    venues: [venues[2]],
+    next_cursor: null,
+  });
+  expect(await search(world, { cursor: "abc" })).toMatchObject({ field: "cursor" });
 });

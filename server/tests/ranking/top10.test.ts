@@ -29,8 +29,48 @@ test("a venue is a contender with four people and ranked with the fifth", async 
   await world.recompute();
   expect(await world.top10()).toMatchObject({
     computed_at: isoTime(world.clock.now()),
-    entries: [{ rank: 1, prev_rank: null, movement: "new", score: 5, distinct_voters: 5 }],
+    entries: [{ rank: 1, prev_rank: null, movement: 0, score: 5, distinct_voters: 5 }],
   });
+});
+
+test("a venue is New only beside others that are not", async () => {
+  const { world, venues } = await ranked(6, 4);
+  world.clock.advance(2 * DAY);
+  await world.addVotes(venues[1], 1);
+  await world.recompute();
+  expect((await world.top10()).entries.map(({ movement }) => movement)).toEqual([0, "new"]);
+});
+
+test("a row counts its likes and saves apart from those who skipped", async () => {
+  const { world, venues } = await ranked(4);
+  await world.addVotes(venues[0], 2, "save");
+  await world.addVotes(venues[0], 3, "skip");
+  await world.recompute();
+  expect((await world.top10()).entries).toMatchObject([{ distinct_voters: 9, likes: 4, saves: 2 }]);
+});
+
+test("an empty list tells whether it is quiet or voted down", async () => {
+  const { world, venues } = await ranked(5, 0, 0);
+  await world.addVotes(venues[1], 5, "skip");
+  await world.addVotes(venues[2], 4, "skip");
+  world.clock.advance(15 * DAY);
+  await world.recompute();
+  const counts = { venue_count: 3, ranked_counts: { trend: 0, all_time: 1 } };
+  expect(await world.top10("trend")).toMatchObject({ ...counts, entries: [], voted_down_count: 0 });
+  expect(await world.top10()).toMatchObject({ ...counts, voted_down_count: 1 });
+});
+
+test("a venue tells the caller alone of their last check-in, and when the next is possible", async () => {
+  const { world, venues } = await ranked(0);
+  const [regular, stranger] = [await world.visitor(), await world.visitor()];
+  await regular.checkIn(venues[0]);
+  const seenBy = async (person) => (await person.get(`/venues/${venues[0].id}`)).body.my_check_in;
+  const now = world.clock.now();
+  expect(await seenBy(regular)).toEqual({
+    created_at: isoTime(now),
+    next_at: isoTime(now + DAY / 2),
+  });
+  expect([await seenBy(stranger), await seenBy(world.nobody)]).toEqual([null, null]);
 });
 
 test("ten are shown, and ranks go on past ten", async () => {

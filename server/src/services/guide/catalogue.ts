@@ -3,7 +3,6 @@ import type { VenueTag } from "@pulse/domain/rules/tags";
 import type { Selectable } from "kysely";
 import type { Tables } from "../../infrastructure/database/tables";
 import { Refusal, unknownVenue } from "../refusal";
-import { NameIndex } from "./name-index";
 
 export type CityRow = Selectable<Tables["cities"]>;
 export type CategoryRow = Selectable<Tables["categories"]>;
@@ -35,7 +34,7 @@ export class Catalogue {
   private readonly byKey = new Map<number, StoredVenue>();
   private readonly byId = new Map<string, StoredVenue>();
   private readonly boards = new Map<string, Board>();
-  private readonly names = new Map<number, NameIndex<StoredVenue>>();
+  private readonly keysByName = new Map<string, number[]>();
 
   put(row: VenueRow): void {
     const venue = {
@@ -55,8 +54,12 @@ export class Catalogue {
     board.version++;
     this.byKey.set(row.key, venue);
     this.byId.set(row.id, venue);
-    // The city that a venue has left must hear of it too.
-    for (const { city_key } of [previous ?? venue, venue]) this.namesIn(city_key).set(venue);
+    if (previous?.foldedName !== venue.foldedName) {
+      // A former name keeps its key, and `namesakes` sees through that.
+      const keys = this.keysByName.get(venue.foldedName);
+      if (keys) keys.push(row.key);
+      else this.keysByName.set(venue.foldedName, [row.key]);
+    }
   }
 
   get size(): number {
@@ -131,22 +134,13 @@ export class Catalogue {
     return [...this.byKey.values()].filter((venue) => venue.city_key === city.key);
   }
 
-  /** A city's venues, hidden ones too, whose name holds the query; those that begin with it first. */
-  *named(city: CityRow, query: string, from = 0): Generator<StoredVenue> {
-    for (const venue of this.namesIn(city.key).find(foldName(query), from)) {
-      if (venue.city_key === city.key) yield venue;
-    }
-  }
-
-  /** A city's venues of just this name, hidden ones too. */
+  /** A city's venues of just this name, hidden ones too, oldest first. */
   namesakes(city: CityRow, name: string): StoredVenue[] {
     const folded = foldName(name);
-    return [...this.named(city, name)].filter((venue) => venue.foldedName === folded);
-  }
-
-  private namesIn(cityKey: number): NameIndex<StoredVenue> {
-    if (!this.names.has(cityKey)) this.names.set(cityKey, new NameIndex());
-    return this.names.get(cityKey)!;
+    return [...new Set(this.keysByName.get(folded))]
+      .sort((a, b) => a - b)
+      .map((key) => this.byKey.get(key)!)
+      .filter((venue) => venue.foldedName === folded && venue.city_key === city.key);
   }
 }
 

@@ -1,6 +1,4 @@
 import { createHash } from "node:crypto";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import { foldName } from "@pulse/domain/rules/names";
 import type { District, DistrictsAnswer } from "@pulse/domain/schemas/districts";
 import { LRUCache } from "lru-cache";
@@ -11,7 +9,6 @@ import type { Catalogue, CityRow } from "./catalogue";
 /** A city's districts. They are the same for everybody, so they are serialised once. */
 export interface Districts extends DistrictsAnswer {
   json: string;
-  gzipped: Buffer;
   /** Of the content, so that every server gives the same. */
   etag: string;
 }
@@ -52,7 +49,7 @@ async function readDistricts(ctx: Context, catalogue: Catalogue, city: CityRow) 
   const districts = joinDistricts(spellings, outlines);
   const json = JSON.stringify({ districts });
   const etag = `W/"${createHash("sha256").update(json).digest("base64url")}"`;
-  return { districts, json, etag, gzipped: await promisify(gzip)(json) };
+  return { districts, json, etag };
 }
 
 const cacheOf = perContext(

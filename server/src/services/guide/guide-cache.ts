@@ -12,6 +12,9 @@ const VENUES_PER_PAGE = 500;
 /** The ranking of more venues than this loads behind the requests, which meanwhile see the old one. */
 const VENUES_WORTH_WAITING_FOR = 5000;
 
+/** But no request sees a ranking that may have been replaced for longer than this. */
+const LONGEST_STALE = 1500;
+
 /**
  * Keeps the guide in memory and asks the database, once for all requests that wait, whether it has
  * changed. So a command or another server needs no way to tell this one.
@@ -25,6 +28,8 @@ export class GuideCache {
   private revision = -1;
   private editions = 0;
   private loadingScores: Promise<void> | undefined;
+  /** When the ranking held was last known to be the latest, on a steady clock. */
+  private freshAt = -Infinity;
 
   constructor(db: Database, log: Log) {
     this.db = db;
@@ -54,19 +59,31 @@ export class GuideCache {
   }
 
   private readonly check = batched(async (callers: readonly true[]) => {
+    const askedAt = performance.now();
     const { rows } = await this.db.read.executeQuery(this.versions);
     const { catalogue_revision, generation } = rows[0]!;
     if (catalogue_revision < this.revision) this.forget();
     if (catalogue_revision !== this.revision)
       await this.loadCatalogue(this.db.read, catalogue_revision);
-    if (generation !== this.guide.scores.generation && !this.loadingScores) {
-      const isQuick = this.catalogue.size <= VENUES_WORTH_WAITING_FOR;
-      const loading = this.loadScores(isQuick ? undefined : () => sleep(1));
-      this.loadingScores = loading.finally(() => (this.loadingScores = undefined));
-      if (isQuick) await this.loadingScores;
-    }
+    if (generation === this.guide.scores.generation) this.freshAt = askedAt;
+    else await this.catchUpWith(generation);
     return callers.map(() => this.guide);
   });
+
+  private get mayServeOldScores(): boolean {
+    return (
+      this.catalogue.size > VENUES_WORTH_WAITING_FOR &&
+      performance.now() - this.freshAt < LONGEST_STALE
+    );
+  }
+
+  private async catchUpWith(generation: number): Promise<void> {
+    // A load that is under way may be of an earlier generation.
+    if (!this.mayServeOldScores) await this.loadingScores;
+    if (generation === this.guide.scores.generation) return;
+    this.loadingScores ??= this.loadScores().finally(() => (this.loadingScores = undefined));
+    if (!this.mayServeOldScores) await this.loadingScores;
+  }
 
   /** The database has gone back in time: a restored backup, or a standby that took over. */
   private forget(): void {
@@ -75,10 +92,13 @@ export class GuideCache {
     this.revision = -1;
   }
 
-  private async loadScores(rest?: () => Promise<void>): Promise<void> {
+  private async loadScores(): Promise<void> {
+    const startedAt = performance.now();
+    const rest = () => (this.mayServeOldScores ? sleep(1) : letOthersRun());
     try {
       const scores = await this.db.snapshot((tx) => readScores(tx, rest));
       this.guide = new Guide(this.catalogue, scores);
+      this.freshAt = startedAt;
     } catch (err) {
       this.log.error({ err }, "could not load the new ranking");
     }

@@ -1,54 +1,81 @@
 import type { View } from "@pulse/domain/rules/pulse";
-import { movementOf, pickContenders, TOP_SIZE } from "@pulse/domain/rules/ranking";
+import { isVotedDown, movementsOf, pickContenders, TOP_SIZE } from "@pulse/domain/rules/ranking";
 import { isoTime } from "@pulse/domain/rules/time";
-import type { Contender, Top10Answer, Top10Query } from "@pulse/domain/schemas/top10";
+import type { Top10Answer, Top10Entry, Top10Query } from "@pulse/domain/schemas/top10";
 import type { Context } from "../context";
-import { perRankedBoard, type Guide } from "../guide/guide";
 import type { Board } from "../guide/catalogue";
+import { perRankedBoard, type Guide } from "../guide/guide";
+import { top10Path } from "../guide/links";
 import { historyOf, rankedRow } from "../guide/scores";
 
-function contendersOf(guide: Guide, board: Board, view: View, ranked: number): Contender[] {
-  if (ranked === TOP_SIZE) return [];
-  const candidates = [...board.venues.values()].map((venue) => {
-    const row = guide.scores[view].get(venue.key);
-    const score = { score: row?.score ?? 0, distinctVoters: row?.distinct_voters ?? 0 };
-    return { venue, id: venue.id, createdAt: venue.created_at, ...score };
-  });
-  return pickContenders(candidates, ranked).map(({ venue, distinctVoters }) => ({
-    distinct_voters: distinctVoters,
-    venue: guide.present(venue),
+/** The answer but for its `url`, which depends on the address that was asked. */
+export type Top10 = Omit<Top10Answer, "url">;
+
+function entriesOf(guide: Guide, board: Board, view: View): Top10Entry[] {
+  const venues = [...guide.ranking(board, view).keys()]
+    .slice(0, TOP_SIZE)
+    .map((key) => board.venues.get(key)!);
+  const rows = venues.map((venue) => rankedRow(guide.scores, view, venue)!);
+  const movements = movementsOf(rows.map(historyOf), guide.scores.computedAt!);
+  return rows.map(({ prev_rank, score, distinct_voters, likes, saves }, index) => ({
+    rank: index + 1,
+    prev_rank,
+    movement: movements[index]!,
+    score,
+    distinct_voters,
+    likes,
+    saves,
+    venue: guide.present(venues[index]!),
   }));
 }
 
-function listOf(guide: Guide, board: Board, view: View): Top10Answer {
+function listOf(guide: Guide, board: Board, view: View): Top10 {
   const { computedAt } = guide.scores;
-  const entries = [...guide.ranking(board, view)].slice(0, TOP_SIZE).map(([key, rank]) => {
-    const venue = board.venues.get(key)!;
-    const row = rankedRow(guide.scores, view, venue)!;
-    return {
-      rank,
-      prev_rank: row.prev_rank,
-      movement: movementOf(historyOf(row), computedAt!),
-      score: row.score,
-      distinct_voters: row.distinct_voters,
-      venue: guide.present(venue),
-    };
+  const entries = entriesOf(guide, board, view);
+  const candidates = [...board.venues.values()].map((venue) => {
+    const { score = 0, distinct_voters = 0 } = guide.scores[view].get(venue.key) ?? {};
+    const { id, created_at } = venue;
+    return { venue, id, createdAt: created_at, score, distinctVoters: distinct_voters };
   });
   return {
     computed_at: computedAt === null ? null : isoTime(computedAt),
     entries,
-    contenders: contendersOf(guide, board, view, entries.length),
+    contenders: pickContenders(candidates, entries.length).map(({ venue, distinctVoters }) => ({
+      distinct_voters: distinctVoters,
+      venue: guide.present(venue),
+    })),
+    venue_count: board.venues.size,
+    ranked_counts: {
+      trend: guide.ranking(board, "trend").size,
+      all_time: guide.ranking(board, "all_time").size,
+    },
+    voted_down_count: candidates.filter(isVotedDown).length,
   };
 }
 
-const serialisedLists = perRankedBoard((guide, board) => ({
-  trend: JSON.stringify(listOf(guide, board, "trend")),
-  all_time: JSON.stringify(listOf(guide, board, "all_time")),
+/** A list, and its answer as last sent. A server nearly always has one origin. */
+interface Kept {
+  list: Top10;
+  sent?: { origin: string; json: string };
+}
+
+const listsOf = perRankedBoard((guide, board): Record<View, Kept> => ({
+  trend: { list: listOf(guide, board, "trend") },
+  all_time: { list: listOf(guide, board, "all_time") },
 }));
 
+function find(guide: Guide, { city, category, view }: Top10Query) {
+  const [board] = guide.catalogue.boardsIn(city, category);
+  return listsOf(guide, board!)[view];
+}
+
+export const top10Of = (guide: Guide, query: Top10Query): Top10 => find(guide, query).list;
+
 /** A `Top10Answer` as JSON. It is the same for everybody, so it is serialised once. */
-export async function top10Json(ctx: Context, query: Top10Query): Promise<string> {
-  const guide = await ctx.guide.current();
-  const [board] = guide.catalogue.boardsIn(query.city, query.category);
-  return serialisedLists(guide, board!)[query.view];
+export async function top10Json(ctx: Context, query: Top10Query, origin: string): Promise<string> {
+  const kept = find(await ctx.guide.current(), query);
+  if (kept.sent?.origin !== origin) {
+    kept.sent = { origin, json: JSON.stringify({ ...kept.list, url: origin + top10Path(query) }) };
+  }
+  return kept.sent.json;
 }

@@ -1,0 +1,77 @@
+import { foldWords } from "@pulse/domain/rules/names";
+import SearchableMap from "minisearch/SearchableMap";
+
+/** Stands for "&" and "and" too. People leave it out as often as they type it. */
+export const AND = "ve";
+
+export function wordsOf(text: string): string[] {
+  return foldWords(text.replaceAll("&", ` ${AND} `)).map((word) => (word === "and" ? AND : word));
+}
+
+/** The words, and the ways that people run them together: each pair, and all of them. */
+export function termsOf(text: string): string[] {
+  const words = wordsOf(text);
+  const pairs = words.slice(1).map((word, index) => words[index] + word);
+  return [...words, ...pairs, words.join(""), words.filter((word) => word !== AND).join("")];
+}
+
+/** How nearly a term is what was typed, out of ten. */
+const CLOSENESS = { same: 10, beginning: 8, typo: 5, stem: 4 };
+
+/** Shorter words are a typo away from too many others. */
+const SHORTEST_MISTYPED = 4;
+const SHORTEST_STEM = 5;
+const LONGEST_ENDING = 4;
+
+export type Hit = [entries: readonly number[], closeness: number];
+
+/** The library counts two swapped letters as two edits, and people as one. */
+function swapsOf(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2)
+  );
+}
+
+/** Terms, each with the numbers of the entries that have it. */
+export class TermIndex {
+  private readonly terms = new SearchableMap<number[]>();
+
+  add(entry: number, terms: readonly string[]): void {
+    for (const term of new Set(terms)) {
+      if (!term) continue;
+      // An array that starts empty grows to 17 places, and most terms have one entry.
+      const entries = this.terms.get(term);
+      if (entries) entries.push(entry);
+      else this.terms.set(term, [entry]);
+    }
+  }
+
+  /** Terms that are the text, begin with it, or are one typo away. A number has no typos. */
+  *like(text: string): Generator<Hit> {
+    yield [this.terms.get(text) ?? [], CLOSENESS.same];
+    yield* this.beginningWith(text, CLOSENESS.beginning);
+    if (/\d/.test(text)) return;
+    if (text.length >= SHORTEST_MISTYPED) {
+      for (const [entries] of this.terms.fuzzyGet(text, 1).values())
+        yield [entries, CLOSENESS.typo];
+    }
+    if (text.length >= SHORTEST_MISTYPED - 1) {
+      for (const swapped of swapsOf(text)) yield [this.terms.get(swapped) ?? [], CLOSENESS.typo];
+    }
+  }
+
+  /** For a word with a Turkish ending ("Kadıköy'de"), or a slip in the last letter typed so far. */
+  *stemsOf(word: string): Generator<Hit> {
+    if (word.length <= SHORTEST_STEM || /\d/.test(word)) return;
+    yield* this.beginningWith(word.slice(0, -1), CLOSENESS.stem);
+    const shortest = Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING);
+    for (let length = shortest; length < word.length - 1; length++) {
+      yield [this.terms.get(word.slice(0, length)) ?? [], CLOSENESS.stem];
+    }
+  }
+
+  private *beginningWith(text: string, closeness: number): Generator<Hit> {
+    for (const entries of this.terms.atPrefix(text).values()) yield [entries, closeness];
+  }
+}
