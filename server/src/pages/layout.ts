@@ -1,62 +1,77 @@
 import Mustache from "mustache";
-import type { Language } from "../services/language";
+import { ICONS } from "./icons";
+import { STYLE } from "./style";
+import type { Visit } from "./visit";
 import { WORDS } from "./words";
 
-const STYLE = `
-:root { color-scheme: light dark; --page: #f2f3f5; --card: #fff; --border: #dcdfe4;
-  --text: #111214; --muted: #4b5563; --link: #086a8a }
-@media (prefers-color-scheme: dark) {
-  :root { --page: #111214; --card: #1e2022; --border: #383b40;
-    --text: #fff; --muted: #9ca3af; --link: #4cc0e6 }
+export interface Page {
+  title: string;
+  /** For link previews and search engines. */
+  description: string;
+  /** Whether the path, followed by `PREVIEW_FILE`, gives a picture. */
+  hasPreview?: boolean;
+  isUnlisted?: boolean;
+  creditsOsm?: boolean;
+  /** The screen of the app that the page leads to, and the words on the button. */
+  app?: { screen: string; action: string };
 }
-body { margin: 0; background: var(--page); color: var(--text); overflow-wrap: anywhere;
-  font: 0.9375rem/1.47 -apple-system, BlinkMacSystemFont, Inter, "Segoe UI", Roboto, sans-serif }
-main { display: grid; gap: 12px; max-width: 448px; margin: auto; padding: 32px 16px }
-h1, p, ol { margin: 0 }
-h1 { font-size: 1.625rem; line-height: 1.23; font-weight: 800; letter-spacing: -0.6px }
-p, small { color: var(--muted) }
-small { display: block; font-size: 0.8125rem }
-strong { font-weight: 600 }
-ol { padding: 0; list-style: none; counter-reset: place; background: var(--card);
-  border: 1px solid var(--border); border-radius: 14px }
-li { display: flex; align-items: center; gap: 12px; padding: 10px 12px }
-li + li { border-top: 1px solid var(--border) }
-li::before { counter-increment: place; content: counter(place); min-width: 24px; flex: none;
-  color: var(--link); font-weight: 700; text-align: center }
-.gone, .gone::before { color: var(--muted) }
-a { padding: 12px; color: var(--link); text-align: center }
-.brand { color: var(--link); font-weight: 600 }
-.button { border-radius: 10px; background: #0a7ea4; color: #fff; font-weight: 600;
-  text-decoration: none }
-`;
+
+export const PREVIEW_FILE = "/preview.png";
+export const PREVIEW_SIZE = { width: 1200, height: 630 };
 
 const LAYOUT = `<!doctype html>
 <html lang="{{language}}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex, nofollow">
-<meta property="og:title" content="{{title}}">
-<meta property="og:description" content="{{words.sharedList}}">
-<link rel="icon" href="data:,">
 <title>{{title}} · Pulse</title>
+<meta name="description" content="{{description}}">
+<meta property="og:site_name" content="Pulse">
+<meta property="og:type" content="website">
+<meta property="og:title" content="{{title}}">
+<meta property="og:description" content="{{description}}">
+{{#isUnlisted}}<meta name="robots" content="noindex, nofollow">{{/isUnlisted}}
+{{^isUnlisted}}<meta property="og:url" content="{{origin}}{{path}}">{{/isUnlisted}}
+{{#hasPreview}}
+<meta property="og:image" content="{{origin}}{{path}}${PREVIEW_FILE}?lang={{language}}">
+<meta property="og:image:width" content="${PREVIEW_SIZE.width}">
+<meta property="og:image:height" content="${PREVIEW_SIZE.height}">
+<meta name="twitter:card" content="summary_large_image">
+{{/hasPreview}}
+<link rel="icon" href="/app/favicon.ico">
 <style>${STYLE}</style>
 </head>
 <body>
+<header>
+<a class="brand" href="/app/">${ICONS.mark}Pulse</a>
+{{#words.otherLanguage}}<a href="?lang={{code}}" lang="{{code}}">{{name}}</a>{{/words.otherLanguage}}
+</header>
 <main>
-<p class="brand">{{words.sharedList}}</p>
-<h1>{{title}}</h1>
 {{>content}}
 </main>
+<footer>
+{{#creditsOsm}}<a href="https://www.openstreetmap.org/copyright">{{words.osmCredit}}</a>{{/creditsOsm}}
+<a href="/privacy?lang={{language}}">{{words.privacy}}</a>
+</footer>
 </body>
 </html>
 `;
 
-/** `content` is a Mustache template. Every value that it takes from `view` is escaped. */
-export function renderPage<View extends { title: string }>(
-  content: string,
-  language: Language,
-  view: View
-): string {
-  return Mustache.render(LAYOUT, { ...view, language, words: WORDS[language] }, { content });
+/** The ways into the app, for a page to put where they suit it. */
+export const INTO_THE_APP = `
+<a class="button" href="/app/{{app.screen}}">{{app.action}}</a>
+<a class="plain" href="pulse://{{app.screen}}">{{words.openOnPhone}}</a>
+`;
+
+/** Mustache would also escape "/" and "=", which some link previewers do not read back. */
+const escape = (value: unknown): string =>
+  Mustache.escape(String(value)).replaceAll("&#x2F;", "/").replaceAll("&#x3D;", "=");
+
+/** Fills in a Mustache template of HTML or SVG. Values in double braces are escaped. */
+export function fill(template: string, view: object, partials?: Record<string, string>): string {
+  return Mustache.render(template, view, partials, { escape });
+}
+
+export function renderPage<View extends Page>(content: string, visit: Visit, view: View): string {
+  return fill(LAYOUT, { ...view, ...visit, words: WORDS[visit.language] }, { content });
 }

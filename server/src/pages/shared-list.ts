@@ -1,49 +1,47 @@
+import { longWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Context } from "../services/context";
-import { readersLanguage } from "../services/language";
-import { findSharedList } from "../services/lists/sharing";
-import { renderPage } from "./layout";
+import { venuePath } from "../services/guide/links";
+import { sharedList } from "../services/lists/sharing";
+import { INTO_THE_APP, renderPage } from "./layout";
+import type { Visit } from "./visit";
 import { WORDS } from "./words";
 
+const ROW = `<b class="rank">{{number}}</b><div><strong>{{name}}</strong><small>{{details}}</small></div>`;
+
 const LIST = `
+<div><p class="kicker">{{description}}</p><h1>{{title}}</h1></div>
 {{#venues.length}}
-<ol>
+<ol class="card rows">
 {{#venues}}
-<li{{#isGone}} class="gone"{{/isGone}}><div><strong>{{name}}</strong><small>{{details}}</small></div></li>
+{{#href}}<li><a class="row" href="{{href}}">${ROW}</a></li>{{/href}}
+{{^href}}<li class="row muted">${ROW}</li>{{/href}}
 {{/venues}}
 </ol>
 {{/venues.length}}
-{{^venues}}<p>{{words.empty}}</p>{{/venues}}
-<p>{{words.invitation}}</p>
-<a class="button" href="/app/shared/{{token}}">{{words.openOnWeb}}</a>
-<a href="pulse://shared/{{token}}">{{words.openOnPhone}}</a>
-{{#creditsOsm}}
-<a href="https://www.openstreetmap.org/copyright"><small>{{words.osmCredit}}</small></a>
-{{/creditsOsm}}
+{{^venues}}<p class="card prose">{{words.sharedList.empty}}</p>{{/venues}}
+<p class="muted">{{words.sharedList.invitation}}</p>
+${INTO_THE_APP}
 `;
 
-const GONE = `
-<p>{{words.goneBody}}</p>
-<a class="button" href="/app/">{{words.explore}}</a>
-`;
-
-export async function sharedListPage(
-  ctx: Context,
-  token: string,
-  acceptLanguage: string | undefined
-): Promise<{ status: number; html: string }> {
-  const language = readersLanguage(acceptLanguage);
-  const words = WORDS[language];
-  const list = await findSharedList(ctx, token);
-  if (!list) return { status: 404, html: renderPage(GONE, language, { title: words.goneTitle }) };
-
+export async function sharedListPage(ctx: Context, token: string, visit: Visit): Promise<string> {
+  const { language } = visit;
+  const words = WORDS[language].sharedList;
+  const list = await sharedList(ctx, token);
   const { catalogue } = await ctx.guide.current();
-  const venues = list.venues.map(({ name, status, category, district, city }) => {
-    const isGone = status === "hidden";
-    const kind = catalogue.categories.find(({ slug }) => slug === category)?.[`name_${language}`];
-    const place = [...new Set([district, catalogue.city(city).name])].filter(Boolean).join(", ");
-    return { name, isGone, details: isGone ? words.noLongerListed : `${kind} · ${place}` };
+  const venues = list.venues.map((venue, index) => {
+    const row = { number: index + 1, name: venue.name };
+    if (venue.status === "hidden") return { ...row, details: words.noLongerListed };
+    const kind = catalogue.categories.find(({ slug }) => slug === venue.category);
+    const where = new Set([longWhereabouts(venue, language), catalogue.city(venue.city).name]);
+    const details = `${kind?.[`name_${language}`]} · ${[...where].filter(Boolean).join(", ")}`;
+    return { ...row, details, href: visit.linkTo(venuePath(venue.id)) };
   });
-  const creditsOsm = list.venues.some((venue) => venue.from_osm);
-  const view = { title: list.title, token, venues, creditsOsm };
-  return { status: 200, html: renderPage(LIST, language, view) };
+  return renderPage(LIST, visit, {
+    title: list.title,
+    description: words.kind,
+    isUnlisted: true,
+    creditsOsm: list.venues.some((venue) => venue.from_osm),
+    app: { screen: `shared/${token}`, action: words.open },
+    venues,
+  });
 }

@@ -1,18 +1,89 @@
+import { IdParams } from "@pulse/domain/schemas/common";
 import { TokenParams } from "@pulse/domain/schemas/lists";
+import { Top10Query } from "@pulse/domain/schemas/top10";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import type { ZodType } from "zod";
+import { failurePage, isDeadLink } from "../pages/failure";
+import { PREVIEW_FILE } from "../pages/layout";
+import { DELETION_PATH, deletionPage, PRIVACY_PATH, privacyPage } from "../pages/legal";
+import { drawPreview, type Preview } from "../pages/preview";
 import { sharedListPage } from "../pages/shared-list";
+import { top10Page, top10Preview } from "../pages/top10";
+import { venuePage, venuePreview } from "../pages/venue";
+import { visitOf, type Visit } from "../pages/visit";
+import { top10Path, venuePath } from "../services/guide/links";
 import { SHARED_PAGE_PATH } from "../services/lists/sharing";
 import type { Routes } from "./api";
+import { appLinkRoutes } from "./app-links";
+
+const HTML = "text/html; charset=utf-8";
+const TOP_10_PATH = top10Path({ city: ":city", category: ":category", view: ":view" });
 
 export const pageRoutes: Routes = (api, ctx) => {
-  api.get(
-    `${SHARED_PAGE_PATH}:token`,
-    {
-      config: { access: "public" },
-      schema: { summary: "A shared list, as a web page", params: TokenParams },
-    },
-    async ({ params, headers }, reply) => {
-      const { status, html } = await sharedListPage(ctx, params.token, headers["accept-language"]);
-      return reply.status(status).type("text/html; charset=utf-8").send(html);
-    }
+  function page<Params>(
+    path: string,
+    schema: { summary: string; params?: ZodType<Params> },
+    render: (params: Params, visit: Visit) => string | Promise<string>,
+    preview?: (params: Params, visit: Visit) => Promise<Preview>
+  ): void {
+    const config = { access: "public" } as const;
+    api.get(path, { config, schema }, async (request, reply) => {
+      const html = await render(request.params as Params, visitOf(request));
+      return reply.type(HTML).send(html);
+    });
+    if (!preview) return;
+    const pictured = { ...schema, summary: `${schema.summary}: its link preview, as PNG` };
+    api.get(path + PREVIEW_FILE, { config, schema: pictured }, async (request, reply) => {
+      const png = await drawPreview(await preview(request.params as Params, visitOf(request)));
+      reply.headers({ "cache-control": "public, max-age=900", vary: "accept-language" });
+      return reply.type("image/png").send(png);
+    });
+  }
+
+  page(
+    TOP_10_PATH,
+    { summary: "A Top 10, as a web page", params: Top10Query },
+    (list, visit) => top10Page(ctx, list, visit),
+    (list, { language }) => top10Preview(ctx, list, language)
   );
+  page(
+    venuePath(":id"),
+    { summary: "A venue, as a web page", params: IdParams },
+    ({ id }, visit) => venuePage(ctx, id, visit),
+    ({ id }, { language }) => venuePreview(ctx, id, language)
+  );
+  page(
+    `${SHARED_PAGE_PATH}:token`,
+    { summary: "A shared list, as a web page", params: TokenParams },
+    ({ token }, visit) => sharedListPage(ctx, token, visit)
+  );
+  page(PRIVACY_PATH, { summary: "The privacy notice" }, (_, visit) => privacyPage(ctx, visit));
+  page(DELETION_PATH, { summary: "How to delete an account" }, (_, visit) =>
+    deletionPage(ctx, visit)
+  );
+  return appLinkRoutes(api, ctx);
 };
+
+/** Paths that people open, as against those that programs call. */
+const FOR_PEOPLE = /^\/([stv]\/|app\/|privacy|delete-account)/;
+
+/** What the sentence around a link leaves stuck to it. */
+const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
+
+/** Answers a person's failed request with a page, or mends their link. Undefined for a program's. */
+export function refuseWithPage(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  status: number
+): FastifyReply | undefined {
+  const isLostBrowser = request.is404 && request.headers.accept?.includes("text/html");
+  const isReading = request.method === "GET" || request.method === "HEAD";
+  if (!isReading || !(isLostBrowser || FOR_PEOPLE.test(request.url))) return undefined;
+
+  const visit = visitOf(request);
+  const mended = visit.path.replace(STRAY_ENDING, "");
+  if (isDeadLink(status) && mended !== visit.path && FOR_PEOPLE.test(mended)) {
+    return reply.redirect(visit.linkTo(mended));
+  }
+  return reply.status(status).type(HTML).send(failurePage(status, visit));
+}

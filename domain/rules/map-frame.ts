@@ -1,0 +1,92 @@
+import type { Point } from "./geo";
+
+/** A GeoJSON MultiPolygon's coordinates: polygons of rings of longitude and latitude. */
+type Polygons = readonly (readonly (readonly (readonly [number, number])[])[])[];
+
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A picture of part of a city, north up. At that size the earth is flat enough. */
+export interface MapFrame extends Size {
+  center: Point;
+  metresPerPixel: number;
+}
+
+const METRES_PER_DEGREE = 111_195;
+
+/** Of each side, so that no point lies at the edge. */
+const SHARE_FOR_POINTS = 0.72;
+
+/** In pixels. Finer bends do not show, and would be most of a path's bytes. */
+const SMALLEST_STEP = 3;
+
+/** The closest view that holds all of one or more points and is at least `leastWidthM` wide. */
+export function frameAround(points: readonly Point[], size: Size, leastWidthM: number): MapFrame {
+  const extent = (axis: keyof Point) => {
+    const values = points.map((point) => point[axis]);
+    return [Math.min(...values), Math.max(...values)] as const;
+  };
+  const [[south, north], [west, east]] = [extent("lat"), extent("lng")];
+  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const inMetres = { width: 0, height: 0, center, metresPerPixel: 1 };
+  const corner = project(inMetres, { lat: south, lng: east });
+  const toFit = 2 * Math.max(corner.x / size.width, corner.y / size.height);
+  const metresPerPixel = Math.max(leastWidthM / size.width, toFit / SHARE_FOR_POINTS);
+  return { ...size, center, metresPerPixel };
+}
+
+export function project(frame: MapFrame, { lat, lng }: Point): Pixel {
+  const { center, width, height, metresPerPixel } = frame;
+  const perDegree = METRES_PER_DEGREE / metresPerPixel;
+  const narrowing = Math.cos((center.lat * Math.PI) / 180);
+  return {
+    x: Math.round(width / 2 + (lng - center.lng) * perDegree * narrowing),
+    y: Math.round(height / 2 - (lat - center.lat) * perDegree),
+  };
+}
+
+/** A run of points beyond one edge shows nothing, so its two ends stand for it. */
+function withinEdges(ring: Pixel[], { width, height }: Size): Pixel[] {
+  const margin = SMALLEST_STEP;
+  const edges = [
+    ({ x }: Pixel) => x < -margin,
+    ({ x }: Pixel) => x > width + margin,
+    ({ y }: Pixel) => y < -margin,
+    ({ y }: Pixel) => y > height + margin,
+  ];
+  return edges.reduce((points, isBeyond) => {
+    const beyond = points.map(isBeyond);
+    return points.filter(
+      (_, at) => !(beyond[at] && beyond.at(at - 1) && beyond[(at + 1) % points.length])
+    );
+  }, ring);
+}
+
+function ringPath([first, ...rest]: Pixel[]): string {
+  if (!first) return "";
+  const steps: string[] = [];
+  let pen = first;
+  for (const point of rest) {
+    const [across, down] = [point.x - pen.x, point.y - pen.y];
+    if (Math.hypot(across, down) < SMALLEST_STEP) continue;
+    steps.push(`${across} ${down}`);
+    pen = point;
+  }
+  return steps.length < 2 ? "" : `M${first.x} ${first.y}l${steps.join(" ")}z`;
+}
+
+/** What shows of an outline, as an SVG path to fill by the even-odd rule. Empty if nothing does. */
+export function outlinePath(frame: MapFrame, polygons: Polygons): string {
+  return polygons
+    .flat()
+    .map((ring) => ring.map(([lng, lat]) => project(frame, { lat, lng })))
+    .map((ring) => ringPath(withinEdges(ring, frame)))
+    .join("");
+}

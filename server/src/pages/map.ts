@@ -1,0 +1,58 @@
+import type { Point } from "@pulse/domain/rules/geo";
+import { frameAround, outlinePath, project, type Size } from "@pulse/domain/rules/map-frame";
+import { foldName } from "@pulse/domain/rules/names";
+import type { District } from "@pulse/domain/schemas/districts";
+import { markOn } from "./icons";
+import { fill } from "./layout";
+
+/** Venues pictured by where they are: the coast, a district and dots, in a category's colour. */
+export interface Scene {
+  color: string;
+  districts: readonly District[];
+  /** The first is the one that the picture is about: its district is lit. */
+  pins: readonly (Point & { district: string; rank?: number })[];
+}
+
+const LEAST_WIDTH_M = 11_000;
+
+const MAP = `<svg viewBox="0 0 {{width}} {{height}}" width="{{width}}" height="{{height}}" aria-hidden="true">
+<rect width="{{width}}" height="{{height}}" fill="{{color}}"/>
+{{#land}}
+<g fill="#fff" fill-rule="evenodd" stroke="{{color}}" stroke-width="1.5" stroke-linejoin="round">
+<path d="{{land}}" fill-opacity=".17"/><path d="{{home}}" fill-opacity=".24"/>
+</g>
+<g font-size="21" font-weight="700" text-anchor="middle">
+{{#pins}}
+{{#isFirst}}<circle cx="{{x}}" cy="{{y}}" r="34" fill="#fff" fill-opacity=".3"/>{{/isFirst}}
+<circle cx="{{x}}" cy="{{y}}" r="{{radius}}" fill="{{fill}}" stroke="{{color}}" stroke-width="2"/>
+{{#rank}}<text x="{{x}}" y="{{y}}" dy="7.5" fill="#111214">{{rank}}</text>{{/rank}}
+{{/pins}}
+</g>
+{{/land}}
+{{^land}}<svg viewBox="0 0 100 100" width="{{width}}" height="{{height}}">{{{mark}}}</svg>{{/land}}
+</svg>`;
+
+/** Whether it is a map at all. Without outlines, the app's mark stands in. */
+export const isMap = ({ districts, pins }: Scene): boolean =>
+  pins.length > 0 && districts.some(({ outline }) => outline);
+
+function layersOf({ districts, pins }: Scene, size: Size) {
+  const frame = frameAround(pins, size, LEAST_WIDTH_M);
+  const paths = districts.map(({ outline }) => outlinePath(frame, outline?.coordinates ?? []));
+  const home = districts.findIndex(({ name }) => foldName(name) === foldName(pins[0]!.district));
+  const drawn = pins.map((pin, index) => ({
+    ...project(frame, pin),
+    isFirst: index === 0,
+    rank: pin.rank,
+    radius: pin.rank ? 19 : 14,
+    fill: pin.rank === 1 ? "#ffd166" : "#fff",
+  }));
+  return { land: paths.join(""), home: paths[home], pins: drawn.reverse() };
+}
+
+/** As SVG. */
+export function drawScene(scene: Scene, size: Size): string {
+  const { color } = scene;
+  const layers = isMap(scene) ? layersOf(scene, size) : {};
+  return fill(MAP, { ...size, ...layers, color, mark: markOn(color) });
+}

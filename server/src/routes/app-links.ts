@@ -1,0 +1,29 @@
+import type { Routes } from "./api";
+
+/** Shared lists, Top 10s and venues. mobile/app.config.ts names the same for Android. */
+const PAGES_THE_APP_OPENS = ["/s/", "/t/", "/v/"];
+
+const FILE = { config: { access: "public" }, schema: { hide: true } } as const;
+
+/** Tells iOS and Android which app may open this server's shared pages in place of the browser. */
+export const appLinkRoutes: Routes = (api, { settings }) => {
+  const { IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERT_SHA256 } = settings;
+  if (IOS_APP_ID) {
+    const components = PAGES_THE_APP_OPENS.map((prefix) => ({ "/": `${prefix}*` }));
+    api.get("/.well-known/apple-app-site-association", FILE, () => ({
+      applinks: { details: [{ appIDs: [IOS_APP_ID], components }] },
+    }));
+  }
+  if (ANDROID_APP_ID && ANDROID_CERT_SHA256) {
+    api.get("/.well-known/assetlinks.json", FILE, () => [
+      {
+        relation: ["delegate_permission/common.handle_all_urls"],
+        target: {
+          namespace: "android_app",
+          package_name: ANDROID_APP_ID,
+          sha256_cert_fingerprints: ANDROID_CERT_SHA256,
+        },
+      },
+    ]);
+  }
+};
