@@ -1,50 +1,65 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { SessionEndedDialog } from "@/components/account/SessionEndedDialog";
 import { useCity } from "@/components/city/useCity";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { ToastHost } from "@/components/common/ToastHost";
 import { AppFrame } from "@/components/layout/AppFrame";
 import { CrashScreen } from "@/components/layout/CrashScreen";
-import { usePreferredLanguage } from "@/hooks/usePreferredLanguage";
+import { usePreferredLanguage } from "@/components/layout/usePreferredLanguage";
+import { createApp, type App as AppData } from "@/data/app";
+import { AppContext, DeviceContext, UserContext, useApp } from "@/data/hooks";
 import { RootNavigator } from "@/navigation/RootNavigator";
+import { startCrashReports } from "@/platform/crashReports";
 import { FirstLaunchScreen } from "@/screens/FirstLaunchScreen";
-import { startCrashReports } from "@/services/crashReports";
-import { usePreferences } from "@/stores/preferences";
-import { startApp, useSession } from "@/stores/session";
-
-void SplashScreen.preventAutoHideAsync();
 
 function Content() {
-  const hasIdentity = useSession(({ status }) => status === "ready" || status === "expired");
+  usePreferredLanguage();
+  const user = useStore(useApp().session.state, (state) => state.user);
   const city = useCity();
-  return hasIdentity && city ? <RootNavigator /> : <FirstLaunchScreen />;
+  if (!user || !city) return <FirstLaunchScreen />;
+  return (
+    <UserContext value={user}>
+      <RootNavigator />
+    </UserContext>
+  );
+}
+
+/** Draws an app's data, which its caller starts and stops. */
+export function AppView({ app }: { app: AppData }) {
+  return (
+    <AppContext value={app}>
+      <DeviceContext value={app.device}>
+        <QueryClientProvider client={app.queries}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar style="auto" />
+              <AppFrame>
+                <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
+                  <Content />
+                  <SessionEndedDialog />
+                  <ToastHost />
+                </ErrorBoundary>
+              </AppFrame>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </DeviceContext>
+    </AppContext>
+  );
 }
 
 export function App() {
-  usePreferredLanguage();
+  const [app] = useState(createApp);
   useEffect(() => {
     startCrashReports();
-    void startApp();
-    // The splash screen covers the moment in which the language is not yet known.
-    void usePreferences.loaded().then(SplashScreen.hide);
-  }, []);
-
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="auto" />
-        <AppFrame>
-          <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
-            <Content />
-            <SessionEndedDialog />
-            <ToastHost />
-          </ErrorBoundary>
-        </AppFrame>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
+    void app.start(SplashScreen.hide);
+    return app.stop;
+  }, [app]);
+  return <AppView app={app} />;
 }

@@ -6,7 +6,7 @@ import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { Text } from "@/components/common/Text";
 import { ToastHost } from "@/components/common/ToastHost";
 import { CrashScreen } from "@/components/layout/CrashScreen";
-import { usePreferredLanguage } from "@/hooks/usePreferredLanguage";
+import { usePreferredLanguage } from "@/components/layout/usePreferredLanguage";
 import { addStrings } from "@/i18n";
 import { useAdminSession } from "./data/session";
 import { Shell } from "./Shell";

@@ -1,36 +1,27 @@
 import type { EmailVerifyAnswer, SignedIn } from "@pulse/domain/schemas/accounts";
 import type { Done } from "@pulse/domain/schemas/common";
-import type { SessionAnswer } from "@pulse/domain/schemas/profile";
-import { request, type Result } from "./client";
+import type { Profile, SessionAnswer } from "@pulse/domain/schemas/profile";
+import type { Client } from "./client";
 
-export function requestCode(email: string): Promise<Result<Done>> {
-  return request("POST", "/auth/email/start", { body: { email }, credentials: { token: null } });
-}
+export const createIdentity = (api: Client, install_id: string) =>
+  api.postOpenly<SessionAnswer>("/auth/anonymous", { install_id });
+
+export const fetchProfile = (api: Client) => api.get<Profile>("/me");
+
+export const requestCode = (api: Client, email: string) =>
+  api.postOpenly<Done>("/auth/email/start", { email });
 
 /** As the device's identity, which gets linked or is offered a merge. */
-export function verifyCode(
-  email: string,
-  code: string
-): Promise<Result<Exclude<EmailVerifyAnswer, SignedIn>>> {
-  return request("POST", "/auth/email/verify", { body: { email, code } });
-}
+export const verifyCode = (api: Client, email: string, code: string) =>
+  api.post<Exclude<EmailVerifyAnswer, SignedIn>>("/auth/email/verify", { email, code });
 
 /** With no identity: opens a session of the address's account, or is refused with `no_account`. */
-export function signInByCode(email: string, code: string): Promise<Result<SignedIn>> {
-  return request("POST", "/auth/email/verify", {
-    body: { email, code },
-    credentials: { token: null },
-  });
-}
+export const signInByCode = (api: Client, email: string, code: string) =>
+  api.postOpenly<SignedIn>("/auth/email/verify", { email, code });
 
-export function requestMerge(mergeToken: string): Promise<Result<SessionAnswer>> {
-  return request("POST", "/auth/merge", { body: { merge_token: mergeToken } });
-}
+export const requestMerge = (api: Client, merge_token: string) =>
+  api.post<SessionAnswer>("/auth/merge", { merge_token });
 
-export function revokeSession(): Promise<Result<Done>> {
-  return request("POST", "/auth/signout");
-}
+export const revokeSession = (api: Client) => api.post<Done>("/auth/signout");
 
-export function deleteMe(): Promise<Result<Done>> {
-  return request("DELETE", "/me");
-}
+export const deleteMe = (api: Client) => api.delete<Done>("/me");

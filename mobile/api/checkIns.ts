@@ -1,9 +1,5 @@
 import type { CheckInAnswer, CheckInRequest } from "@pulse/domain/schemas/check-ins";
-import { request, type Result } from "./client";
+import type { Client } from "./client";
 
-/** The action id is what makes a retry after a lost answer get that answer, and not `too_soon`. */
-export function postCheckIn(
-  body: CheckInRequest & { action_id: string }
-): Promise<Result<CheckInAnswer>> {
-  return request("POST", "/checkins", { body });
-}
+export const postCheckIn = (api: Client, body: CheckInRequest) =>
+  api.post<CheckInAnswer>("/checkins", body);

@@ -3,23 +3,16 @@ import type {
   CuratorListRequest,
   CuratorListsAnswer,
 } from "@pulse/domain/schemas/curators";
-import { publicGet, request, type Result } from "./client";
+import type { Client } from "./client";
 
-export function fetchCuratorLists(city: string): Promise<Result<CuratorListsAnswer>> {
-  return publicGet("/curator-lists", { city });
-}
+export const fetchCuratorLists = (api: Client, city: string) =>
+  api.getOpenly<CuratorListsAnswer>("/curator-lists", { city });
 
-export function fetchCuratorList(id: string): Promise<Result<CuratorListAnswer>> {
-  return publicGet(`/curator-lists/${encodeURIComponent(id)}`);
-}
+export const fetchCuratorList = (api: Client, id: string) =>
+  api.getOpenly<CuratorListAnswer>(`/curator-lists/${encodeURIComponent(id)}`);
 
-export function fetchMyCuratorLists(): Promise<Result<CuratorListsAnswer>> {
-  return request("GET", "/me/curator-lists");
-}
+export const fetchMyCuratorLists = (api: Client) =>
+  api.get<CuratorListsAnswer>("/me/curator-lists");
 
-export function putCuratorList(
-  id: string,
-  body: CuratorListRequest
-): Promise<Result<CuratorListAnswer>> {
-  return request("PUT", `/curator-lists/${id}`, { body });
-}
+export const putCuratorList = (api: Client, id: string, body: CuratorListRequest) =>
+  api.put<CuratorListAnswer>(`/curator-lists/${id}`, body);

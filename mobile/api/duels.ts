@@ -1,11 +1,8 @@
 import type { DuelRequest, OffersAnswer, OffersQuery } from "@pulse/domain/schemas/duels";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
-import { request, type Result } from "./client";
+import type { Client } from "./client";
 
-export function fetchOffers(query: OffersQuery): Promise<Result<OffersAnswer>> {
-  return request("GET", "/duels/next", { query });
-}
+export const fetchOffers = (api: Client, query: OffersQuery) =>
+  api.get<OffersAnswer>("/duels/next", query);
 
-export function postDuel(body: DuelRequest): Promise<Result<ProfileAnswer>> {
-  return request("POST", "/duels", { body });
-}
+export const postDuel = (api: Client, body: DuelRequest) => api.post<ProfileAnswer>("/duels", body);

@@ -1,23 +1,19 @@
 import type { Done } from "@pulse/domain/schemas/common";
-import type { ListChange, ListsAnswer, ShareAnswer, SharedList } from "@pulse/domain/schemas/lists";
-import { publicGet, request, type Result } from "./client";
+import type * as Lists from "@pulse/domain/schemas/lists";
+import type { Client } from "./client";
 
-export function fetchLists(): Promise<Result<ListsAnswer>> {
-  return request("GET", "/lists");
-}
+export const fetchLists = (api: Client) => api.get<Lists.ListsAnswer>("/lists");
 
-export function putLists(lists: ListChange[]): Promise<Result<ListsAnswer>> {
-  return request("PUT", "/lists", { body: { lists } });
-}
+export const putList = (api: Client, list: Lists.ListChange) =>
+  api.put<Lists.ListsAnswer>("/lists", { lists: [list] });
 
-export function postShare(listId: string): Promise<Result<ShareAnswer>> {
-  return request("POST", `/lists/${listId}/share`);
-}
+export const patchList = (api: Client, id: string, body: Lists.ListEditRequest) =>
+  api.patch<Lists.ListAnswer>(`/lists/${id}`, body);
 
-export function deleteShare(listId: string): Promise<Result<Done>> {
-  return request("DELETE", `/lists/${listId}/share`);
-}
+export const postShare = (api: Client, id: string) =>
+  api.post<Lists.ShareAnswer>(`/lists/${id}/share`);
 
-export function fetchSharedList(token: string): Promise<Result<SharedList>> {
-  return publicGet(`/shared/${encodeURIComponent(token)}`);
-}
+export const deleteShare = (api: Client, id: string) => api.delete<Done>(`/lists/${id}/share`);
+
+export const fetchSharedList = (api: Client, token: string) =>
+  api.getOpenly<Lists.SharedList>(`/shared/${encodeURIComponent(token)}`);

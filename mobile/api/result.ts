@@ -2,9 +2,9 @@ import type { Reason, Refusal } from "@pulse/domain/schemas/refusals";
 
 export type Failure =
   /** No answer came, or what answered was not the server (a hotel's sign-in page, say). */
-  | { kind: "unreachable" }
+  | { kind: "unreachable"; hasTimedOut?: boolean }
   | { kind: "unauthorized" }
-  /** The address now serves another database, or the identity changed while the request was out. */
+  /** The address now serves another database. */
   | { kind: "superseded" }
   | { kind: "rate_limited"; refusal: Refusal }
   | { kind: "server_error"; refusal: Refusal | null }

@@ -1,14 +1,8 @@
-import type {
-  SuggestionAnswer,
-  SuggestionRequest,
-  SuggestionsAnswer,
-} from "@pulse/domain/schemas/suggestions";
-import { request, type Result } from "./client";
+import type * as Suggestions from "@pulse/domain/schemas/suggestions";
+import type { Client } from "./client";
 
-export function sendSuggestion(suggestion: SuggestionRequest): Promise<Result<SuggestionAnswer>> {
-  return request("POST", "/suggestions", { body: suggestion });
-}
+export const sendSuggestion = (api: Client, body: Suggestions.SuggestionRequest) =>
+  api.post<Suggestions.SuggestionAnswer>("/suggestions", body);
 
-export function fetchSuggestions(): Promise<Result<SuggestionsAnswer>> {
-  return request("GET", "/suggestions");
-}
+export const fetchSuggestions = (api: Client) =>
+  api.get<Suggestions.SuggestionsAnswer>("/suggestions");

@@ -1,6 +1,5 @@
 import type { Top10Answer, Top10Query } from "@pulse/domain/schemas/top10";
-import { publicGet, type Result } from "./client";
+import type { Client } from "./client";
 
-export function fetchTop10(query: Top10Query): Promise<Result<Top10Answer>> {
-  return publicGet("/top10", query);
-}
+export const fetchTop10 = (api: Client, query: Top10Query) =>
+  api.getOpenly<Top10Answer>("/top10", query);

@@ -1,24 +1,16 @@
 import type { DeckQuery } from "@pulse/domain/schemas/deck";
-import type {
-  SearchAnswer,
-  SearchQuery,
-  VenueDetail,
-  VenuesAnswer,
-} from "@pulse/domain/schemas/venues";
-import { publicGet, request, type Result } from "./client";
+import type * as Venues from "@pulse/domain/schemas/venues";
+import type { Client } from "./client";
 
-export function fetchDeck({ exclude, ...query }: DeckQuery): Promise<Result<VenuesAnswer>> {
-  return request("GET", "/venues", {
-    query: { ...query, exclude: exclude?.join(",") || undefined },
-  });
-}
+export const fetchDeck = (api: Client, { exclude, ...query }: DeckQuery) =>
+  api.get<Venues.VenuesAnswer>("/venues", { ...query, exclude: exclude?.join(",") || undefined });
 
-export function searchVenues(
-  query: Partial<SearchQuery> & { city: string }
-): Promise<Result<SearchAnswer>> {
-  return publicGet("/venues/search", query);
-}
+/** The present copies of those that are still listed. */
+export const fetchListed = (api: Client, ids: string[]) =>
+  api.getOpenly<Venues.VenuesAnswer>("/venues/listed", { ids: ids.join(",") });
 
-export function fetchVenue(id: string): Promise<Result<VenueDetail>> {
-  return request("GET", `/venues/${encodeURIComponent(id)}`);
-}
+export const searchVenues = (api: Client, query: Partial<Venues.SearchQuery>) =>
+  api.getOpenly<Venues.SearchAnswer>("/venues/search", query);
+
+export const fetchVenue = (api: Client, id: string) =>
+  api.get<Venues.VenueDetail>(`/venues/${encodeURIComponent(id)}`);

@@ -1,20 +1,21 @@
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
+import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
 import type {
   MyVotesAnswer,
   UndoQuery,
   VoteAnswer,
   VoteRequest,
 } from "@pulse/domain/schemas/votes";
-import { request, type Result } from "./client";
+import type { Client } from "./client";
 
-export function fetchVotes(): Promise<Result<MyVotesAnswer>> {
-  return request("GET", "/votes");
-}
+export const fetchVotes = (api: Client) => api.get<MyVotesAnswer>("/votes");
 
-export function putVote(body: VoteRequest): Promise<Result<VoteAnswer>> {
-  return request("PUT", "/votes", { body });
-}
+export const putVote = (api: Client, body: VoteRequest) => api.put<VoteAnswer>("/votes", body);
 
-export function deleteVote(venueId: string, query: UndoQuery): Promise<Result<ProfileAnswer>> {
-  return request("DELETE", `/votes/${venueId}`, { query });
-}
+export const deleteVote = (api: Client, venueId: string, query: UndoQuery) =>
+  api.delete<ProfileAnswer>(`/votes/${venueId}`, query);
+
+export const fetchSaved = (api: Client) => api.get<VenuesAnswer>("/saved");
+
+export const deleteSaved = (api: Client, venueId: string, query: Omit<UndoQuery, "undoes">) =>
+  api.delete<ProfileAnswer>(`/saved/${venueId}`, query);

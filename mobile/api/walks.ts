@@ -1,8 +1,8 @@
 import type { Point } from "@pulse/domain/rules/geo";
 import type { Walk } from "@pulse/domain/rules/walks";
-import { request, type Result } from "./client";
+import type { Client } from "./client";
 
-export function fetchWalk(stops: readonly Point[]): Promise<Result<Walk>> {
+export function fetchWalk(api: Client, stops: readonly Point[]) {
   const pairs = stops.map(({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`);
-  return request("GET", "/route", { query: { stops: pairs.join(";") } });
+  return api.get<Walk>("/route", { stops: pairs.join(";") });
 }

@@ -5,7 +5,7 @@ const { dirname, join } = require("node:path");
 const subsetFont = require("subset-font");
 
 const VENDOR = "@expo/vector-icons/build/vendor/react-native-vector-icons";
-const SOURCE_FOLDERS = ["admin", "components", "hooks", "navigation", "screens"];
+const SOURCE_FOLDERS = ["admin", "components", "navigation", "screens"];
 
 function quotedWords() {
   return SOURCE_FOLDERS.map((folder) => join(__dirname, "..", folder))

@@ -1,13 +1,17 @@
+import type { ScreenName } from "@pulse/domain/rules/screens";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useRef } from "react";
+import { useRef, useState } from "react";
+import { sendScreenView } from "@/api/events";
+import { useApp } from "@/data/hooks";
+import { useLiveCategories } from "@/data/reads";
+import { newId } from "@/platform/ids";
 import { CuratorListScreen } from "@/screens/CuratorListScreen";
 import { HowPulseWorksScreen } from "@/screens/HowPulseWorksScreen";
 import { MyCuratorListsScreen } from "@/screens/MyCuratorListsScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
 import { SharedListScreen } from "@/screens/SharedListScreen";
 import { VenueScreen } from "@/screens/VenueScreen";
-import { reportScreen } from "@/services/analytics";
 import { useTheme } from "@/theme/useTheme";
 import { guardScreen } from "./guardScreen";
 import {
@@ -27,13 +31,18 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  useLiveCategories();
+  const { nobody } = useApp();
+  // New at each start of the app, and never stored.
+  const [sessionId] = useState(newId);
   const reportedKey = useRef<string>(undefined);
 
   const reportCurrentScreen = () => {
     const route = navigationRef.getCurrentRoute();
     if (!route || route.key === reportedKey.current) return;
     reportedKey.current = route.key;
-    reportScreen(route.name);
+    // Only the route's name is sent, since its parameters name venues and lists.
+    void sendScreenView(nobody, { screen: route.name as ScreenName, session_id: sessionId });
   };
 
   return (

@@ -3,28 +3,29 @@ import { View } from "react-native";
 import { CategoriesGate } from "@/components/categories/CategoriesGate";
 import { CategoryTile } from "@/components/categories/CategoryTile";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
-import { useFreshCategories } from "@/components/categories/useFreshCategories";
 import { useOpenCategory } from "@/components/categories/useOpenCategory";
+import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
+import { usePreferences, useVotedCounts } from "@/data/hooks";
+import { useCategories } from "@/data/reads";
 import { browseTab, type TabScreenProps } from "@/navigation/routes";
-import { usePreferences } from "@/stores/preferences";
-import { useVotedCounts } from "@/stores/votes";
 import { styles } from "./CategoriesScreen.styles";
 
 export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
   const { t } = useTranslation();
   const from = browseTab(route.params);
-  const fresh = useFreshCategories();
-  const pull = usePullToRefresh(fresh.refresh);
+  const read = useCategories();
+  const pull = usePullToRefresh(read.refetch);
   const categories = useShownCategories();
   const voted = useVotedCounts(usePreferences(({ city }) => city));
   const openCategory = useOpenCategory();
   return (
     <Screen {...pull} header={<TabHeader title={t("categories.title")} searchFrom={from} />}>
-      <CategoriesGate {...fresh}>
+      <CategoriesGate read={read}>
+        <StaleNote read={read} />
         <View style={styles.grid}>
           {categories.map((category) => (
             <View key={category.slug} style={styles.cell}>

@@ -4,24 +4,22 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { CuratorForm } from "@/components/curators/CuratorForm";
 import { MyListsPlaceholder } from "@/components/curators/MyListsPlaceholder";
-import { useMyCuratorLists } from "@/components/curators/useCuratorLists";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import { useCities, usePreferences } from "@/data/hooks";
+import { useMyCuratorLists } from "@/data/reads";
 import type { StackScreenProps } from "@/navigation/routes";
-import { useCatalogue } from "@/stores/catalogue";
-import { usePreferences } from "@/stores/preferences";
 
 export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">) {
   const { t } = useTranslation();
   const id = route.params?.id;
   const mine = useMyCuratorLists();
   const chosenCity = usePreferences(({ city }) => city);
-  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const cities = useCities()?.cities ?? [];
 
   // The form starts from the server's present copy, and no later refresh takes it away.
   const [opened, setOpened] = useState<{ list?: CuratorList } | null>(null);
-  const [shownAt] = useState(mine.fetchedAt);
-  const isFresh = mine.fetchedAt !== shownAt && !mine.isRefreshing && !mine.failure;
+  const isFresh = mine.isFetchedAfterMount && !mine.isFetching && !mine.isError && mine.data;
   const found = mine.data?.lists.find((list) => list.id === id);
   if (!opened && isFresh && (found || !id)) setOpened({ list: found });
 

@@ -1,30 +1,31 @@
 import { useTranslation } from "react-i18next";
-import { fetchCuratorList } from "@/api/curators";
 import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
+import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { CuratorName } from "@/components/curators/CuratorName";
 import { PickedVenue } from "@/components/curators/PickedVenue";
-import { useCuratorLists } from "@/components/curators/useCuratorLists";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { Awaiting } from "@/components/saved/Awaiting";
+import { Awaiting } from "@/components/common/Awaiting";
 import { OsmCredit } from "@/components/venue/OsmCredit";
-import { useCachedResource } from "@/hooks/useCachedResource";
+import { useCuratorList, useCuratorLists } from "@/data/reads";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function CuratorListScreen({ route, navigation }: StackScreenProps<"CuratorList">) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const inTab = useCuratorLists().data?.lists.find((list) => list.id === id);
+  const tab = useCuratorLists();
+  const inTab = tab.data?.lists.find((list) => list.id === id);
   // A link may name a list that the tab does not hold, such as another city's.
-  const linked = useCachedResource(inTab ? null : `curator-list/${id}`, () => fetchCuratorList(id));
-  const isGone = linked.failure?.kind === "refused";
+  const linked = useCuratorList(id, !inTab);
+  const isGone = !inTab && linked.data === null;
   const list = inTab ?? linked.data?.list;
   const showOthers = () => navigation.navigate("Tabs", { screen: "Curators" }, { pop: true });
 
   return (
     <Screen testID="curator-list" header={<BackHeader />}>
+      <StaleNote read={inTab ? tab : linked} />
       {isGone ? (
         <EmptyState
           icon="ribbon-outline"
@@ -32,7 +33,7 @@ export function CuratorListScreen({ route, navigation }: StackScreenProps<"Curat
           action={{ label: t("curators.seeOthers"), onPress: showOthers }}
         />
       ) : !list ? (
-        <Awaiting resource={linked} />
+        <Awaiting read={linked} />
       ) : (
         <>
           <Text variant="heading" role="heading">

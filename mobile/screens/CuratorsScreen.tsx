@@ -1,20 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { useCity } from "@/components/city/useCity";
 import { EmptyState } from "@/components/common/EmptyState";
+import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { CuratorListCard } from "@/components/curators/CuratorListCard";
-import { useCuratorLists } from "@/components/curators/useCuratorLists";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { Awaiting } from "@/components/saved/Awaiting";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { Awaiting } from "@/components/common/Awaiting";
+import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
+import { useCuratorLists } from "@/data/reads";
 import type { TabScreenProps } from "@/navigation/routes";
 
 export function CuratorsScreen({ navigation }: TabScreenProps<"Curators">) {
   const { t } = useTranslation();
   const city = useCity();
   const published = useCuratorLists();
-  const pull = usePullToRefresh(published.refresh);
+  const pull = usePullToRefresh(published.refetch);
   const lists = published.data?.lists;
 
   return (
@@ -23,8 +24,9 @@ export function CuratorsScreen({ navigation }: TabScreenProps<"Curators">) {
       testID="curators-screen"
       header={<TabHeader title={t("common.tabs.Curators")} />}
     >
+      <StaleNote read={published} />
       {!lists ? (
-        <Awaiting resource={published} />
+        <Awaiting read={published} />
       ) : lists.length === 0 ? (
         <EmptyState
           icon="ribbon-outline"

@@ -1,21 +1,20 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useFreshCategories } from "@/components/categories/useFreshCategories";
 import { Deck } from "@/components/discover/Deck";
 import { DeckChips } from "@/components/discover/DeckChips";
 import { StatusLine } from "@/components/discover/StatusLine";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { useCatalogue } from "@/stores/catalogue";
-import { handKey, type Filter } from "@/stores/hands";
-import { usePreferences } from "@/stores/preferences";
+import { handKey, type Filter } from "@/data/deck/hands";
+import { usePreferences } from "@/data/hooks";
+import { useCategories } from "@/data/reads";
 
 /** The remembered category, or "All" once the city turns out to have no venues in it. */
 function useFilter(): Filter | null {
   const city = usePreferences((preferences) => preferences.city);
   const chosen = usePreferences(({ categoryByCity }) => categoryByCity[city ?? ""] ?? null);
-  const isGone = useCatalogue(({ categories }) =>
-    categories[city ?? ""]?.every(({ slug, venue_count }) => slug !== chosen || venue_count === 0)
+  const isGone = useCategories().data?.categories?.every(
+    ({ slug, venue_count }) => slug !== chosen || venue_count === 0
   );
   const category = isGone ? null : chosen;
   return useMemo(() => (city ? { city, category } : null), [city, category]);
@@ -24,7 +23,6 @@ function useFilter(): Filter | null {
 export function DiscoverScreen() {
   const { t } = useTranslation();
   const filter = useFilter();
-  useFreshCategories();
   return (
     <Screen
       scroll={false}

@@ -8,8 +8,7 @@ import { SkeletonRows } from "@/components/common/Skeleton";
 import { Tag } from "@/components/common/Tag";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
-import { usePreferences } from "@/stores/preferences";
-import { retry, useSession } from "@/stores/session";
+import { useApp, useCities, usePreferences, useSessionStatus } from "@/data/hooks";
 import { styles } from "./FirstLaunchScreen.styles";
 
 /** A fan of cards. It is drawn before the server has said anything, so it has colours of its own. */
@@ -22,14 +21,15 @@ const FAN = [
 /** All that shows before the app has both an identity and a city. */
 export function FirstLaunchScreen() {
   const { t } = useTranslation();
-  const status = useSession((session) => session.status);
-  const isSample = useSession((session) => session.isSample);
+  const { session } = useApp();
+  const status = useSessionStatus();
+  const isSample = useCities()?.is_sample;
   const hasBeenHere = usePreferences(({ city }) => city !== null);
 
   if (status === "offline") {
     return (
       <Screen>
-        <OfflineState onRetry={retry} />
+        <OfflineState onRetry={session.retry} />
       </Screen>
     );
   }

@@ -5,13 +5,13 @@ import { Screen } from "@/components/layout/Screen";
 import { ALL_SAVED } from "@/components/saved/allSaved";
 import { AllSavedList } from "@/components/saved/AllSavedList";
 import { OwnList } from "@/components/saved/OwnList";
+import { useMine } from "@/data/hooks";
 import type { StackScreenProps } from "@/navigation/routes";
-import { useList } from "@/stores/lists";
 
 export function ListScreen({ route, navigation }: StackScreenProps<"List">) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const list = useList(id);
+  const list = useMine(({ lists }) => lists.find((one) => one.id === id));
   if (id === ALL_SAVED) return <AllSavedList />;
   if (list) return <OwnList key={id} list={list} />;
 

@@ -4,20 +4,21 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Row } from "@/components/common/Row";
+import { StaleNote } from "@/components/common/StaleNote";
 import { MyListsPlaceholder } from "@/components/curators/MyListsPlaceholder";
 import { StatusTag } from "@/components/curators/StatusTag";
-import { useMyCuratorLists } from "@/components/curators/useCuratorLists";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { detailLine } from "@/components/venue/VenueRow";
+import { useCities } from "@/data/hooks";
+import { useMyCuratorLists } from "@/data/reads";
 import type { StackScreenProps } from "@/navigation/routes";
-import { useCatalogue } from "@/stores/catalogue";
 
 export function MyCuratorListsScreen({ navigation }: StackScreenProps<"MyCuratorLists">) {
   const { t } = useTranslation();
-  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const cities = useCities()?.cities ?? [];
   const mine = useMyCuratorLists();
-  const lists = mine.failure?.kind === "refused" ? undefined : mine.data?.lists;
+  const lists = mine.data?.lists;
 
   const footer = lists && (
     <Button
@@ -32,6 +33,7 @@ export function MyCuratorListsScreen({ navigation }: StackScreenProps<"MyCurator
       header={<BackHeader title={t("curators.mine")} />}
       footer={footer}
     >
+      <StaleNote read={mine} />
       {!lists ? (
         <MyListsPlaceholder mine={mine} />
       ) : lists.length === 0 ? (

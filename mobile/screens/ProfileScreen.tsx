@@ -1,4 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { OfflineState } from "@/components/common/EmptyState";
 import { SectionTitle } from "@/components/common/SectionTitle";
@@ -10,22 +11,21 @@ import { LinkCard } from "@/components/profile/LinkCard";
 import { MySuggestions } from "@/components/profile/MySuggestions";
 import { Settings } from "@/components/profile/Settings";
 import { OsmCredit } from "@/components/venue/OsmCredit";
-import { refreshProfile } from "@/stores/account";
-import { useSession } from "@/stores/session";
-
-/** A reviewer may have granted points or a role meanwhile. */
-const refresh = () => void refreshProfile();
+import { useMine, useSessionStatus, useUser } from "@/data/hooks";
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const profile = useSession((session) => session.profile);
-  useFocusEffect(refresh);
+  const profile = useMine((mine) => mine.profile);
+  const { refresh } = useUser();
+  const hasEnded = useSessionStatus() === "ended";
+  // A reviewer may have granted points or a role meanwhile.
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
   return (
     <Screen header={<TabHeader title={t("common.tabs.Profile")} showCity={false} />}>
       {profile ? (
         <>
           <LevelCard points={profile.points} />
-          <LinkCard profile={profile} />
+          {!hasEnded && <LinkCard profile={profile} />}
           <SectionTitle>{t("profile.badges")}</SectionTitle>
           <BadgeGrid earned={profile.badges} />
           <SectionTitle>{t("profile.suggestions")}</SectionTitle>

@@ -9,10 +9,9 @@ import { Screen } from "@/components/layout/Screen";
 import { ALL_SAVED } from "@/components/saved/allSaved";
 import { RouteMap } from "@/components/saved/RouteMap";
 import { styles } from "@/components/saved/RouteMap.styles";
+import { useMine } from "@/data/hooks";
 import type { StackScreenProps } from "@/navigation/routes";
-import { locate } from "@/services/location";
-import { useLists } from "@/stores/lists";
-import { useVotes } from "@/stores/votes";
+import { locate } from "@/platform/location";
 
 /** Null without permission, which costs the map only its dot. */
 function useOwnPosition(): Point | null {
@@ -25,8 +24,8 @@ function useOwnPosition(): Point | null {
 
 export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap">) {
   const { t } = useTranslation();
-  const lists = useLists((state) => state.lists);
-  const saved = useVotes((votes) => votes.saved);
+  const lists = useMine((mine) => mine.lists);
+  const saved = useMine((mine) => mine.saved);
   const user = useOwnPosition();
   const listId = route.params?.listId;
   const [openedId] = useState(listId);

@@ -1,4 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
@@ -11,20 +12,17 @@ import { listSummary } from "@/components/saved/listSummary";
 import { MapButton } from "@/components/saved/MapButton";
 import { NewListButton } from "@/components/saved/NewListButton";
 import { UnsentNote } from "@/components/saved/UnsentNote";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
+import { useMine, useUser } from "@/data/hooks";
 import type { TabScreenProps } from "@/navigation/routes";
-import { refreshLists, useLists } from "@/stores/lists";
-import { refreshVotes, useVotes } from "@/stores/votes";
-
-const refresh = () => Promise.all([refreshLists(), refreshVotes()]);
-const refreshBehind = () => void refresh();
 
 export function SavedScreen({ navigation }: TabScreenProps<"Saved">) {
   const { t } = useTranslation();
-  const lists = useLists((state) => state.lists);
-  const savedCount = useVotes(({ saved }) => saved.length);
+  const { refresh } = useUser();
+  const lists = useMine((mine) => mine.lists);
+  const savedCount = useMine(({ saved }) => saved.length);
   const pull = usePullToRefresh(refresh);
-  useFocusEffect(refreshBehind);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
   const open = (id: string) => navigation.navigate("List", { id });
 
   return (

@@ -1,23 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { fetchSharedList } from "@/api/lists";
 import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
+import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { Awaiting } from "@/components/saved/Awaiting";
+import { Awaiting } from "@/components/common/Awaiting";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useCachedResource } from "@/hooks/useCachedResource";
+import { useSharedList } from "@/data/reads";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function SharedListScreen({ route, navigation }: StackScreenProps<"SharedList">) {
   const { t } = useTranslation();
   const { token } = route.params;
-  const shared = useCachedResource(`shared/${token}`, () => fetchSharedList(token), "identity");
-  const isGone = shared.failure?.kind === "refused";
-  const list = isGone ? null : shared.data;
+  const shared = useSharedList(token);
+  const list = shared.data;
   const discover = {
     label: t("saved.discover"),
     onPress: () => navigation.navigate("Tabs", { screen: "Discover" }, { pop: true }),
@@ -25,7 +24,8 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
 
   return (
     <Screen testID="shared-list" header={<BackHeader title={t("saved.friend.title")} />}>
-      {isGone ? (
+      <StaleNote read={shared} />
+      {list === null ? (
         <EmptyState
           icon="link-outline"
           title={t("saved.friend.gone")}
@@ -33,7 +33,7 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
           action={discover}
         />
       ) : !list ? (
-        <Awaiting resource={shared} />
+        <Awaiting read={shared} />
       ) : list.venues.length === 0 ? (
         <EmptyState
           icon="list-outline"

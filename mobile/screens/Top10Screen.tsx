@@ -1,30 +1,23 @@
 import { VIEWS, type View } from "@pulse/domain/rules/pulse";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { fetchTop10 } from "@/api/top10";
 import { CategoriesGate } from "@/components/categories/CategoriesGate";
 import { CategoryChips } from "@/components/categories/CategoryChips";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
-import { useFreshCategories } from "@/components/categories/useFreshCategories";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { Ranking } from "@/components/top10/Ranking";
-import { useCachedResource } from "@/hooks/useCachedResource";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { setCategory, usePreferences } from "@/stores/preferences";
-
-function useTop10(city: string, category: string | undefined, view: View) {
-  return useCachedResource(category ? `top10/${city}/${category}/${view}` : null, () =>
-    fetchTop10({ city, category: category ?? "", view })
-  );
-}
+import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
+import { useDevice, usePreferences } from "@/data/hooks";
+import { useCategories, useTop10 } from "@/data/reads";
 
 export function Top10Screen() {
   const { t } = useTranslation();
+  const { setCategory } = useDevice();
   const city = usePreferences((preferences) => preferences.city) ?? "";
   const remembered = usePreferences(({ categoryByCity }) => categoryByCity[city]);
-  const fresh = useFreshCategories();
+  const read = useCategories();
   const categories = useShownCategories();
   // There is no Top 10 of "All", so that opens the first category with a ranking.
   const category =
@@ -38,7 +31,7 @@ export function Top10Screen() {
     all_time: useTop10(city, category?.slug, "all_time"),
   };
   const pull = usePullToRefresh(() =>
-    Promise.all([fresh.refresh(), ...VIEWS.map((each) => lists[each].refresh())])
+    Promise.all([read, lists.trend, lists.all_time].map((one) => one.refetch()))
   );
 
   const header = (
@@ -55,7 +48,7 @@ export function Top10Screen() {
   );
   return (
     <Screen {...pull} testID="top10-screen" scrollKey={`${city}/${category?.slug}`} header={header}>
-      <CategoriesGate {...fresh}>
+      <CategoriesGate read={read}>
         <SegmentedControl
           label={t("top10.view")}
           options={VIEWS.map((value) => ({ value, label: t(`common.view.${value}`) }))}

@@ -1,12 +1,14 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { fetchVenue } from "@/api/venues";
-import { EmptyState, OfflineState } from "@/components/common/EmptyState";
+import { Awaiting } from "@/components/common/Awaiting";
+import { EmptyState } from "@/components/common/EmptyState";
 import { Skeleton, SkeletonRows } from "@/components/common/Skeleton";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { useOpenedVenue } from "@/components/venue/useOpenVenue";
 import { VenueDetails } from "@/components/venue/VenueDetails";
-import { useCachedResource } from "@/hooks/useCachedResource";
+import { useUser } from "@/data/hooks";
+import { useVenue } from "@/data/reads";
 import type { StackScreenProps } from "@/navigation/routes";
 import { radius } from "@/theme/tokens";
 
@@ -14,21 +16,15 @@ export function VenueScreen({ route, navigation }: StackScreenProps<"Venue">) {
   const { t } = useTranslation();
   const { id } = route.params;
   const opened = useOpenedVenue(id);
-  // The answer holds the user's own vote, so it is kept with their identity.
-  const detail = useCachedResource(`venue/${id}`, () => fetchVenue(id), "identity");
+  const detail = useVenue(id);
   const venue = detail.data ?? opened;
-  const isGone = detail.failure?.kind === "refused";
+  const isGone = detail.data === null;
+  const { deck } = useUser();
+  useEffect(() => {
+    if (isGone) deck.dropVenues([id]);
+  }, [deck, id, isGone]);
 
-  if (venue && !isGone) {
-    return (
-      <VenueDetails
-        key={id}
-        venue={venue}
-        pulse={detail.data?.pulse}
-        isOffline={!!detail.failure}
-      />
-    );
-  }
+  if (venue && !isGone) return <VenueDetails key={id} venue={venue} detail={detail} />;
   const showTop10 = () => navigation.navigate("Tabs", { screen: "Top10" }, { pop: true });
   return (
     <Screen header={<BackHeader />}>
@@ -39,8 +35,8 @@ export function VenueScreen({ route, navigation }: StackScreenProps<"Venue">) {
           message={t("venue.goneBody")}
           action={{ label: t("venue.browse"), onPress: showTop10 }}
         />
-      ) : detail.failure ? (
-        <OfflineState onRetry={detail.refresh} retrying={detail.isRefreshing} />
+      ) : detail.errorUpdateCount > 0 ? (
+        <Awaiting read={detail} />
       ) : (
         <>
           <Skeleton height={160} rounding={radius.card} />

@@ -4,8 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { string } from "yup";
-import { requestCode } from "@/api/accounts";
-import type { Failure } from "@/api/client";
+import type { Failure, Result } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { space } from "@/theme/tokens";
@@ -42,18 +41,20 @@ function ResendButton({ send }: { send: () => Promise<Failure | null> }) {
 interface EmailCodeFormProps {
   /** Shown above the address field. */
   intro?: string;
+  /** Has a code mailed to the address. */
+  onAddress: (email: string) => Promise<Result<unknown>>;
   /** Checks the code with the server. Resolves to the failure to show, or null on success. */
   onCode: (email: string, code: string) => Promise<Failure | null>;
 }
 
 /** Asks for an address, has a code mailed to it, and asks for that code. */
-export function EmailCodeForm({ intro, onCode }: EmailCodeFormProps) {
+export function EmailCodeForm({ intro, onAddress, onCode }: EmailCodeFormProps) {
   const { t } = useTranslation();
   const [email, setEmail] = useState("");
   const [codesSent, setCodesSent] = useState(0);
 
   const send = async (address: string): Promise<Failure | null> => {
-    const result = await requestCode(address);
+    const result = await onAddress(address);
     if (!result.ok) return result.failure;
     setEmail(address);
     setCodesSent((count) => count + 1);

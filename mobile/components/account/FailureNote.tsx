@@ -1,13 +1,12 @@
-import type { Failure } from "@/api/client";
+import type { Failure } from "@/api/result";
 import { Text } from "@/components/common/Text";
-import { useFailureText } from "./useFailureText";
+import { failureText } from "@/i18n/failureText";
 
 export function FailureNote({ failure }: { failure: Failure | null }) {
-  const textOf = useFailureText();
   if (!failure) return null;
   return (
     <Text role="alert" tone="danger">
-      {textOf(failure)}
+      {failureText(failure)}
     </Text>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { deleteMyData, sendUnsent, signOut } from "@/stores/account";
+import { useApp, useUser } from "@/data/hooks";
+import { failureText } from "@/i18n/failureText";
 import { useAttempt } from "./useAttempt";
-import { useFailureText } from "./useFailureText";
 
 interface LeaveDialogProps {
   onClose: () => void;
@@ -12,13 +12,15 @@ interface LeaveDialogProps {
 /** Sends what is queued first, and asks a second time if some of it would be lost. */
 export function SignOutDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
-  const textOf = useFailureText();
+  const { account } = useApp();
   const { isBusy, failure, attempt } = useAttempt();
+  const { sync, outbox } = useUser();
   const [unsent, setUnsent] = useState(0);
   const leave = async () => {
-    const waiting = await sendUnsent();
+    await sync();
+    const waiting = outbox.waiting.getState().length;
     setUnsent(waiting);
-    return waiting > unsent ? null : signOut();
+    return waiting > unsent ? null : account.signOut();
   };
   const message = unsent
     ? t("account.signOut.unsent", { count: unsent })
@@ -27,7 +29,7 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
     <ConfirmDialog
       visible
       title={t("account.signOut.title")}
-      message={failure ? textOf(failure) : message}
+      message={failure ? failureText(failure) : message}
       confirmLabel={t(unsent ? "account.signOut.anyway" : "account.signOut.action")}
       tone={unsent ? "danger" : undefined}
       loading={isBusy}
@@ -39,17 +41,17 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
 
 export function DeleteDataDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
-  const textOf = useFailureText();
+  const { account } = useApp();
   const { isBusy, failure, attempt } = useAttempt();
   return (
     <ConfirmDialog
       visible
       title={t("account.erase.title")}
-      message={failure ? textOf(failure) : t("account.erase.body")}
+      message={failure ? failureText(failure) : t("account.erase.body")}
       confirmLabel={t("account.erase.confirm")}
       tone="danger"
       loading={isBusy}
-      onConfirm={() => attempt(deleteMyData)}
+      onConfirm={() => attempt(account.deleteMyData)}
       onCancel={() => isBusy || onClose()}
     />
   );

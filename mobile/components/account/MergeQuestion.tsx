@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { mergeIntoAccount } from "@/stores/account";
+import { useApp } from "@/data/hooks";
 import { FailureNote } from "./FailureNote";
 import { useAttempt } from "./useAttempt";
 
@@ -18,11 +18,12 @@ interface MergeQuestionProps {
 
 export function MergeQuestion({ offer, onMerged, onStartOver }: MergeQuestionProps) {
   const { t } = useTranslation();
+  const { account } = useApp();
   const { isBusy, failure, attempt } = useAttempt();
   const needsNewCode = failure?.kind === "refused" || failure?.kind === "unauthorized";
   const merge = () =>
     attempt(async () => {
-      const outcome = await mergeIntoAccount(offer.token);
+      const outcome = await account.merge(offer.token);
       if (!outcome) onMerged();
       return outcome;
     });

@@ -2,10 +2,10 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object, type StringSchema } from "yup";
-import type { Failure } from "@/api/client";
+import type { Failure } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { TextField, type TextFieldProps } from "@/components/common/TextField";
-import { useFailureText } from "./useFailureText";
+import { failureText } from "@/i18n/failureText";
 
 interface OneFieldFormProps extends TextFieldProps {
   /** Its messages are i18n keys. */
@@ -18,7 +18,6 @@ interface OneFieldFormProps extends TextFieldProps {
 export function OneFieldForm(props: OneFieldFormProps) {
   const { rule, submitLabel, onSubmit, defaultValue = "", ...input } = props;
   const { t } = useTranslation();
-  const textOf = useFailureText();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { value: defaultValue },
     resolver: yupResolver(object({ value: rule })),
@@ -31,7 +30,7 @@ export function OneFieldForm(props: OneFieldFormProps) {
 
   const send = handleSubmit(async (values) => {
     const failure = await onSubmit(values.value);
-    if (failure) setError("value", { type: "server", message: textOf(failure) });
+    if (failure) setError("value", { type: "server", message: failureText(failure) });
   });
   const submit = () => void (isSubmitting || send());
 

@@ -2,8 +2,8 @@ import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
+import { useApp, useSessionStatus } from "@/data/hooks";
 import { navigationRef } from "@/navigation/navigationRef";
-import { startAfresh, useSession } from "@/stores/session";
 
 function watchRoute(onChange: () => void): () => void {
   const stops = [
@@ -17,6 +17,7 @@ const currentRoute = () => (navigationRef.isReady() ? navigationRef.getCurrentRo
 
 function Question() {
   const { t } = useTranslation();
+  const { session } = useApp();
   const route = useSyncExternalStore(watchRoute, currentRoute);
   return (
     <Dialog
@@ -34,7 +35,7 @@ function Question() {
         label={t("account.ended.afresh")}
         variant="outline"
         tone="danger"
-        onPress={() => void startAfresh()}
+        onPress={() => void session.startAfresh()}
       />
     </Dialog>
   );
@@ -42,6 +43,6 @@ function Question() {
 
 /** Asks what to do after a 401. It steps aside while the user signs in. */
 export function SessionEndedDialog() {
-  const hasEnded = useSession(({ status }) => status === "expired");
+  const hasEnded = useSessionStatus() === "ended";
   return hasEnded ? <Question /> : null;
 }

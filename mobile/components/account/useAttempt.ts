@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { Failure } from "@/api/client";
+import type { Failure } from "@/api/result";
 
 /** The state of a request that a button starts: under way, or why it failed. */
 export function useAttempt() {

@@ -1,7 +1,6 @@
 import type { Category, CityCategory } from "@pulse/domain/schemas/categories";
+import { useKnownCategories } from "@/data/reads";
 import { useLanguage, type Language } from "@/i18n";
-import { useCatalogue, useCategories } from "@/stores/catalogue";
-import { usePreferences } from "@/stores/preferences";
 
 const NEUTRAL_COLOR = "#4b5563";
 
@@ -22,10 +21,7 @@ export function lookOf(category: Category, language: Language): CategoryLook {
 /** Until the server has described a category, it is grey and has no name. */
 export function useCategoryLook(slug: string): CategoryLook {
   const language = useLanguage();
-  const city = usePreferences((preferences) => preferences.city);
-  const category = useCatalogue(({ categories }) =>
-    (categories[city ?? ""] ?? Object.values(categories)[0])?.find((c) => c.slug === slug)
-  );
+  const category = useKnownCategories()?.find((one) => one.slug === slug);
   if (category) return lookOf(category, language);
   return { slug, name: "", description: "", color: NEUTRAL_COLOR };
 }
@@ -35,8 +31,7 @@ export type ShownCategory = CityCategory & CategoryLook;
 /** The categories that have a venue in the chosen city, in order. */
 export function useShownCategories(): ShownCategory[] {
   const language = useLanguage();
-  const city = usePreferences((preferences) => preferences.city);
-  return useCategories(city)
+  return (useKnownCategories() ?? [])
     .filter(({ venue_count }) => venue_count > 0)
     .map((category) => ({ ...category, ...lookOf(category, language) }));
 }

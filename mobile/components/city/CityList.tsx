@@ -5,14 +5,14 @@ import { Icon } from "@/components/common/Icon";
 import { Row } from "@/components/common/Row";
 import { SectionTitle } from "@/components/common/SectionTitle";
 import { Tag } from "@/components/common/Tag";
-import { useCatalogue } from "@/stores/catalogue";
-import { setCity } from "@/stores/preferences";
+import { useCities, useDevice } from "@/data/hooks";
 import { styles } from "./CityList.styles";
 import { useCity } from "./useCity";
 
 export function CityList({ onChosen }: { onChosen?: () => void }) {
   const { t } = useTranslation();
-  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const { preferences } = useDevice();
+  const cities = useCities()?.cities ?? [];
   const current = useCity();
   const announced = cities.filter(({ status }) => status === "soon");
   return (
@@ -31,7 +31,7 @@ export function CityList({ onChosen }: { onChosen?: () => void }) {
                 tone={isCurrent ? "primary" : undefined}
                 trailing={isCurrent ? <Icon name="checkmark" tone="primary" /> : undefined}
                 onPress={() => {
-                  setCity(slug);
+                  preferences.setState({ city: slug });
                   onChosen?.();
                 }}
               />

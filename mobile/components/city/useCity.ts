@@ -1,9 +1,8 @@
-import type { City } from "@pulse/domain/schemas/cities";
-import { useCatalogue } from "@/stores/catalogue";
-import { usePreferences } from "@/stores/preferences";
+import type { ListedCity } from "@pulse/domain/schemas/cities";
+import { useCities, usePreferences } from "@/data/hooks";
 
 /** The chosen city, as long as it is live. */
-export function useCity(): City | undefined {
-  const slug = usePreferences(({ city }) => city);
-  return useCatalogue(({ cities }) => cities.find((c) => c.slug === slug && c.status === "live"));
+export function useCity(): ListedCity | undefined {
+  const chosen = usePreferences(({ city }) => city);
+  return useCities()?.cities.find(({ slug, status }) => slug === chosen && status === "live");
 }

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import { reportCrash } from "@/services/crashReports";
+import { reportCrash } from "@/platform/crashReports";
 
 interface ErrorBoundaryProps {
   fallback: (retry: () => void) => ReactNode;

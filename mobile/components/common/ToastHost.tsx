@@ -2,8 +2,9 @@ import { useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { create } from "zustand";
-import { dismissNotice, useNotices, type Notice } from "@/stores/notices";
+import { create, useStore } from "zustand";
+import type { Notice } from "@/data/device";
+import { useDevice } from "@/data/hooks";
 import { useTheme } from "@/theme/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -22,16 +23,17 @@ function Toast({ notice }: { notice: Notice }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { icon, duration } = LOOKS[notice.tone];
+  const { dismiss } = useDevice();
+  const { icon, duration } = LOOKS[notice.tone ?? "info"];
   const text = t(notice.key, { ...notice.values });
   const [headline, detail] = text.split("\n");
 
   useEffect(() => {
     // iOS has no live regions.
     if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(() => dismissNotice(notice.id), duration);
+    const timer = setTimeout(() => dismiss(notice), duration);
     return () => clearTimeout(timer);
-  }, [notice.id, text, duration]);
+  }, [dismiss, notice, text, duration]);
 
   return (
     <View testID="toast" style={styles.toast}>
@@ -55,7 +57,7 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const id = useId();
-  const notices = useNotices((state) => state.notices);
+  const notices = useStore(useDevice().notices);
   const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
 
   useEffect(() => {
@@ -65,7 +67,7 @@ export function ToastHost() {
 
   return (
     <View aria-live="polite" style={[styles.host, { top: insets.top }]}>
-      {isOnTop && notices.map((notice) => <Toast key={notice.id} notice={notice} />)}
+      {isOnTop && notices.map((notice) => <Toast key={notice.key} notice={notice} />)}
     </View>
   );
 }

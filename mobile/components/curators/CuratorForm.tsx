@@ -15,8 +15,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ButtonPair } from "@/components/saved/ButtonPair";
 import { SortableVenues } from "@/components/saved/SortableVenues";
 import { VenuePicker } from "@/components/saved/VenuePicker";
-import { notify } from "@/stores/notices";
-import { useVotes } from "@/stores/votes";
+import { useDevice, useMine } from "@/data/hooks";
 import { StatusTag } from "./StatusTag";
 import { useCuratorForm } from "./useCuratorForm";
 
@@ -24,7 +23,8 @@ const max = MAX_CURATOR_LIST_VENUES;
 
 export function CuratorForm({ city, list }: { city: City; list?: CuratorList }) {
   const { t } = useTranslation();
-  const saved = useVotes((votes) => votes.saved);
+  const { notify } = useDevice();
+  const saved = useMine((mine) => mine.saved);
   const [isPicking, setIsPicking] = useState(false);
   const form = useCuratorForm(city.slug, list);
   const { control, venues, setVenues, sending } = form;

@@ -6,12 +6,11 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { mixed, object } from "yup";
-import type { Failure } from "@/api/client";
 import { putCuratorList } from "@/api/curators";
 import { textRule } from "@/components/saved/textRule";
-import { en } from "@/i18n/strings/curators";
-import { newId } from "@/services/ids";
-import { notify } from "@/stores/notices";
+import { useUser } from "@/data/hooks";
+import { failureText } from "@/i18n/failureText";
+import { newId } from "@/platform/ids";
 
 type Status = CuratorList["status"];
 type Content = Pick<CuratorList, "title" | "intro" | "venues">;
@@ -21,14 +20,10 @@ const BLANK: Content = { title: "", intro: "", venues: [] };
 const fingerprint = ({ title, intro, venues }: Content): string =>
   JSON.stringify([title, intro, venues.map(({ id }) => id)]);
 
-function problemOf(failure: Failure): string {
-  if (failure.kind !== "refused") return "offline";
-  return failure.refusal.reason in en.problem ? failure.refusal.reason : "refused";
-}
-
 /** One list being written. Whatever the server answers, what was typed stays in the form. */
 export function useCuratorForm(city: string, opened: CuratorList | undefined) {
   const { t } = useTranslation();
+  const { api, device } = useUser();
   const [id] = useState(() => opened?.id ?? newId());
   const [stored, setStored] = useState<Content & { status?: Status }>(opened ?? BLANK);
   const [sending, setSending] = useState<Status | null>(null);
@@ -52,11 +47,11 @@ export function useCuratorForm(city: string, opened: CuratorList | undefined) {
     setProblem(null);
     setSending(status);
     const body = { city, title: values.title, intro: values.intro, venue_ids, status };
-    const result = await putCuratorList(id, body);
+    const result = await putCuratorList(api, id, body);
     setSending(null);
-    if (!result.ok) return setProblem(t(`curators.problem.${problemOf(result.failure)}`));
+    if (!result.ok) return setProblem(failureText(result.failure));
     setStored({ ...typed, status });
-    notify({ key: `curators.editor.stored.${status}`, tone: "success" });
+    device.notify({ key: `curators.editor.stored.${status}`, tone: "success" });
   };
 
   return {

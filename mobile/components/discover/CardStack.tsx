@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
-import { CARDS_IN_VIEW } from "@/stores/hands";
+import { CARDS_IN_VIEW } from "@/data/deck/hands";
 import { claimTouches } from "./claimTouches";
 import { styles } from "./Deck.styles";
 import { SwipeCard } from "./SwipeCard";

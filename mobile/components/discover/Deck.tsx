@@ -1,13 +1,13 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
 import { OfflineState } from "@/components/common/EmptyState";
 import { Skeleton } from "@/components/common/Skeleton";
 import { DuelCard } from "@/components/duel/DuelCard";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
-import { prepareDeck } from "@/stores/deck";
-import { useDuelTurn } from "@/stores/duels";
-import type { Filter } from "@/stores/hands";
+import type { Filter } from "@/data/deck/hands";
+import { useUser } from "@/data/hooks";
 import { radius } from "@/theme/tokens";
 import { CardStack } from "./CardStack";
 import { styles } from "./Deck.styles";
@@ -20,6 +20,7 @@ import { useSwiping } from "./useSwiping";
 
 function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
   const { t } = useTranslation();
+  const { deck } = useUser();
   if (lack === "loading") {
     return (
       <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.fill}>
@@ -30,7 +31,7 @@ function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       {lack === "offline" ? (
-        <OfflineState onRetry={() => void prepareDeck(filter)} />
+        <OfflineState onRetry={() => void deck.prepare(filter)} />
       ) : (
         <Finished filter={filter} />
       )}
@@ -40,7 +41,9 @@ function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
 
 export function Deck({ filter }: { filter: Filter }) {
   const { cards, lack } = useHand(filter);
-  const duel = useDuelTurn(({ due }) => (due?.left.city === filter.city ? due : null));
+  const duel = useStore(useUser().deck.duels.round, ({ due }) =>
+    due?.left.city === filter.city ? due : null
+  );
   const swiping = useSwiping(filter);
   const openVenue = useOpenVenue();
 

@@ -1,12 +1,13 @@
 import { memo, useDeferredValue } from "react";
 import { CategoryChips } from "@/components/categories/CategoryChips";
-import type { Filter } from "@/stores/hands";
-import { setCategory } from "@/stores/preferences";
+import type { Filter } from "@/data/deck/hands";
+import { useDevice } from "@/data/hooks";
 import { useCardsLeft } from "./useCardsLeft";
 
 const Chips = memo(CategoryChips);
 
 export function DeckChips({ filter }: { filter: Filter }) {
+  const { setCategory } = useDevice();
   // The next card comes first; the figures can follow a frame later.
   const counts = useDeferredValue(useCardsLeft(filter.city));
   return (

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
 import { EmptyState } from "@/components/common/EmptyState";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
-import type { Filter } from "@/stores/hands";
-import { setCategory } from "@/stores/preferences";
+import type { Filter } from "@/data/deck/hands";
+import { useDevice } from "@/data/hooks";
 import { useCardsLeft } from "./useCardsLeft";
 
 /** The end of a deck, which leads on to the next category that still has cards. */
 export function Finished({ filter }: { filter: Filter }) {
   const { t } = useTranslation();
+  const { setCategory } = useDevice();
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
   const categories = useShownCategories();

@@ -2,24 +2,31 @@ import { SECOND } from "@pulse/domain/rules/time";
 import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { useIsOnline, useUser } from "@/data/hooks";
+import type { Action } from "@/data/user/actions";
 import { useLanguage } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
-import { useConnectivity } from "@/services/connectivity";
-import { actionQueued } from "@/services/outbox";
-import { useSession } from "@/stores/session";
 import { useStyles } from "./StatusLine.styles";
 
 /** A vote that is sent within this time was never worth a mention. */
 const PATIENCE = 3 * SECOND;
 const REWARD_SHOWN = 2 * SECOND;
 
+/** A vote that has been undone no longer waits, though both will be sent. */
+function countAnswers(actions: Action[]): number {
+  const undone = new Set(actions.map((action) => action.type === "undo" && action.undoes));
+  return actions.filter(({ type, id }) => (type === "vote" || type === "duel") && !undone.has(id))
+    .length;
+}
+
 function Waiting() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const count = useSession(({ waiting }) => waiting);
-  const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
+  const count = useStore(useUser().outbox.waiting, countAnswers);
+  const isOnline = useIsOnline();
   // Once a queue has been mentioned, it counts down to the end.
   const [isBacklog, setIsBacklog] = useState(false);
   const isWaiting = count > 0;
@@ -52,13 +59,16 @@ function Reward() {
   const language = useLanguage();
   const [reward, setReward] = useState<{ points: number; total: number } | null>(null);
 
+  const { mine } = useUser();
+
   useEffect(
     () =>
-      actionQueued.listen(({ points }) => {
-        const total = useSession.getState().profile?.points ?? points;
-        startTransition(() => setReward(points > 0 ? { points, total } : null));
+      mine.subscribe(({ profile }, { profile: before }) => {
+        if (!profile || !before || profile.points === before.points) return;
+        const points = profile.points - before.points;
+        startTransition(() => setReward(points > 0 ? { points, total: profile.points } : null));
       }),
-    []
+    [mine]
   );
   useEffect(() => {
     if (!reward) return;

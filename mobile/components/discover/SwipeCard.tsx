@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
-import { usePreferences } from "@/stores/preferences";
+import { usePreferences } from "@/data/hooks";
 import { CardFace, useCardWords } from "./CardFace";
 import { Stamp } from "./Stamp";
 import { useStyles } from "./SwipeCard.styles";

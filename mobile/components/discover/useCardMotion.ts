@@ -13,7 +13,7 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { haptics } from "@/services/haptics";
+import { haptics } from "@/platform/haptics";
 import { COLUMN_WIDTH } from "@/theme/tokens";
 import { DIRECTIONS, leaningOf, progressOf, voteOnRelease } from "./swipeRules";
 import { useShownCallback } from "./useShownCallback";

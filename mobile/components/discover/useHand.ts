@@ -2,15 +2,12 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { useFocusEffect } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { useCallback, useEffect } from "react";
-import { useShallow } from "zustand/react/shallow";
+import { useStore } from "zustand";
 import { photoUrl } from "@/api/address";
-import { useOwner } from "@/services/scope";
-import { supplyDeck } from "@/stores/deck";
-import { handKey, handOf, unvoted, useDealing, useHands, type Filter } from "@/stores/hands";
-import { useVotes } from "@/stores/votes";
+import { handKey, unvoted, type Filter } from "@/data/deck/hands";
+import { useMine, useUser } from "@/data/hooks";
 
 const CARDS_AHEAD = 12;
-const NO_CARDS: Venue[] = [];
 
 export interface HandView {
   /** The next few cards, the top one first. */
@@ -23,14 +20,13 @@ const prefetched = new Set<string>();
 
 /** A filter's cards, kept supplied, photos included, while the screen is in focus. */
 export function useHand(filter: Filter): HandView {
-  const hand = useHands(({ hands }) => handOf(hands, filter));
-  const hasFailed = useDealing((dealing) => dealing[handKey(filter)] === "failed");
-  const cards = useVotes(
-    useShallow((votes) => unvoted(hand?.cards ?? NO_CARDS, votes).slice(0, CARDS_AHEAD))
-  );
-  const userId = useOwner((owner) => owner.userId);
+  const { deck } = useUser();
+  const key = handKey(filter);
+  const hand = useStore(deck.hands.held, ({ hands }) => hands.find((one) => one.key === key));
+  const hasFailed = useStore(deck.hands.dealing, (dealing) => dealing[key] === "failed");
+  const cards = useMine((mine) => unvoted(hand?.cards ?? [], mine).slice(0, CARDS_AHEAD));
 
-  useFocusEffect(useCallback(() => (userId ? supplyDeck(filter) : undefined), [filter, userId]));
+  useFocusEffect(useCallback(() => deck.supply(filter), [deck, filter]));
 
   useEffect(() => {
     for (const [url] of cards.map((card) => card.photo_urls)) {

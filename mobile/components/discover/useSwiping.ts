@@ -1,10 +1,11 @@
 import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
-import { haptics } from "@/services/haptics";
-import { swipe, undoSwipe, useSwipes, type Swipe } from "@/stores/deck";
-import { fits, type Filter } from "@/stores/hands";
-import { useVotes } from "@/stores/votes";
+import { useStore } from "zustand";
+import type { Swipe } from "@/data/deck/deck";
+import { fits, type Filter } from "@/data/deck/hands";
+import { useMine, useUser } from "@/data/hooks";
+import { haptics } from "@/platform/haptics";
 import { FLIGHT_MS } from "./useCardMotion";
 
 export interface Flight {
@@ -14,8 +15,8 @@ export interface Flight {
 
 /** The last swipe, as long as it belongs to these cards and its vote still stands. */
 function useUndoable(filter: Filter): Swipe | null {
-  const last = useSwipes(({ swipes }) => swipes.at(-1));
-  const standing = useVotes(({ ballots }) => last && ballots[last.venue.id]?.actionId);
+  const last = useStore(useUser().deck.run, (swipes) => swipes.at(-1));
+  const standing = useMine(({ votes }) => last && votes.ballots[last.venue.id]?.actionId);
   return last && standing === last.actionId && fits(last.venue, filter) ? last : null;
 }
 
@@ -23,11 +24,12 @@ function useUndoable(filter: Filter): Swipe | null {
 export function useSwiping(filter: Filter) {
   const [flights, setFlights] = useState<Flight[]>([]);
   const [returning, setReturning] = useState<Flight | null>(null);
+  const { deck } = useUser();
   const undoable = useUndoable(filter);
 
   const cast = async (venue: Venue, kind: VoteKind): Promise<boolean> => {
     const flight = { venue, kind };
-    const isTaken = await swipe(filter, venue, kind, () => {
+    const isTaken = await deck.swipe(filter, venue, kind, () => {
       setFlights((others) => [...others.filter((other) => other.venue.id !== venue.id), flight]);
       setReturning(null);
     });
@@ -39,7 +41,7 @@ export function useSwiping(filter: Filter) {
 
   const takeBack = async (last: Swipe): Promise<void> => {
     setReturning(last);
-    if (!(await undoSwipe(filter, last))) return;
+    if (!(await deck.undo(filter, last))) return;
     haptics.tick();
     setFlights((all) => all.filter(({ venue }) => venue.id !== last.venue.id));
   };

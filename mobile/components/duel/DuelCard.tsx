@@ -8,12 +8,12 @@ import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { useArrowKeys } from "@/components/discover/useArrowKeys";
+import { useUser } from "@/data/hooks";
 import { useLanguage } from "@/i18n";
-import { haptics } from "@/services/haptics";
-import { answerDuel } from "@/stores/duels";
+import { haptics } from "@/platform/haptics";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./DuelCard.styles";
-import { Duellist } from "./Duellist";
+import { DuelSide } from "./DuelSide";
 
 /** A run of key presses meant for cards must not decide a duel that nobody has read yet. */
 const KEYS_WAIT_MS = 600;
@@ -22,6 +22,7 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const { deck } = useUser();
   const { name } = useCategoryLook(offer.left.category);
   // In English the category falls in mid-sentence.
   const category = useLanguage() === "en" ? name.toLowerCase() : name;
@@ -36,7 +37,7 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   }, [question]);
 
   const answer = async (winner: Venue | null) => {
-    if ((await answerDuel(offer, winner)) && winner) haptics.success();
+    if ((await deck.answerDuel(offer, winner)) && winner) haptics.success();
   };
   const pickLeft = () => void answer(offer.left);
   const pickRight = () => void answer(offer.right);
@@ -55,8 +56,8 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
         </Text>
       </View>
       <View style={styles.ring}>
-        <Duellist testID="duel-left" venue={offer.left} onPick={pickLeft} />
-        <Duellist testID="duel-right" venue={offer.right} onPick={pickRight} />
+        <DuelSide testID="duel-left" venue={offer.left} onPick={pickLeft} />
+        <DuelSide testID="duel-right" venue={offer.right} onPick={pickRight} />
         <View aria-hidden style={styles.middle}>
           <View style={styles.versus}>
             <Text variant="label" color={colors.onInverse} allowFontScaling={false}>

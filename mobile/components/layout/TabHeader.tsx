@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from "react-native";
 import { CityPill } from "@/components/city/CityPill";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
+import { useCities } from "@/data/hooks";
 import type { BrowseTab } from "@/navigation/routes";
-import { useSession } from "@/stores/session";
 import { styles } from "./Header.styles";
 
 const NARROW_WIDTH = 360;
@@ -23,7 +23,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, searchFrom, showCity = true, actions }: TabHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSample = useSession((session) => session.isSample);
+  const isSample = useCities()?.is_sample;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < NARROW_WIDTH;
   return (

@@ -1,20 +1,19 @@
 import type { Suggestion } from "@pulse/domain/schemas/suggestions";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { fetchSuggestions } from "@/api/suggestions";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { Tag } from "@/components/common/Tag";
-import { useCachedResource } from "@/hooks/useCachedResource";
-import { useCatalogue } from "@/stores/catalogue";
+import { useCities } from "@/data/hooks";
+import { useMySuggestions } from "@/data/reads";
 
 const TONES = { pending: "warning", added: "success", rejected: "neutral" } as const;
 
 function SuggestionRow({ name, city, category, status, venue_id }: Suggestion) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cityName = useCatalogue(({ cities }) => cities.find(({ slug }) => slug === city)?.name);
+  const cityName = useCities()?.cities.find(({ slug }) => slug === city)?.name;
   const look = useCategoryLook(category);
   return (
     <Row
@@ -29,7 +28,7 @@ function SuggestionRow({ name, city, category, status, venue_id }: Suggestion) {
 export function MySuggestions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, failure, refresh } = useCachedResource("suggestions", fetchSuggestions, "identity");
+  const { data, isError, refetch } = useMySuggestions();
   return (
     <Card rows>
       <Row
@@ -41,12 +40,12 @@ export function MySuggestions() {
       {data?.suggestions.map((suggestion) => (
         <SuggestionRow key={suggestion.id} {...suggestion} />
       ))}
-      {!data && failure && (
+      {!data && isError && (
         <Row
           icon="cloud-offline-outline"
           title={t("common.retry")}
           subtitle={t("profile.suggestionsFailed")}
-          onPress={refresh}
+          onPress={() => void refetch()}
         />
       )}
     </Card>

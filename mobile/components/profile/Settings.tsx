@@ -6,16 +6,16 @@ import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { SectionTitle } from "@/components/common/SectionTitle";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
-import { setLanguage, usePreferences } from "@/stores/preferences";
-import { useSession } from "@/stores/session";
+import { useDevice, usePreferences, useSessionStatus } from "@/data/hooks";
 
 export function Settings({ isLinked }: { isLinked: boolean }) {
   const { t } = useTranslation();
+  const device = useDevice();
   const navigation = useNavigation();
   const language = usePreferences((preferences) => preferences.language);
   const [dialog, setDialog] = useState<"signOut" | "delete" | null>(null);
   // The question after a 401 takes over, and may end in another account.
-  const hasEnded = useSession(({ status }) => status === "expired");
+  const hasEnded = useSessionStatus() === "ended";
   if (hasEnded && dialog) setDialog(null);
   return (
     <>
@@ -28,7 +28,9 @@ export function Settings({ isLinked }: { isLinked: boolean }) {
           { value: "en", label: "English" },
         ]}
         value={language ?? "device"}
-        onChange={(chosen) => setLanguage(chosen === "device" ? null : chosen)}
+        onChange={(chosen) =>
+          device.preferences.setState({ language: chosen === "device" ? null : chosen })
+        }
       />
       <Card rows>
         <Row

@@ -8,7 +8,7 @@ import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useVotes } from "@/stores/votes";
+import { useMine } from "@/data/hooks";
 import { space } from "@/theme/tokens";
 import { MapButton } from "./MapButton";
 import { styles } from "./SortableVenues.styles";
@@ -17,7 +17,7 @@ import { useUnsave } from "./useUnsave";
 export function AllSavedList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saved = useVotes((votes) => votes.saved);
+  const saved = useMine((mine) => mine.saved);
   const { unsave, question } = useUnsave();
   const discover = () => navigation.navigate("Tabs", { screen: "Discover" }, { pop: true });
   return (

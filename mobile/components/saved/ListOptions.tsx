@@ -1,3 +1,4 @@
+import type { UserList } from "@pulse/domain/schemas/lists";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,17 +7,18 @@ import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { IconButton } from "@/components/common/IconButton";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
-import { deleteList, renameList, type List } from "@/stores/lists";
+import { useUser } from "@/data/hooks";
 import { TitleDialog } from "./TitleDialog";
 
-export function ListOptions({ list }: { list: List }) {
+export function ListOptions({ list }: { list: UserList }) {
   const { t } = useTranslation();
+  const { lists } = useUser();
   const navigation = useNavigation();
   const [step, setStep] = useState<"choose" | "rename" | "delete" | null>(null);
   const close = () => setStep(null);
   const remove = () => {
     navigation.navigate("Tabs", { screen: "Saved" }, { pop: true });
-    void deleteList(list.id);
+    void lists.delete(list.id);
   };
   return (
     <>
@@ -45,14 +47,14 @@ export function ListOptions({ list }: { list: List }) {
         {step === "rename" && (
           <TitleDialog
             title={list.title}
-            onSubmit={(title) => renameList(list.id, title)}
+            onSubmit={(title) => lists.rename(list.id, title)}
             onClose={close}
           />
         )}
         <ConfirmDialog
           visible={step === "delete"}
           title={t("saved.deleteTitle", { title: list.title })}
-          message={t("saved.deleteBody")}
+          message={t(list.share_token === null ? "saved.deleteBody" : "saved.deleteSharedBody")}
           confirmLabel={t("saved.delete")}
           tone="danger"
           onConfirm={remove}

@@ -4,8 +4,8 @@ import { Button, type ButtonProps } from "@/components/common/Button";
 import { OfflineState } from "@/components/common/EmptyState";
 import { onDemand } from "@/components/common/onDemand";
 import { Sheet } from "@/components/common/Sheet";
+import { useUser } from "@/data/hooks";
 import { i18n } from "@/i18n";
-import { checkRoomForList, createList } from "@/stores/lists";
 import type { TitleDialogProps } from "./TitleDialog";
 
 const TitleDialog = onDemand<TitleDialogProps>(
@@ -25,6 +25,7 @@ interface NewListButtonProps extends Pick<ButtonProps, "variant"> {
 
 export function NewListButton({ variant, onCreated }: NewListButtonProps) {
   const { t } = useTranslation();
+  const { lists } = useUser();
   const [isNaming, setIsNaming] = useState(false);
   return (
     <>
@@ -32,11 +33,11 @@ export function NewListButton({ variant, onCreated }: NewListButtonProps) {
         label={t("saved.newList")}
         icon="add"
         variant={variant}
-        onPress={() => setIsNaming(checkRoomForList())}
+        onPress={() => setIsNaming(lists.checkRoom())}
       />
       {isNaming && (
         <TitleDialog
-          onSubmit={(title) => createList(title).then(onCreated)}
+          onSubmit={(title) => lists.create(title).then((id) => id && onCreated(id))}
           onClose={() => setIsNaming(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import type { UserList } from "@pulse/domain/schemas/lists";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,8 +7,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { Text } from "@/components/common/Text";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { addToList, removeFromList, reorderList, type List } from "@/stores/lists";
-import { useVotes } from "@/stores/votes";
+import { useMine, useUser } from "@/data/hooks";
 import { ButtonPair } from "./ButtonPair";
 import { listSummary } from "./listSummary";
 import { ListOptions } from "./ListOptions";
@@ -17,10 +17,11 @@ import { SortableVenues } from "./SortableVenues";
 import { UnsentNote } from "./UnsentNote";
 import { VenuePicker } from "./VenuePicker";
 
-export function OwnList({ list }: { list: List }) {
+export function OwnList({ list }: { list: UserList }) {
   const { t } = useTranslation();
+  const { lists } = useUser();
   const city = useCity();
-  const saved = useVotes((votes) => votes.saved);
+  const saved = useMine((mine) => mine.saved);
   const [sheet, setSheet] = useState<"add" | "share" | null>(null);
   const close = () => setSheet(null);
   const { id, title, venues } = list;
@@ -67,12 +68,12 @@ export function OwnList({ list }: { list: List }) {
         venues={venues}
         above={above}
         onReorder={(order) =>
-          reorderList(
+          lists.reorder(
             id,
             order.map((venue) => venue.id)
           )
         }
-        onRemove={(venue) => removeFromList(id, venue)}
+        onRemove={(venue) => lists.remove(id, venue)}
       />
       {sheet === "share" && <ShareSheet list={list} onClose={close} />}
       {sheet === "add" && city && (
@@ -80,8 +81,8 @@ export function OwnList({ list }: { list: List }) {
           city={city}
           offered={saved}
           chosen={venues}
-          onAdd={(venue) => addToList(id, venue)}
-          onRemove={(venue) => removeFromList(id, venue)}
+          onAdd={(venue) => lists.add(id, venue)}
+          onRemove={(venue) => lists.remove(id, venue)}
           onClose={close}
         />
       )}

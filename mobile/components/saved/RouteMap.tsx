@@ -1,5 +1,6 @@
 import type { Point } from "@pulse/domain/rules/geo";
 import { ROUTE_STOPS } from "@pulse/domain/rules/limits";
+import { straightWalk } from "@pulse/domain/rules/walks";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,19 +9,22 @@ import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { PinMap } from "@/components/map/PinMap";
 import { OsmCredit } from "@/components/venue/OsmCredit";
+import { useDevice } from "@/data/hooks";
+import { useWalk } from "@/data/reads";
 import { useLanguage } from "@/i18n";
 import { formatDistance } from "@/i18n/format";
-import { notify } from "@/stores/notices";
 import { styles } from "./RouteMap.styles";
-import { useWalk } from "./useWalk";
 
 /** Pins, and a route through those that are pressed, in that order. Pressing again takes one out. */
 export function RouteMap({ venues, user }: { venues: readonly Venue[]; user: Point | null }) {
   const { t } = useTranslation();
+  const { notify } = useDevice();
   const language = useLanguage();
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const stops = chosenIds.flatMap((id) => venues.find((venue) => venue.id === id) ?? []);
-  const { walk, isLoading } = useWalk(stops);
+  const { data, isLoading } = useWalk(stops);
+  // Straight lines show at once, and stay if the server cannot be reached.
+  const walk = stops.length >= ROUTE_STOPS.min ? (data ?? straightWalk(stops)) : null;
   const { max } = ROUTE_STOPS;
 
   const toggle = (venue: Venue) => {

@@ -4,8 +4,8 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
-import { addToList, holds, removeFromList, useLists } from "@/stores/lists";
-import { useVotes, vote } from "@/stores/votes";
+import { useMine, useUser } from "@/data/hooks";
+import { holds } from "@/data/user/mine";
 import { Checkable } from "./Checkable";
 import { NewListButton } from "./NewListButton";
 import { useUnsave } from "./useUnsave";
@@ -18,8 +18,9 @@ export interface SaveToListSheetProps {
 
 export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProps) {
   const { t } = useTranslation();
-  const lists = useLists((state) => state.lists);
-  const saved = useVotes((votes) => votes.saved);
+  const user = useUser();
+  const lists = useMine((mine) => mine.lists);
+  const saved = useMine((mine) => mine.saved);
   const { unsave, question } = useUnsave();
 
   const choices = [
@@ -27,13 +28,13 @@ export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProp
       id: "saved",
       title: t("saved.all"),
       venues: saved,
-      add: () => vote(venue, "save"),
+      add: () => user.vote(venue, "save"),
       remove: () => unsave(venue),
     },
     ...lists.map((list) => ({
       ...list,
-      add: () => addToList(list.id, venue),
-      remove: () => removeFromList(list.id, venue),
+      add: () => user.lists.add(list.id, venue),
+      remove: () => user.lists.remove(list.id, venue),
     })),
   ];
   return (
@@ -45,7 +46,7 @@ export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProp
     >
       <Card rows>
         {choices.map((choice) => {
-          const isIn = holds(choice, venue);
+          const isIn = holds(choice.venues, venue);
           return (
             <Checkable
               key={choice.id}
@@ -61,7 +62,7 @@ export function SaveToListSheet({ venue, visible, onClose }: SaveToListSheetProp
           );
         })}
       </Card>
-      <NewListButton variant="outline" onCreated={(id) => addToList(id, venue)} />
+      <NewListButton variant="outline" onCreated={(id) => user.lists.add(id, venue)} />
       {question}
     </Sheet>
   );

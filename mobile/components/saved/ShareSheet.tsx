@@ -1,3 +1,4 @@
+import type { UserList } from "@pulse/domain/schemas/lists";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, Share } from "react-native";
@@ -6,13 +7,13 @@ import { Card } from "@/components/common/Card";
 import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
-import { shareList, stopSharing, type List } from "@/stores/lists";
-import { notify } from "@/stores/notices";
+import type { Device } from "@/data/device";
+import { useUser } from "@/data/hooks";
 
 /** Many desktop browsers have nothing behind `Share`. */
 const canSend = (): boolean => Platform.OS !== "web" || "share" in navigator;
 
-async function send(title: string, url: string): Promise<void> {
+async function send(title: string, url: string, notify: Device["notify"]): Promise<void> {
   try {
     // Android passes on only the message.
     await Share.share({ title, message: `${title}\n${url}` });
@@ -23,24 +24,25 @@ async function send(title: string, url: string): Promise<void> {
 }
 
 /** Makes the list's link as it opens. Mount it only while it shows. */
-export function ShareSheet({ list, onClose }: { list: List; onClose: () => void }) {
+export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => void }) {
   const { t } = useTranslation();
-  const { id, title, isShared } = list;
+  const { lists, device } = useUser();
+  const { id, title, share_token } = list;
   const [link, setLink] = useState<{ url: string | null } | null>(null);
   const [isStopping, setIsStopping] = useState(false);
   const url = link?.url;
 
   useEffect(() => {
-    if (!link) void shareList(id).then((made) => setLink({ url: made }));
-  }, [id, link]);
+    if (!link) void lists.share(id).then((made) => setLink({ url: made }));
+  }, [lists, id, link]);
 
   const stop = async () => {
     setIsStopping(true);
-    const hasStopped = await stopSharing(id);
+    const hasStopped = await lists.stopSharing(id);
     setIsStopping(false);
-    if (!hasStopped) return notify({ key: "saved.share.stopOffline", tone: "error" });
+    if (!hasStopped) return device.notify({ key: "saved.share.stopUnconfirmed", tone: "error" });
     onClose();
-    notify({ key: "saved.share.stopped" });
+    device.notify({ key: "saved.share.stopped" });
   };
 
   return (
@@ -66,12 +68,12 @@ export function ShareSheet({ list, onClose }: { list: List; onClose: () => void 
             <Button
               label={t("saved.share.send")}
               icon="share-outline"
-              onPress={() => send(title, url)}
+              onPress={() => send(title, url, device.notify)}
             />
           )}
         </>
       ) : null}
-      {link && isShared && (
+      {link && share_token !== null && (
         <Button
           label={t("saved.share.stop")}
           variant="outline"

@@ -1,16 +1,21 @@
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { Text } from "@/components/common/Text";
-import { useConnectivity } from "@/services/connectivity";
-import { useLists } from "@/stores/lists";
+import { useIsOnline, useUser } from "@/data/hooks";
 
 export function UnsentNote() {
   const { t } = useTranslation();
-  const isOnline = useConnectivity((state) => state.isOnline);
-  const hasUnsent = useLists(({ unsent }) => unsent > 0);
-  if (isOnline || !hasUnsent) return null;
+  const isOnline = useIsOnline();
+  const unsent = useStore(useUser().outbox.waiting).filter((action) => "list" in action);
+  if (isOnline || unsent.length === 0) return null;
+  const stillLinked = unsent.flatMap((one) =>
+    one.type === "whole-list" && one.deleted && one.list.share_token ? one.list.title : []
+  );
   return (
     <Text role="status" variant="caption" tone="warning">
-      {t("saved.unsent")}
+      {[t("saved.unsent"), ...stillLinked.map((title) => t("saved.stillLinked", { title }))].join(
+        " "
+      )}
     </Text>
   );
 }

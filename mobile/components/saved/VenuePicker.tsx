@@ -10,10 +10,10 @@ import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
-import { useVenueSearch } from "@/components/search/useVenueSearch";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { holds } from "@/stores/lists";
+import { useVenueSearch } from "@/data/reads";
+import { holds } from "@/data/user/mine";
 import { space } from "@/theme/tokens";
 import { Checkable } from "./Checkable";
 
@@ -43,8 +43,8 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
   const nearby = firstOffered
     .filter(({ name, status }) => status === "active" && foldName(name).includes(folded))
     .slice(0, MOST_OFFERED);
-  const venues = [...nearby, ...search.venues.filter((one) => !holds({ venues: nearby }, one))];
-  const isEmpty = venues.length === 0 && !search.hasFailed;
+  const venues = [...nearby, ...(search.data ?? []).filter((one) => !holds(nearby, one))];
+  const isEmpty = venues.length === 0 && !search.isError;
 
   return (
     <Sheet
@@ -66,7 +66,7 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
         {venues.length > 0 && (
           <Card rows>
             {venues.map((venue) => {
-              const isChosen = holds({ venues: chosen }, venue);
+              const isChosen = holds(chosen, venue);
               return (
                 <Checkable
                   key={venue.id}
@@ -80,17 +80,17 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
             })}
           </Card>
         )}
-        {isEmpty && search.isLoading && <SkeletonRows count={3} />}
-        {isEmpty && !search.isLoading && (
+        {isEmpty && search.isFetching && <SkeletonRows count={3} />}
+        {isEmpty && !search.isFetching && (
           <Text tone="muted">{t(folded ? "saved.noMatch" : "saved.typeToSearch")}</Text>
         )}
-        {search.hasFailed && <Text tone="warning">{t("saved.searchOffline")}</Text>}
-        {(search.hasMore || search.hasFailed) && (
+        {search.isError && <Text tone="warning">{t("saved.searchOffline")}</Text>}
+        {(search.hasNextPage || search.isError) && (
           <Button
-            label={t(search.hasFailed ? "common.retry" : "search.more")}
+            label={t(search.isError ? "common.retry" : "search.more")}
             variant="outline"
-            loading={search.isLoading}
-            onPress={search.loadMore}
+            loading={search.isFetching}
+            onPress={() => void search.fetchNextPage()}
           />
         )}
         <OsmCredit venues={venues} />

@@ -1,9 +1,9 @@
+import type { UserList } from "@pulse/domain/schemas/lists";
 import type { TFunction } from "i18next";
 import { detailLine } from "@/components/venue/VenueRow";
-import type { List } from "@/stores/lists";
 
 /** "3 venues · Shared". */
-export function listSummary(t: TFunction, { venues, isShared }: List): string {
+export function listSummary(t: TFunction, { venues, share_token }: UserList): string {
   const count = t("saved.venues", { count: venues.length });
-  return detailLine(count, isShared ? t("saved.shared") : undefined);
+  return detailLine(count, share_token ? t("saved.shared") : undefined);
 }

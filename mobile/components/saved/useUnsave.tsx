@@ -1,18 +1,21 @@
+import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { listsHolding, unsaveEverywhere, type List } from "@/stores/lists";
+import { useUser } from "@/data/hooks";
+import { holds } from "@/data/user/mine";
 
 /** Removes a bookmark, asking first if that takes the venue out of lists. Render the `question`. */
 export function useUnsave(): { unsave: (venue: Venue) => void; question: ReactNode } {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState<{ venue: Venue; lists: List[] } | null>(null);
+  const user = useUser();
+  const [asked, setAsked] = useState<{ venue: Venue; lists: UserList[] } | null>(null);
 
   const unsave = (venue: Venue) => {
-    const lists = listsHolding(venue);
+    const lists = user.mine.getState().lists.filter((list) => holds(list.venues, venue));
     if (lists.length > 0) setAsked({ venue, lists });
-    else void unsaveEverywhere(venue);
+    else void user.unsave(venue);
   };
   const question = asked && (
     <ConfirmDialog
@@ -23,7 +26,7 @@ export function useUnsave(): { unsave: (venue: Venue) => void; question: ReactNo
       tone="danger"
       onConfirm={() => {
         setAsked(null);
-        void unsaveEverywhere(asked.venue);
+        void user.unsave(asked.venue);
       }}
       onCancel={() => setAsked(null)}
     />

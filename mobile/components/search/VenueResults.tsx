@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { Awaiting } from "@/components/common/Awaiting";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { EmptyState, OfflineState } from "@/components/common/EmptyState";
+import { EmptyState } from "@/components/common/EmptyState";
 import { SectionTitle } from "@/components/common/SectionTitle";
-import { SkeletonRows } from "@/components/common/Skeleton";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { RankTag } from "@/components/venue/RankTag";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useVenueSearch } from "./useVenueSearch";
+import { useVenueSearch } from "@/data/reads";
 
 interface VenueResultsProps {
   city: { slug: string; name: string };
@@ -20,11 +20,11 @@ interface VenueResultsProps {
 export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { venues, hasMore, hasFailed, isLoading, loadMore } = useVenueSearch(city.slug, query);
+  const search = useVenueSearch(city.slug, query);
+  const { data: venues = [], isError, isFetching } = search;
 
   if (venues.length === 0) {
-    if (hasFailed) return <OfflineState onRetry={loadMore} retrying={isLoading} />;
-    if (isLoading) return <SkeletonRows count={3} />;
+    if (!search.data) return <Awaiting read={search} rows={3} />;
     if (hasOtherResults) return null;
     return (
       <EmptyState
@@ -43,12 +43,12 @@ export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps
           <VenueRow key={venue.id} venue={venue} trailing={<RankTag ranks={venue.ranks} />} />
         ))}
       </Card>
-      {hasMore && (
+      {search.hasNextPage && (
         <Button
-          label={t(hasFailed ? "common.retry" : "search.more")}
+          label={t(isError ? "common.retry" : "search.more")}
           variant="outline"
-          loading={isLoading}
-          onPress={loadMore}
+          loading={isFetching}
+          onPress={() => void search.fetchNextPage()}
         />
       )}
       <OsmCredit venues={venues} />

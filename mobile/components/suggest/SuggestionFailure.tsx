@@ -1,12 +1,10 @@
-import { MAX_PENDING_SUGGESTIONS } from "@pulse/domain/rules/suggestions";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Failure } from "@/api/client";
+import type { Failure } from "@/api/result";
 import { FailureNote } from "@/components/account/FailureNote";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
-import { Text } from "@/components/common/Text";
 
 export function SuggestionFailure({ failure }: { failure: Failure }) {
   const { t } = useTranslation();
@@ -28,10 +26,5 @@ export function SuggestionFailure({ failure }: { failure: Failure }) {
       </View>
     );
   }
-  if (refusal?.reason !== "suggestion_limit") return <FailureNote failure={failure} />;
-  return (
-    <Text role="alert" tone="danger">
-      {t("suggest.limit", { limit: MAX_PENDING_SUGGESTIONS })}
-    </Text>
-  );
+  return <FailureNote failure={failure} />;
 }

@@ -1,7 +1,7 @@
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { useTranslation } from "react-i18next";
-import { reasonOf } from "@/api/client";
+import { reasonOf } from "@/api/result";
 import { lookOf } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { LeaveGuard } from "@/components/common/LeaveGuard";
@@ -9,9 +9,9 @@ import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import { useCities } from "@/data/hooks";
+import { useKnownCategories } from "@/data/reads";
 import { useLanguage } from "@/i18n";
-import { useCatalogue, useCategories } from "@/stores/catalogue";
-import { usePreferences } from "@/stores/preferences";
 import { ChipField } from "./ChipField";
 import { SuggestionFailure } from "./SuggestionFailure";
 import { useSuggestionForm } from "./useSuggestionForm";
@@ -19,9 +19,9 @@ import { useSuggestionForm } from "./useSuggestionForm";
 export function SuggestionForm({ onSent }: { onSent: () => void }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const cities = useCatalogue((catalogue) => catalogue.cities);
+  const cities = useCities()?.cities ?? [];
   // Every city has the same categories, and the device holds those of the chosen one.
-  const categories = useCategories(usePreferences((preferences) => preferences.city));
+  const categories = useKnownCategories() ?? [];
   const { fields, isSending, failure, submit } = useSuggestionForm(onSent);
   const { name, city, category } = fields;
   const { value, onChange, onBlur, ref } = name.field;

@@ -5,10 +5,10 @@ import { canNameVenue } from "@pulse/domain/rules/suggestions";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { object, string } from "yup";
-import type { Failure } from "@/api/client";
+import type { Failure } from "@/api/result";
 import { sendSuggestion } from "@/api/suggestions";
-import { newId } from "@/services/ids";
-import { usePreferences } from "@/stores/preferences";
+import { usePreferences, useUser } from "@/data/hooks";
+import { newId } from "@/platform/ids";
 
 /** The messages are i18n keys. */
 const RULES = object({
@@ -24,7 +24,8 @@ const RULES = object({
 });
 
 export function useSuggestionForm(onSent: () => void) {
-  const { city, categoryByCity } = usePreferences();
+  const { city, categoryByCity } = usePreferences((preferences) => preferences);
+  const { api } = useUser();
   const { control, handleSubmit } = useForm({
     defaultValues: { name: "", city: city ?? "", category: categoryByCity[city ?? ""] ?? "" },
     resolver: yupResolver(RULES),
@@ -44,7 +45,7 @@ export function useSuggestionForm(onSent: () => void) {
     /** Gone once the user names another venue. */
     failure: isAboutThis ? refused.failure : null,
     submit: handleSubmit(async (values) => {
-      const result = await sendSuggestion({ ...values, action_id: newId() });
+      const result = await sendSuggestion(api, { ...values, action_id: newId() });
       if (result.ok) onSent();
       else setRefused({ ...values, failure: result.failure });
     }),

@@ -6,19 +6,25 @@ import { Card } from "@/components/common/Card";
 import { SectionTitle } from "@/components/common/SectionTitle";
 import { Text } from "@/components/common/Text";
 import { detailLine, VenueRow } from "@/components/venue/VenueRow";
-import { useMyVote } from "@/stores/votes";
+import { useMyVote } from "@/data/hooks";
 import { useStyles } from "./Contenders.styles";
+import { useUncountedVotes } from "./useUncountedVotes";
 import { VoteMark } from "./VoteMark";
 
-function ContenderRow({ contender: { venue, distinct_voters: voters } }: { contender: Contender }) {
+function ContenderRow(props: Contender & { countedAt: string | null }) {
+  const { venue, distinct_voters: voters, countedAt } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const myVote = useMyVote(venue.id);
+  const isWaiting = useUncountedVotes([venue.id], countedAt) > 0;
   return (
     <VenueRow
       testID="contender-row"
       venue={venue}
-      subtitle={detailLine(t("top10.voters", { voters, needed: MIN_VOTERS }), venue.district)}
+      subtitle={detailLine(
+        t("top10.voters", { voters, needed: MIN_VOTERS }),
+        isWaiting ? t("top10.yoursWaiting") : venue.district
+      )}
       badge={myVote && <VoteMark kind={myVote} />}
       trailing={
         myVote ? null : (
@@ -32,7 +38,13 @@ function ContenderRow({ contender: { venue, distinct_voters: voters } }: { conte
 }
 
 /** The venues that lack only voters. Each row opens the venue, where the vote buttons are. */
-export function Contenders({ contenders }: { contenders: readonly Contender[] }) {
+export function Contenders({
+  contenders,
+  countedAt,
+}: {
+  contenders: readonly Contender[];
+  countedAt: string | null;
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   if (contenders.length === 0) return null;
@@ -42,7 +54,7 @@ export function Contenders({ contenders }: { contenders: readonly Contender[] })
       <SectionTitle>{t(isClose ? "top10.almostRanked" : "top10.waitingForVotes")}</SectionTitle>
       <Card rows style={styles.card}>
         {contenders.map((contender) => (
-          <ContenderRow key={contender.venue.id} contender={contender} />
+          <ContenderRow key={contender.venue.id} {...contender} countedAt={countedAt} />
         ))}
       </Card>
     </>

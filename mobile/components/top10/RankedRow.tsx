@@ -3,7 +3,7 @@ import type { Top10Entry } from "@pulse/domain/schemas/top10";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/common/Text";
 import { detailLine, VenueRow } from "@/components/venue/VenueRow";
-import { useMyVote } from "@/stores/votes";
+import { useMyVote } from "@/data/hooks";
 import { MovementMark } from "./MovementMark";
 import { styles } from "./RankedRow.styles";
 import { VoteMark } from "./VoteMark";

@@ -5,42 +5,31 @@ import { useTranslation } from "react-i18next";
 import type { CategoryLook } from "@/components/categories/useCategoryLook";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import { useOpenCategory } from "@/components/categories/useOpenCategory";
+import { Awaiting } from "@/components/common/Awaiting";
 import { Card } from "@/components/common/Card";
-import { EmptyState, OfflineState } from "@/components/common/EmptyState";
-import { SkeletonRows } from "@/components/common/Skeleton";
-import { Text } from "@/components/common/Text";
+import { EmptyState } from "@/components/common/EmptyState";
 import { HowItWorksLink } from "@/components/venue/HowItWorksLink";
 import { OsmCredit } from "@/components/venue/OsmCredit";
-import { detailLine } from "@/components/venue/VenueRow";
-import type { CachedResource } from "@/hooks/useCachedResource";
-import { useLanguage } from "@/i18n";
-import { formatMoment } from "@/i18n/format";
+import type { Read } from "@/data/reads";
 import { Contenders } from "./Contenders";
+import { CountLine } from "./CountLine";
 import { RankedRow } from "./RankedRow";
 
 interface RankingProps {
-  list: CachedResource<Top10Answer>;
+  list: Read<Top10Answer>;
   category: CategoryLook;
   view: View;
 }
 
 export function Ranking({ list, category, view }: RankingProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const openCategory = useOpenCategory();
-  const { data, fetchedAt, failure } = list;
-  if (!data || fetchedAt === null) {
-    if (!failure) return <SkeletonRows count={7} />;
-    return <OfflineState onRetry={list.refresh} retrying={list.isRefreshing} />;
-  }
+  if (!list.data) return <Awaiting read={list} rows={7} />;
 
-  const { entries, contenders } = data;
-  const updated = t("common.updated", { time: formatMoment(fetchedAt, language) });
+  const { entries, contenders, computed_at } = list.data;
   return (
     <>
-      <Text testID="top10-updated" variant="caption" tone={failure ? "warning" : "muted"} centered>
-        {detailLine(updated, t(failure ? "top10.offline" : "top10.notForSale"))}
-      </Text>
+      <CountLine list={list} />
       {entries.length > 0 ? (
         <Card rows>
           {entries.map((entry) => (
@@ -57,7 +46,7 @@ export function Ranking({ list, category, view }: RankingProps) {
           }}
         />
       )}
-      <Contenders contenders={contenders} />
+      <Contenders contenders={contenders} countedAt={computed_at} />
       <CategoryNote category={category} />
       <HowItWorksLink />
       <OsmCredit venues={[...entries, ...contenders].map(({ venue }) => venue)} />

@@ -1,36 +1,29 @@
-import { CHECK_IN } from "@pulse/domain/rules/check-in";
-import { MINUTE } from "@pulse/domain/rules/time";
+import type { TFunction } from "i18next";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Linking, Platform, View } from "react-native";
+import { reasonOf } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { useLanguage, type Language } from "@/i18n";
-import { formatDistance, formatMoment } from "@/i18n/format";
-import type { CheckInProblem } from "@/stores/checkIn";
+import type { CheckInProblem } from "@/data/user/checkIn";
+import { failureText } from "@/i18n/failureText";
 import { useStyles } from "./VenueActions.styles";
 
-/** Rounded up, so that "150 m away" is never too far and the stated minute is never too soon. */
-function figuresOf(problem: CheckInProblem, language: Language) {
-  return {
-    reach: formatDistance(CHECK_IN.maxDistanceM, language),
-    accuracy: formatDistance(CHECK_IN.worstAccuracyM, language),
-    distance:
-      "distanceM" in problem &&
-      formatDistance(Math.max(problem.distanceM, CHECK_IN.maxDistanceM + 1), language),
-    time:
-      "retryAt" in problem &&
-      formatMoment(Math.ceil(Date.parse(problem.retryAt) / MINUTE) * MINUTE, language),
-  };
+/** The device's own problems have their words here, and the server's refusals only a title. */
+function wordsOf(problem: CheckInProblem, t: TFunction): [title: string, body: string] {
+  if (problem.kind === "unreachable")
+    return [t("checkIn.offline.title"), t("checkIn.offline.body")];
+  if ("cause" in problem)
+    return [t(`checkIn.${problem.cause}.title`), t(`checkIn.${problem.cause}.body`)];
+  return [t([`checkIn.titles.${reasonOf(problem)}`, "checkIn.titles.other"]), failureText(problem)];
 }
 
 export function CheckInNotice({ problem }: { problem: CheckInProblem }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const language = useLanguage();
   const [showsSteps, setShowsSteps] = useState(false);
-  const title = t(`checkIn.${problem.kind}.title`);
-  const body = t(`checkIn.${problem.kind}.body`, figuresOf(problem, language));
+  const [title, body] = wordsOf(problem, t);
+  const cause = "cause" in problem && problem.cause;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body]);
 
@@ -44,7 +37,7 @@ export function CheckInNotice({ problem }: { problem: CheckInProblem }) {
         {title}
       </Text>
       <Text variant="caption">{showsSteps ? t("checkIn.browserSettings") : body}</Text>
-      {(problem.kind === "denied" || problem.kind === "approximate") && !showsSteps && (
+      {(cause === "denied" || cause === "approximate") && !showsSteps && (
         <Button
           label={t("checkIn.settings")}
           variant="outline"

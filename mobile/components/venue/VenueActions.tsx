@@ -4,15 +4,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { SaveToListSheet } from "@/components/saved/SaveToListSheet";
-import { openRoute } from "@/services/mapApp";
-import { checkIn, type CheckInProblem } from "@/stores/checkIn";
-import { notify } from "@/stores/notices";
+import { useUser } from "@/data/hooks";
+import type { CheckInProblem } from "@/data/user/checkIn";
+import { openRoute } from "@/platform/mapApp";
 import { CheckInNotice } from "./CheckInNotice";
 import { useStyles } from "./VenueActions.styles";
 
 export function VenueActions({ venue }: { venue: Venue }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { checkIn, device } = useUser();
   const [isCheckingIn, setIsCheckingIn] = useState(false);
   const [problem, setProblem] = useState<CheckInProblem | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -25,7 +26,7 @@ export function VenueActions({ venue }: { venue: Venue }) {
     setProblem(outcome);
   };
   const showRoute = async () => {
-    if (!(await openRoute(venue))) notify({ key: "venue.noMapApp", tone: "error" });
+    if (!(await openRoute(venue))) device.notify({ key: "venue.noMapApp", tone: "error" });
   };
 
   return (

@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
 import { PinMap } from "@/components/map/PinMap";
-import { useCatalogue } from "@/stores/catalogue";
-import { useMyVote } from "@/stores/votes";
+import { useCities, useMyVote } from "@/data/hooks";
+import type { Read } from "@/data/reads";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
 import { RankTiles } from "./RankTiles";
@@ -29,16 +30,15 @@ const LONG_NAME = 40;
 
 interface VenueDetailsProps {
   venue: Venue;
-  pulse: VenueDetail["pulse"] | undefined;
-  isOffline: boolean;
+  detail: Read<VenueDetail>;
 }
 
-export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
+export function VenueDetails({ venue, detail }: VenueDetailsProps) {
   const { t } = useTranslation();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const category = useCategoryLook(venue.category);
-  const city = useCatalogue(({ cities }) => cities.find(({ slug }) => slug === venue.city));
+  const city = useCities()?.cities.find(({ slug }) => slug === venue.city);
   const hasVoted = useMyVote(venue.id) !== null;
   const [chosenView, setView] = useState<RankingView>();
   const view = chosenView ?? (venue.ranks.trend === null ? "all_time" : "trend");
@@ -62,14 +62,15 @@ export function VenueDetails({ venue, pulse, isOffline }: VenueDetailsProps) {
             </Text>
             <Text tone="muted">{detailLine(category.name, place)}</Text>
           </View>
+          <StaleNote read={detail} />
           <VoteButtons venue={venue} />
           {hasLargeText && actions}
           <RankTiles ranks={venue.ranks} view={view} onChange={setView} />
           <WhyItRanks
             view={view}
-            pulse={pulse?.[view]}
+            pulse={detail.data?.pulse[view]}
             isRanked={venue.ranks[view] !== null}
-            isOffline={isOffline}
+            isOffline={detail.isError}
             hasVoted={hasVoted}
           />
           <PinMap

@@ -5,8 +5,8 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { toggleState } from "@/components/common/toggleState";
 import { useUnsave } from "@/components/saved/useUnsave";
-import { haptics } from "@/services/haptics";
-import { useIsSaved, useMyVote, vote } from "@/stores/votes";
+import { useIsSaved, useMyVote, useUser } from "@/data/hooks";
+import { haptics } from "@/platform/haptics";
 import { styles } from "./VenueDetails.styles";
 
 const BUTTONS = [
@@ -17,6 +17,7 @@ const BUTTONS = [
 
 export function VoteButtons({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
+  const { vote } = useUser();
   const myVote = useMyVote(venue.id);
   const isSaved = useIsSaved(venue.id);
   const { unsave, question } = useUnsave();

@@ -45,18 +45,6 @@ export const en = {
     confirm: "Delete everything",
     done: "Your data was deleted.",
   },
-  tooOften: "Too many tries. Try again after {{time}}.",
-  failure: {
-    wrong_code: "That code is wrong. Check the latest e-mail and try again.",
-    code_expired: "That code no longer works. Ask for a new one.",
-    no_account: "No account has this address. Use another, or go back and start afresh.",
-    already_linked: "You are signed in with another address. Sign out first.",
-    merge_expired: "That took too long, and nothing was changed. Ask for a new code.",
-    mail_unavailable: "We can't send e-mail just now. Try again in a few minutes.",
-    unauthorized: "Your session has ended. Sign in with a new code.",
-    unreachable: "Pulse can't be reached. Check your connection and try again.",
-    other: "That didn't work. Try again in a moment.",
-  },
 };
 
 export const tr: typeof en = {
@@ -105,17 +93,5 @@ export const tr: typeof en = {
     body: "Profilin, oyların, düelloların, check-in'lerin, listelerin ve önerilerin tüm cihazlardan kalıcı olarak silinir. Bunun geri dönüşü yok.",
     confirm: "Hepsini sil",
     done: "Verilerin silindi.",
-  },
-  tooOften: "Çok fazla deneme yapıldı. Tekrar deneyebileceğin saat: {{time}}",
-  failure: {
-    wrong_code: "Kod yanlış. En son gelen e-postaya bakıp tekrar dene.",
-    code_expired: "Bu kod artık geçerli değil. Yeni bir kod iste.",
-    no_account: "Bu adrese ait bir hesap yok. Başka adres dene ya da geri dönüp sıfırdan başla.",
-    already_linked: "Başka bir adresle giriş yapmışsın. Önce çıkış yap.",
-    merge_expired: "Süre doldu, hiçbir şey değişmedi. Yeni bir kod iste.",
-    mail_unavailable: "Şu an e-posta gönderemiyoruz. Birkaç dakika sonra tekrar dene.",
-    unauthorized: "Oturumun sona erdi. Yeni bir kodla giriş yap.",
-    unreachable: "Pulse'a ulaşılamıyor. Bağlantını kontrol edip tekrar dene.",
-    other: "İşlem tamamlanamadı. Birazdan tekrar dene.",
   },
 };

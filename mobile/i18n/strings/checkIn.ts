@@ -19,25 +19,18 @@ export const en = {
     title: "Your location is simulated",
     body: "Turn off the app that sets a mock location, and try again.",
   },
-  low_accuracy: {
-    title: "Low accuracy",
-    body: "Your position must be accurate to {{accuracy}}. Move near a window or outside, and try again.",
+  titles: {
+    low_accuracy: "Low accuracy",
+    too_far: "Too far",
+    too_soon: "Try again later",
+    rate_limited: "Try again later",
+    unknown_venue: "No longer listed",
+    other: "That didn't go through",
   },
-  too_far: {
-    title: "Too far",
-    body: "You are {{distance}} away. Come within {{reach}} to check in.",
-  },
-  too_soon: {
-    title: "Try again later",
-    body: "You were here recently. Your next check-in opens at {{time}}.",
-  },
-  rate_limited: { title: "Try again later", body: "Too many requests. Wait until {{time}}." },
-  unknown_venue: { title: "No longer listed", body: "This venue has left the guide." },
   offline: {
     title: "No connection",
     body: "A check-in needs the internet. Connect and try again; it won't count twice.",
   },
-  failed: { title: "That didn't go through", body: "Try again in a moment; it won't count twice." },
 };
 
 export const tr: typeof en = {
@@ -61,26 +54,16 @@ export const tr: typeof en = {
     title: "Konumun sahte görünüyor",
     body: "Sahte konum veren uygulamayı kapatıp tekrar dene.",
   },
-  low_accuracy: {
-    title: "Konum yeterince net değil",
-    body: "Konumundaki sapma en fazla {{accuracy}} olmalı. Pencere kenarında ya da dışarıda tekrar dene.",
+  titles: {
+    low_accuracy: "Konum yeterince net değil",
+    too_far: "Çok uzaktasın",
+    too_soon: "Daha sonra tekrar dene",
+    rate_limited: "Daha sonra tekrar dene",
+    unknown_venue: "Artık rehberde yok",
+    other: "Check-in tamamlanamadı",
   },
-  too_far: {
-    title: "Çok uzaktasın",
-    body: "Mekâna {{distance}} uzaktasın. Check-in için en fazla {{reach}} uzakta olmalısın.",
-  },
-  too_soon: {
-    title: "Daha sonra tekrar dene",
-    body: "Yakın zamanda buradaydın. Sonraki check-in: {{time}}.",
-  },
-  rate_limited: {
-    title: "Daha sonra tekrar dene",
-    body: "Çok fazla istek geldi. Tekrar deneyebileceğin saat: {{time}}.",
-  },
-  unknown_venue: { title: "Artık rehberde yok", body: "Bu mekân rehberden kaldırıldı." },
   offline: {
     title: "Bağlantı yok",
     body: "Check-in için internet gerekli. Bağlanıp tekrar dene; iki kez sayılmaz.",
   },
-  failed: { title: "Check-in tamamlanamadı", body: "Birazdan tekrar dene; iki kez sayılmaz." },
 };

@@ -26,16 +26,6 @@ export const en = {
     stored: { draft: "Saved as a draft.", published: "Your list is published." },
     notFound: "This list isn't among yours",
   },
-  problem: {
-    empty_list: "Add at least one listed venue to publish.",
-    no_display_name: "You need a display name to publish. Ask the Pulse team for one.",
-    wrong_city: "A venue here now belongs to another city. Remove it and try again.",
-    unknown_venue: "A venue that you added is no longer listed. Remove it and try again.",
-    list_limit: "You have as many lists as a curator can. Rework an older one instead.",
-    forbidden: "You are no longer a curator, so this was not saved.",
-    refused: "The list was not saved. Check its title and intro, then try again.",
-    offline: "Pulse can't be reached, so this was not saved. Try again in a moment.",
-  },
 };
 
 export const tr: typeof en = {
@@ -65,15 +55,5 @@ export const tr: typeof en = {
     unpublish: "Yayından kaldır",
     stored: { draft: "Taslak olarak kaydedildi.", published: "Listen yayında." },
     notFound: "Bu liste senin listelerin arasında yok",
-  },
-  problem: {
-    empty_list: "Yayımlamak için rehberde yer alan en az bir mekân ekle.",
-    no_display_name: "Yayımlamak için bir görünen adın olmalı. Pulse ekibinden isteyebilirsin.",
-    wrong_city: "Mekânlardan biri artık başka bir şehirde. Onu çıkarıp tekrar dene.",
-    unknown_venue: "Eklediğin mekânlardan biri artık rehberde yok. Onu çıkarıp tekrar dene.",
-    list_limit: "Liste sınırına ulaştın. Eski listelerinden birini yeniden düzenleyebilirsin.",
-    forbidden: "Artık küratör olmadığın için liste kaydedilmedi.",
-    refused: "Liste kaydedilmedi. Adını ve tanıtım yazısını kontrol edip tekrar dene.",
-    offline: "Pulse'a ulaşılamadığı için liste kaydedilmedi. Birazdan tekrar dene.",
   },
 };

@@ -18,7 +18,9 @@ export const en = {
   renameList: "Rename list",
   delete: "Delete list",
   deleteTitle: "Delete “{{title}}”?",
-  deleteBody: "Its venues stay in All saved. A link to this list stops working.",
+  deleteBody: "Its venues stay in All saved.",
+  deleteSharedBody:
+    "Its venues stay in All saved. Its link stops working as soon as this device is online.",
   emptyList: "This list is empty",
   emptyListBody: "Add venues that you have saved, or search for others.",
   listGone: "This list isn't here",
@@ -39,11 +41,10 @@ export const en = {
   unsaveBody_one: "It also leaves your list “{{title}}”.",
   unsaveBody_other: "It also leaves {{count}} of your lists.",
   unsave: "Remove",
-  tooManyLists: "You can keep up to {{max}} lists. Delete one to make room.",
   listFull: "A list holds up to {{max}} venues.",
-  refused: "Your change to “{{title}}” could not be recorded.",
-  refusedAtLimit: "“{{title}}” was one list too many. Its venues are still in All saved.",
-  notStored: "This device is out of space. Keep the app open until you are online.",
+  lostToLater:
+    "“{{title}}” was changed later on another device, so your offline change was not kept.",
+  stillLinked: "The link to “{{title}}” works until you are online again.",
   share: {
     action: "Share",
     title: "Share this list",
@@ -52,7 +53,8 @@ export const en = {
     stop: "Turn sharing off",
     stopped: "Sharing is off. The link no longer works.",
     offline: "Sharing needs a connection.",
-    stopOffline: "The list is still shared. Turning that off needs a connection.",
+    stopUnconfirmed:
+      "No answer came, so the link may or may not still work. Try again when you are online.",
     copyInstead: "The link could not be sent from here. Copy it instead.",
   },
   friend: {
@@ -98,7 +100,9 @@ export const tr: typeof en = {
   renameList: "Listenin adını değiştir",
   delete: "Listeyi sil",
   deleteTitle: "“{{title}}” silinsin mi?",
-  deleteBody: "Mekânlar kayıtlı kalır. Bu listenin bağlantısı artık çalışmaz.",
+  deleteBody: "İçindeki mekânlar kayıtlı kalır.",
+  deleteSharedBody:
+    "İçindeki mekânlar kayıtlı kalır. Bağlantısı, bu cihaz çevrimiçi olur olmaz kapanır.",
   emptyList: "Bu liste boş",
   emptyListBody: "Kaydettiğin mekânları ekle ya da yenilerini ara.",
   listGone: "Bu liste bulunamadı",
@@ -119,11 +123,10 @@ export const tr: typeof en = {
   unsaveBody_one: "“{{title}}” listenden de çıkar.",
   unsaveBody_other: "Bulunduğu {{count}} listenden de çıkar.",
   unsave: "Çıkar",
-  tooManyLists: "En fazla {{max}} listen olabilir. Yer açmak için birini sil.",
   listFull: "Bir listede en fazla {{max}} mekân olabilir.",
-  refused: "“{{title}}” listesinde yaptığın değişiklik kaydedilemedi.",
-  refusedAtLimit: "Liste sınırın dolduğu için “{{title}}” eklenemedi. Mekânları hâlâ kayıtlı.",
-  notStored: "Cihazında yer kalmadı. İnternete bağlanana kadar uygulamayı açık tut.",
+  lostToLater:
+    "“{{title}}” sonradan başka bir cihazda değiştirildiği için çevrimdışı yaptığın değişiklik geçerli olmadı.",
+  stillLinked: "“{{title}}” bağlantısı sen yeniden çevrimiçi olana kadar çalışır.",
   share: {
     action: "Paylaş",
     title: "Listeyi paylaş",
@@ -132,7 +135,8 @@ export const tr: typeof en = {
     stop: "Paylaşımı kapat",
     stopped: "Paylaşım kapandı. Bağlantı artık çalışmıyor.",
     offline: "Paylaşmak için internet gerekiyor.",
-    stopOffline: "Liste hâlâ paylaşılıyor. Kapatmak için internet gerekiyor.",
+    stopUnconfirmed:
+      "Yanıt gelmedi; bağlantı hâlâ çalışıyor olabilir. Çevrimiçi olunca tekrar dene.",
     copyInstead: "Bağlantı buradan gönderilemedi. Kopyalayıp iletebilirsin.",
   },
   friend: {

@@ -12,7 +12,6 @@ export const en = {
   another: "Suggest another",
   alreadyListed: "Already listed",
   openVenue: "Open the venue",
-  limit: "You have {{limit}} suggestions waiting. Send more once the team has reviewed some.",
 };
 
 export const tr: typeof en = {
@@ -29,5 +28,4 @@ export const tr: typeof en = {
   another: "Başka bir yer öner",
   alreadyListed: "Zaten rehberde var",
   openVenue: "Mekânı aç",
-  limit: "Bekleyen {{limit}} önerin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
 };

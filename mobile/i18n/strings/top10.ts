@@ -15,8 +15,12 @@ export const en = {
   empty: { trend: "Nothing is trending yet", all_time: "This list is yours to start" },
   emptyBody: "A venue is ranked once {{needed}} people have weighed in.",
   swipe: "Start swiping",
-  offline: "Showing the saved list",
-  notForSale: "Rank cannot be bought",
+  counted: "Counted {{time}} · Next count {{next}}",
+  countedNextSoon: "Counted {{time}} · Next count in a moment",
+  notCounted: "The first count is on its way",
+  votesWaiting_one: "Your vote is waiting for the next count.",
+  votesWaiting_other: "{{count}} of your votes are waiting for the next count.",
+  yoursWaiting: "yours is waiting",
 };
 
 export const tr: typeof en = {
@@ -36,6 +40,10 @@ export const tr: typeof en = {
   empty: { trend: "Henüz yükselen bir mekân yok", all_time: "Bu listeyi sen başlat" },
   emptyBody: "Bir mekân, {{needed}} kişi oy verince sıralamaya girer.",
   swipe: "Kaydırmaya başla",
-  offline: "Çevrimdışısın",
-  notForSale: "Sıra satın alınamaz",
+  counted: "Son sayım {{time}} · Sonraki {{next}}",
+  countedNextSoon: "Son sayım {{time}} · Sonraki birazdan",
+  notCounted: "İlk sayım birazdan yapılacak",
+  votesWaiting_one: "Oyun bir sonraki sayımı bekliyor.",
+  votesWaiting_other: "{{count}} oyun bir sonraki sayımı bekliyor.",
+  yoursWaiting: "seninki sayılacak",
 };

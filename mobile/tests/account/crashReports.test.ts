@@ -5,7 +5,7 @@ import { text } from "node:stream/consumers";
 // The SDK starts an interval as it loads, which would keep the test process alive.
 const intervals = jest.spyOn(global, "setInterval");
 const Sentry = require("@sentry/react-native");
-const { startSentry } = require("@/services/crashReportsSentry");
+const { startSentry } = require("@/platform/crashReportsSentry");
 
 const USER_ID = "7b0c6f0e-52f4-4c0b-9a53-2f6f1f0f6a11";
 const TRACES = [USER_ID, "deniz@example.com", "Kordon", "pulse.example", "38.4237"];

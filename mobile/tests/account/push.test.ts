@@ -1,4 +1,4 @@
-import { createLocalPushGateway } from "@/services/push";
+import { createLocalPushGateway } from "@/platform/push";
 import { restartApp } from "../support/restart";
 import { createStandIn } from "../support/standIn";
 
@@ -21,12 +21,9 @@ test("the local gateway delivers by hand, while registered, to those who still l
 test("the app shows a message while it has an identity, and none after sign-out", async () => {
   const server = createStandIn();
   const app = await restartApp(server);
-  const { pushGateway } = require("@/stores/push");
-  pushGateway.emit({ title: "New Top 10", body: "Burgers in İzmir" });
+  app.push.emit({ title: "New Top 10", body: "Burgers in İzmir" });
   server.fate = () => "lost";
-  await app.startAfresh();
-  pushGateway.emit({ title: "Too late" });
-  const { i18n } = require("@/i18n");
-  const shown = app.useNotices.getState().notices.map(({ key, values }) => i18n.t(key, values));
-  expect(shown).toEqual(["New Top 10\nBurgers in İzmir"]);
+  await app.session.startAfresh();
+  app.push.emit({ title: "Too late" });
+  expect(app.said).toEqual(["New Top 10\nBurgers in İzmir"]);
 });

@@ -3,8 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { linking } from "@/navigation/linking";
 import { EmailScreen } from "@/screens/EmailScreen";
 import { ProfileScreen } from "@/screens/ProfileScreen";
-import { setProfile, useSession } from "@/stores/session";
-import { openApp, settle, show } from "../support/app";
+import { currentApp, openApp, settle, show } from "../support/app";
 import { Refused } from "../support/standIn";
 
 const EMAIL = "deniz@example.com";
@@ -17,10 +16,10 @@ async function submit(label, value, action) {
 
 async function showProfile(fields, suggestions = []) {
   const server = await openApp();
-  const profile = { ...useSession.getState().profile, ...fields };
+  const profile = { ...currentApp().mine.profile, ...fields };
   server.routes["GET /me"] = () => profile;
   server.routes["GET /suggestions"] = () => ({ suggestions });
-  await act(async () => setProfile(profile));
+  await act(async () => currentApp().user.mine.take({ profile }));
   await show(<ProfileScreen />);
   return server;
 }
@@ -80,7 +79,7 @@ describe("Profile", () => {
     fireEvent.press(screen.getByText("Delete my data"));
     fireEvent.press(screen.getByText("Delete everything"));
     await settle();
-    expect(useSession.getState()).toMatchObject({ status: "expired", profile: { points: 7 } });
+    expect([currentApp().status, currentApp().mine.profile.points]).toEqual(["ended", 7]);
     expect(screen.queryByText("Delete everything")).toBeNull();
   });
 });
@@ -94,7 +93,7 @@ describe("the e-mail screen", () => {
     await submit("Code", "123456", "Verify");
     expect(screen.getByText(/That code is wrong/)).toBeTruthy();
     await submit("Code", "000000", "Verify");
-    expect(useSession.getState().profile.email).toBe(EMAIL);
+    expect(currentApp().mine.profile.email).toBe(EMAIL);
     expect(navigation.popTo).toHaveBeenCalled();
   });
 
@@ -109,7 +108,7 @@ describe("the e-mail screen", () => {
       return "delivered";
     };
     await submit("Code", "000000", "Verify");
-    expect(useSession.getState().profile.email).toBe(EMAIL);
+    expect(currentApp().mine.profile.email).toBe(EMAIL);
     expect(navigation.popTo).toHaveBeenCalled();
   });
 
@@ -124,6 +123,6 @@ describe("the e-mail screen", () => {
     fireEvent.press(screen.getByText("Sign in and merge"));
     fireEvent.press(await screen.findByText("Send a new code"));
     expect(screen.getByLabelText("E-mail address")).toBeTruthy();
-    expect(useSession.getState()).toMatchObject({ status: "ready", profile: { email: null } });
+    expect([currentApp().status, currentApp().mine.profile.email]).toEqual(["ready", null]);
   });
 });

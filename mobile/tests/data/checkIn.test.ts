@@ -3,7 +3,7 @@ import { MINUTE } from "@pulse/domain/rules/time";
 import { restartApp } from "../support/restart";
 import { createStandIn } from "../support/standIn";
 
-jest.mock("@/services/location", () => ({
+jest.mock("@/platform/location", () => ({
   locate: async () => ({
     status: "found",
     position: { lat: 38.43, lng: 27.14, accuracyM: 10, isMocked: false },
@@ -17,10 +17,9 @@ it.each([
   ["a new visit after the cooldown", MINUTE, 2],
 ])("takes a check-in after a lost answer for %s", async (_, margin, visits) => {
   const server = createStandIn();
-  await restartApp(server);
-  const { checkIn } = require("@/stores/checkIn");
+  const { checkIn } = (await restartApp(server)).user;
   server.fate = () => "answer_lost";
-  expect(await checkIn(server.venues[0].id)).toEqual({ kind: "offline" });
+  expect(await checkIn(server.venues[0].id)).toMatchObject({ kind: "unreachable" });
 
   jest.spyOn(Date, "now").mockReturnValue(Date.now() + CHECK_IN.cooldown + margin);
   server.fate = () => "delivered";

@@ -1,4 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { postCheckIn } from "@/api/checkIns";
+import { http } from "@/api/client";
+import { i18n } from "@/i18n";
+import { netInfo } from "../support/device";
 import { restartApp } from "../support/restart";
 import { createStandIn } from "../support/standIn";
 
@@ -12,11 +16,14 @@ async function start(...fates) {
 
 it("tries a request that timed out twice more, and no more", async () => {
   const lucky = await start("timeout", "timeout");
-  expect((await lucky.app.request("GET", "/me")).ok).toBe(true);
+  expect((await lucky.app.user.api.get("/me")).ok).toBe(true);
   const { app, tries } = await start("timeout", "timeout", "timeout");
-  expect((await app.request("GET", "/me")).failure).toEqual({ kind: "unreachable" });
+  expect((await app.user.api.get("/me")).failure).toEqual({
+    kind: "unreachable",
+    hasTimedOut: true,
+  });
   expect(tries).toHaveLength(3);
-  expect(app.http.defaults.timeout).toBe(10_000);
+  expect(http.defaults.timeout).toBe(10_000);
 });
 
 it("takes a network error after ten seconds for a timeout, as Android reports one", async () => {
@@ -28,14 +35,14 @@ it("takes a network error after ten seconds for a timeout, as Android reports on
     time += 10_000;
     return fates.pop() ?? "delivered";
   };
-  const result = await app.request("GET", "/me");
+  const result = await app.user.api.get("/me");
   clock.mockRestore();
   expect(result.ok).toBe(true);
 });
 
 it("lets the network library call no host of its own", async () => {
-  const { app } = await start();
-  expect(app.netInfo.configuration.reachabilityShouldRun()).toBe(false);
+  await start();
+  expect(netInfo.configuration.reachabilityShouldRun()).toBe(false);
 });
 
 it.each([
@@ -43,24 +50,28 @@ it.each([
   ["DELETE", 1],
 ])("sends a %s %i times in all when there is no network", async (method, times) => {
   const { app, tries } = await start("lost", "lost", "lost");
-  expect((await app.request(method, "/me")).failure).toEqual({ kind: "unreachable" });
+  expect((await app.user.api[method.toLowerCase()]("/me")).failure).toEqual({
+    kind: "unreachable",
+    hasTimedOut: false,
+  });
   expect(tries).toHaveLength(times);
 });
 
 it("gets the first answer to a check-in whose answer was lost, and counts it once", async () => {
-  const { server } = await start("answer_lost");
+  const { server, app } = await start("answer_lost");
   const [{ id, lat, lng }] = server.venues;
   const body = { venue_id: id, lat, lng, accuracy_m: 10, action_id: randomUUID() };
-  const result = await require("@/api/checkIns").postCheckIn(body);
+  const result = await postCheckIn(app.user.api, body);
   expect(result).toMatchObject({ ok: true, data: { profile: { points: 10 } } });
   expect(server.user.checkIns).toHaveLength(1);
 });
 
 it("names the database and the language, and sends the token only where it is needed", async () => {
   const { server, app, tries } = await start();
-  await require("@/i18n").i18n.changeLanguage("tr");
-  await app.request("GET", "/me");
-  await app.publicGet("/categories", { city: "izmir" });
+  await i18n.changeLanguage("tr");
+  await app.user.api.get("/me");
+  await app.user.api.getOpenly("/categories", { city: "izmir" });
+  await i18n.changeLanguage("en");
   const [own, open] = tries.map(({ headers }) => headers);
   expect(own).toMatchObject({
     Authorization: `Bearer ${server.user.token}`,
@@ -70,12 +81,18 @@ it("names the database and the language, and sends the token only where it is ne
   expect(open).not.toHaveProperty("Authorization");
 });
 
-it("withholds an answer that was meant for the identity before", async () => {
+it("takes neither an answer nor a 401 that was meant for the identity before", async () => {
+  const { server, app } = await start();
+  await app.user.vote(server.venues[0], "save");
+  await app.flush();
   let deliver;
-  const { app } = await start(new Promise((resolve) => (deliver = resolve)));
-  const asked = app.request("GET", "/me");
-  await app.startAfresh();
+  const late = new Promise((resolve) => (deliver = resolve));
+  const old = `Bearer ${server.user.token}`;
+  server.fate = ({ headers }) => (headers.Authorization === old ? late : "delivered");
+  const reading = app.user.refresh();
+  await app.session.startAfresh();
   deliver("delivered");
-  expect((await asked).failure).toEqual({ kind: "superseded" });
-  expect(app.useSession.getState().status).toBe("ready");
+  await reading;
+  await app.flush();
+  expect([app.status, app.mine.saved, app.mine.profile.points]).toEqual(["ready", [], 0]);
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { device, wipeDevice } from "../support/device";
+import { device, kill, wipeDevice } from "../support/device";
 import { someVenues } from "../support/fixtures";
-import { restartApp, settle } from "../support/restart";
+import { killApp, restartApp, settle } from "../support/restart";
 import { createStandIn, profileOf } from "../support/standIn";
 
 const FILTER = { city: "izmir", category: null };
@@ -31,12 +31,14 @@ const fates = fc.array(fc.constantFrom("delivered", "lost", "timeout", "answer_l
 function createDiary() {
   const venues = new Map();
   const entryOf = (id) => venues.get(id) ?? { kind: null, before: null, saved: false, points: 0 };
+  let found;
   return {
     actions: [],
     duels: [],
     venues,
     vote(id, kind) {
       const { kind: was, before, saved, points } = entryOf(id);
+      found = entryOf(id);
       venues.set(id, {
         kind,
         before: was === "save" ? before : was,
@@ -44,10 +46,7 @@ function createDiary() {
         points: Math.max(points, kind === "save" ? 2 : 1),
       });
     },
-    undo(id) {
-      const { kind, saved } = entryOf(id);
-      venues.set(id, { kind: null, before: null, saved: saved && kind !== "save", points: 0 });
-    },
+    undo: (id) => venues.set(id, found),
     unsave(id) {
       const entry = entryOf(id);
       const kind = entry.kind === "save" ? entry.before : entry.kind;
@@ -64,11 +63,12 @@ const summaryOf = (entries) =>
   );
 
 async function play(steps, luck) {
+  await killApp();
   wipeDevice();
   const server = createStandIn({ venues: someVenues(30) });
   const diary = createDiary();
   let app = await restartApp(server);
-  await app.prepareDeck(FILTER);
+  await app.user.deck.prepare(FILTER);
   let requests = 0;
   server.fate = () => luck[requests++ % luck.length];
   let last = null;
@@ -76,47 +76,46 @@ async function play(steps, luck) {
   for (const { type, kind, isDecided, writes, ...rest } of steps) {
     const target = server.venues[rest.venue];
     if (type === "vote") {
-      last = { venue: target, id: (await app.vote(target, kind)).id };
-      diary.actions.push(last.id);
+      last = { venue: target, actionId: (await app.user.vote(target, kind)).id };
+      diary.actions.push(last.actionId);
       diary.vote(target.id, kind);
     } else if (type === "undo" && last) {
-      diary.actions.push((await app.undo(last.venue, last.id)).id);
+      diary.actions.push((await app.user.deck.undo(FILTER, last)).id);
       diary.undo(last.venue.id);
       last = null;
     } else if (type === "unsave") {
-      diary.actions.push((await app.unsave(target)).id);
+      diary.actions.push((await app.user.unsave(target)).id);
       diary.unsave(target.id);
       last = null;
     } else if (type === "duel") {
-      for (let swipes = 0; swipes < 8; swipes++) app.countSwipe(FILTER);
-      const { due } = app.useDuelTurn.getState();
+      for (let swipes = 0; swipes < 8; swipes++) app.user.deck.duels.countSwipe(FILTER);
+      const { due } = app.user.deck.duels.round.getState();
       if (!due) continue;
-      diary.actions.push((await app.answerDuel(due, isDecided ? due.right : null)).id);
+      diary.actions.push((await app.user.deck.answerDuel(due, isDecided ? due.right : null)).id);
       if (isDecided) diary.duels.push({ winner_id: due.right.id, loser_id: due.left.id });
     } else if (type === "sync") {
-      await app.flushOutbox();
+      await app.flush();
     } else if (type === "restart") {
       let left = writes;
-      const dying = app;
-      device.beforeAccess = (access) => access === "write" && left-- === 0 && dying.kill();
-      void app.flushOutbox();
+      device.beforeAccess = (access) => access === "write" && left-- === 0 && kill();
+      void app.flush();
       await settle();
       device.beforeAccess = null;
       app = await restartApp(server);
     }
-    const shown = Object.entries(app.useVotes.getState().ballots);
+    const shown = Object.entries(app.mine.votes.ballots);
     expect(summaryOf(shown)).toEqual(summaryOf(diary.venues));
   }
 
   server.fate = () => "delivered";
-  expect(await app.flushOutbox()).toBe(0);
+  expect(await app.flush()).toBe(0);
   const points = [...diary.venues.values()].reduce((sum, entry) => sum + entry.points, 0);
   expect([...server.user.answers.keys()]).toEqual(diary.actions);
   expect(summaryOf(server.user.ballots)).toEqual(summaryOf(diary.venues));
   expect(server.user.duels).toEqual(diary.duels);
   expect(profileOf(server.user).points).toBe(points + 2 * diary.duels.length);
-  expect(app.useSession.getState().profile).toEqual(profileOf(server.user));
-  expect(app.useNotices.getState().notices).toEqual([]);
+  expect(app.mine.profile).toEqual(profileOf(server.user));
+  expect(app.device.notices.getState()).toEqual([]);
 }
 
 it("ends with exactly what the user did, through lost requests, lost answers and restarts", () =>

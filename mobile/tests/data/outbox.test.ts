@@ -1,6 +1,6 @@
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { DAY, HOUR, SECOND } from "@pulse/domain/rules/time";
-import { device } from "../support/device";
+import { announceNetwork, device } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { restartApp, settle } from "../support/restart";
 import { createStandIn, profileOf, Refused } from "../support/standIn";
@@ -11,8 +11,8 @@ async function start(options) {
 }
 
 const kindOf = (server, venue) => server.user.ballots.get(venue.id)?.vote?.kind;
-const pointsOf = (app) => app.useSession.getState().profile.points;
-const noticesOf = (app) => app.useNotices.getState().notices.map(({ key }) => key);
+const pointsOf = (app) => app.mine.profile.points;
+const noticesOf = (app) => app.device.notices.getState().map(({ key }) => key);
 
 afterEach(() => jest.useRealTimers());
 
@@ -20,19 +20,19 @@ it("shows a vote only once the device has stored it", async () => {
   const { app, venues } = await start();
   let finishWriting;
   device.beforeAccess = () => new Promise((resolve) => (finishWriting = resolve));
-  const voted = app.vote(venues[0], "like");
+  const voted = app.user.vote(venues[0], "like");
   await settle();
-  expect(app.useVotes.getState().ballots).toEqual({});
+  expect(app.mine.votes.ballots).toEqual({});
   device.beforeAccess = null;
   finishWriting();
   await voted;
-  expect(app.useVotes.getState().ballots[venues[0].id].vote.kind).toBe("like");
+  expect(app.mine.votes.ballots[venues[0].id].vote.kind).toBe("like");
 });
 
 it("says so when the device has no room for a vote, and shows no vote", async () => {
   const { app, venues } = await start();
   device.isDiskFull = true;
-  expect(await app.vote(venues[0], "like")).toBeNull();
+  expect(await app.user.vote(venues[0], "like")).toBeNull();
   expect(noticesOf(app)).toEqual(["sync.storageFull"]);
   expect(pointsOf(app)).toBe(0);
 });
@@ -40,16 +40,18 @@ it("says so when the device has no room for a vote, and shows no vote", async ()
 it("drops a refused action with a notice, and sends the rest", async () => {
   const { server, app, venues } = await start();
   venues[1].status = "hidden";
-  await Promise.all(venues.slice(0, 3).map((venue) => app.vote(venue, "save")));
-  expect(await app.flushOutbox()).toBe(0);
-  expect(noticesOf(app)).toEqual(["sync.venueGone"]);
-  expect(app.useVotes.getState().saved).toEqual([venues[2], venues[0]]);
+  await Promise.all(venues.slice(0, 3).map((venue) => app.user.vote(venue, "save")));
+  expect(await app.flush()).toBe(0);
+  expect(app.said).toEqual([
+    "Your change to Venue 2 was not recorded.\nThat venue is no longer listed.",
+  ]);
+  expect(app.mine.saved).toEqual([venues[2], venues[0]]);
   expect([pointsOf(app), profileOf(server.user).points]).toEqual([4, 4]);
 });
 
 it.each([
   [429, "rate_limited"],
-  [500, "internal"],
+  [500, "internal_error"],
   [503, "unavailable"],
 ])("waits after a %i, and goes on within 30 seconds", async (status, reason) => {
   jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
@@ -58,13 +60,36 @@ it.each([
   server.routes["PUT /votes"] = () => {
     throw new Refused(status, reason);
   };
-  await app.vote(venues[0], "like");
+  await app.user.vote(venues[0], "like");
   await jest.advanceTimersByTimeAsync(200 * SECOND);
-  expect(app.useSession.getState().waiting).toBe(1);
+  expect(app.user.outbox.waiting.getState().length).toBe(1);
   server.routes["PUT /votes"] = working;
   await jest.advanceTimersByTimeAsync(30 * SECOND);
   expect(kindOf(server, venues[0])).toBe("like");
   expect(noticesOf(app)).toEqual([]);
+});
+
+it("keeps an action that keeps getting 500, and lets only unrelated ones go ahead", async () => {
+  const { server, app, venues } = await start();
+  const working = server.routes["PUT /votes"];
+  server.routes["PUT /votes"] = (call) => {
+    if (call.body.kind === "save") throw new Refused(500, "internal_error");
+    return working(call);
+  };
+  for (const [index, kind] of [
+    [0, "save"],
+    [0, "skip"],
+    [1, "like"],
+  ])
+    await app.user.vote(venues[index], kind);
+  for (let tries = 0; tries < 3; tries++) await app.flush();
+  expect(venues.slice(0, 2).map((venue) => kindOf(server, venue))).toEqual([undefined, "like"]);
+  server.routes["PUT /votes"] = working;
+  expect(await app.flush()).toBe(0);
+  expect(server.user.ballots.get(venues[0].id)).toMatchObject({
+    saved: true,
+    vote: { kind: "skip" },
+  });
 });
 
 it("tries again every 30 seconds once the quick tries are over", async () => {
@@ -75,7 +100,7 @@ it("tries again every 30 seconds once the quick tries are over", async () => {
     if (method === "PUT") tries.push(Date.now());
     return "lost";
   };
-  await app.vote(venues[0], "like");
+  await app.user.vote(venues[0], "like");
   await jest.advanceTimersByTimeAsync(200 * SECOND);
   expect(tries.at(-1) - tries.at(-2)).toBe(30 * SECOND);
 });
@@ -87,18 +112,18 @@ it.each([
 ])("keeps a vote that a hotel's sign-in page answered with %i", async (status, body) => {
   const { server, app, venues } = await start();
   server.handle = () => ({ status, headers: {}, body });
-  await app.vote(venues[0], "like");
-  expect(await app.flushOutbox()).toBe(1);
+  await app.user.vote(venues[0], "like");
+  expect(await app.flush()).toBe(1);
 });
 
 it("sends as soon as the network returns", async () => {
   const { server, app, venues } = await start();
   server.fate = () => "lost";
-  app.announceNetwork(false);
-  await app.vote(venues[0], "like");
+  announceNetwork(false);
+  await app.user.vote(venues[0], "like");
   await settle();
   server.fate = () => "delivered";
-  app.announceNetwork(true);
+  announceNetwork(true);
   await settle();
   expect(kindOf(server, venues[0])).toBe("like");
 });
@@ -108,7 +133,7 @@ it.each([5, -5])(
   async (hours) => {
     const { server, venues } = await start({ now: () => Date.now() + hours * HOUR });
     server.fate = () => "lost";
-    const { at } = await (await restartApp(server)).vote(venues[0], "like");
+    const { at } = await (await restartApp(server)).user.vote(venues[0], "like");
     expect(Math.abs(at - server.now())).toBeLessThan(HOUR);
   }
 );
@@ -119,12 +144,12 @@ it("lets the later vote win though the clock was set back between the two", asyn
   server.fate = () => "lost";
   const started = Date.now();
   jest.setSystemTime(started + 2 * HOUR);
-  await app.vote(venues[0], "like");
+  await app.user.vote(venues[0], "like");
   jest.setSystemTime(started + HOUR);
-  await app.vote(venues[0], "skip");
+  await app.user.vote(venues[0], "skip");
   jest.setSystemTime(started + 3 * HOUR);
   server.fate = () => "delivered";
-  await app.flushOutbox();
+  await app.flush();
   expect(kindOf(server, venues[0])).toBe("skip");
 });
 
@@ -132,22 +157,20 @@ it("promises points for the day's 300th swipe, none for the next, and again tomo
   jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] });
   const { server, app, venues } = await start({ venues: someVenues(SWIPES_PER_DAY + 2) });
   server.fate = () => "lost";
-  for (const venue of venues.slice(0, -1)) await app.vote(venue, "like");
+  for (const venue of venues.slice(0, -1)) await app.user.vote(venue, "like");
   expect(pointsOf(app)).toBe(SWIPES_PER_DAY);
-  const { t } = require("@/i18n").i18n;
-  const said = app.useNotices.getState().notices.map(({ key, values }) => t(key, values));
-  expect(said).toEqual(["New level: District Regular"]);
+  expect(app.said).toEqual(["New level: District Regular"]);
   jest.setSystemTime(Date.now() + DAY);
-  await app.vote(venues.at(-1), "like");
+  await app.user.vote(venues.at(-1), "like");
   expect(pointsOf(app)).toBe(SWIPES_PER_DAY + 1);
 });
 
 it("never counts a vote's points twice while it is being sent", async () => {
   const { app, venues } = await start();
   const shown = new Set();
-  app.useSession.subscribe(({ profile }) => shown.add(profile.points));
-  await app.vote(venues[0], "save");
-  await app.flushOutbox();
+  app.user.mine.subscribe(({ profile }) => shown.add(profile.points));
+  await app.user.vote(venues[0], "save");
+  await app.flush();
   expect([...shown]).toEqual([2]);
 });
 
@@ -156,12 +179,12 @@ it("keeps a vote that is cast while the server's list of votes is on its way", a
   let deliver;
   const late = new Promise((resolve) => (deliver = resolve));
   server.fate = ({ path }) => (path === "/saved" ? late : "delivered");
-  const refreshed = app.refreshVotes();
+  const refreshed = app.user.refresh();
   await settle();
-  await app.vote(venues[0], "like");
+  await app.user.vote(venues[0], "like");
   await settle();
   const shown = new Set();
-  app.useVotes.subscribe(({ ballots }) => shown.add(ballots[venues[0].id]?.vote.kind));
+  app.user.mine.subscribe(({ votes }) => shown.add(votes.ballots[venues[0].id]?.vote.kind));
   deliver("delivered");
   await refreshed;
   await settle();
@@ -170,12 +193,12 @@ it("keeps a vote that is cast while the server's list of votes is on its way", a
 
 it("removes the bookmark of a venue that is no longer listed", async () => {
   const { server, app, venues } = await start();
-  await app.vote(venues[0], "save");
-  await app.flushOutbox();
+  await app.user.vote(venues[0], "save");
+  await app.flush();
   venues[0].status = "hidden";
-  await app.refreshVotes();
-  expect(app.useVotes.getState().saved).toMatchObject([{ status: "hidden" }]);
+  await app.user.refresh();
+  expect(app.mine.saved).toMatchObject([{ status: "hidden" }]);
   server.fate = () => "lost";
-  await app.unsave(venues[0]);
-  expect(app.useVotes.getState().saved).toEqual([]);
+  await app.user.unsave(venues[0]);
+  expect(app.mine.saved).toEqual([]);
 });

@@ -1,9 +1,11 @@
-import { device } from "../support/device";
-import { loadApp, restartApp, settle } from "../support/restart";
+import { CITIES_KEY } from "@/data/session";
+import { device, kill } from "../support/device";
+import { killApp, restartApp, settle } from "../support/restart";
 import { createStandIn, profileOf } from "../support/standIn";
 
 const callsTo = (server, path) => server.requests.filter((request) => request.path === path);
 const storedKeys = (userId) => [...device.disk.keys()].filter((key) => key.includes(userId));
+const signIn = (app, data) => app.session.signIn(async () => ({ ok: true, data }));
 const goOffline = (server) => (server.fate = () => "lost");
 const goOnline = (server) => (server.fate = () => "delivered");
 
@@ -11,7 +13,7 @@ async function withQueuedVote() {
   const server = createStandIn({ takenEmail: "ada@example.com" });
   const app = await restartApp(server);
   server.fate = ({ method }) => (method === "PUT" ? "lost" : "delivered");
-  await app.vote(server.venues[0], "like");
+  await app.user.vote(server.venues[0], "like");
   await settle();
   return { server, app };
 }
@@ -27,29 +29,32 @@ describe("starting", () => {
     };
     const app = await restartApp(server);
     expect(asked.slice(0, 2)).toEqual(["/cities", "/auth/anonymous"]);
-    expect(app.useSession.getState()).toMatchObject({ status: "ready", isSample: true });
-    expect(app.useCatalogue.getState().cities).toEqual(server.cities);
+    expect(app.status).toBe("ready");
+    expect(app.queries.getQueryData(CITIES_KEY)).toMatchObject({
+      cities: server.cities,
+      is_sample: true,
+    });
   });
 
   it("is offline on a first launch without the server, until Retry finds it", async () => {
     const server = createStandIn();
     goOffline(server);
     const app = await restartApp(server);
-    expect(app.useSession.getState().status).toBe("offline");
+    expect(app.status).toBe("offline");
     goOnline(server);
-    await app.retry();
-    expect(app.useSession.getState().status).toBe("ready");
+    await app.session.retry();
+    expect(app.status).toBe("ready");
     expect(callsTo(server, "/auth/anonymous")).toHaveLength(1);
   });
 
   it("opens with points and saved venues while the server never answers", async () => {
     const server = createStandIn();
-    await (await restartApp(server)).vote(server.venues[0], "save");
+    await (await restartApp(server)).user.vote(server.venues[0], "save");
     await settle();
     server.fate = () => new Promise(() => {});
     const app = await restartApp(server);
-    expect(app.useSession.getState()).toMatchObject({ status: "ready", profile: { points: 2 } });
-    expect(app.useVotes.getState().saved).toEqual([server.venues[0]]);
+    expect([app.status, app.mine.profile.points]).toEqual(["ready", 2]);
+    expect(app.mine.saved).toEqual([server.venues[0]]);
   });
 
   it("opens after a reinstall whose keychain cannot be read", async () => {
@@ -58,26 +63,26 @@ describe("starting", () => {
     device.disk.clear();
     device.isKeychainBroken = true;
     const app = await restartApp(server);
-    expect(app.useSession.getState().status).toBe("ready");
-    await app.vote(server.venues[0], "like");
-    expect(await app.flushOutbox()).toBe(0);
+    expect(app.status).toBe("ready");
+    await app.user.vote(server.venues[0], "like");
+    expect(await app.flush()).toBe(0);
   });
 
   it("gets the identity back after a reinstall that kept the keychain", async () => {
     const server = createStandIn();
-    await (await restartApp(server)).vote(server.venues[0], "save");
+    await (await restartApp(server)).user.vote(server.venues[0], "save");
     await settle();
     device.disk.clear();
     const app = await restartApp(server);
     expect(callsTo(server, "/auth/anonymous")).toHaveLength(1);
-    expect(app.useVotes.getState().saved).toEqual([server.venues[0]]);
+    expect(app.mine.saved).toEqual([server.venues[0]]);
   });
 
   it("does not replace an identity because its token could not be read once", async () => {
     const { server } = await withQueuedVote();
     goOnline(server);
     device.isKeychainBroken = true;
-    expect((await restartApp(server)).useSession.getState().status).toBe("expired");
+    expect((await restartApp(server)).status).toBe("ended");
     device.isKeychainBroken = false;
     await restartApp(server);
     expect(callsTo(server, "/auth/anonymous")).toHaveLength(1);
@@ -89,7 +94,7 @@ it("keeps the install id through a moment in which the keychain cannot be read",
   const app = await restartApp(createStandIn());
   const before = new Map(device.keychain);
   device.isKeychainBroken = true;
-  await app.retry();
+  await app.session.retry();
   expect(device.keychain).toEqual(before);
 });
 
@@ -98,8 +103,8 @@ describe("another database at the same address", () => {
     const { server: sample } = await withQueuedVote();
     const real = createStandIn({ venues: sample.venues });
     const app = await restartApp(real);
-    expect(app.useSession.getState()).toMatchObject({ status: "ready", waiting: 0 });
-    expect(app.useVotes.getState().ballots).toEqual({});
+    expect([app.status, await app.flush()]).toEqual(["ready", 0]);
+    expect(app.mine.votes.ballots).toEqual({});
     expect(real.user.ballots.size).toBe(0);
 
     goOnline(sample);
@@ -113,52 +118,67 @@ describe("after a 401", () => {
     const { server, app } = await withQueuedVote();
     server.user.token = "revoked";
     goOnline(server);
-    await app.flushOutbox();
+    await app.flush();
+    await settle();
     return { server, app };
   }
 
   it("waits for the user, and sends nothing meanwhile", async () => {
     const { server, app } = await expired();
     const sent = callsTo(server, "/votes").length;
-    expect(await app.flushOutbox()).toBe(1);
-    expect(app.useSession.getState().status).toBe("expired");
+    expect(await app.flush()).toBe(1);
+    expect(app.status).toBe("ended");
     expect(callsTo(server, "/votes")).toHaveLength(sent);
     expect(callsTo(server, "/auth/anonymous")).toHaveLength(1);
   });
 
+  it("remembers it through a restart without a connection", async () => {
+    const { server } = await expired();
+    goOffline(server);
+    expect((await restartApp(server)).status).toBe("ended");
+  });
+
+  it("goes on by itself if the server turns out to know the token after all", async () => {
+    const { server } = await expired();
+    server.user.token = callsTo(server, "/votes").at(-1).headers.Authorization.split(" ")[1];
+    const app = await restartApp(server);
+    expect([app.status, await app.flush()]).toEqual(["ready", 0]);
+  });
+
   it("goes on with the queue when the same account signs in", async () => {
     const { server, app } = await expired();
-    await app.adoptSession({ token: server.user.token, profile: profileOf(server.user) });
-    expect(await app.flushOutbox()).toBe(0);
+    await signIn(app, { token: server.user.token, profile: profileOf(server.user) });
+    expect(await app.flush()).toBe(0);
     expect(profileOf(server.user).points).toBe(1);
   });
 
   it("starts afresh with the same city and install id, and nothing of the old user", async () => {
     const { server, app } = await expired();
     const oldId = server.user.id;
-    app.setCity("izmir");
-    await app.startAfresh();
+    app.device.preferences.setState({ city: "izmir" });
+    await app.session.startAfresh();
     await settle();
     const [first, second] = callsTo(server, "/auth/anonymous");
     expect(second.body).toEqual(first.body);
-    expect(app.usePreferences.getState().city).toBe("izmir");
-    expect(app.useSession.getState()).toMatchObject({ waiting: 0, profile: { points: 0 } });
+    expect(app.device.preferences.getState().city).toBe("izmir");
+    expect([await app.flush(), app.mine.profile.points]).toEqual([0, 0]);
     expect(storedKeys(oldId)).toEqual([]);
     expect(server.user.ballots.size).toBe(0);
   });
 });
 
 describe("a merge", () => {
-  const merge = (app) => app.mergeSession(() => app.request("POST", "/auth/merge", { body: {} }));
+  const merge = (app) => app.account.merge("token");
 
   it("hands the queue to the merged account, wherever the app is killed", async () => {
     for (let lastWrite = 1, isDone = false; !isDone; lastWrite++) {
+      await killApp();
       device.disk.clear();
       device.keychain.clear();
       const { server, app } = await withQueuedVote();
       const oldId = server.user.id;
       let writes = 0;
-      device.beforeAccess = (kind) => kind === "write" && ++writes > lastWrite && app.kill();
+      device.beforeAccess = (kind) => kind === "write" && ++writes > lastWrite && kill();
       void merge(app);
       await settle();
       isDone = writes <= lastWrite;
@@ -166,12 +186,12 @@ describe("a merge", () => {
 
       goOnline(server);
       const next = await restartApp(server);
-      if (next.useSession.getState().status === "expired") {
-        await next.adoptSession({ token: server.user.token, profile: profileOf(server.user) });
+      if (next.status === "ended") {
+        await signIn(next, { token: server.user.token, profile: profileOf(server.user) });
       }
-      expect(await next.flushOutbox()).toBe(0);
-      expect(next.useSession.getState().profile).toEqual(profileOf(server.user));
-      expect(next.useSession.getState().profile).toMatchObject({ is_anonymous: false, points: 1 });
+      expect(await next.flush()).toBe(0);
+      expect(next.mine.profile).toEqual(profileOf(server.user));
+      expect(next.mine.profile).toMatchObject({ is_anonymous: false, points: 1 });
       expect(storedKeys(oldId)).toEqual([]);
     }
   });
@@ -179,23 +199,24 @@ describe("a merge", () => {
   it("keeps its profile when a repeated vote is answered with the former identity's", async () => {
     const { server, app } = await withQueuedVote();
     server.fate = ({ method }) => (method === "PUT" ? "answer_lost" : "delivered");
-    await app.flushOutbox();
+    await app.flush();
     await merge(app);
     await settle();
     server.fate = ({ method }) => (method === "PUT" ? "delivered" : "lost");
-    expect(await app.flushOutbox()).toBe(0);
-    expect(app.useSession.getState().profile).toEqual(profileOf(server.user));
+    expect(await app.flush()).toBe(0);
+    expect(app.mine.profile).toEqual(profileOf(server.user));
   });
 
   it("is not taken for an ended session while its answer is on the way", async () => {
     const { app } = await withQueuedVote();
     const statuses = new Set();
-    app.useSession.subscribe(({ status }) => statuses.add(status));
-    await app.mergeSession(async () => {
-      const answer = await app.request("POST", "/auth/merge");
-      expect((await app.request("GET", "/me")).failure.kind).toBe("unauthorized");
+    app.session.state.subscribe(({ status }) => statuses.add(status));
+    await app.session.signIn(async () => {
+      const answer = await app.user.api.post("/auth/merge");
+      expect((await app.user.api.get("/me")).failure.kind).toBe("unauthorized");
       return answer;
     });
+    await settle();
     expect([...statuses]).toEqual(["ready"]);
   });
 
@@ -203,31 +224,35 @@ describe("a merge", () => {
     const { server, app } = await withQueuedVote();
     device.isLocked = true;
     await merge(app);
-    expect((await restartApp(server)).useSession.getState().status).toBe("ready");
-  });
-
-  it("is not what a plain sign-in to another account does", async () => {
-    const { server, app } = await withQueuedVote();
-    const other = server.handle({
-      method: "POST",
-      path: "/auth/anonymous",
-      body: { install_id: "other" },
-    });
-    await app.adoptSession(other.body);
-    goOnline(server);
-    expect(await app.flushOutbox()).toBe(0);
-    expect(server.user.ballots.size).toBe(0);
+    expect((await restartApp(server)).status).toBe("ready");
   });
 });
 
-it("keeps a preference set before the stored ones had loaded, and those too", async () => {
+it.each([
+  ["a guest's queue to the account that signs in", null, 1],
+  ["an account's queue to no other account", "deniz@example.com", 0],
+])("hands %s", async (_, email, votes) => {
   const server = createStandIn();
-  (await restartApp(server)).setCategory("izmir", "burger");
-  await settle();
-  loadApp(server).setCategory("istanbul", "meyhane");
-  await settle();
-  expect((await restartApp(server)).usePreferences.getState().categoryByCity).toEqual({
-    izmir: "burger",
-    istanbul: "meyhane",
-  });
+  const app = await restartApp(server);
+  server.user.email = email;
+  await app.user.refresh();
+  goOffline(server);
+  await app.user.vote(server.venues[0], "like");
+  const other = { method: "POST", path: "/auth/anonymous", body: { install_id: "other" } };
+  await signIn(app, server.handle(other).body);
+  goOnline(server);
+  expect([await app.flush(), server.user.ballots.size]).toEqual([0, votes]);
+});
+
+it("keeps preferences through a restart", async () => {
+  const server = createStandIn();
+  for (const [city, slug] of [
+    ["izmir", "burger"],
+    ["istanbul", "meyhane"],
+  ]) {
+    (await restartApp(server)).device.setCategory(city, slug);
+    await settle();
+  }
+  const { categoryByCity } = (await restartApp(server)).device.preferences.getState();
+  expect(categoryByCity).toEqual({ izmir: "burger", istanbul: "meyhane" });
 });

@@ -4,10 +4,7 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { DiscoverScreen } from "@/screens/DiscoverScreen";
-import { useDuelTurn } from "@/stores/duels";
-import { setCategory } from "@/stores/preferences";
-import { vote } from "@/stores/votes";
-import { openApp, setOnline, settle, show } from "../support/app";
+import { currentApp, openApp, setOnline, settle, show } from "../support/app";
 import { device } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { createStandIn } from "../support/standIn";
@@ -107,7 +104,9 @@ it("keeps the card and its photo through a refill, and fetches photos ahead", as
   let deliver;
   const late = new Promise((resolve) => (deliver = resolve));
   server.fate = ({ path }) => (path === "/venues" ? late : "delivered");
-  await act(() => Promise.all(venues.slice(30, 55).map((venue) => vote(venue, "skip"))));
+  await act(() =>
+    Promise.all(venues.slice(30, 55).map((venue) => currentApp().user.vote(venue, "skip")))
+  );
   const first = photo();
   await press("Like");
   const second = photo();
@@ -142,9 +141,9 @@ it("takes swipes back in turn, with their points and bookmarks", async () => {
 it("lets go of a venue voted on elsewhere, and of Undo for a vote changed there", async () => {
   const server = await open();
   await press("Like");
-  await act(() => vote(server.venues[1], "like"));
+  await act(() => currentApp().user.vote(server.venues[1], "like"));
   expect(topName()).toBe("Venue 3");
-  await act(() => vote(server.venues[0], "skip"));
+  await act(() => currentApp().user.vote(server.venues[0], "skip"));
   expect(button("Undo")).toBeDisabled();
 });
 
@@ -179,7 +178,7 @@ it("puts a duel in the place of the cards after the 8th swipe", async () => {
   for (let swipes = 0; swipes < 8; swipes++) await press("Skip");
   expect(screen.queryByTestId("top-card-name")).toBeNull();
   expect(screen.queryByRole("button", { name: "Skip" })).toBeNull();
-  const { name, id } = useDuelTurn.getState().due.right;
+  const { name, id } = currentApp().user.deck.duels.round.getState().due.right;
   await press(`${name}, Alsancak`);
   expect(server.user.duels).toMatchObject([{ winner_id: id }]);
   expect(topName()).toBe("Venue 9");
@@ -207,7 +206,7 @@ it("offers Retry when there are no cards and no connection", async () => {
 
 it("falls back to All when the remembered category has no venues any more", async () => {
   await openApp();
-  setCategory("izmir", "breakfast");
+  currentApp().device.setCategory("izmir", "breakfast");
   await show(<DiscoverScreen />);
   expect(topName()).toBe("Venue 1");
 });

@@ -2,8 +2,7 @@ import { go, launch, press } from "../shell/harness";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
-import { addToList, createList } from "@/stores/lists";
-import { settle } from "../support/app";
+import { currentApp, settle } from "../support/app";
 
 // Jest cannot run the `import()` that fetches these screens on demand.
 jest.mock("@/navigation/lazyScreens", () => ({
@@ -19,8 +18,8 @@ async function openList() {
   const server = await launch();
   let id;
   await act(async () => {
-    id = await createList("Burger tour");
-    for (const venue of server.venues.slice(0, 3)) await addToList(id, venue);
+    id = await currentApp().user.lists.create("Burger tour");
+    for (const venue of server.venues.slice(0, 3)) await currentApp().user.lists.add(id, venue);
   });
   await go("List", { id });
   await screen.findByText("Venue 1");
@@ -56,8 +55,8 @@ it("draws a route through ten pins at most, in the order pressed", async () => {
   const server = await launch();
   server.venues.forEach((venue, index) => (venue.lat = 38 + index));
   await act(async () => {
-    const id = await createList("Tour");
-    for (const venue of server.venues) await addToList(id, venue);
+    const id = await currentApp().user.lists.create("Tour");
+    for (const venue of server.venues) await currentApp().user.lists.add(id, venue);
   });
   await go("SavedMap");
   await screen.findAllByTestId("map-pin");

@@ -1,47 +1,47 @@
 import { MAX_LIST_VENUES, MAX_LISTS } from "@pulse/domain/rules/limits";
 import { HOUR, isoTime } from "@pulse/domain/rules/time";
-import { device } from "../support/device";
+import { device, kill } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { restartApp, settle } from "../support/restart";
 import { createStandIn, Refused } from "../support/standIn";
 import { setOnline, shown, stored } from "./support";
 
-const noticesOf = (app) => app.useNotices.getState().notices.map(({ key }) => key);
+const noticesOf = (app) => app.device.notices.getState().map(({ key }) => key);
 const TOUR = [["Tour", "Venue 1"]];
 
 async function withUnsentList(fields) {
   const server = createStandIn(fields);
   const app = await restartApp(server);
   setOnline(server, false);
-  const id = await app.createList("Tour");
-  await app.addToList(id, server.venues[0]);
+  const id = await app.user.lists.create("Tour");
+  await app.user.lists.add(id, server.venues[0]);
   await settle();
   return { server, app, id };
 }
 
 async function reconnect(server, app) {
   setOnline(server, true);
-  await app.refreshLists();
+  await app.user.refresh();
 }
 
 it("keeps offline edits through a restart, and then sends the save and the list", async () => {
   const { server } = await withUnsentList();
   const app = await restartApp(server);
   expect(shown(app)).toEqual(TOUR);
-  expect(app.useSession.getState().profile.points).toBe(2);
+  expect(app.mine.profile.points).toBe(2);
   await reconnect(server, app);
   const writes = server.requests.filter(({ method }) => method === "PUT");
   expect(writes.map(({ path }) => path)).toEqual(["/votes", "/lists"]);
-  expect([stored(server), app.useLists.getState().unsent]).toEqual([TOUR, 0]);
+  expect([stored(server), await app.flush()]).toEqual([TOUR, 0]);
 });
 
 it("keeps an edit that is made while the one before it is on its way", async () => {
   const { server, app, id } = await withUnsentList();
   server.fate = async ({ body }) => {
-    if (body?.lists?.[0].title === "Tour") await app.renameList(id, "Renamed");
+    if (body?.lists?.[0].title === "Tour") await app.user.lists.rename(id, "Renamed");
     return "delivered";
   };
-  await app.syncNow();
+  await app.flush();
   await settle();
   expect([shown(app), stored(server)]).toEqual(Array(2).fill([["Renamed", "Venue 1"]]));
 });
@@ -50,35 +50,36 @@ it("edits a list that a device with a faster clock wrote", async () => {
   const { server, app, id } = await withUnsentList();
   await reconnect(server, app);
   server.user.lists[0].updated_at = isoTime(Date.now() + HOUR);
-  await app.refreshLists();
-  await app.renameList(id, "Renamed");
-  await app.syncNow();
+  await app.user.refresh();
+  await app.user.lists.rename(id, "Renamed");
+  await app.flush();
   expect(stored(server)).toEqual([["Renamed", "Venue 1"]]);
 });
 
 it.each([
-  ["drops a refused list with a notice", 422, ["saved.refusedAtLimit"], [["Other"]]],
+  ["drops a refused list with a notice", 422, ["sync.refused"], [["Other"]]],
   ["keeps a list that the server fails on", 500, [], [...TOUR, ["Other"]]],
 ])("%s, and sends the others", async (_, status, notices, left) => {
   const { server, app, id } = await withUnsentList();
-  await app.createList("Other");
+  await app.user.lists.create("Other");
   const take = server.routes["PUT /lists"];
   server.routes["PUT /lists"] = (call) => {
-    if (call.body.lists.some((list) => list.id === id)) throw new Refused(status, "list_limit");
+    if (call.body.lists.some((list) => list.id === id))
+      throw new Refused(status, status === 500 ? "internal_error" : "list_limit");
     return take(call);
   };
-  await reconnect(server, app);
+  for (let tries = 0; tries < 3; tries++) await reconnect(server, app);
   expect([stored(server), shown(app), noticesOf(app)]).toEqual([[["Other"]], left, notices]);
 });
 
 describe("changing identity", () => {
-  const merge = (app) => app.mergeSession(() => app.request("POST", "/auth/merge"));
+  const merge = (app) => app.account.merge("token");
   const takeOnlyMerge = ({ path }) => (path === "/auth/merge" ? "delivered" : "lost");
 
   it("hands unsent edits to the merged account", async () => {
     const { server, app } = await withUnsentList({ takenEmail: "ada@example.com" });
     server.fate = takeOnlyMerge;
-    expect((await merge(app)).ok).toBe(true);
+    expect(await merge(app)).toBeNull();
     expect(shown(app)).toEqual(TOUR);
     await reconnect(server, app);
     expect(stored(server)).toEqual(TOUR);
@@ -89,7 +90,7 @@ describe("changing identity", () => {
     server.fate = takeOnlyMerge;
     await new Promise((resolve) => {
       device.beforeAccess = (kind, key) => {
-        if (kind === "write" && String(key).endsWith("list-edits")) resolve(app.kill());
+        if (kind === "write" && String(key).includes("outbox/")) resolve(kill());
       };
       void merge(app);
     });
@@ -100,10 +101,10 @@ describe("changing identity", () => {
 
   it("leaves nothing for the next identity after a sign-out", async () => {
     const { server, app } = await withUnsentList();
-    await app.startAfresh();
+    await app.session.startAfresh();
     setOnline(server, true);
-    await app.retry();
-    await app.refreshLists();
+    await app.session.retry();
+    await app.user.refresh();
     expect([shown(app), stored(server)]).toEqual([[], []]);
     expect([...device.disk.values()].join()).not.toContain("Tour");
   });
@@ -111,51 +112,78 @@ describe("changing identity", () => {
 
 it("takes a venue out of every list when its bookmark goes", async () => {
   const { server, app } = await withUnsentList();
-  const other = await app.createList("Other");
-  for (const venue of server.venues.slice(0, 2)) await app.addToList(other, venue);
-  await app.unsaveEverywhere(server.venues[0]);
+  const other = await app.user.lists.create("Other");
+  for (const venue of server.venues.slice(0, 2)) await app.user.lists.add(other, venue);
+  await app.user.unsave(server.venues[0]);
   await reconnect(server, app);
   expect(stored(server)).toEqual([["Tour"], ["Other", "Venue 2"]]);
-  expect(app.useVotes.getState().saved).toEqual([server.venues[1]]);
+  expect(app.mine.saved).toEqual([server.venues[1]]);
 });
 
 it("adds a venue once on a double tap, and none to a full list", async () => {
   const venues = someVenues(MAX_LIST_VENUES + 1);
   const { app, id } = await withUnsentList({ venues });
-  await Promise.all([app.addToList(id, venues[1]), app.addToList(id, venues[1])]);
+  await Promise.all([app.user.lists.add(id, venues[1]), app.user.lists.add(id, venues[1])]);
   expect(shown(app)).toEqual([["Tour", "Venue 1", "Venue 2"]]);
-  for (const venue of venues) await app.addToList(id, venue);
-  expect(app.useLists.getState().lists[0].venues).toEqual(venues.slice(0, -1));
-  expect(noticesOf(app)).toContain("saved.listFull");
+  for (const venue of venues) await app.user.lists.add(id, venue);
+  expect(app.mine.lists[0].venues).toEqual(venues.slice(0, -1));
+  expect(noticesOf(app)).toContain("refusals.list_full");
 });
 
-it("warns when the device will not store an edit, and still sends it", async () => {
+it("says so when the device will not store a list, and shows none", async () => {
   const server = createStandIn();
   const app = await restartApp(server);
   device.isDiskFull = true;
-  await app.createList("Tour");
-  await app.syncNow();
-  expect([noticesOf(app), stored(server)]).toEqual([["saved.notStored"], [["Tour"]]]);
+  expect(await app.user.lists.create("Tour")).toBeNull();
+  expect([noticesOf(app), shown(app)]).toEqual([["sync.storageFull"], []]);
+});
+
+it("takes a venue out of its list when its save is undone, offline and on the server", async () => {
+  const { server, app, id } = await withUnsentList();
+  const [filter, venue] = [{ city: "izmir", category: null }, server.venues[1]];
+  const { deck, lists } = app.user;
+  await deck.swipe(filter, venue, "save");
+  await lists.add(id, venue);
+  await deck.undo(filter, deck.run.getState().at(-1));
+  expect(shown(app)).toEqual(TOUR);
+  await reconnect(server, app);
+  expect([stored(server), app.mine.saved]).toEqual([TOUR, [server.venues[0]]]);
+});
+
+it("keeps one copy of a list that is edited offline, however often", async () => {
+  const { server, app, id } = await withUnsentList();
+  for (const venue of server.venues) await app.user.lists.add(id, venue);
+  await app.flush();
+  expect(app.user.outbox.waiting.getState().filter((action) => action.list)).toHaveLength(1);
+});
+
+it("finds that sharing is off when the answer to turning it off was lost", async () => {
+  const { server, app, id } = await withUnsentList();
+  await reconnect(server, app);
+  await app.user.lists.share(id);
+  server.fate = ({ method }) => (method === "DELETE" ? "answer_lost" : "delivered");
+  expect(await app.user.lists.stopSharing(id)).toBe(true);
+  expect(app.mine.lists[0].share_token).toBeNull();
 });
 
 it("shares only once the server has the list, and says when it could not stop", async () => {
   const { server, app, id } = await withUnsentList();
-  const isShared = () => app.useLists.getState().lists[0].isShared;
-  expect(await app.shareList(id)).toBeNull();
+  const isShared = () => app.mine.lists[0].share_token !== null;
+  expect(await app.user.lists.share(id)).toBeNull();
   setOnline(server, true);
-  expect(await app.shareList(id)).toContain(server.user.lists[0].share_token);
+  expect(await app.user.lists.share(id)).toContain(server.user.lists[0].share_token);
   setOnline(server, false);
-  await app.renameList(id, "Renamed");
-  expect([await app.stopSharing(id), isShared()]).toEqual([false, true]);
+  await app.user.lists.rename(id, "Renamed");
+  expect([await app.user.lists.stopSharing(id), isShared()]).toEqual([false, true]);
   setOnline(server, true);
-  expect([await app.stopSharing(id), isShared()]).toEqual([true, false]);
+  expect([await app.user.lists.stopSharing(id), isShared()]).toEqual([true, false]);
 });
 
 it("has room for the last list allowed, and says so when there is none", async () => {
   const { app } = await withUnsentList();
-  for (let count = 1; count < MAX_LISTS - 1; count++) await app.createList(`List ${count}`);
-  expect(app.checkRoomForList()).toBe(true);
-  await app.createList("The last");
-  expect(app.checkRoomForList()).toBe(false);
-  expect(noticesOf(app)).toEqual(["saved.tooManyLists"]);
+  for (let count = 1; count < MAX_LISTS - 1; count++) await app.user.lists.create(`List ${count}`);
+  expect(app.user.lists.checkRoom()).toBe(true);
+  await app.user.lists.create("The last");
+  expect(app.user.lists.checkRoom()).toBe(false);
+  expect(noticesOf(app)).toEqual(["refusals.list_limit"]);
 });

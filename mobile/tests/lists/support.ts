@@ -5,7 +5,7 @@ export const setOnline = (server, isOnline) => {
 const summary = ({ title, venues }) => [title, ...venues.map(({ name }) => name)];
 
 /** Each list as its title followed by the names of its venues. */
-export const shown = (app) => app.useLists.getState().lists.map(summary);
+export const shown = (app) => app.mine.lists.map(summary);
 
 export function stored(server) {
   return server.routes["GET /lists"]({ server }).lists.map(summary);

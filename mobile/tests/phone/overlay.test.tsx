@@ -1,10 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { Dialog } from "@/components/common/Dialog";
 import { Sheet } from "@/components/common/Sheet";
-import { notify } from "@/stores/notices";
-import { settle, show } from "../support/app";
+import { currentApp, settle, show } from "../support/app";
 
 const windows = () => ({
   modals: screen.UNSAFE_queryAllByType(Modal).length,
@@ -35,8 +34,8 @@ it.each(["inner", "beside"])("opens a dialog (%s) over a sheet, and closes both"
 });
 
 it("shows a toast once, in the topmost window", async () => {
-  notify({ key: "sync.storageFull" });
   await show(<Overlays />);
+  act(() => currentApp().device.notify({ key: "sync.storageFull" }));
   screen.rerender(<Overlays beside />);
   await settle();
   const toast = screen.getByTestId("toast");

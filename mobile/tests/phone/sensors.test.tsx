@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
-import { locate } from "@/services/location";
-import { openRoute } from "@/services/mapApp";
+import { locate } from "@/platform/location";
+import { openRoute } from "@/platform/mapApp";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},

@@ -1,8 +1,6 @@
 import { go, launch, press } from "./harness";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { setLanguage, usePreferences } from "@/stores/preferences";
-import { vote } from "@/stores/votes";
-import { setOnline, settle } from "../support/app";
+import { currentApp, setOnline, settle } from "../support/app";
 import { aVenue, someVenues } from "../support/fixtures";
 import { open } from "../support/standIn";
 
@@ -28,7 +26,7 @@ describe("first launch", () => {
     expect(screen.getByText("Antalya")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Antalya" })).toBeNull();
     await press("İzmir");
-    expect(usePreferences.getState().city).toBe("izmir");
+    expect(currentApp().device.preferences.getState().city).toBe("izmir");
     expect(screen.getByRole("tab", { name: "Discover" })).toBeSelected();
     expect(screen.getByRole("tab", { name: "Experience, Coming soon" })).toBeDisabled();
     expect(screen.getByText("Sample data")).toBeOnTheScreen();
@@ -41,7 +39,7 @@ describe("first launch", () => {
 
   it("switches language with the preference", async () => {
     await launch();
-    await act(async () => setLanguage("tr"));
+    await act(async () => currentApp().device.preferences.setState({ language: "tr" }));
     expect(screen.getByRole("tab", { name: "İlk 10" })).toBeOnTheScreen();
   });
 });
@@ -74,7 +72,7 @@ describe("Top 10", () => {
     await press("Top 10", "tab");
     await press("Start swiping");
     expect(screen.getByRole("tab", { name: "Discover" })).toBeSelected();
-    expect(usePreferences.getState().categoryByCity.izmir).toBe("burger");
+    expect(currentApp().device.preferences.getState().categoryByCity.izmir).toBe("burger");
   });
 
   it("offers Retry for a list that was never loaded", async () => {
@@ -98,7 +96,7 @@ describe("Top 10", () => {
 
 it("gives each category with venues its leader and the user's progress", async () => {
   await launchRanked();
-  await act(() => vote(second, "skip"));
+  await act(() => currentApp().user.vote(second, "skip"));
   await press("Categories");
   expect(screen.getAllByTestId(/^category-/).map(({ props }) => props.accessibilityLabel)).toEqual([
     "Breakfast, Needs votes, you voted on 0 of 1",

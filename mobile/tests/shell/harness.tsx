@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { App } from "@/App";
+import { AppView } from "@/App";
 import { navigationRef } from "@/navigation/navigationRef";
-import { openApp, settle } from "../support/app";
+import { currentApp, openApp, settle } from "../support/app";
 import { createStandIn } from "../support/standIn";
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync() {}, hide() {} }));
@@ -18,11 +18,11 @@ jest.mock("react-native-maps", () => ({
 }));
 
 /** Renders the whole app on a new stand-in, which it returns. */
-export async function launch({ city = "izmir", routes = {}, ...fields } = {}) {
-  const server = createStandIn(fields);
+export async function launch({ city = "izmir", routes = {}, server: given, ...fields } = {}) {
+  const server = given ?? createStandIn(fields);
   Object.assign(server.routes, routes);
   await openApp({ server, city });
-  render(<App />);
+  render(<AppView app={currentApp()} />);
   await settle();
   return server;
 }

@@ -5,7 +5,7 @@ import { features } from "@/i18n/features";
 import { formatDistance, formatMoment, formatSigned, upperCase } from "@/i18n/format";
 
 const ROOT = join(__dirname, "../..");
-const SOURCES = ["components", "hooks", "navigation", "screens", "services", "stores"];
+const SOURCES = ["components", "data", "navigation", "screens"];
 
 const flatten = (strings, prefix = "") =>
   Object.entries(strings).flatMap(([key, value]) =>

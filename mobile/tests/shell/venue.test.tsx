@@ -4,9 +4,8 @@ import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 import { PinMap } from "@/components/map/PinMap";
 import { VenuePicture } from "@/components/venue/VenuePicture";
-import { locate, POSITION_DEADLINE } from "@/services/location";
-import { useSession } from "@/stores/session";
-import { show } from "../support/app";
+import { locate, POSITION_DEADLINE } from "@/platform/location";
+import { currentApp, show } from "../support/app";
 import { aVenue } from "../support/fixtures";
 
 const venue = aVenue({ from_osm: true, ranks: { trend: 1, all_time: 2 } });
@@ -96,7 +95,7 @@ describe("checking in", () => {
     server.fate = () => "delivered";
     await press("Check in");
     expect(screen.getByText("Checked in")).toBeOnTheScreen();
-    expect(useSession.getState().profile.points).toBe(10);
+    expect(currentApp().mine.profile.points).toBe(10);
     await press("Check in");
     expect(screen.getByText("Try again later")).toBeOnTheScreen();
     expect(server.user.checkIns).toHaveLength(1);

@@ -1,34 +1,22 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { AppContext, DeviceContext, UserContext } from "@/data/hooks";
 import { i18n } from "@/i18n";
-import { startSync, stopSync } from "@/services/sync";
-import { refreshCategories } from "@/stores/catalogue";
-import { useNotices } from "@/stores/notices";
-import { usePreferences } from "@/stores/preferences";
-import { flushOutbox, retry, startApp } from "@/stores/session";
 import { announceNetwork } from "./device";
-import { plugIn } from "./network";
+import { currentApp, restartApp } from "./restart";
 import { createStandIn } from "./standIn";
 
-afterEach(stopSync);
+export { currentApp };
 
 /** Lets everything finish that waits on the disk or the stand-in, but on no timer. */
 export const settle = () => act(() => new Promise((resolve) => setImmediate(resolve)));
 
-/**
- * Starts the app's stores as a new user of a new stand-in, which it returns. Each stand-in is
- * another database, so no test sees what the one before it stored.
- */
+/** Starts the app's data on a stand-in, which it returns. */
 export async function openApp({ server = createStandIn(), city = "izmir" } = {}) {
-  plugIn(server);
-  useNotices.setState({ notices: [] });
   await i18n.changeLanguage("en");
-  await usePreferences.update(() => ({ ...usePreferences.getInitialState(), city }));
-  await startApp();
-  await retry();
-  startSync();
-  await Promise.all([refreshCategories(), flushOutbox()]);
+  (await restartApp(server)).device.preferences.setState({ city });
   return server;
 }
 
@@ -40,10 +28,20 @@ export async function setOnline(server, isOnline) {
 
 /** Renders a screen or component inside the providers that the app gives it. */
 export async function show(element) {
+  if (!currentApp()) await openApp();
+  const app = currentApp();
   const wrapper = ({ children }) => (
-    <GestureHandlerRootView>
-      <NavigationContainer>{children}</NavigationContainer>
-    </GestureHandlerRootView>
+    <AppContext value={app}>
+      <DeviceContext value={app.device}>
+        <UserContext value={app.user}>
+          <QueryClientProvider client={app.queries}>
+            <GestureHandlerRootView>
+              <NavigationContainer>{children}</NavigationContainer>
+            </GestureHandlerRootView>
+          </QueryClientProvider>
+        </UserContext>
+      </DeviceContext>
+    </AppContext>
   );
   const view = render(element, { wrapper });
   await settle();

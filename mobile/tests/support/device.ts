@@ -1,5 +1,5 @@
-/** The phone under the app. What it stores outlives `jest.resetModules`, as it would a restart. */
-export const device = (globalThis.testDevice ??= {
+/** The phone under the app. What it stores outlives a restart. */
+export const device = {
   disk: new Map(),
   keychain: new Map(),
   isDiskFull: false,
@@ -7,7 +7,7 @@ export const device = (globalThis.testDevice ??= {
   isLocked: false,
   /** Called before every read and write, and awaited. If it throws, the access fails. */
   beforeAccess: null,
-});
+};
 
 export function wipeDevice() {
   device.disk.clear();
@@ -20,19 +20,23 @@ export function wipeDevice() {
   });
 }
 
-let isKilled = false;
+let life = { isOver: false };
 const forever = new Promise(() => {});
 
 /** From now on this run of the app gets no answer from the disk or the network. */
-export function kill() {
-  isKilled = true;
-}
+export const kill = () => void (life.isOver = true);
+export const revive = () => void (life = { isOver: false });
 
-export const unlessKilled = () => (isKilled ? forever : undefined);
+/** Call as an access begins. What it returns never resolves once that run has been killed. */
+export function watchLife() {
+  const own = life;
+  return () => (own.isOver ? forever : undefined);
+}
 
 const access =
   (kind, operation) =>
   async (...args) => {
+    const unlessKilled = watchLife();
     await unlessKilled();
     await device.beforeAccess?.(kind, args[0]);
     await unlessKilled();

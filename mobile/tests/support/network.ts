@@ -1,6 +1,6 @@
 import { AxiosError } from "axios";
 import { http } from "@/api/client";
-import { unlessKilled } from "./device";
+import { watchLife } from "./device";
 
 /**
  * Routes the app's requests to a stand-in. The stand-in's `fate(request)` decides, and may take its
@@ -8,6 +8,7 @@ import { unlessKilled } from "./device";
  */
 export function plugIn(server) {
   http.defaults.adapter = async (config) => {
+    const unlessKilled = watchLife();
     const request = {
       method: config.method.toUpperCase(),
       path: config.url,

@@ -1,50 +1,54 @@
-// Libraries without state of their own are loaded once, which makes a restart quick.
-for (const name of ["axios", "react", "react-native", "i18next", "react-i18next"]) {
-  const library = require(name);
-  jest.doMock(name, () => library);
-}
-
-let stopRunning = () => {};
-afterEach(() => stopRunning());
+import { createApp } from "@/data/app";
+import { i18n } from "@/i18n";
+import { kill, revive } from "./device";
+import { plugIn } from "./network";
 
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
-/**
- * Kills the running app wherever it has got to, and loads a new one on the same device, without
- * starting it. Returns all that its stores export.
- */
-export function loadApp(server) {
-  stopRunning();
-  jest.resetModules();
-  const app = {
-    ...require("./device"),
-    ...require("@/services/clock"),
-    ...require("@/services/outbox"),
-    ...require("@/services/persistedStore"),
-    ...require("@/services/sync"),
-    ...require("@/stores/catalogue"),
-    ...require("@/stores/deck"),
-    ...require("@/stores/duels"),
-    ...require("@/stores/hands"),
-    ...require("@/stores/lists"),
-    ...require("@/stores/notices"),
-    ...require("@/stores/preferences"),
-    ...require("@/stores/resources"),
-    ...require("@/stores/session"),
-    ...require("@/stores/votes"),
-    ...require("@/api/client"),
-  };
-  require("./network").plugIn(server);
-  stopRunning = () => {
-    app.kill();
-    app.stopSync();
-  };
-  return app;
+let running;
+/** The app that was started last. */
+export const currentApp = () => running;
+
+/** Kills the running app wherever it has got to. */
+export async function killApp() {
+  kill();
+  running?.stop();
+  running?.queries.clear();
+  running = undefined;
+  await settle();
+  revive();
 }
 
+afterEach(killApp);
+
+const shortcutsOf = (app) => ({
+  get user() {
+    return app.session.state.getState().user;
+  },
+  get status() {
+    return app.session.state.getState().status;
+  },
+  get mine() {
+    return this.user.mine.getState();
+  },
+  /** The notices, as the user reads them. */
+  get said() {
+    return app.device.notices.getState().map(({ key, values }) => i18n.t(key, values));
+  },
+  /** Sends what can be sent, and resolves to how many actions still wait. */
+  async flush() {
+    await this.user.sync();
+    return this.user.outbox.waiting.getState().length;
+  },
+});
+
+/** Starts a new app on the same device. */
 export async function restartApp(server) {
-  const app = loadApp(server);
-  await app.startApp();
+  await killApp();
+  plugIn(server);
+  const app = createApp();
+  running = Object.assign(shortcutsOf(app), app);
+  await running.start();
   await settle();
-  return app;
+  return running;
 }

@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { wipeDevice } from "./device";
 
 jest.mock("@react-native-async-storage/async-storage", () => require("./device").asyncStorage);
@@ -21,5 +22,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default
 );
+
+// So that a test need not wait on a timer for an answer to be drawn.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(wipeDevice);

@@ -25,7 +25,7 @@ function builtCommand() {
 /** Starts the real `pulse` command. It is killed when the test ends. */
 export function startPulse(args, env) {
   const child = spawn(process.execPath, [builtCommand(), ...args], {
-    env: { ...process.env, DATABASE_URL: "", PORT: "0", ...env },
+    env: { ...process.env, DATABASE_URL: "", PORT: "0", ANSWER_SECONDS: "100", ...env },
   });
   const output = { stdout: "", stderr: "" };
   for (const stream of ["stdout", "stderr"]) {

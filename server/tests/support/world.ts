@@ -47,7 +47,7 @@ function checkAnswers(app) {
 export async function createWorld({ env = {}, beside, clock, webDir, isSample = false } = {}) {
   const database = beside ? { env: beside.env, remove() {} } : await emptyDatabase();
   clock ??= beside?.clock ?? testClock();
-  const settings = readSettings({ ...database.env, ...env, LOG_LEVEL: "debug" });
+  const settings = readSettings({ ...database.env, ANSWER_SECONDS: "100", ...env, LOG_LEVEL: "debug" });
   const logs = [];
   const log = createLog(settings.LOG_LEVEL, { write: (line) => logs.push(line) });
   const db = await openDatabase(settings, isSample);

@@ -5,7 +5,7 @@ import { isoTime } from "@pulse/domain/rules/time";
 import { CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { Top10Query } from "@pulse/domain/schemas/top10";
 import { DeckQuery } from "@pulse/domain/schemas/deck";
-import { SearchQuery } from "@pulse/domain/schemas/venues";
+import { ListedQuery, SearchQuery } from "@pulse/domain/schemas/venues";
 import { listedVenue, listedVenues, open } from "./state";
 
 const pulseOf = (rank) => ({
@@ -16,7 +16,10 @@ const pulseOf = (rank) => ({
 
 export const catalogueRoutes = {
   "GET /cities": open(({ server }) => ({
-    cities: server.cities,
+    cities: server.cities.map((city) => ({
+      ...city,
+      venue_count: listedVenues(server, { city: city.slug }).length,
+    })),
     database_id: server.databaseId,
     is_sample: server.isSample,
   })),
@@ -36,6 +39,13 @@ export const catalogueRoutes = {
     const isFresh = ({ id }) => !user.ballots.get(id)?.vote && !exclude.includes(id);
     return { venues: listedVenues(server, filter).filter(isFresh).slice(0, limit) };
   },
+
+  "GET /venues/listed": open(({ server, query }) => {
+    const { ids } = ListedQuery.parse(query);
+    return {
+      venues: server.venues.filter(({ id, status }) => ids.includes(id) && status === "active"),
+    };
+  }),
 
   "GET /venues/search": open(({ server, query }) => {
     const { q = "", limit, cursor = "0", ...filter } = SearchQuery.parse(query);

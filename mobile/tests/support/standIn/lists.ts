@@ -1,11 +1,12 @@
+import { editList, editTime, impliedSaves, replacesCopy } from "@pulse/domain/rules/lists";
 import { randomUUID } from "node:crypto";
 import { foldName } from "@pulse/domain/rules/names";
 import { isoTime } from "@pulse/domain/rules/time";
 import { straightWalk } from "@pulse/domain/rules/walks";
-import { ListsRequest } from "@pulse/domain/schemas/lists";
+import { ListEditRequest, ListsRequest } from "@pulse/domain/schemas/lists";
 import { SuggestionRequest } from "@pulse/domain/schemas/suggestions";
 import { WalkQuery } from "@pulse/domain/schemas/walks";
-import { listedVenues, open, Refused, venueOf } from "./state";
+import { listedVenues, open, Refused, timeOf, venueOf } from "./state";
 import { cast } from "./voting";
 
 const venuesOf = (server, list) => list.venue_ids.map((id) => venueOf(server, id));
@@ -20,19 +21,37 @@ function findList(server, matches) {
   return list;
 }
 
+function storeList(server, list, at) {
+  const { user } = server;
+  const stored = user.lists.find(({ id }) => id === list.id);
+  if (stored) Object.assign(stored, list);
+  else user.lists.push({ share_token: null, ...list });
+  for (const id of impliedSaves(list.venue_ids, (one) => user.ballots.get(one)?.saved)) {
+    user.ballots.set(id, { ...cast(server, id, "save", at), saved: true });
+  }
+}
+
 export const listRoutes = {
   "GET /lists": ({ server }) => listsAnswer(server),
 
   "PUT /lists": ({ server, user, body }) => {
     for (const list of ListsRequest.parse(body).lists) {
       const stored = user.lists.find(({ id }) => id === list.id);
-      if (stored && Date.parse(stored.updated_at) >= Date.parse(list.updated_at)) continue;
-      if (stored) Object.assign(stored, list);
-      else user.lists.push({ share_token: null, ...list });
-      const unsaved = (list.venue_ids ?? []).filter((id) => !user.ballots.get(id)?.saved);
-      for (const id of unsaved) cast(server, id, "save", server.now());
+      const at = Math.min(Date.parse(list.updated_at), server.now());
+      if (stored && list.deleted) stored.share_token = null;
+      if (stored && !replacesCopy(Date.parse(stored.updated_at), at, server.now())) continue;
+      storeList(server, { deleted: false, venue_ids: [], ...list, updated_at: isoTime(at) }, at);
     }
     return listsAnswer(server);
+  },
+
+  "PATCH /lists/:id": ({ server, params, body }) => {
+    const { edit, acted_at } = ListEditRequest.parse(body);
+    const list = findList(server, ({ id }) => id === params.id);
+    const at = timeOf(server, acted_at);
+    const updated_at = isoTime(Math.min(editTime(Date.parse(list.updated_at), at), server.now()));
+    storeList(server, { ...editList(list, edit), updated_at }, at);
+    return { list: listsAnswer(server).lists.find(({ id }) => id === list.id) };
   },
 
   "POST /lists/:id/share": ({ server, params }) => {

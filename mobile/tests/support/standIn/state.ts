@@ -14,6 +14,8 @@ export function newUser(now) {
     /** Points from all but votes, which their ballots hold. */
     otherPoints: 0,
     ballots: new Map(),
+    /** The day of each. */
+    swipes: [],
     offers: [],
     duels: [],
     checkIns: [],

@@ -1,10 +1,12 @@
+import { afterUnsaving } from "@pulse/domain/rules/lists";
+import { presentBallot } from "@pulse/domain/schemas/my-ballot";
 import { randomUUID } from "node:crypto";
 import { CHECK_IN, checkInRefusal } from "@pulse/domain/rules/check-in";
 import { OFFERS_AHEAD, pickPairs } from "@pulse/domain/rules/duels";
 import { distanceMetres } from "@pulse/domain/rules/geo";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
-import { isoTime } from "@pulse/domain/rules/time";
+import { calendarDay, isoTime } from "@pulse/domain/rules/time";
 import { castVote, EMPTY_BALLOT, removeBookmark, undoVote } from "@pulse/domain/rules/votes";
 import { signalWeight, Standing } from "@pulse/domain/rules/weight";
 import { CheckInRequest } from "@pulse/domain/schemas/check-ins";
@@ -15,10 +17,12 @@ import { listedVenue, listedVenues, profileOf, Refused, timeOf, venueOf } from "
 
 function changeBallot(user, venueId, change) {
   user.ballots.set(venueId, change(user.ballots.get(venueId) ?? EMPTY_BALLOT));
+  if (!user.ballots.get(venueId).saved) user.lists = afterUnsaving(user.lists, venueId);
   return user.ballots.get(venueId);
 }
 
 export function cast(server, venueId, kind, at, actionId = null) {
+  server.user.swipes.push(calendarDay(at));
   const vote = { kind, at, standing: Standing.counted };
   return changeBallot(server.user, venueId, (ballot) => castVote(ballot, vote, actionId));
 }
@@ -32,7 +36,10 @@ const savedOf = (server) =>
 function openOffers(server, filter) {
   const { offers } = server.user;
   const venues = listedVenues(server, filter);
-  const stillOpen = () => offers.filter(({ isOpen, left }) => isOpen && venues.includes(left));
+  const stillOpen = () =>
+    offers.filter(
+      ({ isOpen, left, right }) => isOpen && venues.includes(left) && venues.includes(right)
+    );
   const numberOf = (venue) => server.venues.indexOf(venue);
   const pairs = pickPairs({
     duellists: venues.map((venue) => ({ venue: numberOf(venue), category: venue.category })),
@@ -49,18 +56,19 @@ function openOffers(server, filter) {
 export const votingRoutes = {
   "GET /votes": ({ server, user }) => ({
     votes: [...user.ballots]
-      .map(([id, ballot]) => ({ ...ballot, venue: venueOf(server, id) }))
-      .filter(({ venue }) => venue.status === "active")
-      .map(({ venue, vote, beforeSave, saved, points, actedAt }) => ({
-        venue_id: venue.id,
-        city: venue.city,
-        category: venue.category,
-        kind: vote?.kind ?? null,
-        before_save: beforeSave?.kind ?? null,
-        saved,
-        points,
-        acted_at: isoTime(actedAt),
+      .map(([id, ballot]) => [venueOf(server, id), ballot])
+      .filter(([{ status }]) => status === "active")
+      .map(([{ id, city, category }, ballot]) => ({
+        venue_id: id,
+        city,
+        category,
+        ...presentBallot(ballot),
       })),
+    today: {
+      day: calendarDay(server.now()),
+      swipes: user.swipes.filter((day) => day === calendarDay(server.now())).length,
+      duels: user.duels.length,
+    },
   }),
 
   "PUT /votes": ({ server, user, body }) => {

@@ -1,0 +1,15 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { OfflineState } from "./EmptyState";
+import { SkeletonRows } from "./Skeleton";
+
+interface AwaitingProps {
+  read: Pick<UseQueryResult, "errorUpdateCount" | "isFetching"> & { refetch: () => unknown };
+  rows?: number;
+}
+
+/** Stands where a list will be, until the device or the server gives it. */
+export function Awaiting({ read, rows = 4 }: AwaitingProps) {
+  // A read without data forgets its error while it is tried again.
+  if (read.errorUpdateCount === 0) return <SkeletonRows count={rows} />;
+  return <OfflineState onRetry={() => void read.refetch()} retrying={read.isFetching} />;
+}

@@ -1,0 +1,57 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useDeferredValue } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Tag } from "@/components/common/Tag";
+import { Text } from "@/components/common/Text";
+import { VenuePicture } from "@/components/venue/VenuePicture";
+import { useMyVote } from "@/data/hooks";
+import { useStyles } from "./DuelSide.styles";
+
+const VOTE_TAGS = {
+  like: { icon: "heart", tone: "success" },
+  save: { icon: "bookmark", tone: "primary" },
+  skip: { icon: "close", tone: "neutral" },
+} as const;
+
+interface DuelSideProps {
+  venue: Venue;
+  onPick: () => void;
+  testID: string;
+}
+
+/** One side of a duel. It shows no rank, which would answer the question for the user. */
+export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const vote = useMyVote(venue.id);
+  // The picture follows a frame later, while the card that is flying off still covers it.
+  const isDrawn = useDeferredValue(true, false);
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={[venue.name, venue.district].filter(Boolean).join(", ")}
+      accessibilityHint={t("duel.pickHint")}
+      onPress={onPick}
+      style={({ pressed }) => [styles.side, pressed && styles.pressed]}
+    >
+      <View style={styles.picture}>
+        {isDrawn && <VenuePicture venue={venue} style={styles.picture} />}
+      </View>
+      {vote && (
+        <View style={styles.vote}>
+          <Tag label={t(`duel.yourVote.${vote}`)} {...VOTE_TAGS[vote]} />
+        </View>
+      )}
+      <View style={styles.caption}>
+        <Text variant="strong" numberOfLines={2}>
+          {venue.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {venue.district}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import { SECOND } from "@pulse/domain/rules/time";
+import { createStore } from "zustand";
+import type { Language } from "@/i18n";
+import { DEVICE_PREFIX } from "@/platform/storage";
+import { storedState } from "./storedState";
+import { upgradeStorage } from "./upgrade";
+
+export interface Preferences {
+  /** A slug; null until the user has picked one. */
+  city: string | null;
+  /** Null follows the device. */
+  language: Language | null;
+  /** The category last chosen in each city; null is "All". */
+  categoryByCity: Record<string, string | null>;
+  hintSeen: boolean;
+}
+
+export interface Notice {
+  /** An i18n key. */
+  key: string;
+  values?: Record<string, string | number>;
+  tone?: "success" | "error";
+}
+
+const NOTICES_AT_ONCE = 3;
+
+/** What belongs to the device, whoever uses it and whichever database it talks to. */
+export function createDevice() {
+  const folder = { prefix: DEVICE_PREFIX, isOpen: true };
+  const unset = { city: null, language: null, categoryByCity: {}, hintSeen: false };
+  const preferences = storedState<Preferences>(folder, "preferences", unset);
+  const clock = storedState(folder, "clock", { offset: 0 });
+  const notices = createStore<Notice[]>(() => []);
+  return {
+    folder,
+    preferences,
+    notices,
+    /** Whether the server answered the last time it was tried. */
+    isOnline: createStore(() => true),
+
+    async load(): Promise<void> {
+      await upgradeStorage();
+      await Promise.all([preferences.load(), clock.load()]);
+    },
+
+    setCategory: (city: string, slug: string | null) =>
+      preferences.setState((was) => ({ categoryByCity: { ...was.categoryByCity, [city]: slug } })),
+
+    /** A notice replaces an earlier one with the same key, so that a run of refusals shows once. */
+    notify(notice: Notice): void {
+      const others = notices.getState().filter(({ key }) => key !== notice.key);
+      notices.setState([...others, notice].slice(-NOTICES_AT_ONCE), true);
+    },
+    dismiss: (notice: Notice) =>
+      notices.setState((all) => all.filter((other) => other !== notice), true),
+
+    /** The time by the server's clock, as far as the device knows it. */
+    now: () => Date.now() + clock.getState().offset,
+
+    /** A `Date` header is cut to the second and written during the round trip: it bounds the time. */
+    correctClock(serverDate: number, sentAt: number): void {
+      const { offset } = clock.getState();
+      const [least, most] = [serverDate - Date.now(), serverDate + SECOND - sentAt];
+      if (offset < least || offset > most)
+        clock.setState({ offset: Math.round((least + most) / 2) });
+    },
+  };
+}
+
+export type Device = ReturnType<typeof createDevice>;

@@ -1,0 +1,55 @@
+import type { ListEdit } from "@pulse/domain/rules/lists";
+import { isoTime } from "@pulse/domain/rules/time";
+import type { VoteKind } from "@pulse/domain/rules/votes";
+import type { ListAnswer, ListsAnswer, UserList } from "@pulse/domain/schemas/lists";
+import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import type { Client } from "@/api/client";
+import { postDuel } from "@/api/duels";
+import { patchList, putList } from "@/api/lists";
+import type { Result } from "@/api/result";
+import { deleteSaved, deleteVote, putVote } from "@/api/votes";
+
+export type Intent =
+  | { type: "vote"; venue: Venue; kind: VoteKind }
+  | { type: "undo"; venue: Venue; undoes: string }
+  | { type: "unsave"; venue: Venue }
+  | { type: "duel"; offerId: string; winnerId: string | null }
+  /** Applied to the server's present copy. `venue` is the one that it adds or removes. */
+  | { type: "list-edit"; list: Pick<UserList, "id" | "title">; edit: ListEdit; venue?: Venue }
+  /** A list that is new, deleted or was edited offline. Of it and the server's, the later stays. */
+  | { type: "whole-list"; list: UserList; deleted?: boolean };
+
+/** Something the user did, as it waits in the outbox. */
+export type Action = Intent & { id: string; at: number };
+
+export type Answer = Partial<ProfileAnswer & ListAnswer & ListsAnswer>;
+
+export function sendAction(api: Client, action: Action): Promise<Result<Answer>> {
+  const stamp = { action_id: action.id, acted_at: isoTime(action.at) };
+  switch (action.type) {
+    case "vote":
+      return putVote(api, { ...stamp, venue_id: action.venue.id, kind: action.kind });
+    case "undo":
+      return deleteVote(api, action.venue.id, { ...stamp, undoes: action.undoes });
+    case "unsave":
+      return deleteSaved(api, action.venue.id, stamp);
+    case "duel":
+      return postDuel(api, { ...stamp, offer_id: action.offerId, winner_id: action.winnerId });
+    case "list-edit":
+      return patchList(api, action.list.id, { ...stamp, edit: action.edit });
+    case "whole-list": {
+      const { id, title, position, venue_ids, updated_at } = action.list;
+      if (action.deleted) return putList(api, { id, updated_at, deleted: true });
+      return putList(api, { id, title, position, venue_ids, updated_at });
+    }
+  }
+}
+
+/** The ids of what an action is about. Actions that share one must arrive in their order. */
+export function subjectsOf(action: Action): string[] {
+  if (action.type === "duel") return [action.offerId];
+  if (action.type === "whole-list") return [action.list.id, ...action.list.venue_ids];
+  if (action.type === "list-edit") return [action.list.id, action.venue?.id ?? action.list.id];
+  return [action.venue.id];
+}

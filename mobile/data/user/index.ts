@@ -1,0 +1,50 @@
+import type { VoteKind } from "@pulse/domain/rules/votes";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { prefixOf } from "@/platform/storage";
+import { createDeck } from "../deck/deck";
+import { createCheckIns } from "./checkIn";
+import { createCore, type Surroundings } from "./core";
+import { createLists } from "./lists";
+
+/** Opens all that the device holds for one identity. Another identity gets a new one of these. */
+export async function openUser(
+  databaseId: string,
+  id: string,
+  around: Omit<Surroundings, "folder">
+) {
+  const folder = { prefix: prefixOf(databaseId, id), isOpen: true };
+  const core = createCore(
+    { ...around, folder },
+    {
+      onAccepted: (action, answer) => lists.checkAnswer(action, answer),
+      onUnlisted: (venueId) => deck.dropVenues([venueId]),
+      onOffline: () => lists.goOffline(),
+      beforeRead: () => deck.dropVoted(),
+      afterSync: () => deck.topUp(),
+    }
+  );
+  const lists = createLists(core);
+  const deck = createDeck(core);
+  const { checkIn, load } = createCheckIns(core);
+  const prefixes = { public: prefixOf(databaseId), identity: folder.prefix };
+
+  await Promise.all(Object.values(prefixes).map(core.copies.open));
+  await core.outbox.load();
+  await Promise.all([deck.load(), load()]);
+  core.mine.show();
+
+  return {
+    ...core,
+    id,
+    prefixes,
+    lists,
+    deck,
+    checkIn,
+    /** A vote made anywhere but on a card. */
+    vote: (venue: Venue, kind: VoteKind) =>
+      core.act(() => ({ type: "vote", venue, kind }), deck.endRun),
+    unsave: (venue: Venue) => core.act(() => ({ type: "unsave", venue }), deck.endRun),
+  };
+}
+
+export type User = Awaited<ReturnType<typeof openUser>>;

@@ -1,0 +1,94 @@
+import { go, launch, press } from "./harness";
+import { isoTime, MINUTE } from "@pulse/domain/rules/time";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { formatMoment } from "@/i18n/format";
+import { currentApp, setOnline, settle } from "../support/app";
+import { aVenue } from "../support/fixtures";
+import { open } from "../support/standIn";
+
+afterEach(() => jest.useRealTimers());
+
+it("says when a Top 10 was counted and that my vote waits, and follows the next count", async () => {
+  jest.useFakeTimers({
+    doNotFake: ["setImmediate", "nextTick", "queueMicrotask", "setTimeout", "clearTimeout"],
+  });
+  const venue = aVenue();
+  const countedAt = Date.now() - 5 * MINUTE;
+  const list = {
+    computed_at: isoTime(countedAt),
+    entries: [],
+    contenders: [{ distinct_voters: 0, venue }],
+  };
+  await launch({ venues: [venue], routes: { "GET /top10": open(() => list) } });
+  await act(() => currentApp().user.vote(venue, "like"));
+  await press("Top 10", "tab");
+  const [last, next] = [0, 15].map((minutes) => formatMoment(countedAt + minutes * MINUTE, "en"));
+  expect(screen.getByText(`Counted ${last} · Next count ${next}`)).toBeOnTheScreen();
+  expect(screen.getByText("Your vote is waiting for the next count.")).toBeOnTheScreen();
+  expect(screen.getByText("0 of 5 people · yours is waiting")).toBeOnTheScreen();
+
+  list.computed_at = isoTime(Date.now() + 1);
+  list.contenders[0].distinct_voters = 1;
+  act(() => jest.advanceTimersByTime(30_000));
+  await settle();
+  expect(screen.getByText("1 of 5 people · Alsancak")).toBeOnTheScreen();
+  expect(screen.queryByText(/is waiting/)).toBeNull();
+});
+
+it("dates a venue's page that could not be refreshed", async () => {
+  const venue = aVenue({ ranks: { trend: 2, all_time: 2 } });
+  const server = await launch({ venues: [venue] });
+  await go("Venue", { id: venue.id });
+  expect(screen.queryByTestId("stale-note")).toBeNull();
+  await press("Back");
+  await setOnline(server, false);
+  await go("Venue", { id: venue.id });
+  expect(screen.getByTestId("stale-note")).toHaveTextContent(/^Updated \d\d:\d\d · Could not be/);
+});
+
+it("remembers that a link is dead, through a restart without a connection", async () => {
+  const server = await launch();
+  const { lists } = currentApp().user;
+  const id = await act(() => lists.create("Tour"));
+  await act(() => lists.share(id));
+  const token = server.user.lists[0].share_token;
+  await go("SharedList", { token });
+  expect(screen.getByText("Tour")).toBeOnTheScreen();
+  await press("Back");
+  await act(() => lists.stopSharing(id));
+  await go("SharedList", { token });
+
+  server.fate = () => "lost";
+  screen.unmount();
+  await launch({ server });
+  await go("SharedList", { token });
+  expect(screen.getByText("This list is no longer shared")).toBeOnTheScreen();
+  expect(screen.queryByText("Tour")).toBeNull();
+});
+
+it("says that the link of a list deleted offline still works", async () => {
+  const server = await launch();
+  const { lists } = currentApp().user;
+  const id = await act(() => lists.create("Tour"));
+  await act(() => lists.share(id));
+  await setOnline(server, false);
+  await act(() => lists.delete(id));
+  await press("Saved", "tab");
+  expect(screen.getByText(/The link to “Tour” works until you are online again/)).toBeOnTheScreen();
+  await setOnline(server, true);
+  expect(screen.queryByText(/The link to/)).toBeNull();
+  expect(server.user.lists[0].share_token).toBeNull();
+});
+
+it("shows loading, and not the earlier results, while a new search is stalled", async () => {
+  const server = await launch();
+  await go("Search");
+  const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(/^Venue or/), text);
+  type("venue 3");
+  await screen.findByTestId("venue-row", {}, { timeout: 10_000 });
+  server.fate = () => new Promise(() => {});
+  type("venue 4");
+  await settle();
+  expect(screen.queryByTestId("venue-row")).toBeNull();
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+});
