@@ -2,30 +2,72 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
+import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
+import { everyTable } from "../accounts/support";
 import { startWorld } from "../support";
-import { emptyDatabase } from "../support/databases";
+import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 
-// Each release leaves a dump of a filled database here, and what the API answered from it.
+// Each release leaves dumps of a filled database here, and what the API answered from it.
 const FOLDER = join(import.meta.dirname, "releases");
-const RELEASES = readdirSync(FOLDER).flatMap((name) => /.*(?=\.sql$)/.exec(name) ?? []);
+const RELEASES = readdirSync(FOLDER).flatMap((name) => /.*(?=\.json$)/.exec(name) ?? []);
 const read = (name) => readFileSync(join(FOLDER, name), "utf8");
 
-async function openEmbedded(dump = "") {
-  const { env, remove } = await emptyDatabase({ embedded: true });
+const SQLITE = {
+  ending: "sql",
+  async restore(env, dump) {
+    const file = new Sqlite(join(env.PULSE_DATA_DIR, "pulse.db"));
+    file.exec(`pragma foreign_keys = off; ${dump}`).close();
+  },
+  schema: sql`select name, sql from sqlite_schema order by name`,
+};
+
+const POSTGRES = {
+  ending: "postgres.sql",
+  async restore(env, dump) {
+    const client = new pg.Client(env.DATABASE_URL);
+    await client.connect();
+    await client
+      .query(`drop schema public cascade; create schema public; ${dump}`)
+      .finally(() => client.end());
+  },
+  schema: sql`
+    select concat_ws(' ', table_name, column_name, data_type, is_nullable, column_default) as part
+    from information_schema.columns where table_schema = 'public'
+    union all select indexdef from pg_indexes where schemaname = 'public'
+    union all select conname || pg_get_constraintdef(oid) from pg_constraint
+    union all select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
+    order by part`,
+};
+
+const engine = POSTGRES_URL ? POSTGRES : SQLITE;
+
+async function openDump(dump) {
+  const { env, remove } = await emptyDatabase();
   onTestFinished(remove);
-  const file = new Sqlite(join(env.PULSE_DATA_DIR, "pulse.db"));
-  file.exec(`pragma foreign_keys = off; ${dump}`).close();
+  await engine.restore(env, dump);
   return startWorld({ beside: { env } });
 }
 
-const schemaOf = async ({ db }) =>
-  (await sql`select name, sql from sqlite_schema order by name`.execute(db.read)).rows;
+const schemaOf = async ({ db }) => (await engine.schema.execute(db.read)).rows;
+
+/** How many rows the embedded dump, which has one on each line, gives to each table. */
+function rowCounts(dump) {
+  const counts = {};
+  for (const [, table] of dump.matchAll(/^INSERT INTO "(?!kysely_|sqlite_)(\w+)"/gm)) {
+    counts[table] = (counts[table] ?? 0) + 1;
+  }
+  return Object.entries(counts);
+}
 
 test.each(RELEASES)(
   "a database of release %s opens whole, with today's tables",
   async (release) => {
-    const world = await openEmbedded(read(`${release}.sql`));
+    const world = await openDump(read(`${release}.${engine.ending}`));
+    const tables = await everyTable(world);
+    for (const [table, count] of rowCounts(read(`${release}.sql`))) {
+      expect(tables[table].length, table).toBeGreaterThanOrEqual(count);
+    }
     const { token, answers } = JSON.parse(read(`${release}.json`));
     const me = world.as(token);
     for (const [path, answer] of Object.entries(answers)) {
@@ -33,7 +75,11 @@ test.each(RELEASES)(
     }
     const [{ venue }] = (await world.top10()).entries;
     expect((await me.get(venue.photo_urls[0])).status).toBe(200);
+
+    await world.recompute();
+    expect((await world.top10()).entries).toMatchObject([{ venue: { id: venue.id } }]);
     expect((await me.vote(venue, "skip")).status).toBe(200);
-    expect(await schemaOf(world)).toEqual(await schemaOf(await openEmbedded()));
+    expect((await (await world.visitor()).vote(await world.addVenue())).status).toBe(200);
+    expect(await schemaOf(world)).toEqual(await schemaOf(await startWorld()));
   }
 );
