@@ -1,5 +1,6 @@
 import { Option } from "commander";
 import { runUpkeep } from "../jobs/upkeep";
+import { wipeDeletedUsers } from "../jobs/wipe";
 import { databaseCommand, withContext, type DatabaseOptions } from "./command";
 
 export const recomputeCommand = databaseCommand("recompute")
@@ -8,6 +9,7 @@ export const recomputeCommand = databaseCommand("recompute")
   .action((options: DatabaseOptions & { replacing?: number }) =>
     withContext(options, async (ctx) => {
       const outcome = await runUpkeep(ctx, options.replacing);
+      await wipeDeletedUsers(ctx);
       console.log(outcome === "skipped" ? "Already recomputed." : "Recomputed.");
     })
   );

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { addOutline } from "../ranking/outlines";
 import { upload } from "../review/support";
-import { addList, duel, EMAIL, suggest } from "./support";
+import { addList, duel, EMAIL, profileRow, suggest } from "./support";
 
 const PUBLIC_ADDRESS = "203.0.113.7";
 
@@ -39,6 +39,14 @@ export async function addBusyUser({ world, prove, ask }) {
   });
   await prove(await world.visitor());
   await ask();
+
+  // A real hold takes a crowd of twenty others.
+  const { key } = await profileRow(world, user);
+  await world.db.write(async (tx) => {
+    for (const table of ["holds", "watch_checks"]) {
+      await tx.insertInto(table).values({ user_key: key, venue_key: 3 }).execute();
+    }
+  });
 
   const ids = [user.id, installId, list.id, share.token, curatorListId];
   const words = [...ids, EMAIL, "Gourmand", "Unheard-of", "Secret tour", "Chosen few"];

@@ -16,7 +16,7 @@ function connectWriter(file: string): Connection {
   connection.pragma("synchronous = FULL");
   // Only a backstop for a server, whose checkpoints run in the background.
   connection.pragma(`wal_autocheckpoint = ${LARGEST_LOG_PAGES}`);
-  connection.pragma("secure_delete = FAST");
+  connection.pragma("secure_delete = ON");
   // A statement that writes many rows would otherwise spill its undo journal to a temporary file.
   connection.pragma("temp_store = MEMORY");
   connection.pragma("busy_timeout = 0");

@@ -1,6 +1,7 @@
+import { DAY } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import type { Engine, Queries } from "../database";
-import { addIndex, clusteredBy, primary, required } from "./columns";
+import { addIndex, clusteredBy, primary, required, startsAt } from "./columns";
 
 /** A mailbox had one code at a time. */
 async function allowSeveralCodes(db: Queries, engine: Engine): Promise<void> {
@@ -37,13 +38,23 @@ async function addNamedLocks(db: Queries): Promise<void> {
       end $$`.execute(db);
 }
 
-export async function extendAccounts(db: Queries, engine: Engine): Promise<void> {
-  await allowSeveralCodes(db, engine);
+async function addDeletionReceipts(db: Queries): Promise<void> {
   await db.schema
     .createTable("deletion_receipts")
     .addColumn("receipt", "text", primary)
+    .addColumn("wiped", "integer", startsAt(0))
     .addColumn("expires_at", "bigint", required)
     .execute();
   await addIndex(db, "deletion_receipts", "expires_at");
+  // Each deletion so far asked for a recompute, and left its bytes in the file.
+  await sql`
+    insert into deletion_receipts (receipt, expires_at)
+    select 'earlier', ${sql.lit(Date.now() + 30 * DAY)} from meta where recomputes_asked > 0
+  `.execute(db);
+}
+
+export async function extendAccounts(db: Queries, engine: Engine): Promise<void> {
+  await allowSeveralCodes(db, engine);
+  await addDeletionReceipts(db);
   if (engine === "postgres") await addNamedLocks(db);
 }

@@ -1,4 +1,5 @@
 import type { ScreenName } from "@pulse/domain/rules/screens";
+import type { Generated } from "kysely";
 
 export interface AccountTables {
   /** The codes mailed to each mailbox, until one is used or they are old. */
@@ -21,7 +22,12 @@ export interface AccountTables {
     expires_at: number;
   };
   /** Lets the retry of a deletion whose answer was lost read as done. */
-  deletion_receipts: { receipt: string; expires_at: number };
+  deletion_receipts: {
+    receipt: string;
+    /** Whether the embedded database's files have been cleared since. */
+    wiped: Generated<number>;
+    expires_at: number;
+  };
   /** `day` is a `calendarDay`. */
   screen_counts: { day: number; screen: ScreenName; views: number };
 }
