@@ -1,5 +1,14 @@
-import { TREND } from "./pulse";
+import {
+  EVENT_POINTS,
+  shareInView,
+  TREND,
+  weighEvents,
+  type UserSignals,
+  type View,
+} from "./pulse";
+import { MIN_VOTERS, TOP_SIZE } from "./ranking";
 import { DAY } from "./time";
+import { rounded } from "./weight";
 
 /** An identity is new for as long as its first vote can count in Trend. */
 export const NEW_IDENTITY_AGE = TREND.windowDays * DAY;
@@ -20,6 +29,39 @@ export function madeInBursts<T extends { created_at: number }>(identities: reado
   return [...found];
 }
 
+/** In a quiet list one like can be over half of a score, so it takes more than one vote can give. */
 export function dominatesScore(points: number, score: number): boolean {
-  return points > score / 2;
+  return points > score / 2 && points > EVENT_POINTS.save;
+}
+
+/** A score or a part of one, and the number of users behind it. */
+export interface Share {
+  points: number;
+  users: number;
+}
+
+/** What these users had given a venue by the given time. */
+export function pointsGiven(
+  users: readonly UserSignals[],
+  venue: number,
+  view: View,
+  time: number
+): Share {
+  let points = 0;
+  const givers = new Set<UserSignals>();
+  for (const user of users) {
+    weighEvents(user, time, (where, kind, weight, at) => {
+      const share = where === venue && at <= time ? shareInView(view, time - at) : 0;
+      if (share > 0) givers.add(user);
+      points += EVENT_POINTS[kind] * weight * share;
+    });
+  }
+  return { points: rounded(points), users: givers.size };
+}
+
+/** The rank that a score would have among the others of its list, if it is in the Top 10. */
+export function topRank({ points, users }: Share, rivalScores: readonly number[]): number | null {
+  const score = rounded(points);
+  const rank = 1 + rivalScores.filter((rival) => rival > score).length;
+  return users >= MIN_VOTERS && score > 0 && rank <= TOP_SIZE ? rank : null;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { DAY } from "../rules/time";
-import { dominatesScore, madeInBursts, NEW_IDENTITY_AGE } from "../rules/watch-list";
+import { dominatesScore, madeInBursts, NEW_IDENTITY_AGE, topRank } from "../rules/watch-list";
 
 it("calls an identity new for 14 days", () => {
   expect(NEW_IDENTITY_AGE).toBe(14 * DAY);
@@ -28,4 +28,16 @@ describe("madeInBursts", () => {
 it("calls a share dominant only above half of the score", () => {
   expect(dominatesScore(5, 10)).toBe(false);
   expect(dominatesScore(5.000001, 10)).toBe(true);
+});
+
+it("does not call a single vote dominant, however low the score", () => {
+  expect([dominatesScore(1.5, 1), dominatesScore(1.6, 1)]).toEqual([false, true]);
+});
+
+it("gives a rank only to five users and a score above 0 that nine rivals beat at most", () => {
+  const rivals = Array(10).fill(3);
+  expect(topRank({ points: 2, users: 5 }, rivals.slice(1))).toBe(10);
+  expect(topRank({ points: 2, users: 5 }, rivals)).toBeNull();
+  expect(topRank({ points: 2, users: 4 }, [])).toBeNull();
+  expect(topRank({ points: 1e-9, users: 5 }, [])).toBeNull();
 });

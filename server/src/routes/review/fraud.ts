@@ -1,20 +1,24 @@
 import { IdParams } from "@pulse/domain/schemas/common";
+import { PageQuery } from "@pulse/domain/schemas/review";
 import {
   Blocking,
   CrowdPage,
+  FlagGroupPage,
   FlagPage,
   FlagsQuery,
+  FlagStatusQuery,
   IdentityPage,
-  PageQuery,
+  WatchCheck,
   WatchPage,
-} from "@pulse/domain/schemas/review";
-import { judgeFlag, listFlags } from "../../services/review/flags";
+} from "@pulse/domain/schemas/review-fraud";
+import { judgeFlag, judgeFlagGroup, listFlagGroups, listFlags } from "../../services/review/flags";
 import { listHolds, releaseHolds } from "../../services/review/holds";
 import { listBlocked, setBlocked } from "../../services/review/identities";
-import { readWatchList } from "../../services/review/watch-list";
+import { checkWatched, readWatchList } from "../../services/review/watch-list";
 import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
 
 const BY_ID = { params: IdParams, response: DONE };
+const BY_GROUP = { ...BY_ID, querystring: FlagStatusQuery };
 
 export const fraudRoutes: ReviewRoutes = (api) => {
   api.get(
@@ -37,6 +41,29 @@ export const fraudRoutes: ReviewRoutes = (api) => {
     "/flags/:id/dismiss",
     writing("dismiss_flag", { summary: "Dismiss a flag, which gives the trust back", ...BY_ID }),
     ({ desk, params }) => judgeFlag(desk, params.id, "dismissed").then(done)
+  );
+
+  api.get(
+    "/flag-groups",
+    reading({
+      summary: "Fraud flags by status, with those of one install together",
+      querystring: FlagsQuery,
+      response: { 200: FlagGroupPage },
+    }),
+    ({ desk, query }) => listFlagGroups(desk, query)
+  );
+
+  api.post(
+    "/flag-groups/:id/uphold",
+    writing("uphold_flags", { summary: "Let an install's flags stand", ...BY_GROUP }),
+    ({ desk, params, query }) => judgeFlagGroup(desk, { ...params, ...query }, "upheld").then(done)
+  );
+
+  api.post(
+    "/flag-groups/:id/dismiss",
+    writing("dismiss_flags", { summary: "Dismiss an install's flags", ...BY_GROUP }),
+    ({ desk, params, query }) =>
+      judgeFlagGroup(desk, { ...params, ...query }, "dismissed").then(done)
   );
 
   api.get(
@@ -84,10 +111,20 @@ export const fraudRoutes: ReviewRoutes = (api) => {
   api.get(
     "/watch-list",
     reading({
-      summary: "Venues whose backing looks arranged",
+      summary: "Venues whose place in a Top 10 may have been arranged",
       querystring: PageQuery,
       response: { 200: WatchPage },
     }),
     ({ desk, query }) => readWatchList(desk, query)
+  );
+
+  api.post(
+    "/watch-list/:id/check",
+    writing("check_watched", {
+      summary: "Mark a venue's entry as checked",
+      body: WatchCheck,
+      ...BY_ID,
+    }),
+    ({ desk, params, body }) => checkWatched(desk, params.id, body.reason).then(done)
   );
 };

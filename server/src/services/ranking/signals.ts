@@ -16,7 +16,7 @@ export interface StoredSignals extends UserSignals {
   checkIns: CheckInSignal[];
 }
 
-export const VOTER_COLUMNS = ["key", "is_anonymous", "email_linked_at", "trust"] as const;
+const VOTER_COLUMNS = ["key", "is_anonymous", "email_linked_at", "trust"] as const;
 type VoterRow = Pick<User, (typeof VOTER_COLUMNS)[number]>;
 
 const VOTE = [

@@ -1,14 +1,13 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { EVENT_POINTS, shareInView, VIEWS, weighEvents } from "@pulse/domain/rules/pulse";
+import { VIEWS } from "@pulse/domain/rules/pulse";
 import { APPROVALS } from "@pulse/domain/rules/votes";
-import { dominatesScore } from "@pulse/domain/rules/watch-list";
-import { rounded } from "@pulse/domain/rules/weight";
+import { dominatesScore, pointsGiven } from "@pulse/domain/rules/watch-list";
 import { chunked } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Guide } from "../guide/guide";
 import type { ScoreRow } from "../guide/scores";
 import { readSignals } from "../ranking/signals";
-import { IDENTITY_COLUMNS, type IdentityRow } from "./identities";
+import { SUSPECT_COLUMNS, type Suspect } from "./identities";
 
 const USERS_PER_PAGE = 50;
 
@@ -35,8 +34,13 @@ function readBackers(db: Queries, venue: number) {
   return db
     .selectFrom(signals.as("signals"))
     .innerJoin("profiles", "profiles.key", "signals.user_key")
-    .select(["key", "email_linked_at", ...IDENTITY_COLUMNS])
+    .select(SUSPECT_COLUMNS)
     .where("trust", ">", 0)
+    .where(
+      "key",
+      "not in",
+      db.selectFrom("watch_checks").select("user_key").where("venue_key", "=", venue)
+    )
     .groupBy("key")
     .orderBy((eb) => eb.fn.countAll(), "desc")
     .orderBy((eb) => eb.fn.max("signals.created_at"), "desc")
@@ -44,22 +48,18 @@ function readBackers(db: Queries, venue: number) {
     .execute();
 }
 
-/** The identity behind a score's largest share, unless it has since lost its weight or is gone. */
+/** The identity behind a score's largest share, unless it was checked, lost its weight or is gone. */
 export async function findDominant(
   db: Queries,
   row: ScoreRow,
   computedAt: number
-): Promise<IdentityRow | undefined> {
-  let leader: IdentityRow | undefined;
+): Promise<Suspect | undefined> {
+  let leader: Suspect | undefined;
   let most = 0;
   for (const backers of chunked(await readBackers(db, row.venue_key), USERS_PER_PAGE)) {
     (await readSignals(db, backers, computedAt)).forEach((user, index) => {
-      let points = 0;
-      weighEvents(user, computedAt, (venue, kind, weight, at) => {
-        if (venue !== row.venue_key || at > computedAt) return;
-        points += EVENT_POINTS[kind] * weight * shareInView(row.view, computedAt - at);
-      });
-      if (rounded(points) > most) [leader, most] = [backers[index], rounded(points)];
+      const { points } = pointsGiven([user], row.venue_key, row.view, computedAt);
+      if (points > most) [leader, most] = [backers[index], points];
     });
     await letOthersRun();
     if (most >= row.largest_share) break;

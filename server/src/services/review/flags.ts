@@ -1,52 +1,149 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
-import type { Flag, FlagsQuery, Page } from "@pulse/domain/schemas/review";
+import type { Page } from "@pulse/domain/schemas/review";
+import type {
+  Evidence,
+  Flag,
+  FlagGroup,
+  FlagsQuery,
+  FlagStatus,
+} from "@pulse/domain/schemas/review-fraud";
+import { sql } from "kysely";
+import type { Queries } from "../../infrastructure/database/database";
+import { lockUsers } from "../accounts/users";
 import { refreshTrust } from "../fraud/flags";
 import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
-import { lockUsers } from "../accounts/users";
 import type { Desk } from "./desk";
+import { evidenceReader } from "./evidence";
 import { IDENTITY_COLUMNS, presentIdentity } from "./identities";
 import { readPage } from "./paging";
 
-export async function listFlags(desk: Desk, query: FlagsQuery): Promise<Page<Flag>> {
-  const page = await readPage(
-    desk.read
-      .selectFrom("fraud_flags as flags")
-      .innerJoin("profiles", "profiles.key", "flags.user_key")
-      .select(["id", "reason", "status", "flags.created_at as raised_at", ...IDENTITY_COLUMNS])
-      .where("status", "=", query.status)
-      .orderBy("flags.created_at", "desc")
-      .orderBy("id"),
-    query
+type Verdict = Exclude<FlagStatus, "open">;
+
+/** Flags belong together by install or, for an account made with none, by its key. */
+interface Group {
+  install_id: string | null;
+  key: number;
+}
+
+const FLAGS_WITH_EVIDENCE = 5;
+/** Keeps one transaction short. What is left of a larger group stays listed. */
+const MOST_JUDGED = 1000;
+
+const unknownFlag = () => new Refusal(404, "not_found", "There is no such flag.");
+
+const allFlags = (db: Queries) =>
+  db.selectFrom("fraud_flags as flags").innerJoin("profiles", "profiles.key", "flags.user_key");
+
+type Flags = ReturnType<typeof allFlags>;
+
+function flagsOf(db: Queries, { install_id, key }: Group, status: FlagStatus): Flags {
+  return allFlags(db).where((eb) =>
+    eb.and(install_id === null ? { key, status } : { install_id, status })
   );
-  const items = page.items.map(({ id, reason, status, raised_at, ...identity }) => ({
-    id,
-    reason,
-    status,
-    created_at: isoTime(raised_at),
-    identity: presentIdentity(identity),
-  }));
+}
+
+const latestFirst = (flags: Flags) =>
+  flags
+    .select(["id", "reason", "status", "occasion", "flags.created_at as raised_at"])
+    .select(["user_key", "install_id", ...IDENTITY_COLUMNS])
+    .orderBy("flags.created_at", "desc")
+    .orderBy("id");
+
+export async function listFlags(desk: Desk, query: FlagsQuery): Promise<Page<Flag>> {
+  const flags = allFlags(desk.read).where("status", "=", query.status);
+  const page = await readPage(latestFirst(flags), query);
+  const evidenceOf = evidenceReader(desk.read, await desk.guide.current());
+  const items: Flag[] = [];
+  for (const flag of page.items) {
+    const { id, reason, status, raised_at } = flag;
+    const about = { identity: presentIdentity(flag), evidence: await evidenceOf(flag) };
+    items.push({ id, reason, status, created_at: isoTime(raised_at), ...about });
+    await letOthersRun();
+  }
   return { ...page, items };
 }
 
-/** A verdict can be changed later, and trust follows it. */
-export async function judgeFlag(
+export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Page<FlagGroup>> {
+  const { status } = query;
+  const page = await readPage(
+    allFlags(desk.read)
+      .select((eb) => [
+        "install_id",
+        eb.fn.min("key").as("key"),
+        eb.fn.countAll<number>().as("flag_count"),
+        eb.fn.count<number>("key").distinct().as("identity_count"),
+      ])
+      .where("status", "=", status)
+      .groupBy(["install_id", sql`case when install_id is null then profiles.key end`])
+      .orderBy((eb) => eb.fn.max("flags.created_at"), "desc")
+      .orderBy((eb) => eb.fn.min("key")),
+    query
+  );
+  const evidenceOf = evidenceReader(desk.read, await desk.guide.current());
+  const items: FlagGroup[] = [];
+  for (const { flag_count, identity_count, ...group } of page.items) {
+    const flags = await latestFirst(flagsOf(desk.read, group, status))
+      .limit(MAX_AT_ONCE)
+      .execute();
+    const [latest] = flags;
+    if (!latest) continue;
+    const evidence = new Set<Evidence | null>();
+    for (const flag of flags.slice(0, FLAGS_WITH_EVIDENCE)) evidence.add(await evidenceOf(flag));
+    const identities = new Map(flags.map((flag) => [flag.user_key, presentIdentity(flag)]));
+    items.push({
+      id: latest.id,
+      status,
+      created_at: isoTime(latest.raised_at),
+      flag_count,
+      identity_count,
+      identities: [...identities.values()],
+      evidence: [...evidence].filter((one) => one !== null),
+    });
+    await letOthersRun();
+  }
+  return { ...page, items };
+}
+
+/** Returns the keys of the flags' users. A verdict can be changed later, and trust follows it. */
+async function judge(tx: Queries, flags: Flags, status: Verdict): Promise<number[]> {
+  const rows = await flags.select(["id", "user_key"]).limit(MOST_JUDGED).execute();
+  if (rows.length === 0) return [];
+  const keys = rows.map((row) => row.user_key);
+  const users = [...(await lockUsers(tx, keys)).values()];
+  if (users.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  await tx.updateTable("fraud_flags").set({ status }).where("id", "in", ids).execute();
+  const trustBefore = users.map((user) => user.trust);
+  await refreshTrust(tx, users);
+  if (users.some((user, index) => user.trust !== trustBefore[index])) await askForRecompute(tx);
+  return users.map((user) => user.key);
+}
+
+export async function judgeFlag(desk: Desk, id: string, verdict: Verdict): Promise<void> {
+  await desk.write(async (tx) => {
+    const userKeys = await judge(tx, allFlags(tx).where("id", "=", id), verdict);
+    if (userKeys.length === 0) throw unknownFlag();
+    return { ids: [id], userKeys };
+  });
+}
+
+/** Spares the flags that were raised after the named one, which the reviewer has not seen. */
+export async function judgeFlagGroup(
   desk: Desk,
-  id: string,
-  status: "upheld" | "dismissed"
+  { id, status }: { id: string; status: FlagStatus },
+  verdict: Verdict
 ): Promise<void> {
   await desk.write(async (tx) => {
-    const flag = await tx
-      .updateTable("fraud_flags")
-      .set({ status })
+    const named = await allFlags(tx)
+      .select(["install_id", "key", "flags.created_at"])
       .where("id", "=", id)
-      .returning("user_key")
       .executeTakeFirst();
-    const user = flag && (await lockUsers(tx, [flag.user_key])).get(flag.user_key);
-    if (!user) throw new Refusal(404, "not_found", "There is no such flag.");
-    const trustBefore = user.trust;
-    await refreshTrust(tx, [user]);
-    if (user.trust !== trustBefore) await askForRecompute(tx);
-    return { ids: [id], userKeys: [user.key] };
+    if (!named) throw unknownFlag();
+    const seen = flagsOf(tx, named, status).where("flags.created_at", "<=", named.created_at);
+    const userKeys = await judge(tx, seen, verdict);
+    return { userKeys, isRepeat: userKeys.length === 0 };
   });
 }

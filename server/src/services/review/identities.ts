@@ -1,6 +1,7 @@
 import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
-import type { Crowd, Identity, Page, PageQuery } from "@pulse/domain/schemas/review";
+import type { Page, PageQuery } from "@pulse/domain/schemas/review";
+import type { Crowd, Identity } from "@pulse/domain/schemas/review-fraud";
 import type { Queries } from "../../infrastructure/database/database";
 import { refreshTrust } from "../fraud/flags";
 import type { Guide } from "../guide/guide";
@@ -22,6 +23,10 @@ export type IdentityRow = Pick<
   User,
   "user_id" | "is_anonymous" | "trust" | "blocked" | "created_at"
 >;
+
+/** Enough to show an identity and to weigh its signals. */
+export const SUSPECT_COLUMNS = ["key", "email_linked_at", ...IDENTITY_COLUMNS] as const;
+export type Suspect = IdentityRow & Pick<User, "key" | "email_linked_at">;
 
 export function presentIdentity(row: IdentityRow): Identity {
   return {

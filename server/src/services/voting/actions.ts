@@ -12,7 +12,6 @@ export type ActionKind =
   | "undo"
   | "withdraw"
   | "pass"
-  | "undo-pass"
   | "unsave"
   | "report"
   | "list"
@@ -30,11 +29,26 @@ export function actedAt(stamp: string | undefined, user: User, now: number): num
   return actionTime(stamp === undefined ? undefined : Date.parse(stamp), user.created_at, now);
 }
 
-/** An answer from before a link or a merge names an identity that the device must not go back to. */
-function readdressed(answer: { profile?: Profile; checkin?: object }, user: User): unknown {
-  if (!answer.profile?.is_anonymous || user.isAnonymous) return answer;
+interface StoredAnswer {
+  profile?: Partial<Profile>;
+  checkin?: object;
+}
+
+/** Leaves out who the user is, which would otherwise lie in the database once for every vote. */
+function storedForm(answer: StoredAnswer): string {
+  if (!answer.profile) return JSON.stringify(answer);
+  const { is_anonymous, points, level, badges } = answer.profile;
+  return JSON.stringify({ ...answer, profile: { is_anonymous, points, level, badges } });
+}
+
+function repeated(stored: string, user: User): unknown {
+  const answer: StoredAnswer = JSON.parse(stored);
+  if (!answer.profile) return answer;
+  // An answer from before a link or a merge tells of an identity that the device must not go back to.
+  const isSameIdentity = answer.profile.is_anonymous === user.isAnonymous;
+  const profile = { ...presentProfile(user), ...(isSameIdentity && answer.profile) };
   const checkin = answer.checkin && { ...answer.checkin, user_id: user.user_id };
-  return { ...answer, checkin, profile: presentProfile(user) };
+  return { ...answer, checkin, profile };
 }
 
 async function firstAnswers(tx: Queries, kind: ActionKind, actions: readonly Action[]) {
@@ -55,7 +69,7 @@ async function firstAnswers(tx: Queries, kind: ActionKind, actions: readonly Act
   return rows.map((row): [string, unknown] => [
     `${row.user_key} ${row.action_id}`,
     row.kind === kind
-      ? readdressed(JSON.parse(row.answer), users.get(row.user_key)!)
+      ? repeated(row.answer, users.get(row.user_key)!)
       : new Refusal(409, "action_reused", "This action_id already names another kind of action."),
   ]);
 }
@@ -80,7 +94,7 @@ export async function performEachOnce<A extends Action, Answer>(
     answers.set(name, answer);
     if (!actionId || answer instanceof Refusal) return [];
     const row = { user_key: user.key, action_id: actionId, kind, created_at: now };
-    return [{ ...row, answer: JSON.stringify(answer) }];
+    return [{ ...row, answer: storedForm(answer as StoredAnswer) }];
   });
   if (rows.length > 0) await tx.insertInto("actions").values(rows).execute();
   return names.map((name) => answers.get(name) as Answer | Refusal);
