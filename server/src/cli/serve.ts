@@ -9,6 +9,7 @@ import { checkpointInBackground } from "../infrastructure/database/checkpoints";
 import { embeddedFile } from "../infrastructure/database/open";
 import { senderOf } from "../infrastructure/mail";
 import { scheduleRecomputes } from "../jobs/schedule";
+import { watchGuide } from "../jobs/watch-guide";
 import { recomputeInWorker } from "../jobs/worker";
 import type { Context } from "../services/context";
 import { databaseCommand, withContext, type DatabaseOptions } from "./command";
@@ -44,6 +45,7 @@ async function serve(ctx: Context, sayIfNew: () => void): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stopping.abort());
   const run = (generation: number) => recomputeInWorker(generation, ctx.isSample, stopping.signal);
   const schedule = scheduleRecomputes(ctx, run, stopping.signal);
+  const watching = watchGuide(ctx, stopping.signal);
   const stopCheckpoints =
     ctx.db.engine === "sqlite"
       ? checkpointInBackground(embeddedFile(ctx.settings, ctx.isSample))
@@ -64,10 +66,11 @@ async function serve(ctx: Context, sayIfNew: () => void): Promise<void> {
     console.log(`Pulse is running${ctx.isSample ? " on sample data" : ""} at ${url}`);
     await stopped;
     await stopServing(app, ctx);
+    await watching;
     await ctx.guide.loaded();
   } finally {
     stopping.abort();
-    await Promise.all([schedule.ended, stopCheckpoints?.()]);
+    await Promise.all([schedule.ended, watching, stopCheckpoints?.()]);
   }
 }
 

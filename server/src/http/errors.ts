@@ -2,6 +2,7 @@ import { SECOND } from "@pulse/domain/rules/time";
 import type { Reason } from "@pulse/domain/schemas/refusals";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseUnavailable } from "../infrastructure/database/database";
+import { refuseWithPage } from "../routes/pages";
 import type { Context } from "../services/context";
 import { Refusal, unavailable } from "../services/refusal";
 
@@ -41,5 +42,8 @@ export function answerError(
   if (status === 429 && body.retry_at) {
     reply.header("retry-after", Math.ceil((Date.parse(body.retry_at) - ctx.clock.now()) / SECOND));
   }
-  return reply.status(status).type("application/json; charset=utf-8").send(JSON.stringify(body));
+  return (
+    refuseWithPage(request, reply, status) ??
+    reply.status(status).type("application/json; charset=utf-8").send(JSON.stringify(body))
+  );
 }
