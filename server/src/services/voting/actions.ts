@@ -12,6 +12,7 @@ export type ActionKind =
   | "undo"
   | "withdraw"
   | "pass"
+  | "undo-pass"
   | "unsave"
   | "report"
   | "list"
