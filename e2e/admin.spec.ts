@@ -4,29 +4,20 @@ import { cutOffApi, expect, launch, openTab } from "./support";
 import { seriousViolations } from "./support/accessibility";
 import { proveAddress, test } from "./support/account";
 import {
+  confirm,
   DESKTOP,
   dialog,
   fillForm,
   openPage,
   REVIEWER,
   row,
+  save,
   seedReviewWork,
   signInToAdmin,
 } from "./support/admin";
 import { button } from "./support/controls";
 
 test.use({ viewport: DESKTOP });
-
-async function confirm(page, where, name) {
-  await button(where, name).click();
-  await button(dialog(page), name).click();
-}
-
-async function save(page, values, name = "Save") {
-  await fillForm(page, values);
-  await button(dialog(page), name).click();
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-}
 
 test(
   "a suggestion goes from the phone, through approval and a photo, to a card in the deck",
@@ -55,16 +46,16 @@ test(
     await openPage(admin, "Venues");
     await admin.getByLabel("City").selectOption("izmir");
     await button(admin, "Photos (0)").click();
-    const upload = async (buffer) => {
-      const chooser = admin.waitForEvent("filechooser");
-      await button(admin, "Upload a photo").click();
-      await (await chooser).setFiles({ name: "meze.jpg", mimeType: "image/jpeg", buffer });
-    };
-    await upload(Buffer.from("not a picture"));
-    await expect(admin.getByText("That file is not a whole JPEG")).toBeVisible();
     const create = { width: 2000, height: 1500, channels: 3, background: "teal" };
-    await upload(await sharp({ create }).jpeg().toBuffer());
-    await expect(button(admin, "Photos (1)")).toBeVisible();
+    const picture = await sharp({ create }).jpeg().toBuffer();
+    const chooser = admin.waitForEvent("filechooser");
+    await button(admin, "Upload photos").click();
+    const files = [picture, Buffer.from("not a picture"), picture];
+    await (
+      await chooser
+    ).setFiles(files.map((buffer, n) => ({ name: `${n}.jpg`, mimeType: "image/jpeg", buffer })));
+    await expect(admin.getByText("1.jpg: That file is not a whole JPEG")).toBeVisible();
+    await expect(button(admin, "Photos (2)")).toBeVisible();
 
     await phone.goto("/app/");
     await expect(phone.getByTestId("top-card-name")).toHaveText("Kordon Meze");
@@ -127,33 +118,34 @@ test("a reviewer pages, edits, hides and moves venues, and manages categories", 
   await openPage(page, "Categories");
   await button(page, "Add category").click();
   await save(page, {
-    Slug: "manti",
-    "Turkish name": "Mantı",
-    "English name": "Dumplings",
-    "Identifying words": "mantı, hingel",
+    Slug: "ramen",
+    "Turkish name": "Ramen",
+    "English name": "Noodles",
+    "Identifying words": "ramen, udon",
   });
-  await button(row(page, "Dumplings"), "Move up").click();
-  await expect.poll(async () => (await slugs()).at(-2)).toBe("manti");
+  await button(row(page, "Noodles"), "Move up").click();
+  await expect.poll(async () => (await slugs()).at(-2)).toBe("ramen");
 
   await openPage(page, "Venues");
   await button(row(page, "Venue 1"), "Select").click();
   await button(page, "Next").click();
-  await button(row(page, "Venue 21"), "Select").click();
-  await button(page, "Move to a category").click();
-  await save(page, { Category: "Dumplings" });
-  await button(row(page, "Venue 21"), "Edit").click();
-  await save(page, { Name: "Mantıcı" });
-  await confirm(page, row(page, "Mantıcı"), "Hide");
-  await expect(row(page, "Mantıcı")).toContainText(/Hidden.*Dumplings/);
+  await button(row(page, "Venue 9"), "Select").click();
+  await button(page, "Move selected").click();
+  await save(page, { Category: "Noodles" }, "Move selected");
+  await button(row(page, "Venue 9"), "Edit").click();
+  await save(page, { Name: "Ramenci" });
+  await button(page, "Previous").click();
+  await confirm(page, row(page, "Ramenci"), "Hide");
+  await expect(row(page, "Ramenci")).toContainText(/Hidden.*Noodles/);
   await page.getByRole("searchbox", { name: "Search" }).fill("nowhere");
   await expect(page.getByText("No venue matches.")).toBeVisible();
 
   await openPage(page, "Categories");
-  await button(row(page, "Dumplings"), "Retire").click();
+  await button(row(page, "Noodles"), "Retire").click();
   await save(page, { "Move its venues to": "Pide" }, "Retire");
   await expect(row(page, "Pide")).toContainText("2 venues");
-  await button(row(page, "Dumplings"), "Bring back").click();
-  await expect.poll(async () => (await slugs()).at(-1)).toBe("manti");
+  await button(row(page, "Noodles"), "Bring back").click();
+  await expect.poll(async () => (await slugs()).at(-1)).toBe("ramen");
 });
 
 test("a reviewer handles fraud and curators, and the log tells of it", async ({
@@ -166,6 +158,7 @@ test("a reviewer handles fraud and curators, and the log tells of it", async ({
   await confirm(page, row(page, "<b>Meze</b>"), "Reject");
 
   await openPage(page, "Fraud flags");
+  await expect(page.getByRole("main")).toContainText(/Kordon Kahvecisi .* → Kale Pide .*: \d+ km/);
   await button(page, "Dismiss").click();
   await expect.poll(async () => (await traveller.export()).profile.trust).toBe(1);
 
@@ -177,7 +170,7 @@ test("a reviewer handles fraud and curators, and the log tells of it", async ({
   await button(page, "Identities").click();
   await expect(button(page, "Block")).toHaveCount(21);
   await confirm(page, page, "Block 21");
-  await expect(page.getByText("No venue stands out")).toBeVisible();
+  await expect(page.getByText("Left this list").first()).toBeVisible();
 
   await openPage(page, "Curators");
   await button(page, "Add curator").click();
@@ -194,7 +187,7 @@ test("a reviewer handles fraud and curators, and the log tells of it", async ({
   await expect(page.getByText("This could not be loaded")).toBeVisible();
   await reconnect();
   await button(page, "Retry").first().click();
-  await expect(row(page, "Curator role revoked")).toContainText(traveller.id);
+  await expect(row(page, "Curator role revoked")).toContainText("Gezgin");
 });
 
 for (const [colorScheme, viewport] of [
@@ -211,7 +204,7 @@ for (const [colorScheme, viewport] of [
     await page.emulateMedia({ colorScheme });
     await signInToAdmin(page, world, mail);
     const links = await page.getByRole("link").evaluateAll((all) => all.map(({ href }) => href));
-    expect(links).toHaveLength(11);
+    expect(links).toHaveLength(12);
     await page.setViewportSize(viewport);
 
     for (const link of links) {

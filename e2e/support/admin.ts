@@ -1,5 +1,6 @@
 import { addReviewer } from "../../server/src/services/accounts/accounts";
 import { proveAddress } from "./account";
+import { button } from "./controls";
 import { expect } from "./index";
 
 export const REVIEWER = "reviewer@example.com";
@@ -29,7 +30,18 @@ export async function fillForm(page, values) {
   }
 }
 
-/** Something for every page: a suggestion, a curator, a flag, a burst with a hold, and a block. */
+export async function confirm(page, where, name) {
+  await button(where, name).click();
+  await button(dialog(page), name).click();
+}
+
+export async function save(page, values, name = "Save") {
+  await fillForm(page, values);
+  await button(dialog(page), name).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+}
+
+/** Something for every page: a suggestion, a report, a curator, a flag, a burst with a hold, and a block. */
 export async function seedReviewWork(world) {
   const [crowded, far] = await world.addVenues([
     { name: "Kordon Kahvecisi" },
@@ -42,7 +54,9 @@ export async function seedReviewWork(world) {
   await traveller.checkIn(crowded);
   await traveller.checkIn(far);
   await traveller.post("/suggestions", { name: "<b>Meze</b>", city: "izmir", category: "meyhane" });
+  await traveller.post("/reports", { venue_id: far.id, reason: "closed" });
   await world.nobody.post("/events", { screen: "Top10", session_id: "one" });
+  await world.recompute();
   await world.curator({ display_name: "Ege Sofrası" });
   const colleague = await world.reviewer();
   await colleague.post("/review/blocks", { user_ids: [(await world.visitor()).id] });

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -7,15 +8,12 @@ import { Text } from "@/components/common/Text";
 import { ToastHost } from "@/components/common/ToastHost";
 import { CrashScreen } from "@/components/layout/CrashScreen";
 import { usePreferredLanguage } from "@/components/layout/usePreferredLanguage";
-import { addStrings } from "@/i18n";
-import { useAdminSession } from "./data/session";
+import { DeviceContext } from "@/data/hooks";
+import { createAdmin } from "./data/admin";
+import { AdminContext, useSession } from "./data/hooks";
 import { Shell } from "./Shell";
 import { useStyles } from "./Shell.styles";
 import { SignIn } from "./SignIn";
-import { en } from "./strings/en";
-import { tr } from "./strings/tr";
-
-addStrings("admin", { en, tr });
 
 function SignInPage() {
   const styles = useStyles();
@@ -32,21 +30,31 @@ function SignInPage() {
   );
 }
 
+/** Nothing that one reviewer had open, a half-filled form included, is left for the next. */
+function Content() {
+  const { reviewer } = useSession();
+  usePreferredLanguage();
+  return reviewer ? <Shell key={reviewer.user_id} /> : <SignInPage />;
+}
+
 export default function AdminApp() {
   const styles = useStyles();
-  const isSignedIn = useAdminSession(({ token }) => token !== null);
-  const [isLoaded, setIsLoaded] = useState(false);
-  usePreferredLanguage();
-  useEffect(() => {
-    void useAdminSession.loaded().then(() => setIsLoaded(true));
-  }, []);
+  const [admin] = useState(createAdmin);
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => void admin.start().then(() => setIsStarted(true)), [admin]);
 
   return (
-    <View style={styles.shell}>
-      <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
-        {isLoaded && (isSignedIn ? <Shell /> : <SignInPage />)}
-        <ToastHost />
-      </ErrorBoundary>
-    </View>
+    <AdminContext value={admin}>
+      <DeviceContext value={admin.device}>
+        <QueryClientProvider client={admin.queries}>
+          <View style={styles.shell}>
+            <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
+              {isStarted && <Content />}
+              <ToastHost />
+            </ErrorBoundary>
+          </View>
+        </QueryClientProvider>
+      </DeviceContext>
+    </AdminContext>
   );
 }

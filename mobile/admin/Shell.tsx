@@ -1,17 +1,13 @@
-import type { CitiesAnswer } from "@pulse/domain/schemas/cities";
-import type { ReviewedCategories } from "@pulse/domain/schemas/review-catalogue";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
 import { DirectoryContext } from "./data/directory";
-import { signOut } from "./data/requests";
-import { useAdminSession } from "./data/session";
-import { useResource } from "./data/useResource";
+import { useAdmin, useRead, useSession } from "./data/hooks";
+import { FormHost } from "./forms/FormHost";
 import { useCurrentPage } from "./pages";
-import { FormHost } from "./parts/FormDialog";
-import { Loaded } from "./parts/Loaded";
+import { Loaded, StaleNote } from "./parts/Loaded";
 import { useStyles } from "./Shell.styles";
 import { Sidebar } from "./Sidebar";
 import { SignIn } from "./SignIn";
@@ -22,12 +18,11 @@ export function Shell() {
   const styles = useStyles();
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;
-  const hasEnded = useAdminSession((session) => session.hasEnded);
+  const { api, session } = useAdmin();
+  const { hasEnded } = useSession();
   const { name, Content } = useCurrentPage();
-  const citiesResult = useResource<CitiesAnswer>("/cities", { keepsLast: true });
-  const categoriesResult = useResource<ReviewedCategories>("/review/categories", {
-    keepsLast: true,
-  });
+  const citiesRead = useRead(["cities"], api.cities.list);
+  const categoriesRead = useRead(["categories"], api.categories.list);
 
   useEffect(() => {
     document.title = `${t(`admin.${name}.title`)} · ${t("admin.shell.name")}`;
@@ -43,22 +38,24 @@ export function Shell() {
         style={styles.main}
         contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
       >
-        <Loaded result={citiesResult}>
+        <StaleNote />
+        <Loaded read={citiesRead}>
           {({ cities }) => (
-            <Loaded result={categoriesResult}>
+            <Loaded read={categoriesRead}>
               {({ categories }) => (
                 <DirectoryContext value={{ cities, categories }}>
-                  <Content />
+                  <FormHost>
+                    <Content />
+                  </FormHost>
                 </DirectoryContext>
               )}
             </Loaded>
           )}
         </Loaded>
       </ScrollView>
-      <FormHost />
       <Dialog visible={hasEnded} title={t("admin.shell.signInAgain")} onClose={() => {}}>
         <SignIn />
-        <Button label={t("account.signOut.action")} variant="outline" onPress={signOut} />
+        <Button label={t("account.signOut.action")} variant="outline" onPress={session.signOut} />
       </Dialog>
     </View>
   );

@@ -6,10 +6,8 @@ import { Icon } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { useLanguage } from "@/i18n";
-import { setLanguage } from "@/stores/preferences";
 import { pressedLook } from "@/theme/tokens";
-import { signOut } from "./data/requests";
-import { useAdminSession } from "./data/session";
+import { useAdmin, useSession } from "./data/hooks";
 import { PAGES, useCurrentPage, type AdminPage } from "./pages";
 import { useStyles } from "./Shell.styles";
 
@@ -38,7 +36,8 @@ export function Sidebar({ isNarrow }: { isNarrow: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const otherLanguage = useLanguage() === "tr" ? "en" : "tr";
-  const email = useAdminSession(({ reviewer }) => reviewer?.email);
+  const { device, session } = useAdmin();
+  const email = useSession().reviewer?.email;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <ScrollView
@@ -72,13 +71,13 @@ export function Sidebar({ isNarrow }: { isNarrow: boolean }) {
               label={t("admin.shell.language", { lng: otherLanguage })}
               variant="outline"
               size="sm"
-              onPress={() => setLanguage(otherLanguage)}
+              onPress={() => device.preferences.setState({ language: otherLanguage })}
             />
             <Button
               label={t("account.signOut.action")}
               variant="outline"
               size="sm"
-              onPress={signOut}
+              onPress={session.signOut}
             />
           </View>
         </>

@@ -1,4 +1,4 @@
-import { SECOND } from "@pulse/domain/rules/time";
+import { MINUTE, SECOND } from "@pulse/domain/rules/time";
 import { DATABASE_HEADER } from "@pulse/domain/schemas/headers";
 import { create, isAxiosError, type AxiosRequestConfig } from "axios";
 import { i18n } from "@/i18n";
@@ -22,18 +22,27 @@ export interface Credentials {
 
 /** What every exchange tells the app, beside its result. */
 export interface Listener {
-  onDate: (serverDate: number, sentAt: number) => void;
-  onOutcome: (failure: Failure | null, sent: Credentials) => void;
+  onDate?: (serverDate: number, sentAt: number) => void;
+  /** The call resolves after this does. */
+  onOutcome?: (failure: Failure | null, sent: Credentials, method: string) => void | Promise<void>;
 }
 
-async function exchange<T>(config: AxiosRequestConfig, listener: Listener): Promise<Result<T>> {
+interface Options extends Listener {
+  /** For writes that carry no action id. Each is given a minute instead, which a photo may need. */
+  neverRepeatsWrites?: boolean;
+}
+
+async function exchange<T>(config: AxiosRequestConfig, options: Options): Promise<Result<T>> {
+  const isOnce = options.neverRepeatsWrites && config.method !== "GET";
   for (let attempt = 0; ; attempt++) {
     const sentAt = Date.now();
     try {
-      const { status, headers, data } = await http.request(config);
+      const { status, headers, data } = await http.request(
+        isOnce ? { ...config, timeout: MINUTE } : config
+      );
       // An answer that may have come out of a cache carries the time it was first given.
       const isCacheable = /max-age=[1-9]/.test(String(headers["cache-control"]));
-      if (!isCacheable) listener.onDate(Date.parse(headers.date), sentAt);
+      if (!isCacheable) options.onDate?.(Date.parse(headers.date), sentAt);
       return resultOf(status, data);
     } catch (error) {
       if (!isAxiosError(error)) throw error;
@@ -41,26 +50,28 @@ async function exchange<T>(config: AxiosRequestConfig, listener: Listener): Prom
       const hasTimedOut = error.code === "ETIMEDOUT" || Date.now() - sentAt >= TIMEOUT;
       // One dropped read is no reason to say "offline". Writes have the outbox and their buttons.
       const isFirstRead = config.method === "GET" && attempt === 0;
-      if (attempt < RETRIES && (hasTimedOut || isFirstRead)) continue;
+      if (!isOnce && attempt < RETRIES && (hasTimedOut || isFirstRead)) continue;
       return { ok: false, failure: { kind: "unreachable", hasTimedOut } };
     }
   }
 }
 
 /** Calls the server as one identity, or as nobody. A failure is a result, not an exception. */
-export function createClient(credentials: Credentials, listener: Listener) {
+export function createClient(credentials: Credentials, options: Options = {}) {
   const call =
-    (method: string, part: "params" | "data", sent = credentials) =>
+    (method: string, part: "params" | "data", sender = credentials) =>
     async <T>(url: string, content?: object): Promise<Result<T>> => {
+      const sent = { ...sender };
       const headers = {
         "Accept-Language": i18n.language,
         Authorization: sent.token ? `Bearer ${sent.token}` : null,
         [DATABASE_HEADER]: sent.databaseId ?? null,
         // Left alone, axios labels an empty body as a form.
         ...(!(part === "data" && content) && { "Content-Type": null }),
+        ...(content instanceof Blob && { "Content-Type": content.type }),
       };
-      const result = await exchange<T>({ method, url, headers, [part]: content }, listener);
-      listener.onOutcome(result.ok ? null : result.failure, sent);
+      const result = await exchange<T>({ method, url, headers, [part]: content }, options);
+      await options.onOutcome?.(result.ok ? null : result.failure, sent, method);
       return result;
     };
   const { databaseId } = credentials;

@@ -1,12 +1,20 @@
-import type { City } from "@pulse/domain/schemas/cities";
+import { longWhereabouts } from "@pulse/domain/rules/whereabouts";
+import type { ListedCity } from "@pulse/domain/schemas/cities";
 import type { ReviewedCategory } from "@pulse/domain/schemas/review-catalogue";
+import type { Venue } from "@pulse/domain/schemas/venues";
 import { createContext, use } from "react";
 import { useLanguage } from "@/i18n";
 
-export const DirectoryContext = createContext<{ cities: City[]; categories: ReviewedCategory[] }>({
-  cities: [],
-  categories: [],
+type Named = { slug: string; name: string };
+
+export const DirectoryContext = createContext({
+  cities: [] as ListedCity[],
+  categories: [] as ReviewedCategory[],
 });
+
+const choiceOf = ({ slug, name }: Named) => ({ value: slug, label: name });
+const nameIn = (all: Named[]) => (slug: string) =>
+  all.find((one) => one.slug === slug)?.name ?? slug;
 
 /** The cities and categories, which every page needs for its names and choices. */
 export function useDirectory() {
@@ -14,16 +22,20 @@ export function useDirectory() {
   const directory = use(DirectoryContext);
   const { cities } = directory;
   const categories = directory.categories.map((one) => ({ ...one, name: one[`name_${language}`] }));
-  const choice = ({ slug, name }: { slug: string; name: string }) => ({ value: slug, label: name });
-  const nameIn = (all: { slug: string; name: string }[], slug: string) =>
-    all.find((one) => one.slug === slug)?.name ?? slug;
+  const [cityName, categoryName] = [nameIn(cities), nameIn(categories)];
+  /** "Meyhane · İzmir" */
+  const categoryAndCity = ({ city, category }: { city: string; category: string }) =>
+    `${categoryName(category)} · ${cityName(city)}`;
   return {
     cities,
     categories,
-    cityChoices: cities.map(choice),
-    categoryChoices: categories.filter(({ retired }) => !retired).map(choice),
-    /** "Meyhane · İzmir" */
-    whereabouts: ({ city, category }: { city: string; category: string }) =>
-      `${nameIn(categories, category)} · ${nameIn(cities, city)}`,
+    cityName,
+    categoryName,
+    categoryAndCity,
+    cityChoices: cities.map(choiceOf),
+    categoryChoices: categories.filter(({ retired }) => !retired).map(choiceOf),
+    /** "Meyhane · İzmir · Gül Sokak 4, Alsancak, Konak", which tells branches apart. */
+    describeVenue: (venue: Venue) =>
+      [categoryAndCity(venue), longWhereabouts(venue, language)].filter(Boolean).join(" · "),
   };
 }

@@ -1,22 +1,25 @@
 import { REVIEW_LENGTHS } from "@pulse/domain/rules/review";
-import type { ReviewedCategory } from "@pulse/domain/schemas/review-catalogue";
-import type { FieldValues } from "react-hook-form";
+import type { CategoryFields, ReviewedCategory } from "@pulse/domain/schemas/review-catalogue";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { string } from "yup";
 import { useDirectory } from "@/admin/data/directory";
-import { choiceField, requiredField, textField, type Field } from "@/admin/data/fields";
-import { review } from "@/admin/data/requests";
-import { ActionButton, announce } from "@/admin/parts/ActionButton";
+import { choiceField, listField, requiredField, textField, type Field } from "@/admin/forms/fields";
+import { useAdmin } from "@/admin/data/hooks";
+import { ActionButton } from "@/admin/parts/ActionButton";
 import { CategoryThumbnail } from "@/admin/parts/CategoryThumbnail";
 import { Entry } from "@/admin/parts/Entry";
-import { AddButton, FormButton } from "@/admin/parts/FormDialog";
+import { AddButton, FormButton } from "@/admin/forms/FormHost";
 import { Page } from "@/admin/parts/Page";
 import { Card } from "@/components/common/Card";
 import { IconButton } from "@/components/common/IconButton";
 import { Tag } from "@/components/common/Tag";
 import { palettes } from "@/theme/tokens";
 
-type Named = ReviewedCategory & { name: string };
+interface CategoryProps {
+  category: ReviewedCategory & { name: string };
+  /** Exchanges two places in the order. */
+  onSwap: (a: number, b: number) => void;
+}
 
 const FIELDS: Field[] = [
   textField("name_tr", REVIEW_LENGTHS.categoryName),
@@ -24,39 +27,29 @@ const FIELDS: Field[] = [
   textField("description_tr", REVIEW_LENGTHS.categoryDescription),
   textField("description_en", REVIEW_LENGTHS.categoryDescription),
   requiredField("color"),
-  { name: "words", rule: string(), multiline: true },
+  { ...listField("words"), multiline: true },
 ];
 
-const withWordList = (values: FieldValues) => ({
-  ...values,
-  words: String(values.words)
-    .split(/[,\n]/)
-    .filter((word) => word.trim()),
-});
-
-function OpenCategoryActions({ category: { slug, name } }: { category: Named }) {
+function OpenCategoryActions({ category: { slug, name }, onSwap }: CategoryProps) {
   const { t } = useTranslation();
+  const { api } = useAdmin();
   const { categoryChoices } = useDirectory();
   const slugs = categoryChoices.map(({ value }) => value);
   const place = slugs.indexOf(slug);
   const others = categoryChoices.filter(({ value }) => value !== slug);
-  const swapWith = async (other: number) => {
-    const swapped = slugs.with(place, slugs[other]!).with(other, slug);
-    announce(await review.put("/category-order", { slugs: swapped }));
-  };
   return (
     <>
       <IconButton
         icon="arrow-up"
         label={t("admin.categories.up")}
         disabled={place === 0}
-        onPress={() => swapWith(place - 1)}
+        onPress={() => onSwap(place, place - 1)}
       />
       <IconButton
         icon="arrow-down"
         label={t("admin.categories.down")}
         disabled={place === slugs.length - 1}
-        onPress={() => swapWith(place + 1)}
+        onPress={() => onSwap(place, place + 1)}
       />
       <FormButton
         label={t("admin.categories.retire")}
@@ -68,16 +61,17 @@ function OpenCategoryActions({ category: { slug, name } }: { category: Named }) 
           fields: [choiceField("move_to", others)],
           submitLabel: t("admin.categories.retire"),
           isDestructive: true,
-          submit: (values) => review.post(`/categories/${slug}/retire`, values),
+          submit: ({ move_to }: { move_to: string }) => api.categories.retire(slug, move_to),
         }}
       />
     </>
   );
 }
 
-function CategoryEntry({ category }: { category: Named }) {
+function CategoryEntry({ category, onSwap }: CategoryProps) {
   const { slug, name, retired, venue_count } = category;
   const { t } = useTranslation();
+  const { api } = useAdmin();
   return (
     <Entry
       title={name}
@@ -91,17 +85,17 @@ function CategoryEntry({ category }: { category: Named }) {
             form={{
               title: name,
               fields: FIELDS,
-              initial: { ...category, words: category.words.join(", ") },
-              submit: (values) => review.put(`/categories/${slug}`, withWordList(values)),
+              initial: category,
+              submit: (_: CategoryFields, edit) => api.categories.edit(slug, edit),
             }}
           />
           {retired ? (
             <ActionButton
               label={t("admin.categories.restore")}
-              act={() => review.post(`/categories/${slug}/restore`)}
+              act={() => api.categories.restore(slug)}
             />
           ) : (
-            <OpenCategoryActions category={category} />
+            <OpenCategoryActions category={category} onSwap={onSwap} />
           )}
         </>
       }
@@ -111,7 +105,17 @@ function CategoryEntry({ category }: { category: Named }) {
 
 export function CategoriesPage() {
   const { t } = useTranslation();
-  const { categories } = useDirectory();
+  const { api, announce } = useAdmin();
+  const { categories, categoryChoices } = useDirectory();
+  const isSwapping = useRef(false);
+  // Until the new order is on show, a further click would be aimed at the old one.
+  const swap = async (a: number, b: number) => {
+    if (isSwapping.current) return;
+    isSwapping.current = true;
+    const base = categoryChoices.map(({ value }) => value);
+    announce(await api.categories.order({ slugs: base.with(a, base[b]!).with(b, base[a]!), base }));
+    isSwapping.current = false;
+  };
   return (
     <Page
       name="categories"
@@ -121,7 +125,7 @@ export function CategoriesPage() {
             title: t("admin.categories.add"),
             fields: [requiredField("slug"), ...FIELDS],
             initial: { color: palettes.light.primary },
-            submit: (values) => review.post("/categories", withWordList(values)),
+            submit: api.categories.add,
           }}
         />
       }
@@ -130,7 +134,7 @@ export function CategoriesPage() {
         {categories
           .toSorted((a, b) => Number(a.retired) - Number(b.retired))
           .map((category) => (
-            <CategoryEntry key={category.slug} category={category} />
+            <CategoryEntry key={category.slug} category={category} onSwap={swap} />
           ))}
       </Card>
     </Page>

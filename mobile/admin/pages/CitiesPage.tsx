@@ -1,12 +1,13 @@
 import { REVIEW_LENGTHS } from "@pulse/domain/rules/review";
-import type { City } from "@pulse/domain/schemas/cities";
+import type { ListedCity } from "@pulse/domain/schemas/cities";
+import type { CityFields } from "@pulse/domain/schemas/review-catalogue";
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/admin/data/directory";
-import { degreesField, requiredField, textField } from "@/admin/data/fields";
-import { review } from "@/admin/data/requests";
+import { degreesField, requiredField, textField } from "@/admin/forms/fields";
+import { useAdmin } from "@/admin/data/hooks";
 import { ActionButton } from "@/admin/parts/ActionButton";
 import { Entry } from "@/admin/parts/Entry";
-import { AddButton, FormButton } from "@/admin/parts/FormDialog";
+import { AddButton, FormButton } from "@/admin/forms/FormHost";
 import { Page } from "@/admin/parts/Page";
 import { Card } from "@/components/common/Card";
 import { Tag } from "@/components/common/Tag";
@@ -17,13 +18,20 @@ const FIELDS = [
   degreesField("center_lng"),
 ];
 
-function CityEntry({ city }: { city: City }) {
-  const { slug, name, status } = city;
+function CityEntry({ city }: { city: ListedCity }) {
+  const { slug, name, status, venue_count } = city;
   const { t } = useTranslation();
+  const { api } = useAdmin();
   return (
     <Entry
       title={name}
-      details={[`${slug} · ${city.center_lat}, ${city.center_lng}`]}
+      details={[
+        [
+          slug,
+          t("admin.categories.venues", { count: venue_count }),
+          `${city.center_lat}, ${city.center_lng}`,
+        ].join(" · "),
+      ]}
       tag={
         <Tag label={t(`admin.status.${status}`)} tone={status === "live" ? "success" : "warning"} />
       }
@@ -35,9 +43,12 @@ function CityEntry({ city }: { city: City }) {
               tone="primary"
               confirm={{
                 title: t("admin.cities.launchTitle", { name }),
-                message: t("admin.cities.launchBody"),
+                message: t(
+                  venue_count > 0 ? "admin.cities.launchBody" : "admin.cities.launchEmpty",
+                  { name }
+                ),
               }}
-              act={() => review.post(`/cities/${slug}/launch`)}
+              act={() => api.cities.launch(slug)}
             />
           )}
           <FormButton
@@ -46,9 +57,20 @@ function CityEntry({ city }: { city: City }) {
               title: name,
               fields: FIELDS,
               initial: city,
-              submit: (values) => review.put(`/cities/${slug}`, values),
+              submit: (_: CityFields, edit) => api.cities.edit(slug, edit),
             }}
           />
+          {venue_count === 0 && (
+            <ActionButton
+              label={t("admin.cities.remove")}
+              tone="danger"
+              confirm={{
+                title: t("admin.cities.removeTitle", { name }),
+                message: t("admin.cities.removeBody"),
+              }}
+              act={() => api.cities.remove(slug)}
+            />
+          )}
         </>
       }
     />
@@ -57,6 +79,7 @@ function CityEntry({ city }: { city: City }) {
 
 export function CitiesPage() {
   const { t } = useTranslation();
+  const { api } = useAdmin();
   const { cities } = useDirectory();
   return (
     <Page
@@ -66,7 +89,7 @@ export function CitiesPage() {
           form={{
             title: t("admin.cities.add"),
             fields: [requiredField("slug"), ...FIELDS],
-            submit: (values) => review.post("/cities", values),
+            submit: api.cities.add,
           }}
         />
       }

@@ -1,11 +1,11 @@
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
-import type { Curator } from "@pulse/domain/schemas/review";
+import type { Curator, CuratorName } from "@pulse/domain/schemas/review";
 import { useTranslation } from "react-i18next";
-import { requiredField, textField } from "@/admin/data/fields";
-import { review } from "@/admin/data/requests";
+import { requiredField, textField } from "@/admin/forms/fields";
+import { useAdmin } from "@/admin/data/hooks";
 import { ActionButton } from "@/admin/parts/ActionButton";
 import { Entry } from "@/admin/parts/Entry";
-import { AddButton, FormButton } from "@/admin/parts/FormDialog";
+import { AddButton, FormButton } from "@/admin/forms/FormHost";
 import { Page } from "@/admin/parts/Page";
 import { PagedList } from "@/admin/parts/PagedList";
 
@@ -14,6 +14,7 @@ const DISPLAY_NAME = textField("display_name", TEXT_LENGTHS.displayName);
 function CuratorEntry({ curator }: { curator: Curator }) {
   const { email, user_id, published_lists } = curator;
   const { t } = useTranslation();
+  const { api } = useAdmin();
   const name = curator.display_name ?? user_id;
   return (
     <Entry
@@ -27,7 +28,7 @@ function CuratorEntry({ curator }: { curator: Curator }) {
               title: name,
               fields: [DISPLAY_NAME],
               initial: curator,
-              submit: (values) => review.put("/curators", { ...values, email }),
+              submit: (values: CuratorName) => api.curators.rename(user_id, values),
             }}
           />
           <ActionButton
@@ -37,7 +38,7 @@ function CuratorEntry({ curator }: { curator: Curator }) {
               title: t("admin.curators.revokeTitle", { name }),
               message: t("admin.curators.revokeBody"),
             }}
-            act={() => review.delete(`/curators/${user_id}`)}
+            act={() => api.curators.revoke(user_id)}
           />
         </>
       }
@@ -47,6 +48,7 @@ function CuratorEntry({ curator }: { curator: Curator }) {
 
 export function CuratorsPage() {
   const { t } = useTranslation();
+  const { api } = useAdmin();
   return (
     <Page
       name="curators"
@@ -55,13 +57,18 @@ export function CuratorsPage() {
           form={{
             title: t("admin.curators.add"),
             fields: [{ ...requiredField("email"), inputMode: "email" }, DISPLAY_NAME],
-            submit: (values) => review.put("/curators", values),
+            submit: api.curators.add,
           }}
         />
       }
     >
-      <PagedList path="/review/curators" empty={t("admin.curators.empty")}>
-        {(curator: Curator) => <CuratorEntry key={curator.user_id} curator={curator} />}
+      <PagedList
+        name="curators"
+        list={api.curators.list}
+        keyOf={({ user_id }) => user_id}
+        empty={t("admin.curators.empty")}
+      >
+        {(curator) => <CuratorEntry curator={curator} />}
       </PagedList>
     </Page>
   );

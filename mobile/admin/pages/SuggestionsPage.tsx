@@ -1,13 +1,13 @@
-import type { ReviewedSuggestion } from "@pulse/domain/schemas/review-catalogue";
+import type { Approval, ReviewedSuggestion } from "@pulse/domain/schemas/review-catalogue";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/admin/data/directory";
-import { venueFields } from "@/admin/data/fields";
-import { review } from "@/admin/data/requests";
+import { useAdmin } from "@/admin/data/hooks";
 import { ActionButton } from "@/admin/parts/ActionButton";
 import { CategoryThumbnail } from "@/admin/parts/CategoryThumbnail";
 import { Entry } from "@/admin/parts/Entry";
-import { FormButton } from "@/admin/parts/FormDialog";
+import { FormButton } from "@/admin/forms/FormHost";
+import { useVenueFields } from "@/admin/forms/useVenueFields";
 import { Page, StatusTabs } from "@/admin/parts/Page";
 import { PagedList } from "@/admin/parts/PagedList";
 import { Tag } from "@/components/common/Tag";
@@ -19,7 +19,9 @@ const STATUSES = ["pending", "added", "rejected"] as const;
 function Verdicts({ suggestion }: { suggestion: ReviewedSuggestion }) {
   const { id, name } = suggestion;
   const { t } = useTranslation();
-  const { categoryChoices, whereabouts } = useDirectory();
+  const { api } = useAdmin();
+  const { categoryAndCity } = useDirectory();
+  const fields = useVenueFields().filter((field) => field.name !== "city");
   return (
     <>
       <FormButton
@@ -27,11 +29,13 @@ function Verdicts({ suggestion }: { suggestion: ReviewedSuggestion }) {
         tone="primary"
         form={{
           title: t("admin.suggestions.approveTitle", { name }),
-          message: whereabouts(suggestion),
-          fields: venueFields(categoryChoices),
+          message: categoryAndCity(suggestion),
+          fields,
           initial: suggestion,
           submitLabel: t("admin.suggestions.approve"),
-          submit: (values) => review.post(`/suggestions/${id}/approve`, values),
+          submit: (approval: Approval) => api.suggestions.approve(id, approval),
+          describe: ({ was_listed, venue }) =>
+            was_listed ? t("admin.suggestions.wasListed", { name: venue.name }) : undefined,
         }}
       />
       <ActionButton
@@ -41,7 +45,7 @@ function Verdicts({ suggestion }: { suggestion: ReviewedSuggestion }) {
           title: t("admin.suggestions.rejectTitle", { name }),
           message: t("admin.suggestions.rejectBody"),
         }}
-        act={() => review.post(`/suggestions/${id}/reject`)}
+        act={() => api.suggestions.reject(id)}
       />
     </>
   );
@@ -49,21 +53,27 @@ function Verdicts({ suggestion }: { suggestion: ReviewedSuggestion }) {
 
 export function SuggestionsPage() {
   const { t } = useTranslation();
+  const { api } = useAdmin();
   const language = useLanguage();
-  const { whereabouts } = useDirectory();
+  const { categoryAndCity } = useDirectory();
   const [status, setStatus] = useState<ReviewedSuggestion["status"]>("pending");
   const isPending = status === "pending";
   return (
     <Page name="suggestions">
       <StatusTabs statuses={STATUSES} value={status} onChange={setStatus} />
-      <PagedList path="/review/suggestions" query={{ status }} empty={t("admin.suggestions.empty")}>
-        {(suggestion: ReviewedSuggestion) => (
+      <PagedList
+        name="suggestions"
+        list={api.suggestions.list}
+        keyOf={({ id }) => id}
+        query={{ status }}
+        empty={t("admin.suggestions.empty")}
+      >
+        {(suggestion) => (
           <Entry
-            key={suggestion.id}
             title={suggestion.name}
             leading={<CategoryThumbnail slug={suggestion.category} />}
             details={[
-              `${whereabouts(suggestion)} · ${formatMoment(suggestion.created_at, language)}`,
+              `${categoryAndCity(suggestion)} · ${formatMoment(suggestion.created_at, language)}`,
             ]}
             tag={
               isPending &&

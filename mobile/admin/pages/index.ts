@@ -1,12 +1,17 @@
 import { useSyncExternalStore, type ComponentType } from "react";
 import type { IconName } from "@/components/common/Icon";
+import { ActivityPage } from "./ActivityPage";
 import { CategoriesPage } from "./CategoriesPage";
 import { CitiesPage } from "./CitiesPage";
 import { CuratorsPage } from "./CuratorsPage";
-import { BlockedPage, FlagsPage, HoldsPage, WatchListPage } from "./fraudPages";
-import { ActivityPage, ScreensPage } from "./recordPages";
+import { BlockedPage } from "./fraud/BlockedPage";
+import { FlagsPage } from "./fraud/FlagsPage";
+import { HoldsPage } from "./fraud/HoldsPage";
+import { WatchListPage } from "./fraud/WatchListPage";
+import { ReportsPage } from "./ReportsPage";
+import { ScreensPage } from "./ScreensPage";
 import { SuggestionsPage } from "./SuggestionsPage";
-import { VenuesPage } from "./VenuesPage";
+import { VenuesPage } from "./venues/VenuesPage";
 
 export interface AdminPage {
   /** Its place after the # in the address, and in the strings. */
@@ -17,6 +22,7 @@ export interface AdminPage {
 
 export const PAGES: AdminPage[] = [
   { name: "suggestions", icon: "bulb-outline", Content: SuggestionsPage },
+  { name: "reports", icon: "alert-circle-outline", Content: ReportsPage },
   { name: "venues", icon: "restaurant-outline", Content: VenuesPage },
   { name: "categories", icon: "grid-outline", Content: CategoriesPage },
   { name: "cities", icon: "map-outline", Content: CitiesPage },

@@ -1,31 +1,26 @@
 import { useState } from "react";
-import { failureText } from "@/admin/data/failureText";
-import type { Outcome } from "@/admin/data/requests";
-import type { Failure } from "@/api/client";
+import { useAdmin } from "@/admin/data/hooks";
+import type { Result } from "@/api/result";
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { notify } from "@/stores/notices";
 
-export function announce(failure: Failure | null): void {
-  const key = "admin.form.outcome";
-  if (failure) notify({ key, values: { text: failureText(failure) }, tone: "error" });
-  else notify({ key: "admin.form.saved", tone: "success" });
-}
-
-interface ActionButtonProps extends ButtonProps {
-  act: () => Outcome;
+interface ActionButtonProps<Answer> extends ButtonProps {
+  act: () => Promise<Result<Answer>>;
+  describe?: (answer: Answer) => string;
   /** Asked first. */
   confirm?: { title: string; message: string };
 }
 
 /** A button that makes one write, and says how it went. */
-export function ActionButton({ act, confirm, ...button }: ActionButtonProps) {
+export function ActionButton<Answer>(props: ActionButtonProps<Answer>) {
+  const { act, describe, confirm, ...button } = props;
+  const { announce } = useAdmin();
   const [isAsking, setIsAsking] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const run = async () => {
     setIsAsking(false);
     setIsBusy(true);
-    announce(await act());
+    announce(await act(), describe);
     setIsBusy(false);
   };
   return (

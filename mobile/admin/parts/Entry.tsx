@@ -1,12 +1,17 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Tag } from "@/components/common/Tag";
 import { Text } from "@/components/common/Text";
 import { useStyles } from "./parts.styles";
 
-interface EntryProps {
+/** The row is no longer in its list, and only keeps its place. */
+export const HasLeft = createContext(false);
+
+export interface EntryProps {
   title: string;
   /** One line each. */
-  details?: (string | null | false)[];
+  details?: (string | null | undefined | false)[];
   leading?: ReactNode;
   tag?: ReactNode;
   /** Beside the text, or under it in a narrow window. */
@@ -17,6 +22,8 @@ interface EntryProps {
 /** A row of a list. As a named group, it tells a screen reader what its buttons act on. */
 export function Entry({ title, details = [], leading, tag, actions, children }: EntryProps) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const hasLeft = use(HasLeft);
   return (
     <View role="group" aria-label={title} style={styles.entry}>
       <View style={styles.line}>
@@ -27,7 +34,7 @@ export function Entry({ title, details = [], leading, tag, actions, children }: 
               <Text variant="strong" style={styles.actions}>
                 {title}
               </Text>
-              {tag}
+              {hasLeft ? <Tag label={t("admin.list.left")} icon="checkmark" /> : tag}
             </View>
             {details.filter(Boolean).map((detail, index) => (
               <Text key={index} variant="caption" tone="muted" selectable>
@@ -36,7 +43,9 @@ export function Entry({ title, details = [], leading, tag, actions, children }: 
             ))}
           </View>
         </View>
-        {actions ? <View style={[styles.line, styles.actions]}>{actions}</View> : null}
+        {actions ? (
+          <View style={[styles.line, styles.actions, hasLeft && styles.unseen]}>{actions}</View>
+        ) : null}
       </View>
       {children}
     </View>

@@ -1,6 +1,6 @@
 import { useId, type Ref } from "react";
 import { View } from "react-native";
-import type { Choice } from "@/admin/data/fields";
+import type { Choice } from "@/admin/forms/fields";
 import { Text } from "@/components/common/Text";
 import { fontFamily, radius, space } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";

@@ -11,8 +11,11 @@ export const useStyles = themedStyles((colors) => ({
   lead: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1 },
   actions: { flexShrink: 1 },
+  /** Keeps its room. Only the web knows `visibility`, so React Native's types do not. */
+  unseen: { visibility: "hidden" } as object,
   field: { gap: 6 },
   filter: { flexGrow: 1, flexBasis: 150 },
+  note: { marginBottom: space.md },
   tabs: { maxWidth: 420 },
   photo: { width: 96, height: 72, borderRadius: radius.sm, backgroundColor: colors.well },
 }));

@@ -5,33 +5,42 @@ import { Image } from "expo-image";
 import { useRef, useState, type ChangeEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PHOTO_LIMITS } from "@/admin/data/failureText";
-import { review } from "@/admin/data/requests";
-import { ActionButton, announce } from "@/admin/parts/ActionButton";
+import { useAdmin } from "@/admin/data/hooks";
+import { ActionButton } from "@/admin/parts/ActionButton";
 import { useStyles } from "@/admin/parts/parts.styles";
-import { photoUrl } from "@/api/client";
+import { photoUrl } from "@/api/address";
+import { resultOf } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { notify } from "@/stores/notices";
+import { failureText } from "@/i18n/failureText";
+
+const LIMITS = { megabytes: PHOTO.maxMegabytes, photos: MAX_PHOTOS_PER_VENUE };
 
 export function VenuePhotos({ venue }: { venue: Venue }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { api } = useAdmin();
   const picker = useRef<HTMLInputElement>(null);
   const [isUploading, setIsUploading] = useState(false);
-  const path = `/venues/${venue.id}/photos`;
+  const [problems, setProblems] = useState<string[]>([]);
 
+  /** One after another, so that they keep their order. A file that fails stops no other. */
   const upload = async ({ target }: ChangeEvent<HTMLInputElement>) => {
-    const file = target.files?.[0];
+    const files = [...(target.files ?? [])];
     // Lets the same file be picked again.
     target.value = "";
-    if (!file) return;
-    // The server would cut the upload off, which a browser reports as a lost connection.
-    if (file.size > MAX_PHOTO_BYTES) {
-      return notify({ key: "admin.failure.too_large", values: PHOTO_LIMITS, tone: "error" });
-    }
+    setProblems([]);
     setIsUploading(true);
-    announce(await review.upload(path, file));
+    for (const file of files) {
+      // The server would cut a large upload off, which a browser reports as a lost connection.
+      const result =
+        file.size > MAX_PHOTO_BYTES
+          ? resultOf(413, { reason: "too_large" })
+          : await api.venues.addPhoto(venue.id, file);
+      if (result.ok) continue;
+      const problem = `${file.name}: ${failureText(result.failure)}`;
+      setProblems((before) => [...before, problem]);
+    }
     setIsUploading(false);
   };
 
@@ -52,7 +61,7 @@ export function VenuePhotos({ venue }: { venue: Venue }) {
                 title: t("admin.venues.removePhotoTitle"),
                 message: t("admin.venues.removePhotoBody"),
               }}
-              act={() => review.delete(path, { url })}
+              act={() => api.venues.removePhoto(venue.id, url)}
             />
           </View>
         ))}
@@ -68,10 +77,22 @@ export function VenuePhotos({ venue }: { venue: Venue }) {
           onPress={() => picker.current?.click()}
         />
         <Text variant="caption" tone="muted" style={styles.grow}>
-          {t("admin.venues.photoLimits", PHOTO_LIMITS)}
+          {t("admin.venues.photoLimits", LIMITS)}
         </Text>
-        <input ref={picker} hidden type="file" accept={PHOTO.types.join()} onChange={upload} />
+        <input
+          ref={picker}
+          hidden
+          multiple
+          type="file"
+          accept={PHOTO.types.join()}
+          onChange={upload}
+        />
       </View>
+      {problems.map((problem, index) => (
+        <Text key={index} role="alert" variant="caption" tone="danger">
+          {problem}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -1,18 +1,16 @@
 import { SCREEN_COUNT_DAYS } from "@pulse/domain/rules/review";
 import type { ScreenName } from "@pulse/domain/rules/screens";
-import type { Activity, ScreenCounts } from "@pulse/domain/schemas/review";
 import { useTranslation } from "react-i18next";
-import { useAdminSession } from "@/admin/data/session";
-import { useResource } from "@/admin/data/useResource";
+import { useAdmin, useRead } from "@/admin/data/hooks";
 import { Entry } from "@/admin/parts/Entry";
 import { Loaded } from "@/admin/parts/Loaded";
 import { Page } from "@/admin/parts/Page";
-import { NothingHere, PagedList } from "@/admin/parts/PagedList";
+import { NothingHere } from "@/admin/parts/PagedList";
 import { Card } from "@/components/common/Card";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Text } from "@/components/common/Text";
 import { useLanguage } from "@/i18n";
-import { formatMoment, formatNumber } from "@/i18n/format";
+import { formatNumber } from "@/i18n/format";
 
 const SCREEN_TITLES: Record<ScreenName, string> = {
   Discover: "common.tabs.Discover",
@@ -37,10 +35,10 @@ const SCREEN_TITLES: Record<ScreenName, string> = {
 export function ScreensPage() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const result = useResource<ScreenCounts>("/review/screen-counts");
+  const read = useRead(["screens"], useAdmin().api.records.screenCounts);
   return (
     <Page name="screens" values={{ days: SCREEN_COUNT_DAYS.usual }}>
-      <Loaded result={result}>
+      <Loaded read={read}>
         {({ screens }) =>
           screens.length === 0 ? (
             <NothingHere message={t("admin.screens.empty")} />
@@ -59,36 +57,6 @@ export function ScreensPage() {
           )
         }
       </Loaded>
-    </Page>
-  );
-}
-
-function ActivityEntry({ entry }: { entry: Activity }) {
-  const { action, subjects, user_id, reviewer_id, created_at } = entry;
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const isMine = useAdminSession(({ reviewer }) => reviewer?.user_id === reviewer_id);
-  const who = isMine ? t("admin.activity.you") : (reviewer_id ?? t("admin.activity.gone"));
-  const names = subjects.flatMap(({ name }) => name ?? []);
-  return (
-    <Entry
-      title={t(`admin.activity.action.${action}`)}
-      details={[
-        (names.length > 0 ? names : subjects.map(({ id }) => id)).join(", "),
-        user_id && t("admin.activity.person", { id: user_id }),
-        `${formatMoment(created_at, language)} · ${who}`,
-      ]}
-    />
-  );
-}
-
-export function ActivityPage() {
-  const { t } = useTranslation();
-  return (
-    <Page name="activity">
-      <PagedList path="/review/activity" empty={t("admin.activity.empty")}>
-        {(entry: Activity) => <ActivityEntry key={entry.id} entry={entry} />}
-      </PagedList>
     </Page>
   );
 }

@@ -2,35 +2,31 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/admin/data/directory";
-import { venueFields } from "@/admin/data/fields";
-import { review } from "@/admin/data/requests";
-import { ActionButton } from "@/admin/parts/ActionButton";
 import { CategoryThumbnail } from "@/admin/parts/CategoryThumbnail";
 import { Entry } from "@/admin/parts/Entry";
-import { FormButton } from "@/admin/parts/FormDialog";
 import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
 import { Tag } from "@/components/common/Tag";
 import { toggleState } from "@/components/common/toggleState";
+import { VenueActions } from "./VenueActions";
 import { VenuePhotos } from "./VenuePhotos";
 
 interface VenueEntryProps {
   venue: Venue;
   isPicked: boolean;
-  onPick: () => void;
+  /** Left out while all that match are selected. */
+  onPick?: () => void;
 }
 
 export function VenueEntry({ venue, isPicked, onPick }: VenueEntryProps) {
   const { t } = useTranslation();
-  const { categoryChoices, cityChoices, whereabouts } = useDirectory();
+  const { describeVenue } = useDirectory();
   const [showsPhotos, setShowsPhotos] = useState(false);
-  const { name } = venue;
-  const path = `/venues/${venue.id}`;
   const isHidden = venue.status === "hidden";
   return (
     <Entry
-      title={name}
-      details={[[whereabouts(venue), venue.district].filter(Boolean).join(" · ")]}
+      title={venue.name}
+      details={[describeVenue(venue)]}
       tag={isHidden && <Tag label={t("admin.status.hidden")} tone="warning" />}
       leading={
         <>
@@ -40,6 +36,7 @@ export function VenueEntry({ venue, isPicked, onPick }: VenueEntryProps) {
             variant="ghost"
             tone={isPicked ? "primary" : "neutral"}
             {...toggleState(isPicked)}
+            disabled={!onPick}
             onPress={onPick}
           />
           <CategoryThumbnail slug={venue.category} />
@@ -54,31 +51,7 @@ export function VenueEntry({ venue, isPicked, onPick }: VenueEntryProps) {
             aria-expanded={showsPhotos}
             onPress={() => setShowsPhotos(!showsPhotos)}
           />
-          <FormButton
-            label={t("admin.form.edit")}
-            form={{
-              title: name,
-              fields: venueFields(categoryChoices, cityChoices),
-              initial: venue,
-              submit: (_, changed) => review.patch(path, changed),
-            }}
-          />
-          {isHidden ? (
-            <ActionButton
-              label={t("admin.venues.unhide")}
-              act={() => review.post(`${path}/unhide`)}
-            />
-          ) : (
-            <ActionButton
-              label={t("admin.venues.hide")}
-              tone="danger"
-              confirm={{
-                title: t("admin.venues.hideTitle", { name }),
-                message: t("admin.venues.hideBody"),
-              }}
-              act={() => review.post(`${path}/hide`)}
-            />
-          )}
+          <VenueActions venue={venue} />
         </>
       }
     >

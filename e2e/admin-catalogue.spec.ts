@@ -1,0 +1,131 @@
+import { expect } from "./support";
+import { test } from "./support/account";
+import {
+  confirm,
+  DESKTOP,
+  dialog,
+  fillForm,
+  openPage,
+  row,
+  save,
+  signInToAdmin,
+} from "./support/admin";
+import { button } from "./support/controls";
+
+test.use({ viewport: DESKTOP });
+
+const search = (page, text) => page.getByRole("searchbox", { name: "Search" }).fill(text);
+
+test("all 137 branches of a chain are hidden in one action", async ({ page, world, mail }) => {
+  const branches = Array.from({ length: 137 }, (_, n) => ({
+    name: n < 2 ? "Zincir Kahve Rezerv" : "Zincir Kahve",
+    district: n % 2 ? "Kadıköy" : "Şişli",
+    address: `Gül Sokak ${n}`,
+  }));
+  await world.addVenues([...branches, { name: "Zencir Kahve" }], { city: "istanbul" });
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Venues");
+  await search(page, "zincir kahve");
+  await page.getByLabel("District").selectOption("Kadıköy");
+  await expect(page.getByText("68 venues match")).toBeVisible();
+  await expect(row(page, "Zincir Kahve").first()).toContainText("Gül Sokak 3, Kadıköy");
+  await page.getByLabel("District").selectOption("All");
+
+  await button(page, "Select all that match").click();
+  await button(page, "Hide selected").click();
+  await expect(dialog(page)).toContainText("Hide 137 venues?");
+  await expect(dialog(page)).toContainText("Zincir Kahve (135), Zincir Kahve Rezerv (2)");
+  await button(dialog(page), "Hide selected").click();
+
+  await expect(page.getByText("137 venues changed")).toBeVisible();
+  const deck = await (await world.visitor()).get("/venues", { city: "istanbul" });
+  expect(deck.body.venues).toMatchObject([{ name: "Zencir Kahve" }]);
+  await openPage(page, "Activity log");
+  await expect(row(page, "Venues hidden")).toContainText("137 venues: Zincir Kahve Rezerv, Zincir");
+});
+
+test("a reported venue leaves the deck from the queue", async ({ page, world, mail }) => {
+  const [closed, misfiled] = await world.addVenues([{ name: "Kapanan" }, { name: "Pideci" }]);
+  const person = await world.visitor();
+  await person.post("/reports", { venue_id: closed.id, reason: "closed" });
+  await person.post("/reports", { venue_id: misfiled.id, reason: "wrong_category" });
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Reports");
+
+  await expect(row(page, "Kapanan")).toContainText("Closed: 1 person");
+  await confirm(page, row(page, "Kapanan"), "Hide");
+  await button(row(page, "Pideci"), "Edit").click();
+  await save(page, { Category: "Pide" });
+
+  await expect(page.getByText("Left this list")).toHaveCount(2);
+  const deck = await person.get("/venues", { city: "izmir" });
+  expect(deck.body.venues).toMatchObject([{ name: "Pideci", category: "pide" }]);
+});
+
+test("a venue without a district gets details, and the log says which", async ({
+  page,
+  world,
+  mail,
+}) => {
+  const venue = await world.addVenue({ city: "istanbul", district: "", branch: "Moda" });
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Venues");
+  await button(page, "Edit").click();
+  await button(dialog(page), "Terrace").click();
+  await fillForm(page, { Website: "not a link", "Branch name": " ", Category: "Breakfast" });
+  await button(dialog(page), "Save").click();
+  await expect(page.getByLabel("Website")).toHaveAttribute("aria-invalid", "true");
+  await save(page, { Website: "example.com" });
+
+  const stored = (await world.nobody.get(`/venues/${venue.id}`)).body;
+  expect(stored).toMatchObject({ website: "https://example.com", branch: null, tags: ["terrace"] });
+  await openPage(page, "Activity log");
+  await button(page, "Türkçe").click();
+  await expect(row(page, "Mekân düzenlendi")).toContainText("Kategori: Kafe → Kahvaltı");
+  await expect(row(page, "Mekân düzenlendi")).toContainText("Şube adı: Moda → (boş)");
+});
+
+test("a form that was opened before a colleague's change undoes none of it unseen", async ({
+  page,
+  world,
+  mail,
+}) => {
+  const colleague = await world.reviewer();
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Categories");
+  await button(row(page, "Pizza"), "Edit").click();
+  await colleague.put("/review/categories/pizza", { name_en: "Pizzeria", name_tr: "Pizzacı" });
+
+  await fillForm(page, { Colour: "#112233", "Turkish name": "İtalyan" });
+  await button(dialog(page), "Save").click();
+  await expect(page.getByText("Someone else has just changed this to “Pizzacı”.")).toBeVisible();
+  await save(page, {});
+
+  const { categories } = (await world.nobody.get("/categories")).body;
+  expect(categories.find(({ slug }) => slug === "pizza")).toMatchObject({
+    name_en: "Pizzeria",
+    name_tr: "İtalyan",
+    color: "#112233",
+  });
+});
+
+test("a swapped centre is caught, an empty city is warned of, and a mistake is removed", async ({
+  page,
+  world,
+  mail,
+}) => {
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Cities");
+  const centre = (lat, lng) => ({ "Latitude of the centre": lat, "Longitude of the centre": lng });
+  await button(page, "Add city").click();
+  await fillForm(page, { Slug: "urla", Name: "Urla", ...centre("26.76", "38.32") });
+  await button(dialog(page), "Save").click();
+  await expect(page.getByText("Latitude and longitude look swapped.")).toBeVisible();
+  await save(page, centre("38.32", "26.76"));
+
+  await button(row(page, "Urla"), "Make live").click();
+  await expect(dialog(page)).toContainText("Urla has no venues yet");
+  await button(dialog(page), "Cancel").click();
+  await confirm(page, row(page, "Urla"), "Remove");
+  await expect(row(page, "Urla")).toHaveCount(0);
+});

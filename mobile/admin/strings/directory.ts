@@ -1,0 +1,81 @@
+export const en = {
+  categories: {
+    title: "Categories",
+    intro: "The app shows them in this order. Changes reach installed apps without a release.",
+    add: "Add category",
+    venues_one: "{{count}} venue",
+    venues_other: "{{count}} venues",
+    up: "Move up",
+    down: "Move down",
+    retire: "Retire",
+    retireTitle: "Retire {{name}}?",
+    retireBody:
+      "Its venues and pending suggestions move for good: bringing it back does not return them.",
+    restore: "Bring back",
+  },
+  cities: {
+    title: "Cities",
+    intro: "A new city is announced as coming soon. Add its venues, then make it live.",
+    add: "Add city",
+    launch: "Make live",
+    launchTitle: "Make {{name}} live?",
+    launchBody: "Everyone can then pick it and vote there. It can't be undone.",
+    launchEmpty:
+      "{{name}} has no venues yet, so everyone who picks it would find it empty. Import or add some first.",
+    remove: "Remove",
+    removeTitle: "Remove {{name}}?",
+    removeBody: "It leaves the city picker. You can add it again later.",
+  },
+  curators: {
+    title: "Curators",
+    intro: "A curator signs in to the app with this address, and publishes lists from Profile.",
+    empty: "Add a curator by their e-mail address.",
+    add: "Add curator",
+    lists_one: "{{count}} published list",
+    lists_other: "{{count}} published lists",
+    revoke: "Revoke",
+    revokeTitle: "Revoke the role of {{name}}?",
+    revokeBody: "Their lists are unpublished, and kept as drafts.",
+  },
+};
+
+export const tr: typeof en = {
+  categories: {
+    title: "Kategoriler",
+    intro: "Uygulamada bu sırayla görünür. Değişiklikler için yeni sürüm gerekmez.",
+    add: "Kategori ekle",
+    venues_one: "{{count}} mekân",
+    venues_other: "{{count}} mekân",
+    up: "Yukarı taşı",
+    down: "Aşağı taşı",
+    retire: "Kaldır",
+    retireTitle: "{{name}} kaldırılsın mı?",
+    retireBody:
+      "Mekânları ve bekleyen önerileri kalıcı olarak taşınır; kategoriyi geri getirsen de dönmezler.",
+    restore: "Geri getir",
+  },
+  cities: {
+    title: "Şehirler",
+    intro: "Yeni şehir “yakında” diye duyurulur. Mekânlarını ekledikten sonra yayına al.",
+    add: "Şehir ekle",
+    launch: "Yayına al",
+    launchTitle: "{{name}} yayına alınsın mı?",
+    launchBody: "Herkes bu şehri seçip oy verebilir. Geri alınamaz.",
+    launchEmpty:
+      "{{name}} için henüz mekân yok; bu şehri seçen herkes boş bir rehber bulur. Önce mekân ekle ya da içe aktar.",
+    remove: "Kaldır",
+    removeTitle: "{{name}} kaldırılsın mı?",
+    removeBody: "Şehir listesinden çıkar. Sonra yeniden ekleyebilirsin.",
+  },
+  curators: {
+    title: "Küratörler",
+    intro: "Küratör uygulamaya bu adresle girer, listelerini Profil'den yayımlar.",
+    empty: "E-posta adresiyle bir küratör ekle.",
+    add: "Küratör ekle",
+    lists_one: "Yayında {{count}} liste",
+    lists_other: "Yayında {{count}} liste",
+    revoke: "Yetkiyi al",
+    revokeTitle: "{{name}} küratörlükten çıkarılsın mı?",
+    revokeBody: "Listeleri yayından kalkar, taslak olarak saklanır.",
+  },
+};

@@ -1,0 +1,141 @@
+export const en = {
+  identity: {
+    anonymous: "Anonymous · trust {{trust}} · since {{time}}",
+    linked: "Linked · trust {{trust}} · since {{time}}",
+    show: "Identities",
+    first: "The first {{first}} are named.",
+    block_one: "Block",
+    block_other: "Block {{count}}",
+    blockTitle_one: "Block this identity?",
+    blockTitle_other: "Block {{count}} identities?",
+    blockBody:
+      "Their signals at every venue, past ones too, weigh nothing until you lift the block.",
+    lift: "Lift block",
+    name: "Identity {{id}}",
+  },
+  flags: {
+    title: "Fraud flags",
+    intro:
+      "One row for each install. Each flag lowers an identity's trust by {{cost, number}} unless you dismiss it.",
+    empty: "No flag has this status.",
+    uphold: "Uphold",
+    dismiss: "Dismiss",
+    reason: {
+      swipe_limit: "Too many swipes in a day",
+      install_crowd: "Too many identities on one install",
+      impossible_speed: "Check-ins too far apart for the time",
+    },
+    count_one: "{{count}} flag",
+    count_other: "{{count}} flags",
+    swipes: "{{swipes}} swipes on {{day}}.",
+    crowd: "{{identities}} identities on this install.",
+    votedOn: "They voted on {{venues}}.",
+    trip: "{{from}} → {{to}}: {{distance}} in {{minutes, number(maximumFractionDigits: 1)}} min, at least {{speed, number}} km/h.",
+    tripAtOnce: "{{from}} → {{to}}: {{distance}} in no time.",
+  },
+  watch: {
+    title: "Watch list",
+    intro:
+      "Signals that look arranged and could change a Top 10. A link going viral looks the same, so no score is changed.",
+    empty: "No venue stands out just now.",
+    burst: "{{identities}} new identities backed this venue together: {{signals}}.",
+    dominant: "One identity gave {{points}} points to a score of {{score}} in {{view}}.",
+    skip_burst: "{{identities}} new identities turned this venue down together: {{signals}}.",
+    signal: {
+      like: "{{count}} liked it",
+      skip: "{{count}} skipped it",
+      duel_win: "{{count}} picked it in a duel",
+      checkin: "{{count}} checked in",
+    },
+    stake: "{{view}}: {{with}} with them, {{without}} without.",
+    outside: "outside the Top 10",
+    check: "Mark as checked",
+  },
+  holds: {
+    title: "Held signals",
+    intro:
+      "Once {{identities}} identities on one network vote, duel or check in at a venue in a day, further ones weigh nothing there until released. Accounts linked for a week are never held.",
+    empty: "No signal is waiting for release.",
+    waiting_one: "{{count}} identity is waiting.",
+    waiting_other: "{{count}} identities are waiting.",
+    release: "Release",
+    releaseTitle: "Release the signals held at {{name}}?",
+    releaseBody: "They count from the next recompute. It can't be undone.",
+  },
+  blocked: {
+    title: "Blocked",
+    intro: "These identities can use the app, but their signals weigh nothing.",
+    empty: "Block an identity from a flag, the watch list or a hold.",
+  },
+};
+
+export const tr: typeof en = {
+  identity: {
+    anonymous: "Anonim · güven {{trust}} · açılış {{time}}",
+    linked: "E-postası bağlı · güven {{trust}} · açılış {{time}}",
+    show: "Kimlikler",
+    first: "İlk {{first}} kimlik gösteriliyor.",
+    block_one: "Engelle",
+    block_other: "{{count}} kimliği engelle",
+    blockTitle_one: "Bu kimlik engellensin mi?",
+    blockTitle_other: "{{count}} kimlik engellensin mi?",
+    blockBody: "Engel kalkana kadar, eskiler dahil hiçbir mekândaki oyları sayılmaz.",
+    lift: "Engeli kaldır",
+    name: "Kimlik {{id}}",
+  },
+  flags: {
+    title: "Hile uyarıları",
+    intro:
+      "Her kurulum için bir satır. Kaldırmadığın her uyarı, kimliğin güvenini {{cost, number}} düşürür.",
+    empty: "Bu durumda uyarı yok.",
+    uphold: "Onayla",
+    dismiss: "Kaldır",
+    reason: {
+      swipe_limit: "Bir günde çok fazla kaydırma",
+      install_crowd: "Tek kurulumda çok fazla kimlik",
+      impossible_speed: "Check-in'ler arasında imkânsız hız",
+    },
+    count_one: "{{count}} uyarı",
+    count_other: "{{count}} uyarı",
+    swipes: "{{day}} günü {{swipes}} kaydırma.",
+    crowd: "Bu kurulumda {{identities}} kimlik var.",
+    votedOn: "Oy verdikleri: {{venues}}.",
+    trip: "{{from}} → {{to}}: {{minutes, number(maximumFractionDigits: 1)}} dakikada {{distance}}, en az {{speed, number}} km/sa.",
+    tripAtOnce: "{{from}} → {{to}}: aynı anda {{distance}} arayla.",
+  },
+  watch: {
+    title: "İzleme listesi",
+    intro:
+      "Ayarlanmış gibi duran ve bir İlk 10'u değiştirebilecek oylar. Hızla yayılan bir bağlantı da böyle görünür; bu yüzden skorlara dokunulmaz.",
+    empty: "Şu an dikkat çeken bir mekân yok.",
+    burst: "{{identities}} yeni kimlik birlikte bu mekânı destekledi: {{signals}}.",
+    dominant: "{{view}} skoru {{score}}; tek bir kimliğin katkısı {{points}}.",
+    skip_burst: "{{identities}} yeni kimlik birlikte bu mekâna karşı oy verdi: {{signals}}.",
+    signal: {
+      like: "{{count}} kişi beğendi",
+      skip: "{{count}} kişi beğenmedi",
+      duel_win: "{{count}} kişi düelloda seçti",
+      checkin: "{{count}} kişi check-in yaptı",
+    },
+    stake: "{{view}}: onlarla {{with}}, onlarsız {{without}}.",
+    outside: "İlk 10 dışında",
+    check: "İncelendi say",
+  },
+  holds: {
+    title: "Bekletilen oylar",
+    intro:
+      "Aynı ağdan {{identities}} kimlik bir günde aynı mekâna oy verir, düello ya da check-in yaparsa sonrakiler orada serbest bırakılana kadar sayılmaz. E-postası bir haftadır bağlı olan hesaplar bekletilmez.",
+    empty: "Bekletilen oy yok.",
+    waiting_one: "{{count}} kimlik bekliyor.",
+    waiting_other: "{{count}} kimlik bekliyor.",
+    release: "Serbest bırak",
+    releaseTitle: "{{name}} için bekletilenler serbest bırakılsın mı?",
+    releaseBody: "Sonraki hesaplamadan itibaren sayılırlar. Geri alınamaz.",
+  },
+  blocked: {
+    title: "Engellenenler",
+    intro: "Bu kimlikler uygulamayı kullanabilir ama oyları sayılmaz.",
+    empty:
+      "Kimlikleri uyarılardan, izleme listesinden ya da bekletilen oylardan engelleyebilirsin.",
+  },
+};

@@ -1,0 +1,10 @@
+import * as directory from "./directory";
+import * as fraud from "./fraud";
+import * as records from "./records";
+import * as shell from "./shell";
+import * as venues from "./venues";
+
+export const STRINGS = {
+  en: { ...directory.en, ...fraud.en, ...records.en, ...shell.en, ...venues.en },
+  tr: { ...directory.tr, ...fraud.tr, ...records.tr, ...shell.tr, ...venues.tr },
+};
