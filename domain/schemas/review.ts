@@ -1,10 +1,8 @@
 import { z } from "zod";
 import { TEXT_LENGTHS } from "../rules/limits";
-import { VIEWS } from "../rules/pulse";
-import { MAX_AT_ONCE, REVIEW_ACTIONS, SCREEN_COUNT_DAYS } from "../rules/review";
+import { REVIEW_ACTIONS, SCREEN_COUNT_DAYS } from "../rules/review";
 import { Email } from "./accounts";
 import { Id, PageSize, Slug, text, Time } from "./common";
-import { Venue } from "./venues";
 
 export const PageQuery = z.object({
   limit: PageSize,
@@ -40,50 +38,6 @@ export const Curator = z.object({
 });
 export type Curator = z.infer<typeof Curator>;
 export const CuratorPage = pageOf(Curator);
-
-/** What a reviewer is shown of someone under suspicion. */
-export const Identity = z.object({
-  user_id: Id,
-  is_anonymous: z.boolean(),
-  trust: z.number(),
-  blocked: z.boolean(),
-  created_at: Time,
-});
-export type Identity = z.infer<typeof Identity>;
-export const IdentityPage = pageOf(Identity);
-
-export const Blocking = z.object({ user_ids: z.array(Id).min(1).max(MAX_AT_ONCE) });
-
-const FlagStatus = z.enum(["open", "upheld", "dismissed"]);
-export const FlagsQuery = PageQuery.extend({ status: FlagStatus.default("open") });
-export type FlagsQuery = z.infer<typeof FlagsQuery>;
-
-export const Flag = z.object({
-  id: Id,
-  reason: z.string(),
-  status: FlagStatus,
-  created_at: Time,
-  identity: Identity,
-});
-export type Flag = z.infer<typeof Flag>;
-export const FlagPage = pageOf(Flag);
-
-/** A venue and the identities in question there, of which at most `MAX_AT_ONCE` are named. */
-export const Crowd = z.object({
-  venue: Venue,
-  identity_count: z.number().int(),
-  identities: z.array(Identity),
-});
-export type Crowd = z.infer<typeof Crowd>;
-export const CrowdPage = pageOf(Crowd);
-
-export const Watched = Crowd.extend({
-  reason: z.enum(["burst", "dominant_identity"]),
-  /** With `dominant_identity`: the score in question, and the most that one identity gave it. */
-  dominance: z.object({ view: z.enum(VIEWS), score: z.number(), points: z.number() }).nullable(),
-});
-export type Watched = z.infer<typeof Watched>;
-export const WatchPage = pageOf(Watched);
 
 export const ScreenCountsQuery = z.object({
   days: z.coerce.number().int().min(1).max(SCREEN_COUNT_DAYS.max).default(SCREEN_COUNT_DAYS.usual),

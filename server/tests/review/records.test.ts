@@ -55,6 +55,12 @@ async function doEverything(world, reviewer) {
   await reviewer.post("/review/blocks", { user_ids: [person.id] });
   await reviewer.delete(`/review/blocks/${person.id}`);
   await reviewer.post(`${path}/release`);
+  const another = await flag(world, person);
+  await reviewer.post(`/review/flag-groups/${another.id}/uphold`);
+  await reviewer.post(`/review/flag-groups/${another.id}/dismiss?status=upheld`);
+  await times(5, async () => (await world.visitor()).vote(venue));
+  await world.recompute();
+  await reviewer.post(`/review/watch-list/${venue.id}/check`, { reason: "burst" });
   const share_token = await shareList(person, "Secret list");
   for (const verdict of ["dismiss", "take-down"]) {
     const { report } = (await person.post("/reports", { share_token, reason: "offensive" })).body;
@@ -64,15 +70,13 @@ async function doEverything(world, reviewer) {
 }
 
 const activity = (reviewer) => items(reviewer, "/review/activity", { limit: 100 });
-const PENDING = ["uphold_flags", "dismiss_flags", "check_watched"];
-const ACTIONS = REVIEW_ACTIONS.filter((action) => !PENDING.includes(action));
 
 test("every write under /review is logged once, with ids and no personal data", async () => {
   const { world, reviewer } = await startReview();
   const { person, venue } = await doEverything(world, reviewer);
 
   const entries = await activity(reviewer);
-  expect(entries.map(({ action }) => action).toReversed()).toEqual(ACTIONS);
+  expect(entries.map(({ action }) => action).toReversed()).toEqual(REVIEW_ACTIONS);
   expect(Object.fromEntries(entries.map((entry) => [entry.action, entry]))).toMatchObject({
     reject_suggestion: { subjects: [{ kind: "suggestion", name: "Secret place 1" }] },
     edit_venue: {
@@ -93,7 +97,7 @@ test("every write under /review is logged once, with ids and no personal data", 
   const writes = paths
     .filter(([path]) => path.startsWith("/review/"))
     .flatMap(([, methods]) => Object.keys(methods).filter((method) => method !== "get"));
-  expect(writes).toHaveLength(ACTIONS.length);
+  expect(writes).toHaveLength(REVIEW_ACTIONS.length);
 });
 
 test("entries outlive the people in them, without a trace of who they were", async () => {
@@ -104,7 +108,7 @@ test("entries outlive the people in them, without a trace of who they were", asy
 
   const rows = await world.rows("activity_log");
   expect(rows.map((row) => [row.reviewer_key, row.user_key])).toEqual(
-    ACTIONS.map(() => [null, null])
+    REVIEW_ACTIONS.map(() => [null, null])
   );
   expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${person.id}|${reviewer.id}`));
   const entries = await activity(await world.reviewer());
