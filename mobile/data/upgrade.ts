@@ -1,14 +1,7 @@
 // Carries what release 0.1.0 stored (format 1) over to the present format.
 import { isoTime } from "@pulse/domain/rules/time";
-import type { Venue } from "@pulse/domain/schemas/venues";
-import {
-  DEVICE_PREFIX,
-  keysUnder,
-  readValue,
-  removeUnder,
-  ROOT,
-  writeValue,
-} from "@/platform/storage";
+import type { UserList } from "@pulse/domain/schemas/lists";
+import * as storage from "@/platform/storage";
 import { storageKeyOf } from "./copies";
 
 const OLD_ROOT = "pulse/v1/";
@@ -26,13 +19,7 @@ const NO_DETAILS = {
 
 /** Values of a shape that no longer has types. */
 type Old = Record<string, never>;
-type OldList = {
-  id: string;
-  venues: Venue[];
-  updatedAt: number;
-  isShared?: boolean;
-  deleted?: boolean;
-};
+type OldList = Pick<UserList, "id" | "venues"> & { updatedAt: number; isShared?: boolean };
 type Write = [key: string, value: unknown];
 
 const copy = (data: unknown, ...key: string[]): Write => [
@@ -43,12 +30,8 @@ const copy = (data: unknown, ...key: string[]): Write => [
 function listFrom({ updatedAt, isShared, ...list }: OldList) {
   const venue_ids = list.venues.map(({ id }) => id);
   // Only whether there is a token is ever read from the device's copy.
-  return {
-    ...list,
-    venue_ids,
-    updated_at: isoTime(updatedAt),
-    share_token: isShared ? "shared" : null,
-  };
+  const share_token = isShared ? "shared" : null;
+  return { ...list, venue_ids, share_token, updated_at: isoTime(updatedAt) };
 }
 
 /** `database` is the device's record of the last one. */
@@ -56,16 +39,13 @@ function convert(prefix: string, name: string, old: Old, database: Old | null): 
   if (name.startsWith("outbox/")) return [[prefix + name, { ...old, order: old.place }]];
   switch (name) {
     case "catalogue": {
-      const cities = {
-        cities: old.cities,
-        database_id: database?.id,
-        is_sample: database?.isSample,
-      };
+      const { id: database_id, isSample: is_sample } = database ?? {};
+      const cities = { cities: old.cities, database_id, is_sample };
       const own = Object.entries(old.categories ?? {}).map(([city, categories]) =>
         copy({ categories }, prefix, "categories", city)
       );
-      return prefix.includes(`${database?.id}`)
-        ? [...own, copy(cities, DEVICE_PREFIX, "cities")]
+      return prefix.includes(`${database_id}`)
+        ? [...own, copy(cities, storage.DEVICE_PREFIX, "cities")]
         : own;
     }
     case "profile":
@@ -78,17 +58,14 @@ function convert(prefix: string, name: string, old: Old, database: Old | null): 
       return [copy(Object.values<OldList>(old.lists ?? []).map(listFrom), prefix, "mine", "lists")];
     case "list-edits":
       // They were sent after the outbox, and deletions first, since those make room.
-      return Object.values<OldList>(old.edits ?? {}).map(({ deleted, ...edit }) => {
-        const order = edit.updatedAt - (deleted ? 1e11 : 0);
-        const action = {
-          type: "whole-list",
-          list: listFrom(edit),
-          deleted,
-          id: edit.id,
-          at: edit.updatedAt,
-        };
-        return [`${prefix}outbox/${edit.id}`, { ...action, order }];
-      });
+      return Object.values<OldList & { deleted: boolean }>(old.edits ?? {}).map(
+        ({ deleted, ...edit }) => {
+          const order = edit.updatedAt - (deleted ? 1e11 : 0);
+          const stamp = { id: edit.id, at: edit.updatedAt, order };
+          const action = { type: "whole-list", list: listFrom(edit), deleted, ...stamp };
+          return [`${prefix}outbox/${edit.id}`, action];
+        }
+      );
     default:
       return [[prefix + name.replace("duel-turn", "round"), old]];
   }
@@ -96,19 +73,22 @@ function convert(prefix: string, name: string, old: Old, database: Old | null): 
 
 /** Each value is removed once it is carried over. What the device fails on waits for the next start. */
 export async function upgradeStorage(): Promise<void> {
-  const keys = await keysUnder(OLD_ROOT).catch(() => []);
+  const keys = await storage.keysUnder(OLD_ROOT).catch(() => []);
   const databaseKey = `${OLD_ROOT}device/database`;
   try {
     for (const key of keys.filter((one) => !NOT_CARRIED.test(one))) {
       const [, owner, name] = /^pulse\/v1\/(device\/|[^/]+\/[^/]+\/)(.*)$/.exec(key)!;
-      const old: Old | null = JSON.parse(JSON.stringify(await readValue(key)), (_, value) =>
-        value?.ranks ? { ...NO_DETAILS, ...value } : value
+      const old: Old | null = JSON.parse(
+        JSON.stringify(await storage.readValue(key)),
+        (_, value) => (value?.ranks ? { ...NO_DETAILS, ...value } : value)
       );
-      const writes = old ? convert(ROOT + owner, name!, old, await readValue(databaseKey)) : [];
-      for (const write of writes) if (!(await writeValue(...write))) return;
-      await removeUnder(key);
+      const writes = old
+        ? convert(storage.ROOT + owner, name!, old, await storage.readValue(databaseKey))
+        : [];
+      for (const write of writes) if (!(await storage.writeValue(...write))) return;
+      await storage.removeUnder(key);
     }
-    if (keys.length > 0) await removeUnder(OLD_ROOT);
+    if (keys.length > 0) await storage.removeUnder(OLD_ROOT);
   } catch {
     return;
   }

@@ -1,6 +1,7 @@
 import { levelProgress } from "@pulse/domain/rules/points";
 import { SECOND } from "@pulse/domain/rules/time";
 import type { Client } from "@/api/client";
+import { reasonOf } from "@/api/result";
 import { failureText } from "@/i18n/failureText";
 import { haptics } from "@/platform/haptics";
 import { newId } from "@/platform/ids";
@@ -49,7 +50,7 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
     },
     onRefused(action, failure) {
       isStale = true;
-      const isUnlisted = "refusal" in failure && failure.refusal?.reason === "unknown_venue";
+      const isUnlisted = reasonOf(failure) === "unknown_venue";
       if (action.type === "vote" && isUnlisted) reactions.onUnlisted(action.venue.id);
       if (action.type === "duel" && action.winnerId === null) return;
       const name =

@@ -44,72 +44,74 @@ export function usedOn({ votes: { today } }: Mine, at: number): MyVotesAnswer["t
   return today.day === calendarDay(at) ? today : { day: calendarDay(at), swipes: 0, duels: 0 };
 }
 
-function earn(profile: Profile | null, earned: number): Profile | null {
-  if (!profile || earned === 0) return profile;
-  const points = Math.max(0, profile.points + earned);
-  return { ...profile, points, level: levelProgress(points).current.level };
+// The functions below change a draft in place, so that a long outbox copies the ballots only once.
+
+function earn(draft: Mine, earned: number): void {
+  if (!draft.profile || earned === 0) return;
+  const points = Math.max(0, draft.profile.points + earned);
+  draft.profile = { ...draft.profile, points, level: levelProgress(points).current.level };
 }
 
-function withVenues(list: UserList, added?: Venue): UserList {
-  const known = new Map([...list.venues, ...(added ? [added] : [])].map((one) => [one.id, one]));
+function withVenues(list: UserList, added: Venue[] = []): UserList {
+  const known = new Map([...list.venues, ...added].map((venue) => [venue.id, venue]));
   return { ...list, venues: list.venue_ids.flatMap((id) => known.get(id) ?? []) };
 }
 
-function changeBallot(mine: Mine, venue: Venue, change: (ballot: Ballot) => Ballot): Mine {
-  const wasSaved = holds(mine.saved, venue);
+function changeBallot(draft: Mine, venue: Venue, change: (ballot: Ballot) => Ballot): void {
+  const wasSaved = holds(draft.saved, venue);
   // A hidden venue has no ballot, yet its bookmark can still be removed.
-  const before = mine.votes.ballots[venue.id] ?? { ...EMPTY_BALLOT, saved: wasSaved };
-  const ballot = { ...change(before), city: venue.city, category: venue.category };
-  const profile = earn(mine.profile, ballot.points - before.points);
-  const votes = { ...mine.votes, ballots: { ...mine.votes.ballots, [venue.id]: ballot } };
-  if (ballot.saved === wasSaved) return { ...mine, profile, votes };
-  if (ballot.saved) return { ...mine, profile, votes, saved: [venue, ...mine.saved] };
-  const saved = mine.saved.filter(({ id }) => id !== venue.id);
-  return {
-    profile,
-    votes,
-    saved,
-    lists: afterUnsaving(mine.lists, venue.id).map((l) => withVenues(l)),
-  };
+  const before = draft.votes.ballots[venue.id] ?? { ...EMPTY_BALLOT, saved: wasSaved };
+  const ballot = change(before);
+  draft.votes.ballots[venue.id] = { ...ballot, city: venue.city, category: venue.category };
+  earn(draft, ballot.points - before.points);
+  if (ballot.saved && !wasSaved) draft.saved = [venue, ...draft.saved];
+  if (ballot.saved || !wasSaved) return;
+  draft.saved = draft.saved.filter(({ id }) => id !== venue.id);
+  draft.lists = afterUnsaving(draft.lists, venue.id).map((list) => withVenues(list));
 }
 
-/** What the server will hold once it has taken an action, by the server's own rules. */
-export function after(mine: Mine, action: Action): Mine {
-  const used = usedOn(mine, action.at);
+function apply(draft: Mine, action: Action): void {
+  const used = usedOn(draft, action.at);
   switch (action.type) {
     case "vote": {
-      // The server's copy may already hold a vote whose answer was lost.
-      if (mine.votes.ballots[action.venue.id]?.actionId === action.id) return mine;
+      // The app may have died between storing the copy and taking the vote out of the outbox.
+      if (draft.votes.ballots[action.venue.id]?.actionId === action.id) return;
+      draft.votes.today = { ...used, swipes: used.swipes + 1 };
       const standing = used.swipes < SWIPES_PER_DAY ? Standing.counted : Standing.void;
       const vote = { kind: action.kind, at: action.at, standing };
-      const counted = {
-        ...mine,
-        votes: { ...mine.votes, today: { ...used, swipes: used.swipes + 1 } },
-      };
-      return changeBallot(counted, action.venue, (ballot) => castVote(ballot, vote, action.id));
+      return changeBallot(draft, action.venue, (ballot) => castVote(ballot, vote, action.id));
     }
     case "undo":
-      return changeBallot(mine, action.venue, (ballot) => undoVote(ballot, action.undoes));
+      return changeBallot(draft, action.venue, (ballot) => undoVote(ballot, action.undoes));
     case "unsave":
-      return changeBallot(mine, action.venue, (ballot) => removeBookmark(ballot, action.at));
-    case "duel": {
-      if (action.winnerId === null) return mine;
-      const votes = { ...mine.votes, today: { ...used, duels: used.duels + 1 } };
-      return { ...mine, votes, profile: earn(mine.profile, USER_POINTS.duel) };
-    }
-    case "list-edit": {
-      const edited = (list: UserList) => ({
-        ...withVenues(editList(list, action.edit), action.venue),
-        updated_at: isoTime(editTime(Date.parse(list.updated_at), action.at)),
+      return changeBallot(draft, action.venue, (ballot) => removeBookmark(ballot, action.at));
+    case "duel":
+      if (action.winnerId === null) return;
+      draft.votes.today = { ...used, duels: used.duels + 1 };
+      return earn(draft, USER_POINTS.duel);
+    case "list-edit":
+      draft.lists = draft.lists.map((list) => {
+        if (list.id !== action.list.id) return list;
+        const updated_at = isoTime(editTime(Date.parse(list.updated_at), action.at));
+        return withVenues(
+          { ...editList(list, action.edit), updated_at },
+          action.venue && [action.venue]
+        );
       });
-      return { ...mine, lists: mine.lists.map((l) => (l.id === action.list.id ? edited(l) : l)) };
-    }
+      return;
     case "whole-list": {
-      const held = mine.lists.find(({ id }) => id === action.list.id);
-      const lists = mine.lists.filter((list) => list !== held);
+      const held = draft.lists.find(({ id }) => id === action.list.id);
+      const lists = draft.lists.filter((list) => list !== held);
       if (!action.deleted) lists.push({ ...action.list, share_token: held?.share_token ?? null });
-      lists.sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
-      return { ...mine, lists };
+      draft.lists = lists.sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
     }
   }
+}
+
+/** What the server will hold once it has taken these actions, by the server's own rules. */
+export function after(mine: Mine, actions: readonly Action[]): Mine {
+  if (actions.length === 0) return mine;
+  const draft = { ...mine, votes: { ...mine.votes, ballots: { ...mine.votes.ballots } } };
+  for (const action of actions) apply(draft, action);
+  return draft;
 }

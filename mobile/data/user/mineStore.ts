@@ -24,8 +24,6 @@ const READS: { [Part in keyof Mine]: (api: Client) => Promise<Mine[Part]> } = {
 };
 const PARTS = Object.keys(READS) as (keyof Mine)[];
 
-export const mineKey = (prefix: string, part: keyof Mine) => [prefix, "mine", part];
-
 /** What screens show of the user: the server's copy, with the waiting actions on top. */
 export function createMineStore(
   api: Client,
@@ -34,50 +32,49 @@ export function createMineStore(
   waiting: () => Action[]
 ) {
   const { queries } = copies;
+  const keyOf = (part: keyof Mine) => [prefix, "mine", part];
   const shown = createStore<Mine>(() => NOTHING_YET);
 
   function copy(): Mine {
-    const dataOfPart = (part: keyof Mine) => queries.getQueryData(mineKey(prefix, part));
-    return Object.fromEntries(
-      PARTS.map((part) => [part, dataOfPart(part) ?? NOTHING_YET[part]])
-    ) as never;
+    const parts = PARTS.map((part) => [
+      part,
+      queries.getQueryData(keyOf(part)) ?? NOTHING_YET[part],
+    ]);
+    return Object.fromEntries(parts) as Mine;
   }
 
   function store(changed: Partial<Mine>): Promise<unknown> {
     const before = copy();
     for (const part of PARTS.filter((one) => changed[one] && changed[one] !== before[one])) {
-      queries.setQueryData(mineKey(prefix, part), changed[part]);
+      queries.setQueryData(keyOf(part), changed[part]);
     }
     return copies.stored();
   }
 
-  const show = (): void => shown.setState(waiting().reduce(after, copy()));
+  const show = (): void => shown.setState(after(copy(), waiting()));
 
   return {
     ...shown,
     show,
 
-    /** Takes parts of an answer to a request that went around the outbox, such as a check-in. */
-    take: (changed: Partial<Mine>) => store(changed).then(show),
+    /** Takes an answer that went around the outbox, such as a link's. No older read replaces it. */
+    take: (changed: Partial<Mine>) =>
+      queries
+        .cancelQueries({ queryKey: [prefix, "mine"] })
+        .then(() => store(changed))
+        .then(show),
 
     /** Brings the copy in line with an action that the server has taken, without reading it again. */
-    accept(action: Action, answer: Answer): Promise<unknown> {
-      const next = after(copy(), action);
-      const lists =
-        answer.list && next.lists.map((l) => (l.id === answer.list?.id ? answer.list : l));
-      // An action repeated after a merge gets its first answer, with the former identity's profile.
-      const isOwn = answer.profile && prefix.includes(answer.profile.user_id);
-      const profile = isOwn ? answer.profile : undefined;
-      return store({ ...next, profile, lists: answer.lists ?? lists ?? next.lists });
+    accept(action: Action, { profile, list, lists }: Answer): Promise<unknown> {
+      const next = after(copy(), [action]);
+      lists ??= list ? next.lists.map((one) => (one.id === list.id ? list : one)) : next.lists;
+      return store({ ...next, profile, lists });
     },
 
     /** Never run it beside the outbox: an answer could then be older than an accepted action. */
     async read(): Promise<boolean> {
       const reads = PARTS.map((part) =>
-        queries.fetchQuery<unknown>({
-          queryKey: mineKey(prefix, part),
-          queryFn: () => READS[part](api),
-        })
+        queries.fetchQuery<unknown>({ queryKey: keyOf(part), queryFn: () => READS[part](api) })
       );
       const results = await Promise.allSettled(reads);
       show();
@@ -85,5 +82,3 @@ export function createMineStore(
     },
   };
 }
-
-export type MineStore = ReturnType<typeof createMineStore>;

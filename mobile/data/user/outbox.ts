@@ -11,7 +11,7 @@ export type Entry = Action & { order: number };
 /** After this many answers of 500, an action lets unrelated ones go ahead of it. */
 const FAULTS_BORNE = 3;
 
-export const outboxKey = (prefix: string, id = ""): string => `${prefix}outbox/${id}`;
+const outboxKey = (prefix: string, id = ""): string => `${prefix}outbox/${id}`;
 const orderAfter = (entries: Entry[]): number => (entries.at(-1)?.order ?? 0) + 1;
 const readEntries = async (prefix: string): Promise<Entry[]> =>
   (await valuesUnder<Entry>(outboxKey(prefix))).sort((a, b) => a.order - b.order);
@@ -123,5 +123,3 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
     },
   };
 }
-
-export type Outbox = ReturnType<typeof createOutbox>;

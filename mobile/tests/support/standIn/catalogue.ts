@@ -1,3 +1,4 @@
+import { CHECK_IN } from "@pulse/domain/rules/check-in";
 import { foldName } from "@pulse/domain/rules/names";
 import { breakdownOf } from "@pulse/domain/rules/pulse";
 import { MIN_VOTERS, TOP_SIZE } from "@pulse/domain/rules/ranking";
@@ -48,22 +49,31 @@ export const catalogueRoutes = {
   }),
 
   "GET /venues/search": open(({ server, query }) => {
-    const { q = "", limit, cursor = "0", ...filter } = SearchQuery.parse(query);
+    const { q = "", limit, cursor = "0-0-0", ...filter } = SearchQuery.parse(query);
     const found = listedVenues(server, filter).filter((v) =>
       foldName(v.name).includes(foldName(q))
     );
-    const end = Number(cursor) + limit;
+    const start = Number(cursor.split("-").at(-1));
+    const end = start + limit;
     return {
-      venues: found.slice(Number(cursor), end),
-      next_cursor: end < found.length ? String(end) : null,
+      venues: found.slice(start, end),
+      next_cursor: end < found.length ? `0-0-${end}` : null,
     };
   }),
 
   "GET /venues/:id": open(({ server, user, params }) => {
     const venue = listedVenue(server, params.id);
+    const checkIn = user?.checkIns.findLast(({ venue_id }) => venue_id === venue.id);
     const viewOf = (view) => ({ ...pulseOf(venue.ranks[view]), breakdown: breakdownOf([]) });
     return {
       ...venue,
+      url: `https://pulse.example/v/${venue.id}`,
+      my_check_in: checkIn
+        ? {
+            created_at: checkIn.created_at,
+            next_at: isoTime(Date.parse(checkIn.created_at) + CHECK_IN.cooldown),
+          }
+        : null,
       my_vote: user?.ballots.get(venue.id)?.vote?.kind ?? null,
       pulse: { trend: viewOf("trend"), all_time: viewOf("all_time") },
       computed_at: isoTime(server.now()),
@@ -73,9 +83,26 @@ export const catalogueRoutes = {
   "GET /top10": open(({ server, query }) => {
     const { view, ...filter } = Top10Query.parse(query);
     const entries = listedVenues(server, filter)
-      .map((venue) => ({ ...pulseOf(venue.ranks[view]), prev_rank: null, movement: 0, venue }))
+      .map((venue) => ({
+        ...pulseOf(venue.ranks[view]),
+        prev_rank: null,
+        movement: 0,
+        likes: MIN_VOTERS,
+        saves: 0,
+        venue,
+      }))
       .filter(({ rank }) => rank !== null && rank <= TOP_SIZE)
       .sort((a, b) => a.rank - b.rank);
-    return { computed_at: isoTime(server.now()), entries, contenders: [] };
+    const venues = listedVenues(server, filter);
+    const rankedIn = (one) => venues.filter(({ ranks }) => ranks[one] !== null).length;
+    return {
+      computed_at: isoTime(server.now()),
+      entries,
+      contenders: [],
+      venue_count: venues.length,
+      ranked_counts: { trend: rankedIn("trend"), all_time: rankedIn("all_time") },
+      voted_down_count: 0,
+      url: `https://pulse.example/t/${filter.city}/${filter.category}/${view}`,
+    };
   }),
 };

@@ -4,7 +4,7 @@ import { CATEGORIES, CITIES, someVenues } from "../fixtures";
 import { accountRoutes } from "./accounts";
 import { catalogueRoutes } from "./catalogue";
 import { listRoutes } from "./lists";
-import { Refused } from "./state";
+import { profileOf, Refused } from "./state";
 import { votingRoutes } from "./voting";
 
 export { open, profileOf, Refused } from "./state";
@@ -28,7 +28,9 @@ function answer(server, { method, path, query = {}, body, headers = {} }) {
   if (!isKnown && !handler.isOpen) throw new Refused(401, "unauthorized");
 
   const actionId = body?.action_id ?? query.action_id;
-  if (user?.answers.has(actionId)) return user.answers.get(actionId);
+  const first = user?.answers.get(actionId);
+  if (first?.profile?.is_anonymous && user.email) return { ...first, profile: profileOf(user) };
+  if (first) return first;
   const reply = handler({ server, user: isKnown ? user : null, params, query, body });
   if (actionId) user.answers.set(actionId, reply);
   return reply;
