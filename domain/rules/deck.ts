@@ -1,117 +1,161 @@
+import { isInside, type Area } from "./area";
+import { Dealt, type Merit } from "./deck-counts";
+import { stockOf, type DeckVenue, type Pile, type Stock } from "./deck-pile";
 import type { Random } from "./random";
 
-// Pulse is a sum, so the deck decides who can rank. The numbers were tuned on bench/ranking.ts.
-
-/** Every venue is judged as if it already had these votes, so that one early skip is not fatal. */
-const PRIOR = { votes: 4, likes: 1.6 } as const;
-/** The benefit of the doubt that a venue gets, in standard deviations of its like rate. */
-const OPTIMISM = 3;
-/** A promising card is one of this many best that remain, so that people get different hands. */
-const SHORTLIST = 16;
-const CARDS_PER_NEGLECTED_CARD = 4;
-/** Neglected cards come from this share of a pile, since many people draw on one arrangement. */
-const NEGLECTED_SHARE = 0.2;
+/** So many other cards come between two namesakes, while other venues remain. */
+export const NAMESAKE_GAP = 20;
+/** A card is one of this many best that remain, so that people get different hands. */
+const SHORTLIST = 20;
 /** Steps of this size around a circle stay evenly spread however few are taken. */
 const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
 
-/** What the deck knows of a venue: the counted votes that were cast on it as a dealt card. */
-export interface Card {
-  venue: number;
-  votes: number;
-  /** Likes and saves. */
-  likes: number;
+/** `learning` is for swiping. `known` tries nothing out, and is for "Places you know". */
+export const DECK_ORDERS = ["learning", "known"] as const;
+export type DeckOrder = (typeof DECK_ORDERS)[number];
+
+interface Slot {
+  merit: Merit;
+  /** Filled from the user's area, for as long as that lasts. */
+  isLocal: boolean;
 }
 
-/** The venues of one city and category, arranged once so that dealing does not read them all. */
-export interface Pile {
-  /** Most promising first. */
-  promising: readonly number[];
-  /** Least voted first. */
-  neglected: readonly number[];
-}
+const PROMISING: Slot = { merit: "promise", isLocal: true };
+const NEGLECTED: Slot = { merit: "neglect", isLocal: true };
+const KNOWN_LOCALLY: Slot = { merit: "renown", isLocal: true };
+const KNOWN_IN_CITY: Slot = { merit: "renown", isLocal: false };
+
+const CYCLES: Record<DeckOrder, Slot[]> = {
+  learning: [
+    PROMISING,
+    PROMISING,
+    PROMISING,
+    KNOWN_IN_CITY,
+    PROMISING,
+    PROMISING,
+    NEGLECTED,
+    KNOWN_IN_CITY,
+  ],
+  known: [KNOWN_LOCALLY, KNOWN_IN_CITY],
+};
 
 export interface DealRequest {
   count: number;
-  /** False for a venue that the user has voted on or holds already. */
-  canDeal: (venue: number) => boolean;
+  /** False for a venue that the user has answered or holds already. */
+  canDeal: (key: number) => boolean;
   random: Random;
+  area?: Area;
+  order?: DeckOrder;
+  /** The cards that the user meets just before these, in order. */
+  after?: readonly DeckVenue[];
 }
 
-/** The highest like rate that the votes so far leave plausible. */
-function promiseOf({ likes, votes }: Card): number {
-  const evidence = votes + PRIOR.votes;
-  const rate = (likes + PRIOR.likes) / evidence;
-  return rate + OPTIMISM * Math.sqrt((rate * (1 - rate)) / (evidence + 1));
+export function howDealt(venue: DeckVenue, area: Area | undefined): Dealt {
+  if (!area) return Dealt.withoutArea;
+  return isInside(area, venue) ? Dealt.insideArea : Dealt.outsideArea;
 }
 
-export function arrangePile(cards: readonly Card[], random: Random): Pile {
-  const entries = cards.map((card) => ({ card, promise: promiseOf(card), lot: random() }));
-  const venuesInOrder = () => entries.map(({ card }) => card.venue);
-  entries.sort((a, b) => b.promise - a.promise || a.lot - b.lot);
-  const promising = venuesInOrder();
-  entries.sort((a, b) => a.card.votes - b.card.votes || a.lot - b.lot);
-  return { promising, neglected: venuesInOrder() };
+class Hand {
+  readonly venues = new Set<DeckVenue>();
+  private readonly lastPositions = new Map<string, number>();
+
+  constructor(after: readonly DeckVenue[]) {
+    after.forEach((venue, index) => this.lastPositions.set(venue.foldedName, index - after.length));
+  }
+
+  add(venue: DeckVenue): void {
+    this.lastPositions.set(venue.foldedName, this.venues.size);
+    this.venues.add(venue);
+  }
+
+  cardsSince(name: string): number {
+    return this.venues.size - 1 - (this.lastPositions.get(name) ?? -Infinity);
+  }
 }
 
-/** Reads the most promising first, loosely: half of the draws take one of the four best left. */
-function* drawPromising({ promising }: Pile, { canDeal, random }: DealRequest): Generator<number> {
-  const shortlist: number[] = [];
-  const draw = () => shortlist.splice(Math.floor(random() ** 2 * shortlist.length), 1);
-  for (const venue of promising) {
-    if (canDeal(venue) && shortlist.push(venue) === SHORTLIST) yield* draw();
+/** Reads the best first, loosely: half of the draws take one of the five best left. */
+function* loosely(venues: Iterable<DeckVenue>, request: DealRequest): Generator<DeckVenue, void> {
+  const shortlist: DeckVenue[] = [];
+  const draw = () => shortlist.splice(Math.floor(request.random() ** 2 * shortlist.length), 1);
+  for (const venue of venues) {
+    if (request.canDeal(venue.key) && shortlist.push(venue) === SHORTLIST) yield* draw();
   }
   while (shortlist.length > 0) yield* draw();
 }
 
-/** Goes once around the least-voted venues from a random one of them, then on through the rest. */
-function* drawNeglected({ neglected }: Pile, { canDeal, random }: DealRequest): Generator<number> {
-  const circle = Math.ceil(neglected.length * NEGLECTED_SHARE);
-  const start = Math.floor(random() * circle);
-  for (let step = 0; step < neglected.length; step++) {
-    const venue = neglected[step < circle ? (start + step) % circle : step]!;
-    if (canDeal(venue)) yield venue;
+/** One stock in one order. A venue that comes too soon after a namesake waits. */
+class Source {
+  /** Between equal shares, which would use up a small category at once, and shares by size. */
+  readonly share: number;
+  private readonly waiting = new Map<string, DeckVenue[]>();
+  private readonly rest: Generator<DeckVenue, void>;
+
+  constructor(stock: Stock, merit: Merit, request: DealRequest) {
+    this.share = Math.sqrt(stock.size);
+    this.rest = loosely(stock.by(merit), request);
+  }
+
+  next(hand: Hand, gap: number): DeckVenue | undefined {
+    for (const [name, namesakes] of this.waiting) {
+      if (hand.cardsSince(name) < gap) continue;
+      const venue = namesakes.find((namesake) => !hand.venues.has(namesake));
+      if (venue) return venue;
+      this.waiting.delete(name);
+    }
+    for (let venue; (venue = this.rest.next().value);) {
+      if (hand.venues.has(venue)) continue;
+      if (hand.cardsSince(venue.foldedName) >= gap) return venue;
+      if (!this.waiting.has(venue.foldedName)) this.waiting.set(venue.foldedName, []);
+      this.waiting.get(venue.foldedName)!.push(venue);
+    }
+    return undefined;
   }
 }
 
-interface OpenPile {
-  share: number;
-  promising: Iterator<number>;
-  neglected: Iterator<number>;
-}
-
-function open(pile: Pile, request: DealRequest): OpenPile {
-  return {
-    // Between equal turns, which would use up a small category at once, and turns by size,
-    // which would show little but the largest.
-    share: Math.sqrt(pile.promising.length),
-    promising: drawPromising(pile, request),
-    neglected: drawNeglected(pile, request),
-  };
-}
-
-/** The index of the pile whose share of [0, 1) holds the point. */
-function pileAt(piles: readonly OpenPile[], point: number): number {
-  let rest = point * piles.reduce((sum, { share }) => sum + share, 0);
-  const index = piles.findIndex(({ share }) => (rest -= share) < 0);
-  return Math.max(0, index);
+/** Draws from the source whose share of [0, 1) holds the point, or failing that from another. */
+function drawFrom(sources: Source[], point: number, hand: Hand, gap: number) {
+  for (const left = [...sources]; left.length > 0;) {
+    let rest = point * left.reduce((sum, { share }) => sum + share, 0);
+    const index = left.findIndex(({ share }) => (rest -= share) < 0);
+    const venue = left.splice(index, 1)[0]!.next(hand, gap);
+    if (venue) return venue;
+  }
+  return undefined;
 }
 
 /** The venues to deal, in order. Several piles, as for "All", are mixed. */
-export function deal(piles: readonly Pile[], request: DealRequest): number[] {
-  const { count, random } = request;
-  const openPiles = piles.map((pile) => open(pile, request));
-  // Both cycles start at random, so that a hand of one has the same odds as a hand of a hundred.
-  const neglectedSlot = Math.floor(random() * CARDS_PER_NEGLECTED_CARD);
-  const firstPoint = random();
+export function deal(piles: readonly Pile[], request: DealRequest): DeckVenue[] {
+  const { count, random, area, order = "learning", after = [] } = request;
+  const opened = new Map<string, Source[]>();
+  const sourcesOf = (merit: Merit, within?: Area): Source[] => {
+    const name = `${merit} ${within ? "area" : "city"}`;
+    if (!opened.has(name)) {
+      const stocks = piles.map((pile) => stockOf(pile, within)).filter(({ size }) => size > 0);
+      opened.set(
+        name,
+        stocks.map((stock) => new Source(stock, merit, request))
+      );
+    }
+    return opened.get(name)!;
+  };
 
-  const hand = new Set<number>();
-  while (hand.size < count && openPiles.length > 0) {
-    const index = pileAt(openPiles, (firstPoint + hand.size * GOLDEN_STEP) % 1);
-    const { promising, neglected } = openPiles[index]!;
-    const isNeglectedTurn = hand.size % CARDS_PER_NEGLECTED_CARD === neglectedSlot;
-    const drawn = (isNeglectedTurn ? neglected : promising).next();
-    if (drawn.done) openPiles.splice(index, 1);
-    else hand.add(drawn.value);
+  const cycle = CYCLES[order];
+  // A random start gives small hands the same odds as large ones. An area always opens the hand.
+  const starts = [...cycle.keys()].filter((slot) => !area || cycle[slot]!.isLocal);
+  const firstSlot = starts[Math.floor(random() * starts.length)]!;
+  const firstPoint = random();
+  const hand = new Hand(after);
+  while (hand.venues.size < count) {
+    const position = hand.venues.size;
+    const { merit, isLocal } = cycle[(firstSlot + position) % cycle.length]!;
+    const point = (firstPoint + position * GOLDEN_STEP) % 1;
+    let venue = isLocal ? drawFrom(sourcesOf(merit, area), point, hand, NAMESAKE_GAP) : undefined;
+    // When only namesakes remain, they come as far apart as they can.
+    for (let gap = NAMESAKE_GAP; !venue && gap >= 0; gap--) {
+      venue = drawFrom(sourcesOf(merit), point, hand, gap);
+    }
+    if (!venue) break;
+    hand.add(venue);
   }
-  return [...hand];
+  return [...hand.venues];
 }

@@ -2,6 +2,7 @@ import { DAY } from "./time";
 
 export const SWIPES_PER_DUEL = 8;
 export const OFFERS_AHEAD = 5;
+export const MAX_SPARE_OFFERS = 40;
 export const REMATCH_AFTER = 7 * DAY;
 export const OFFERS_PER_VENUE = 3;
 
@@ -12,27 +13,25 @@ export function pairKey([a, b]: Pair): string {
   return a < b ? `${a}:${b}` : `${b}:${a}`;
 }
 
-export interface Duellist {
-  venue: number;
-  category: number;
-}
-
 export interface PairingRequest {
-  /** The venues to draw on, those the user knows best first. Read only as far as needed. */
-  duellists: Iterable<Duellist>;
-  /** The pairs offered to this user in the last seven days. */
+  /** The venues to draw on, the most wanted first. Read only as far as needed. */
+  venues: Iterable<{ key: number; category_key: number }>;
+  /** This user's pairs that are open, or were offered or answered in the last seven days. */
   offered: readonly Pair[];
   count: number;
+  /** How many offers one venue may be in. */
+  perVenue?: number;
 }
 
 /** How far to read on in the hope of pairs that share no venue, before settling for some that do. */
 const PATIENCE = 60;
 
-export function pickPairs({ duellists, offered, count }: PairingRequest): Pair[] {
+export function pickPairs(request: PairingRequest): Pair[] {
+  const { venues, offered, count, perVenue = OFFERS_PER_VENUE } = request;
   const taken = new Set(offered.map(pairKey));
   const appearances = new Map<number, number>();
   const appear = (venue: number) => appearances.set(venue, (appearances.get(venue) ?? 0) + 1);
-  const hasRoom = (venue: number) => (appearances.get(venue) ?? 0) < OFFERS_PER_VENUE;
+  const hasRoom = (venue: number) => (appearances.get(venue) ?? 0) < perVenue;
   offered.flat().forEach(appear);
 
   const picked: Pair[] = [];
@@ -57,12 +56,12 @@ export function pickPairs({ duellists, offered, count }: PairingRequest): Pair[]
   };
 
   let read = 0;
-  for (const { venue, category } of duellists) {
+  for (const { key, category_key } of venues) {
     if (picked.length >= count) break;
-    const rivals = seen.get(category) ?? [];
-    if (!hasRoom(venue) || rivals.includes(venue)) continue;
-    pairUp(venue, rivals, isUnpicked);
-    seen.set(category, [...rivals, venue]);
+    const rivals = seen.get(category_key) ?? [];
+    if (!hasRoom(key) || rivals.includes(key)) continue;
+    pairUp(key, rivals, isUnpicked);
+    seen.set(category_key, [...rivals, key]);
     if (++read % PATIENCE === 0) pairAgain();
   }
   pairAgain();

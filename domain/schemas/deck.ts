@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_AREA_DISTRICTS } from "../rules/area";
+import { DECK_ORDERS } from "../rules/deck";
 import { MAX_EXCLUDED_CARDS } from "../rules/limits";
 import { MAX_PASSES_PER_BATCH } from "../rules/passes";
 import { Id, Latitude, Longitude, PageSize, Queued, Slug, Time } from "./common";
@@ -24,6 +25,7 @@ export const DeckQuery = z
     exclude: CommaSeparated.pipe(z.array(Id).max(MAX_EXCLUDED_CARDS)).optional(),
     districts: CommaSeparated.pipe(z.array(z.string()).max(MAX_AREA_DISTRICTS)).optional(),
     near: Near.optional(),
+    order: z.enum(DECK_ORDERS).optional(),
   })
   .refine(({ districts, near }) => !districts?.length || !near, {
     path: ["near"],

@@ -3,8 +3,8 @@ import { describe, expect, it } from "vitest";
 import { OFFERS_AHEAD, pairKey, pickPairs, REMATCH_AFTER, SWIPES_PER_DUEL } from "../rules/duels";
 
 const range = (length) => [...Array(length).keys()];
-const oneCategory = (size) => range(size).map((venue) => ({ venue, category: 0 }));
-const pick = (duellists, count, offered = []) => pickPairs({ duellists, offered, count });
+const oneCategory = (size) => range(size).map((venue) => ({ key: venue, category_key: 0 }));
+const pick = (venues, count, offered = []) => pickPairs({ venues, offered, count });
 
 it("offers five duels ahead, one to eight swipes, and a rematch after seven days", () => {
   expect([OFFERS_AHEAD, SWIPES_PER_DUEL, REMATCH_AFTER]).toEqual([5, 8, 604_800_000]);
@@ -24,8 +24,8 @@ describe("pickPairs", () => {
   });
 
   it("finds no pair across categories or in one venue listed twice", () => {
-    const duellists = [0, 1, 1].map((venue) => ({ venue, category: venue }));
-    expect(pick(duellists, 5)).toEqual([]);
+    const venues = [0, 1, 1].map((venue) => ({ key: venue, category_key: venue }));
+    expect(pick(venues, 5)).toEqual([]);
   });
 
   it("does not offer a pair again, in either order", () => {
@@ -42,7 +42,7 @@ describe("pickPairs", () => {
   it("stops reading once it has enough pairs", () => {
     let read = 0;
     function* catalogue() {
-      for (; read < 1000; read++) yield { venue: read, category: 0 };
+      for (; read < 1000; read++) yield { key: read, category_key: 0 };
     }
     expect(pick(catalogue(), 5)).toHaveLength(5);
     expect(read).toBeLessThanOrEqual(10);
@@ -51,18 +51,18 @@ describe("pickPairs", () => {
   it("reads 60 venues for pairs that share none, and then settles", () => {
     const secondPairIfFourthIsAt = (position) => {
       const loners = range(position - 4).map((index) => ({
-        venue: 100 + index,
-        category: index + 1,
+        key: 100 + index,
+        category_key: index + 1,
       }));
-      return pick([...oneCategory(3), ...loners, { venue: 3, category: 0 }], 2)[1].toSorted();
+      return pick([...oneCategory(3), ...loners, { key: 3, category_key: 0 }], 2)[1].toSorted();
     };
     expect(secondPairIfFourthIsAt(60)).toEqual([2, 3]);
     expect(secondPairIfFourthIsAt(61)).toEqual([0, 2]);
   });
 
   it("does not count a venue listed again toward those 60", () => {
-    const repeats = Array(100).fill({ venue: 2, category: 0 });
-    const picked = pick([...oneCategory(3), ...repeats, { venue: 3, category: 0 }], 2);
+    const repeats = Array(100).fill({ key: 2, category_key: 0 });
+    const picked = pick([...oneCategory(3), ...repeats, { key: 3, category_key: 0 }], 2);
     expect(picked.map(pairKey)).toEqual(["0:1", "2:3"]);
   });
 
@@ -81,8 +81,8 @@ describe("pickPairs", () => {
         !earlier.some((pair) => pair.includes(a) && pair.includes(b)) &&
         [a, b].every((venue) => earlier.filter((pair) => pair.includes(venue)).length < 3);
 
-      const duellists = categories.map((category, venue) => ({ venue, category }));
-      const picked = pick(duellists, count, offered);
+      const listed = categories.map((category_key, key) => ({ key, category_key }));
+      const picked = pick(listed, count, offered);
       const all = [...offered];
       for (const pair of picked) {
         expect(isAllowed(pair, all)).toBe(true);

@@ -1,3 +1,4 @@
+import { REMATCH_AFTER } from "@pulse/domain/rules/duels";
 import { ACTION_LIFETIME, ADDRESS_CROWD } from "@pulse/domain/rules/limits";
 import { PASS_LIFETIME } from "@pulse/domain/rules/passes";
 import { calendarDay } from "@pulse/domain/rules/time";
@@ -12,7 +13,8 @@ const ROWS_PER_PIECE = 500;
 function expiries(now: number): [table: keyof Tables, column: string, before: number][] {
   return [
     ["actions", "created_at", now - ACTION_LIFETIME],
-    ["duel_offers", "created_at", now - ACTION_LIFETIME],
+    // An offer that is answered on its last day still keeps its pair away for a week.
+    ["duel_offers", "created_at", now - ACTION_LIFETIME - REMATCH_AFTER],
     ["deals", "created_at", now - ACTION_LIFETIME],
     ["recent_cards", "created_at", now - ACTION_LIFETIME],
     ["passes", "created_at", now - PASS_LIFETIME],
@@ -21,6 +23,7 @@ function expiries(now: number): [table: keyof Tables, column: string, before: nu
     ["address_marks", "created_at", now - ADDRESS_CROWD.window],
     ["rate_hits", "expires_at", now],
     ["email_codes", "expires_at", now],
+    ["deletion_receipts", "expires_at", now],
     ["merge_tokens", "expires_at", now],
   ];
 }

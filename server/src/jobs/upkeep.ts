@@ -1,5 +1,6 @@
 import { redateSample } from "../catalogue/sample/redate";
 import type { Context } from "../services/context";
+import { refreshDeckCounts } from "../services/deck/counts";
 import { recompute } from "../services/ranking/recompute";
 import { prune } from "./prune";
 
@@ -9,6 +10,8 @@ export async function runUpkeep(ctx: Context, unlessPast?: number): Promise<"don
     unlessPast,
     prepare: ctx.isSample ? (now) => redateSample(ctx.db, now) : undefined,
   });
-  if (outcome !== "skipped") await prune(ctx.db, ctx.clock.now());
+  if (outcome === "skipped") return outcome;
+  await prune(ctx.db, ctx.clock.now());
+  await refreshDeckCounts(ctx.db, ctx.clock.now());
   return outcome;
 }

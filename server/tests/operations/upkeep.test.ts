@@ -6,19 +6,23 @@ import { askForRecompute } from "../../src/services/ranking/recompute";
 import { EMAIL, everyTable, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
 
-test("action ids, offers and dealt cards are pruned after 30 days, and votes never", async () => {
+test("action ids and dealt cards are pruned after 30 days, offers after 37, passes after 90, votes never", async () => {
   const world = await startWorld();
   const [me, venues] = [await world.visitor(), await world.addVenues(2)];
   await Promise.all(["/venues", "/duels/next"].map((path) => me.get(path, { city: "izmir" })));
   await me.vote(venues[0]);
+  await me.put("/passes", { venue_ids: [venues[1].id] });
   const countsAfter = async (ms) => {
     world.clock.advance(ms);
     await world.recompute();
-    const tables = ["actions", "duel_offers", "deals", "rate_hits", "votes"];
+    const tables = ["actions", "deals", "recent_cards", "duel_offers", "passes", "votes"];
     return Promise.all(tables.map(async (table) => (await world.rows(table)).length));
   };
-  expect(await countsAfter(30 * DAY)).toEqual([1, 1, 2, 0, 1]);
-  expect(await countsAfter(1)).toEqual([0, 0, 0, 0, 1]);
+  expect(await countsAfter(30 * DAY)).toEqual([1, 2, 1, 1, 1, 1]);
+  expect(await countsAfter(1)).toEqual([0, 0, 0, 1, 1, 1]);
+  expect(await countsAfter(7 * DAY)).toEqual([0, 0, 0, 0, 1, 1]);
+  expect(await countsAfter(53 * DAY - 1)).toEqual([0, 0, 0, 0, 1, 1]);
+  expect(await countsAfter(1)).toEqual([0, 0, 0, 0, 0, 1]);
 });
 
 function steppedSchedule(world, run = (last) => runUpkeep(world.ctx, last)) {

@@ -2,14 +2,15 @@ import { DAY } from "@pulse/domain/rules/time";
 import { addReviewer } from "../../services/accounts/accounts";
 import { createContext, type Surroundings } from "../../services/context";
 import { recompute } from "../../services/ranking/recompute";
+import { inventCurators } from "./curators";
 import { seededDice } from "./dice";
 import { inventVisit, type Town } from "./people";
 import { inventVenues } from "./venues";
 
 const SEED = 35;
 const REVIEWER = "reviewer@example.com";
-const DAYS = 20;
-const VISITS_PER_DAY = 4;
+const DAYS = 16;
+const VISITS_PER_DAY = 12;
 
 /** The ranking is first computed this many days before the end, so that the last run has arrows. */
 const DAYS_OF_MOVEMENT = 2;
@@ -27,7 +28,7 @@ export async function fillSample(
   const towns = catalogue.cities
     .filter((city) => city.status === "live")
     .map((city): Town => {
-      const venues = [...catalogue.venuesIn(city)];
+      const venues = catalogue.venuesIn(city);
       const qualityOf = (name: string) => (name === "Kordon Meze" ? 3 : dice.spread());
       return { city, venues, quality: new Map(venues.map((v) => [v.id, qualityOf(v.name)])) };
     });
@@ -42,6 +43,7 @@ export async function fillSample(
   }
   await recompute(ctx);
 
+  await inventCurators(ctx, towns);
   await addReviewer(ctx, REVIEWER);
   await ctx.db.write((tx) => tx.updateTable("meta").set({ sample_dated_at: now }).execute());
 }

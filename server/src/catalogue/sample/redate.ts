@@ -14,7 +14,7 @@ export function redateSample(db: Database, now: number): Promise<void> {
       .selectFrom("profiles")
       .select("key")
       .where("install_id", "like", `${SAMPLE_INSTALL}%`);
-    for (const table of ["votes", "duels", "check_ins"] as const) {
+    for (const table of ["votes", "duels", "check_ins", "passes"] as const) {
       await tx
         .updateTable(table)
         .set({ created_at: later("created_at") })

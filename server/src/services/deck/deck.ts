@@ -1,72 +1,43 @@
-import { arrangePile, deal, type Card, type Pile } from "@pulse/domain/rules/deck";
+import type { Area } from "@pulse/domain/rules/area";
+import { deal, howDealt } from "@pulse/domain/rules/deck";
+import type { Pile } from "@pulse/domain/rules/deck-pile";
+import { foldName } from "@pulse/domain/rules/names";
 import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
-import { batched } from "../../infrastructure/batching";
-import { chunked } from "../../infrastructure/collections";
-import { perContext, type Context } from "../context";
-import { perRankedBoard, type Guide } from "../guide/guide";
-import type { Board, StoredVenue } from "../guide/catalogue";
-import { passesInForce } from "./stored-passes";
+import { sql } from "kysely";
+import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { districtsOf } from "../guide/districts";
+import { Refusal } from "../refusal";
+import { readRecentCards, recordDeal } from "./deals";
+import { pilesOf } from "./piles";
+import { readPassed } from "./stored-passes";
 
-/** A pile is arranged again after new votes on this share of its cards, which bounds the cost per vote. */
-const STALE_SHARE = 1 / 20;
-const DEALS_PER_STATEMENT = 1000;
-
-/** The last recompute's counts, plus the votes that this server has taken since. */
-const tableOf = perRankedBoard((guide, board) => {
-  const cards = new Map<number, Card>();
-  for (const venue of board.venues.keys()) {
-    const row = guide.scores.all_time.get(venue);
-    cards.set(venue, { venue, votes: row?.dealt_votes ?? 0, likes: row?.dealt_likes ?? 0 });
+/** A district may be spelt in several ways by the venues, and in yet another by the query. */
+async function areaOf(ctx: Context, query: DeckQuery, piles: Pile[]): Promise<Area | undefined> {
+  if (query.near) return { near: query.near };
+  if (!query.districts?.length) return undefined;
+  const wanted = query.districts.map(foldName);
+  const { districts } = await districtsOf(ctx, query.city);
+  const known = new Set(districts.map(({ name }) => foldName(name)));
+  const unknown = query.districts.find((_, index) => !known.has(wanted[index]!));
+  if (unknown !== undefined) {
+    const message = `This city has no district "${unknown}".`;
+    throw new Refusal(404, "unknown_district", message, { field: "districts" });
   }
-  return { cards, pile: undefined as Pile | undefined, newVotes: 0 };
-});
-
-function pileOf(guide: Guide, board: Board): Pile {
-  const table = tableOf(guide, board);
-  if (!table.pile || table.newVotes >= Math.max(1, table.cards.size * STALE_SHARE)) {
-    table.pile = arrangePile([...table.cards.values()], Math.random);
-    table.newVotes = 0;
-  }
-  return table.pile;
+  const spellings = new Set(piles.flatMap((pile) => [...pile.districts.keys()]));
+  return { districts: [...spellings].filter((name) => wanted.includes(foldName(name))) };
 }
 
-export function teachDeck(guide: Guide, venue: StoredVenue, isLiked: boolean): void {
-  const table = tableOf(guide, guide.catalogue.boardOf(venue));
-  const card = table.cards.get(venue.key);
-  if (!card) return;
-  table.cards.set(venue.key, { ...card, votes: card.votes + 1, likes: card.likes + +isLiked });
-  table.newVotes++;
+/** The keys of the venues that the user has voted on or passed. */
+async function readAnswered({ db, clock }: Context, userKey: number): Promise<Set<number>> {
+  const isVote = sql`user_key = ${userKey} and kind is not null`;
+  const votes = await selectTuples(db.read, "votes", ["venue_key"], isVote);
+  const answered = new Set(await readPassed(db.read, userKey, clock.now()));
+  for (const [key] of votes) answered.add(key);
+  return answered;
 }
-
-const dealLog = perContext((ctx) =>
-  batched((hands: readonly { userKey: number; venues: number[] }[]) =>
-    ctx.db.write(async (tx) => {
-      const created_at = ctx.clock.now();
-      const userKeys = hands.map((hand) => hand.userKey);
-      const present = await tx
-        .selectFrom("profiles")
-        .select("key")
-        .where("key", "in", userKeys)
-        .orderBy("key")
-        .forUpdate()
-        .execute();
-      const rows = present.flatMap(({ key }) => {
-        const venues = hands.flatMap((hand) => (hand.userKey === key ? hand.venues : []));
-        return [...new Set(venues)].map((venue_key) => ({ user_key: key, venue_key, created_at }));
-      });
-      for (const chunk of chunked(rows, DEALS_PER_STATEMENT)) {
-        await tx
-          .insertInto("deals")
-          .values(chunk)
-          .onConflict((on) => on.columns(["user_key", "venue_key"]).doUpdateSet({ created_at }))
-          .execute();
-      }
-      return hands.map(() => true);
-    })
-  )
-);
 
 export async function dealCards(
   ctx: Context,
@@ -74,24 +45,23 @@ export async function dealCards(
   query: DeckQuery
 ): Promise<VenuesAnswer> {
   const guide = await ctx.guide.current();
-  const boards = guide.catalogue.boardsIn(query.city, query.category);
-  const voted = await ctx.db.read
-    .selectFrom("votes")
-    .select("venue_key")
-    .where("user_key", "=", caller.key)
-    .where("kind", "is not", null)
-    .execute();
-  const passed = await passesInForce(ctx.db.read, caller.key, ctx.clock.now())
-    .select("venue_key")
-    .execute();
-  const excluded = new Set<number | undefined>([...voted, ...passed].map((row) => row.venue_key));
-  for (const id of query.exclude ?? []) excluded.add(guide.catalogue.findVenue(id)?.key);
+  const { catalogue } = guide;
+  const piles = await pilesOf(ctx, catalogue.boardsIn(query.city, query.category));
+  const area = await areaOf(ctx, query, piles);
+  const answered = await readAnswered(ctx, caller.key);
+  const held = new Set(query.exclude?.flatMap((id) => catalogue.findVenue(id)?.key ?? []));
+  const recent = await readRecentCards(ctx.db.read, caller.key);
+  const after = [...recent.filter((key) => answered.has(key) && !held.has(key)), ...held];
 
-  const venues = deal(
-    boards.map((board) => pileOf(guide, board)),
-    { count: query.limit, canDeal: (venue) => !excluded.has(venue), random: Math.random }
-  );
-  const answer = { venues: guide.presentAll(venues) };
-  if (venues.length > 0) await dealLog(ctx)({ userKey: caller.key, venues });
-  return answer;
+  const venues = deal(piles, {
+    count: query.limit,
+    canDeal: (key) => !answered.has(key) && !held.has(key),
+    random: Math.random,
+    area,
+    order: query.order,
+    after: after.flatMap((key) => catalogue.venueAt(key) ?? []),
+  });
+  const cards = venues.map((venue) => ({ venue_key: venue.key, dealt: howDealt(venue, area) }));
+  await recordDeal(ctx, { userKey: caller.key, cards, after });
+  return { venues: guide.presentAll(venues.map(({ key }) => key)) };
 }

@@ -1,72 +1,69 @@
 import { randomUUID } from "node:crypto";
-import {
-  OFFERS_AHEAD,
-  pickPairs,
-  REMATCH_AFTER,
-  type Duellist,
-  type Pair,
-} from "@pulse/domain/rules/duels";
+import { Familiarity, planOffers } from "@pulse/domain/rules/duel-offers";
+import { REMATCH_AFTER, type Pair } from "@pulse/domain/rules/duels";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { calendarDay, isoTime } from "@pulse/domain/rules/time";
-import { isApproval } from "@pulse/domain/rules/votes";
-import type { OffersAnswer, OffersQuery } from "@pulse/domain/schemas/duels";
+import type { DuelOffer, OffersAnswer, OffersQuery } from "@pulse/domain/schemas/duels";
+import { sql } from "kysely";
+import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
-import { readAllowance } from "../voting/allowances";
-import type { Context } from "../context";
-import { perRankedBoard, type Guide } from "../guide/guide";
-import type { Board } from "../guide/catalogue";
 import type { Caller } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
+import type { Context } from "../context";
+import type { Board, StoredVenue } from "../guide/catalogue";
+import { perRankedBoard, type Guide } from "../guide/guide";
+import { readAllowance } from "../voting/allowances";
+import { readRecentCards } from "./deals";
+import { readPassed } from "./stored-passes";
 
-const FAMILIARITY = { dealt: 1, skipped: 2, liked: 3 };
+const VOTE = ["venue_key", "kind", "before_save", "acted_at"] as const;
 
-/** How well the user knows each venue that they have met, best known first. */
-async function readFamiliarity(db: Queries, userKey: number): Promise<Map<number, number>> {
-  const votes = await db
-    .selectFrom("votes")
-    .select(["venue_key", "kind"])
-    .where("user_key", "=", userKey)
-    .orderBy("acted_at", "desc")
-    .execute();
-  const deals = await db
-    .selectFrom("deals")
-    .select("venue_key")
-    .where("user_key", "=", userKey)
-    .orderBy("created_at", "desc")
-    .limit(200)
-    .execute();
-  const known = new Map<number, number>();
-  for (const { venue_key, kind } of votes) {
-    if (kind) known.set(venue_key, isApproval(kind) ? FAMILIARITY.liked : FAMILIARITY.skipped);
+/** How well the user knows each venue that they have met, and which cards they have yet to answer. */
+async function readAcquaintance(tx: Queries, userKey: number) {
+  const theirs = sql`user_key = ${userKey}`;
+  const votes = await selectTuples(tx, "votes", VOTE, sql`${theirs} and kind is not null`);
+  const checkIns = await selectTuples(tx, "check_ins", ["venue_key"], theirs);
+  const familiarities = new Map<number, Familiarity>();
+  for (const [key, kind, beforeSave] of votes.sort((a, b) => b[3] - a[3] || a[0] - b[0])) {
+    const isOnlySaved = kind === "save" && beforeSave === null;
+    familiarities.set(key, isOnlySaved ? Familiarity.saved : Familiarity.known);
   }
-  for (const { venue_key } of deals)
-    known.set(venue_key, known.get(venue_key) ?? FAMILIARITY.dealt);
-  return new Map([...known].sort(([, a], [, b]) => b - a));
+  const inHand = (await readRecentCards(tx, userKey)).filter((key) => !familiarities.has(key));
+  for (const key of inHand) familiarities.set(key, Familiarity.seen);
+  for (const [key] of checkIns) familiarities.set(key, Familiarity.known);
+  return { familiarities, inHand };
 }
 
-const keysOf = perRankedBoard((_, board) => [...board.venues.keys()]);
+/** The offers that keep their pair from being offered anew. */
+function readOffers(tx: Queries, userKey: number, now: number) {
+  return tx
+    .selectFrom("duel_offers")
+    .select(["id", "left_key", "right_key", "closed", "created_at"])
+    .where("user_key", "=", userKey)
+    .where((eb) =>
+      eb.or([
+        eb("closed", "=", 0).and("created_at", ">=", now - ACTION_LIFETIME),
+        eb("created_at", ">", now - REMATCH_AFTER),
+        eb("answered_at", ">", now - REMATCH_AFTER),
+      ])
+    )
+    .execute();
+}
 
-/** The venues the user knows, then the rest from a random start, taking the boards in turn. */
-function* duellists(guide: Guide, boards: Board[], known: Iterable<number>): Generator<Duellist> {
-  for (const venue of known) {
-    const category = boards.findIndex((board) => board.venues.has(venue));
-    if (category >= 0) yield { venue, category };
-  }
-  const lists = boards.map((board) => keysOf(guide, board));
+const venuesOf = perRankedBoard((_, board) => [...board.venues.values()]);
+
+/** The venues that were not passed, from a random start, taking the boards in rotation. */
+function* venuesBut(passed: Set<number>, guide: Guide, boards: Board[]): Generator<StoredVenue> {
+  const lists = boards.map((board) => venuesOf(guide, board));
   const start = Math.floor(Math.random() * 2 ** 30);
-  for (let step = 0; lists.some((keys) => step < keys.length); step++) {
-    for (let turn = 0; turn < lists.length; turn++) {
-      const category = (start + turn) % lists.length;
-      const keys = lists[category]!;
-      if (step < keys.length) yield { venue: keys[(start + step) % keys.length]!, category };
+  for (let step = 0; lists.some((list) => step < list.length); step++) {
+    for (let index = 0; index < lists.length; index++) {
+      const list = lists[(start + index) % lists.length]!;
+      const venue = step < list.length && list[(start + step) % list.length];
+      if (venue && !passed.has(venue.key)) yield venue;
     }
   }
 }
-
-const pairOf = (offer: { left_key: number; right_key: number }): Pair => [
-  offer.left_key,
-  offer.right_key,
-];
 
 export async function offerDuels(
   ctx: Context,
@@ -75,45 +72,55 @@ export async function offerDuels(
 ): Promise<OffersAnswer> {
   const guide = await ctx.guide.current();
   const boards = guide.catalogue.boardsIn(query.city, query.category);
-  const familiarity = await readFamiliarity(ctx.db.read, caller.key);
-  const isOnOneBoard = (pair: Pair) =>
-    boards.some((board) => pair.every((venue) => board.venues.has(venue)));
-  const lesserKnown = (pair: Pair) => Math.min(...pair.map((venue) => familiarity.get(venue) ?? 0));
 
+  // All is read under the user's lock, so that no pass comes between the reading and the offer.
   return ctx.db.write(async (tx) => {
-    await lockUser(tx, caller.key);
+    const { key: user_key } = await lockUser(tx, caller.key);
     const now = ctx.clock.now();
-    const offered = await tx
-      .selectFrom("duel_offers")
-      .selectAll()
-      .where("user_key", "=", caller.key)
-      .where("created_at", ">", now - REMATCH_AFTER)
-      .execute();
-    const open = offered.filter((offer) => !offer.closed && isOnOneBoard(pairOf(offer)));
-    const added = pickPairs({
-      duellists: duellists(guide, boards, familiarity.keys()),
-      offered: offered.map(pairOf),
-      count: OFFERS_AHEAD - open.length,
-    }).map(([left_key, right_key]) => {
-      const pair = { left_key, right_key };
-      return { id: randomUUID(), user_key: caller.key, ...pair, closed: 0, created_at: now };
+    const passed = new Set(await readPassed(tx, user_key, now));
+    const { familiarities, inHand } = await readAcquaintance(tx, user_key);
+    const boardOf = (key: number) =>
+      passed.has(key) ? undefined : boards.find((board) => board.venues.has(key));
+    const venuesAt = (keys: Iterable<number>) =>
+      [...keys].flatMap((key) => boardOf(key)?.venues.get(key) ?? []);
+
+    const rows = await readOffers(tx, user_key, now);
+    const stored = new Map(rows.map((row) => [[row.left_key, row.right_key] as Pair, row]));
+    const isOpenHere = (pair: Pair) => {
+      const board = boardOf(pair[0]);
+      return !stored.get(pair)!.closed && board !== undefined && board === boardOf(pair[1]);
+    };
+    const plan = planOffers({
+      met: venuesAt(familiarities.keys()).map(({ key, category_key }) => {
+        return { key, category_key, familiarity: familiarities.get(key)! };
+      }),
+      all: () => venuesBut(passed, guide, boards),
+      inHand: venuesAt(inHand),
+      open: [...stored.keys()].filter(isOpenHere),
+      offered: [...stored.keys()],
+      spares: query.spares ?? 0,
     });
+
+    const added = [...plan.offers, ...plan.spares]
+      .filter((pair) => !stored.has(pair))
+      .map((pair) => {
+        const [left_key, right_key] = pair;
+        const row = { id: randomUUID(), user_key, left_key, right_key, closed: 0, created_at: now };
+        stored.set(pair, row);
+        return row;
+      });
     if (added.length > 0) await tx.insertInto("duel_offers").values(added).execute();
 
-    const offers = [...open, ...added]
-      .sort(
-        (a, b) =>
-          lesserKnown(pairOf(b)) - lesserKnown(pairOf(a)) ||
-          a.created_at - b.created_at ||
-          (a.id < b.id ? -1 : 1)
-      )
-      .slice(0, OFFERS_AHEAD)
-      .map((offer) => {
-        const [left, right] = guide.presentAll(pairOf(offer));
-        const expires_at = isoTime(offer.created_at + ACTION_LIFETIME);
-        return { id: offer.id, left: left!, right: right!, expires_at };
-      });
-    const { duels } = await readAllowance(tx, caller.key, calendarDay(now));
-    return { offers, duels_left: Math.max(0, DUELS_PER_DAY - duels) };
+    const present = (pair: Pair): DuelOffer => {
+      const { id, created_at } = stored.get(pair)!;
+      const [left, right] = guide.presentAll(pair);
+      return { id, left: left!, right: right!, expires_at: isoTime(created_at + ACTION_LIFETIME) };
+    };
+    const { duels } = await readAllowance(tx, user_key, calendarDay(now));
+    return {
+      offers: plan.offers.map(present),
+      spares: query.spares ? plan.spares.map(present) : undefined,
+      duels_left: Math.max(0, DUELS_PER_DAY - duels),
+    };
   });
 }

@@ -1,20 +1,28 @@
 import { PASS_LIFETIME } from "@pulse/domain/rules/passes";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { given } from "../../infrastructure/database/values";
 import { withdrawOffers } from "./stored-offers";
+
+function isInForce(userKey: number, now: number): RawBuilder<boolean> {
+  return sql`passes.user_key = ${userKey} and passes.undone = 0
+    and passes.created_at > ${now - PASS_LIFETIME}`;
+}
 
 export function passesInForce(
   db: Queries,
   userKey: number,
   now: number
 ): SelectQueryBuilder<Tables, "passes", object> {
-  return db
-    .selectFrom("passes")
-    .where("passes.user_key", "=", userKey)
-    .where("passes.undone", "=", 0)
-    .where("passes.created_at", ">", now - PASS_LIFETIME);
+  return db.selectFrom("passes").where(isInForce(userKey, now));
+}
+
+/** The keys of the venues. */
+export async function readPassed(db: Queries, userKey: number, now: number): Promise<number[]> {
+  const rows = await selectTuples(db, "passes", ["venue_key"], isInForce(userKey, now));
+  return rows.map(([key]) => key);
 }
 
 /** For venues that their locked users have just voted on or checked in at. */

@@ -47,8 +47,28 @@ async function dateAnsweredOffers(db: Queries): Promise<void> {
     ) where closed = 1`.execute(db);
 }
 
+async function addCounts(db: Queries, engine: Engine): Promise<void> {
+  await db.schema
+    .createTable("deck_counts")
+    .$call(withVenue)
+    .addColumn("showings", "double precision", required)
+    .addColumn("likes", "integer", required)
+    .addColumn("trial_likes", "double precision", required)
+    .$call(clusteredBy(engine, "deck_counts", ["venue_key"]))
+    .execute();
+  await sql`
+    insert into deck_counts (venue_key, showings, likes, trial_likes)
+    select venue_key, dealt_votes, dealt_likes, 0 from pulse_scores
+    where generation = (select generation from meta) and "view" = 'all_time' and dealt_votes > 0
+  `.execute(db);
+
+  await db.schema.createTable("deck_refreshes").addColumn("number", "integer", required).execute();
+  await db.insertInto("deck_refreshes").values({ number: 0 }).execute();
+}
+
 export async function addDeckTables(db: Queries, engine: Engine): Promise<void> {
   await addPasses(db, engine);
   await extendDeals(db, engine);
   await dateAnsweredOffers(db);
+  await addCounts(db, engine);
 }

@@ -36,10 +36,12 @@ test("learns only from counted votes on cards that it dealt to that user", async
   const people = [await world.visitor(), await world.visitor(), await world.linked({ trust: 0 })];
   for (const [index, person] of people.entries()) {
     await hand(person);
-    await person.vote(venue, index === 0 ? "skip" : "save");
+    await person.vote(venue, index === 0 ? "skip" : "like");
   }
   await world.recompute();
-  expect((await world.rows("pulse_scores"))[0]).toMatchObject({ dealt_votes: 2, dealt_likes: 1 });
+  expect(await world.rows("deck_counts")).toMatchObject([
+    { showings: 2, likes: 1, trial_likes: 5 },
+  ]);
 });
 
 test("deals a liked venue early to the next people, without waiting for a recompute", async () => {

@@ -1,0 +1,129 @@
+import { isInside, NEAR_RADIUS_M, type Area, type Location } from "./area";
+import { MERITS, meritsOf, usualRate, type Counts, type Merit } from "./deck-counts";
+import type { Point } from "./geo";
+import type { Random } from "./random";
+
+const CELLS_PER_DEGREE = 100;
+/** A little under the truth, so that the cells around a position cover its circle. */
+const METRES_PER_DEGREE = 111_000;
+/** Nearer the poles a circle would span too many cells, and there is no city. */
+const FARTHEST_LATITUDE = 85;
+/** Too small to outweigh a real difference in merit. */
+const TIE_BREAK = 1e-9;
+/** A pile is arranged again after this many answers for each venue, which bounds the cost of one. */
+const ANSWERS_PER_VENUE = 1 / 4;
+
+export interface DeckVenue extends Location {
+  key: number;
+  /** The same for namesakes. */
+  foldedName: string;
+}
+
+interface Rated extends Record<Merit, number> {
+  venue: DeckVenue;
+}
+
+/** Some venues in each of the three orders. */
+type Sorted = Record<Merit, Rated[]>;
+
+/** The venues of one city and category, arranged once so that dealing does not read them all. */
+export interface Pile {
+  city: Sorted;
+  districts: Map<string, Sorted>;
+  cells: Map<number, Sorted>;
+}
+
+/** A pile, or its part inside an area. */
+export interface Stock {
+  /** Around a position it also counts some venues just outside. */
+  size: number;
+  by(merit: Merit): Iterable<DeckVenue>;
+}
+
+const cellLine = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
+const cellAt = (row: number, column: number): number => row * 1000 * CELLS_PER_DEGREE + column;
+
+function cellsAround({ lat, lng }: Point): number[] {
+  if (Math.abs(lat) > FARTHEST_LATITUDE) return [];
+  const north = NEAR_RADIUS_M / METRES_PER_DEGREE;
+  const east = north / Math.cos((lat * Math.PI) / 180);
+  const cells: number[] = [];
+  for (let row = cellLine(lat - north); row <= cellLine(lat + north); row++) {
+    for (let column = cellLine(lng - east); column <= cellLine(lng + east); column++) {
+      cells.push(cellAt(row, column));
+    }
+  }
+  return cells;
+}
+
+const nothingSorted = (): Sorted => ({ promise: [], renown: [], neglect: [] });
+
+function splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Map<Key, Sorted> {
+  const parts = new Map<Key, Sorted>();
+  for (const merit of MERITS) {
+    for (const rated of city[merit]) {
+      const key = keyOf(rated.venue);
+      if (!parts.has(key)) parts.set(key, nothingSorted());
+      parts.get(key)![merit].push(rated);
+    }
+  }
+  return parts;
+}
+
+export function arrangePile(
+  venues: readonly DeckVenue[],
+  countsOf: (key: number) => Counts,
+  random: Random
+): Pile {
+  const counts = venues.map(({ key }) => countsOf(key));
+  const usual = usualRate(counts);
+  const rated = venues.map((venue, index): Rated => {
+    const { promise, renown, neglect } = meritsOf(counts[index]!, usual);
+    const lot = random() * TIE_BREAK;
+    return { venue, promise: promise + lot, renown: renown + lot, neglect: neglect + lot };
+  });
+  const city = {
+    promise: [...rated].sort((a, b) => b.promise - a.promise),
+    renown: [...rated].sort((a, b) => b.renown - a.renown),
+    neglect: [...rated].sort((a, b) => b.neglect - a.neglect),
+  };
+  return {
+    city,
+    districts: splitBy(city, (venue) => venue.district),
+    cells: splitBy(city, ({ lat, lng }) => cellAt(cellLine(lat), cellLine(lng))),
+  };
+}
+
+export function isStale(pile: Pile, answersSince: number): boolean {
+  return answersSince > pile.city.promise.length * ANSWERS_PER_VENUE;
+}
+
+/** Reads several sorted parts as one, only as far as it is asked. */
+function* merged(parts: Sorted[], merit: Merit, area: Area | undefined): Generator<DeckVenue> {
+  const readers = parts.map((part) => ({ list: part[merit], at: 0 }));
+  for (;;) {
+    let best: (typeof readers)[number] | undefined;
+    for (const reader of readers) {
+      const next = reader.list[reader.at];
+      if (next && (!best || next[merit] > best.list[best.at]![merit])) best = reader;
+    }
+    if (!best) return;
+    const { venue } = best.list[best.at++]!;
+    if (!area || isInside(area, venue)) yield venue;
+  }
+}
+
+function partsOf(pile: Pile, area: Area | undefined): (Sorted | undefined)[] {
+  if (!area) return [pile.city];
+  return "near" in area
+    ? cellsAround(area.near).map((cell) => pile.cells.get(cell))
+    : area.districts.map((district) => pile.districts.get(district));
+}
+
+export function stockOf(pile: Pile, area?: Area): Stock {
+  const parts = partsOf(pile, area).filter((part) => part !== undefined);
+  return {
+    size: parts.reduce((sum, part) => sum + part.promise.length, 0),
+    by: (merit) => merged(parts, merit, area),
+  };
+}

@@ -1,0 +1,112 @@
+import {
+  DECK_MEMORY,
+  learn,
+  NO_COUNTS,
+  type Counts,
+  type Lesson,
+} from "@pulse/domain/rules/deck-counts";
+import { rounded } from "@pulse/domain/rules/weight";
+import { sql } from "kysely";
+import { inChunks } from "../../infrastructure/collections";
+import { selectTuples } from "../../infrastructure/database/bulk";
+import type { Database, Queries } from "../../infrastructure/database/database";
+import { writeInPieces } from "../../infrastructure/database/pieces";
+
+/** By venue key. */
+export type DeckCounts = Map<number, Counts>;
+
+const COUNTS = ["venue_key", "showings", "likes", "trial_likes"] as const;
+const VOTE = ["venue_key", "dealt", "kind", "created_at"] as const;
+const PASS = ["venue_key", "dealt"] as const;
+const USERS_PER_PAGE = 100;
+const ROWS_PER_PIECE = 500;
+
+export function addLesson(counts: DeckCounts, venue: number, lesson: Lesson): void {
+  let known = counts.get(venue);
+  if (!known) counts.set(venue, (known = { ...NO_COUNTS }));
+  learn(known, lesson);
+}
+
+export async function readDeckCounts(db: Queries): Promise<DeckCounts> {
+  const rows = await selectTuples(db, "deck_counts", COUNTS, sql`true`);
+  return new Map(
+    rows.map(([venue, showings, likes, trial_likes]) => [venue, { showings, likes, trial_likes }])
+  );
+}
+
+/** The keys of the users whose answers may teach, a page at a time. */
+async function* trustedUsers(db: Queries): AsyncGenerator<number[]> {
+  for (let after = 0; ;) {
+    const users = await db
+      .selectFrom("profiles")
+      .select("key")
+      .where("key", ">", after)
+      .where("trust", ">", 0)
+      .orderBy("key")
+      .limit(USERS_PER_PAGE)
+      .execute();
+    if (users.length === 0) return;
+    yield users.map(({ key }) => key);
+    after = users.at(-1)!.key;
+  }
+}
+
+async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
+  const counts: DeckCounts = new Map();
+  for await (const users of trustedUsers(db)) {
+    const theirs = sql`user_key in (${sql.join(users)})`;
+    const votes = await selectTuples(db, "votes", VOTE, sql`${theirs} and weight > 0`);
+    for (const [venue, dealt, kind, at] of votes) {
+      addLesson(counts, venue, { dealt, answer: kind!, isOld: now - at >= DECK_MEMORY });
+    }
+    const passes = await selectTuples(db, "passes", PASS, sql`${theirs} and undone = 0`);
+    for (const [venue, dealt] of passes) addLesson(counts, venue, { dealt, answer: "pass" });
+  }
+  return counts;
+}
+
+function* changedRows(stored: DeckCounts, fresh: DeckCounts) {
+  for (const venue_key of new Set([...stored.keys(), ...fresh.keys()])) {
+    const before = stored.get(venue_key) ?? NO_COUNTS;
+    const { showings, likes, trial_likes } = fresh.get(venue_key) ?? NO_COUNTS;
+    const row = {
+      venue_key,
+      showings: rounded(showings),
+      likes,
+      trial_likes: rounded(trial_likes),
+    };
+    const isSame =
+      row.showings === before.showings &&
+      row.likes === before.likes &&
+      row.trial_likes === before.trial_likes;
+    if (!isSame) yield row;
+  }
+}
+
+/**
+ * Call after a recompute, which rewrites the weights of votes, and after expired passes are pruned.
+ * It needs no snapshot: an answer that it misses is counted the next time.
+ */
+export async function refreshDeckCounts(db: Database, now: number): Promise<void> {
+  const fresh = await countAnswers(db.read, now);
+  const rows = changedRows(await readDeckCounts(db.read), fresh);
+  await writeInPieces(db, inChunks(rows, ROWS_PER_PIECE), (tx, piece) =>
+    tx
+      .insertInto("deck_counts")
+      .values(piece)
+      .onConflict((on) =>
+        on.column("venue_key").doUpdateSet((eb) => ({
+          showings: eb.ref("excluded.showings"),
+          likes: eb.ref("excluded.likes"),
+          trial_likes: eb.ref("excluded.trial_likes"),
+        }))
+      )
+      .execute()
+  );
+  await db.write((tx) =>
+    tx
+      .updateTable("deck_refreshes")
+      .set((eb) => ({ number: eb("number", "+", 1) }))
+      .execute()
+  );
+}
