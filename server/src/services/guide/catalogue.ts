@@ -33,6 +33,7 @@ export class Catalogue {
   edition = 0;
   private readonly byKey = new Map<number, StoredVenue>();
   private readonly byId = new Map<string, StoredVenue>();
+  private readonly byCity = new Map<number, Map<number, StoredVenue>>();
   private readonly boards = new Map<string, Board>();
   private readonly keysByName = new Map<string, number[]>();
 
@@ -48,12 +49,14 @@ export class Catalogue {
       const board = this.boardOf(previous);
       board.venues.delete(row.key);
       board.version++;
+      this.byCity.get(previous.city_key)!.delete(row.key);
     }
     const board = this.boardOf(venue);
     if (venue.status === "active") board.venues.set(row.key, venue);
     board.version++;
     this.byKey.set(row.key, venue);
     this.byId.set(row.id, venue);
+    this.byCity.set(row.city_key, (this.byCity.get(row.city_key) ?? new Map()).set(row.key, venue));
     if (previous?.foldedName !== venue.foldedName) {
       // A former name keeps its key, and `namesakes` sees through that.
       const keys = this.keysByName.get(venue.foldedName);
@@ -131,7 +134,7 @@ export class Catalogue {
 
   /** Hidden ones too, in no order. */
   venuesIn(city: CityRow): StoredVenue[] {
-    return [...this.byKey.values()].filter((venue) => venue.city_key === city.key);
+    return [...(this.byCity.get(city.key)?.values() ?? [])];
   }
 
   /** A city's venues of just this name, hidden ones too, oldest first. */

@@ -4,7 +4,7 @@ import { inChunks } from "../../infrastructure/collections";
 import type { Catalogue, CityRow, StoredVenue } from "../guide/catalogue";
 import { VenueIndex } from "./venue-index";
 
-const VENUES_AT_A_TIME = 250;
+const VENUES_AT_A_TIME = 100;
 
 /** Keeps a city's index up with the catalogue, a little at a time, so that other requests go on. */
 function follow(catalogue: Catalogue, city: CityRow): () => Promise<VenueIndex> {

@@ -1,18 +1,16 @@
 import { foldWords } from "@pulse/domain/rules/names";
 import SearchableMap from "minisearch/SearchableMap";
 
-/** Stands for "&" and "and" too. People leave it out as often as they type it. */
-export const AND = "ve";
+/** People leave these out, or type one for the other, as often as they get them right. */
+export const isAnd = (word: string): boolean => word === "ve" || word === "and";
 
-export function wordsOf(text: string): string[] {
-  return foldWords(text.replaceAll("&", ` ${AND} `)).map((word) => (word === "and" ? AND : word));
-}
+export const wordsOf = (text: string): string[] => foldWords(text.replaceAll("&", " ve "));
 
 /** The words, and the ways that people run them together: each pair, and all of them. */
 export function termsOf(text: string): string[] {
   const words = wordsOf(text);
   const pairs = words.slice(1).map((word, index) => words[index] + word);
-  return [...words, ...pairs, words.join(""), words.filter((word) => word !== AND).join("")];
+  return [...words, ...pairs, words.join(""), words.filter((word) => !isAnd(word)).join("")];
 }
 
 /** How nearly a term is what was typed, out of ten. */
@@ -52,13 +50,11 @@ export class TermIndex {
     yield [this.terms.get(text) ?? [], CLOSENESS.same];
     yield* this.beginningWith(text, CLOSENESS.beginning);
     if (/\d/.test(text)) return;
-    if (text.length >= SHORTEST_MISTYPED) {
-      for (const [entries] of this.terms.fuzzyGet(text, 1).values())
-        yield [entries, CLOSENESS.typo];
+    if (text.length < SHORTEST_MISTYPED - 1) return;
+    for (const [term, [entries]] of this.terms.fuzzyGet(text, 1)) {
+      if (Math.max(term.length, text.length) >= SHORTEST_MISTYPED) yield [entries, CLOSENESS.typo];
     }
-    if (text.length >= SHORTEST_MISTYPED - 1) {
-      for (const swapped of swapsOf(text)) yield [this.terms.get(swapped) ?? [], CLOSENESS.typo];
-    }
+    for (const swapped of swapsOf(text)) yield [this.terms.get(swapped) ?? [], CLOSENESS.typo];
   }
 
   /** For a word with a Turkish ending ("Kadıköy'de"), or a slip in the last letter typed so far. */

@@ -1,9 +1,13 @@
+import { LRUCache } from "lru-cache";
 import type { CategoryRow, StoredVenue } from "../guide/catalogue";
-import { AND, TermIndex, termsOf, wordsOf, type Hit } from "./terms";
+import { isAnd, TermIndex, termsOf, wordsOf, type Hit } from "./terms";
 
 type Searchable = (venue: StoredVenue, category: CategoryRow) => string[];
 
 const known = (...texts: (string | null)[]) => texts.filter((text) => text !== null);
+
+/** Districts and categories repeat, and folding them anew would be half the work of indexing. */
+const sharedTerms = new LRUCache<string, string[]>({ max: 2000, memoMethod: termsOf });
 
 /** Where a word may be found, and what it is worth there. */
 const FIELDS: { weight: number; termsOf: Searchable }[] = [
@@ -11,7 +15,7 @@ const FIELDS: { weight: number; termsOf: Searchable }[] = [
   {
     weight: 7,
     termsOf: ({ district, neighbourhood, branch }, { slug, name_tr, name_en }) =>
-      known(district, neighbourhood, branch, slug, name_tr, name_en).flatMap(termsOf),
+      known(district, neighbourhood, branch, slug, name_tr, name_en).flatMap((text) => sharedTerms.memo(text)),
   },
   {
     weight: 5,
@@ -80,8 +84,8 @@ export class VenueIndex {
   match(query: string, found: (venue: StoredVenue, points: number) => void): void {
     const typed = this.score(wordsOf(query));
     if (typed.length === 0) return;
-    const isOnlyAnd = typed.every(({ word }) => word === AND);
-    const required = typed.filter(({ word }) => isOnlyAnd || word !== AND);
+    const isOnlyAnd = typed.every(({ word }) => isAnd(word));
+    const required = typed.filter(({ word }) => isOnlyAnd || !isAnd(word));
     const first = required[0]!.points;
     for (let slot = 0; slot < first.length; slot++) {
       const venue = first[slot] ? this.slots[slot] : undefined;
@@ -91,9 +95,9 @@ export class VenueIndex {
         total += points[slot]!;
         if (isInName[slot]) lettersInName += word.length;
       }
-      // Within one letter, which a typo may have dropped.
-      const isWholeName = lettersInName >= venue.foldedName.length - 1;
-      found(venue, total + (isWholeName ? WHOLE_NAME_POINTS : 0));
+      // A typo may have dropped one letter.
+      const lacking = Math.max(0, venue.foldedName.length - lettersInName);
+      found(venue, lacking <= 1 ? total + WHOLE_NAME_POINTS - lacking : total);
     }
   }
 
