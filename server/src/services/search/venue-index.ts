@@ -15,7 +15,9 @@ const FIELDS: { weight: number; termsOf: Searchable }[] = [
   {
     weight: 7,
     termsOf: ({ district, neighbourhood, branch }, { slug, name_tr, name_en }) =>
-      known(district, neighbourhood, branch, slug, name_tr, name_en).flatMap((text) => sharedTerms.memo(text)),
+      known(district, neighbourhood, branch, slug, name_tr, name_en).flatMap((text) =>
+        sharedTerms.memo(text)
+      ),
   },
   {
     weight: 5,
