@@ -92,6 +92,7 @@ const en = {
         points: [
           "Venues added on your suggestion, and the reviewers' log, with no reference to you.",
           "Keyed hashes that limit abuse, for about a day.",
+          `A keyed hash of the session that asked, for ${ACTION_DAYS} days, so that asking again is answered as done.`,
           "Backups made earlier, until the operator discards them.",
         ],
       },
@@ -179,6 +180,7 @@ const tr: typeof en = {
         points: [
           "Önerinle eklenen mekânlar ve inceleme ekibinin kayıtları; seninle bağları kalmaz.",
           "Kötüye kullanımı sınırlayan anahtarlı özetler, yaklaşık bir gün.",
+          `Yinelenen isteği tanımak için, silmeyi isteyen oturumun anahtarlı özeti, ${ACTION_DAYS} gün.`,
           "Daha önce alınmış yedekler, işletmeci onları silene kadar.",
         ],
       },

@@ -23,7 +23,10 @@ const MAP = `<svg viewBox="0 0 {{width}} {{height}}" width="{{width}}" height="{
 </g>
 <g font-size="21" font-weight="700" text-anchor="middle">
 {{#pins}}
-{{#isFirst}}<circle cx="{{x}}" cy="{{y}}" r="34" fill="#fff" fill-opacity=".3"/>{{/isFirst}}
+{{^rank}}
+<circle cx="{{x}}" cy="{{y}}" r="34" fill="#fff" fill-opacity=".3"/>
+<text x="{{x}}" y="{{y}}" dy="-48" font-size="28" fill="#fff" stroke="#000" stroke-opacity=".6" stroke-width="6" stroke-linejoin="round" paint-order="stroke">{{district}}</text>
+{{/rank}}
 <circle cx="{{x}}" cy="{{y}}" r="{{radius}}" fill="{{fill}}" stroke="{{color}}" stroke-width="2"/>
 {{#rank}}<text x="{{x}}" y="{{y}}" dy="7.5" fill="#111214">{{rank}}</text>{{/rank}}
 {{/pins}}
@@ -40,9 +43,9 @@ function layersOf({ districts, pins }: Scene, size: Size) {
   const frame = frameAround(pins, size, LEAST_WIDTH_M);
   const paths = districts.map(({ outline }) => outlinePath(frame, outline?.coordinates ?? []));
   const home = districts.findIndex(({ name }) => foldName(name) === foldName(pins[0]!.district));
-  const drawn = pins.map((pin, index) => ({
+  const drawn = pins.map((pin) => ({
     ...project(frame, pin),
-    isFirst: index === 0,
+    district: pin.district,
     rank: pin.rank,
     radius: pin.rank ? 19 : 14,
     fill: pin.rank === 1 ? "#ffd166" : "#fff",

@@ -39,7 +39,8 @@ const PICTURE = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height
 </svg>`;
 
 /** Inter has no other scripts, and no emoji. The preview's title, beside the picture, has them. */
-const NOT_IN_FONT = /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\u0020-\u007e·–—‘’“”©]/gu;
+const NOT_IN_FONT =
+  /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\u0020-\u007e\u00a0·–—‘’“”©]/gu;
 
 const widthOf = (text: string, size: number): number =>
   [...text].reduce(

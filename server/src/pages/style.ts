@@ -11,7 +11,7 @@ export const STYLE = `
 body { max-width: 480px; margin: auto; padding: 4px 16px 24px; background: var(--page);
   color: var(--text); overflow-wrap: anywhere;
   font: 0.9375rem/1.47 -apple-system, BlinkMacSystemFont, Inter, "Segoe UI", Roboto, sans-serif }
-main { display: grid; grid-template-columns: 100%; gap: 12px; margin: 4px 0 12px }
+main { display: flex; flex-direction: column; gap: 12px; margin: 4px 0 12px }
 h1 { font-size: 1.625rem; line-height: 1.23; font-weight: 800; letter-spacing: -0.6px }
 h2 { font-size: 1.0625rem }
 small { display: block; font-size: 0.8125rem; line-height: 1.38 }
@@ -29,9 +29,11 @@ footer a { color: var(--muted) }
 .brand svg { width: 28px; border-radius: 8px; background: #0a7ea4 }
 .button { padding: 12px; border-radius: 10px; background: #0a7ea4; color: #fff; font-weight: 600;
   text-align: center; text-decoration: none }
+main > .button { position: sticky; bottom: 12px }
 .card { display: block; overflow: hidden; padding: 0; list-style: none; background: var(--card);
   border: 1px solid var(--border); border-radius: 14px; color: inherit; text-decoration: none }
-.picture, .picture svg { display: block; width: 100%; aspect-ratio: 9/5; object-fit: cover }
+.picture, .picture > svg { display: block; width: 100%; height: auto; aspect-ratio: 9/5;
+  object-fit: cover }
 .caption { display: grid; gap: 4px; padding: 12px 16px 14px }
 .caption h2 { font-size: 1.5rem; line-height: 1.23; font-weight: 800; letter-spacing: -0.5px }
 .kicker { color: var(--link); font-size: 0.8125rem; font-weight: 700 }

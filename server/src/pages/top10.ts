@@ -76,13 +76,14 @@ async function describe(ctx: Context, query: Top10Query, language: Language) {
   const setting = await settingOf(ctx, query, pinned, language);
   const title = WORDS[language].top10.title(setting.categoryName, setting.cityName);
   const podium = pinned.slice(0, NAMES_IN_PREVIEW).map(({ rank, name }) => `${rank}. ${name}`);
-  return { ...setting, list, title, podium };
+  const action = list.venue_count > 0 ? WORDS[language].top10.vote : WORDS[language].explore;
+  return { ...setting, list, title, podium, action };
 }
 
 export async function top10Page(ctx: Context, query: Top10Query, visit: Visit): Promise<string> {
   const { language } = visit;
   const words = WORDS[language];
-  const { list, title, podium, scene, creditsOsm } = await describe(ctx, query, language);
+  const { list, title, podium, action, scene, creditsOsm } = await describe(ctx, query, language);
   const rowOf = (venue: Venue) => ({
     name: venue.name,
     where: shortWhereabouts(venue, language),
@@ -102,7 +103,7 @@ export async function top10Page(ctx: Context, query: Top10Query, visit: Visit): 
       : words.top10[whyEmpty(list)],
     hasPreview: true,
     creditsOsm: creditsOsm || list.contenders.some(({ venue }) => venue.from_osm),
-    app: { screen: `top10?${new URLSearchParams(query)}`, action: words.top10.vote },
+    app: { screen: `top10?${new URLSearchParams(query)}`, action },
     views: VIEWS.map((view) => ({
       name: words.views[view],
       href: visit.linkTo(top10Path({ ...query, view })),
@@ -124,11 +125,11 @@ export async function top10Preview(
   language: Language
 ): Promise<Preview> {
   const words = WORDS[language];
-  const { title, podium, scene, creditsOsm } = await describe(ctx, query, language);
+  const { title, podium, action, scene, creditsOsm } = await describe(ctx, query, language);
   return {
     kicker: words.views[query.view],
     heading: title,
-    lines: podium.length > 0 ? podium : [words.top10.vote],
+    lines: podium.length > 0 ? podium : [action],
     scene,
     credit: creditsOsm ? words.osmCredit : null,
   };

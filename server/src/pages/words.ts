@@ -12,7 +12,7 @@ const en = {
   fans: (n: number) => count(n, "like or save", "likes and saves"),
 
   top10: {
-    title: (category: string, city: string) => `${city} ${category} Top 10`,
+    title: (category: string, city: string) => `${city} ${category} Top\u00a010`,
     numberOne: "Number one",
     vote: "Vote on this list",
     new: "New",
@@ -64,7 +64,7 @@ const tr: typeof en = {
   fans: (n) => `${n} kişi beğendi ya da kaydetti`,
 
   top10: {
-    title: (category, city) => `${city} ${category} Top 10`,
+    title: (category, city) => `${city} ${category} Top\u00a010`,
     numberOne: "Bir numara",
     vote: "Bu listeye oy ver",
     new: "Yeni",
@@ -80,7 +80,7 @@ const tr: typeof en = {
 
   venue: {
     unranked: "Henüz sıralamada değil",
-    invitation: "Gittin mi? Top 10 senin oyunla belirlenir.",
+    invitation: "Gittin mi? Oy ver, Top 10'u sen belirle.",
     vote: "Pulse'ta oy ver",
   },
 
