@@ -2,6 +2,7 @@ import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
 import type {
   MyVotesAnswer,
+  PicksAnswer,
   UndoQuery,
   VoteAnswer,
   VoteRequest,
@@ -19,3 +20,8 @@ export const fetchSaved = (api: Client) => api.get<VenuesAnswer>("/saved");
 
 export const deleteSaved = (api: Client, venueId: string, query: Omit<UndoQuery, "undoes">) =>
   api.delete<ProfileAnswer>(`/saved/${venueId}`, query);
+
+export const fetchPicks = (api: Client, city: string) => api.get<PicksAnswer>("/picks", { city });
+
+export const withdrawPick = (api: Client, venueId: string, query: Omit<UndoQuery, "undoes">) =>
+  api.delete<ProfileAnswer>(`/picks/${venueId}`, query);

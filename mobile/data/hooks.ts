@@ -21,6 +21,7 @@ export const useUser = (): User => use(UserContext);
 
 export const usePreferences = <T>(select: (preferences: Preferences) => T): T =>
   useStore(useDevice().preferences, select);
+export const useChosenCity = (): string => usePreferences(({ city }) => city ?? "");
 export const useIsOnline = (): boolean => useStore(useDevice().isOnline);
 export const useSessionStatus = () => useStore(useApp().session.state, ({ status }) => status);
 

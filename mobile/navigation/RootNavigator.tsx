@@ -4,11 +4,14 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
 import { sendScreenView } from "@/api/events";
 import { useApp } from "@/data/hooks";
-import { useLiveCategories } from "@/data/reads";
+import { useLiveCategories } from "@/data/reads/categories";
 import { newId } from "@/platform/ids";
+import { AllVenuesScreen } from "@/screens/AllVenuesScreen";
 import { CuratorListScreen } from "@/screens/CuratorListScreen";
 import { HowPulseWorksScreen } from "@/screens/HowPulseWorksScreen";
 import { MyCuratorListsScreen } from "@/screens/MyCuratorListsScreen";
+import { MyPicksScreen } from "@/screens/MyPicksScreen";
+import { PlacesYouKnowScreen } from "@/screens/PlacesYouKnowScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
 import { SharedListScreen } from "@/screens/SharedListScreen";
 import { VenueScreen } from "@/screens/VenueScreen";
@@ -58,6 +61,9 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Venue" component={VenueScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="PlacesYouKnow" component={PlacesYouKnowScreen} />
+        <Stack.Screen name="AllVenues" component={AllVenuesScreen} />
+        <Stack.Screen name="MyPicks" component={MyPicksScreen} />
         <Stack.Screen name="HowPulseWorks" component={HowPulseWorksScreen} />
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="SavedMap" component={SavedMapScreen} />

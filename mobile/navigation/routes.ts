@@ -26,6 +26,10 @@ export type StackParams = {
   /** Open it through `useOpenVenue`, so that it shows at once. */
   Venue: { id: Venue["id"] };
   Search: { from?: BrowseTab } | undefined;
+  PlacesYouKnow: { category?: string } | undefined;
+  /** A whole category of the chosen city. */
+  AllVenues: { category: string };
+  MyPicks: undefined;
   HowPulseWorks: undefined;
   /** The id "all" is All saved. */
   List: { id: string };
@@ -34,7 +38,7 @@ export type StackParams = {
   CuratorList: { id: string };
   MyCuratorLists: undefined;
   CuratorEditor: { id?: string } | undefined;
-  Suggest: undefined;
+  Suggest: { name?: string } | undefined;
   Email: { mode: "link" | "sign_in" };
 };
 

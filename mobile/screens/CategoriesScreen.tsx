@@ -10,7 +10,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
 import { usePreferences, useVotedCounts } from "@/data/hooks";
-import { useCategories } from "@/data/reads";
+import { useCategories } from "@/data/reads/categories";
 import { browseTab, type TabScreenProps } from "@/navigation/routes";
 import { styles } from "./CategoriesScreen.styles";
 

@@ -7,7 +7,7 @@ import { MyListsPlaceholder } from "@/components/curators/MyListsPlaceholder";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { useCities, usePreferences } from "@/data/hooks";
-import { useMyCuratorLists } from "@/data/reads";
+import { useMyCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">) {

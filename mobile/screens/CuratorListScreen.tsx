@@ -9,7 +9,7 @@ import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { Awaiting } from "@/components/common/Awaiting";
 import { OsmCredit } from "@/components/venue/OsmCredit";
-import { useCuratorList, useCuratorLists } from "@/data/reads";
+import { useCuratorList, useCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function CuratorListScreen({ route, navigation }: StackScreenProps<"CuratorList">) {

@@ -8,7 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { Awaiting } from "@/components/common/Awaiting";
 import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
-import { useCuratorLists } from "@/data/reads";
+import { useCuratorLists } from "@/data/reads/lists";
 import type { TabScreenProps } from "@/navigation/routes";
 
 export function CuratorsScreen({ navigation }: TabScreenProps<"Curators">) {

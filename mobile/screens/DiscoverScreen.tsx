@@ -7,7 +7,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { handKey, type Filter } from "@/data/deck/hands";
 import { usePreferences } from "@/data/hooks";
-import { useCategories } from "@/data/reads";
+import { useCategories } from "@/data/reads/categories";
 
 /** The remembered category, or "All" once the city turns out to have no venues in it. */
 function useFilter(): Filter | null {

@@ -11,7 +11,7 @@ import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { detailLine } from "@/components/venue/VenueRow";
 import { useCities } from "@/data/hooks";
-import { useMyCuratorLists } from "@/data/reads";
+import { useMyCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function MyCuratorListsScreen({ navigation }: StackScreenProps<"MyCuratorLists">) {

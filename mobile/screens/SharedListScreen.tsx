@@ -9,7 +9,7 @@ import { Awaiting } from "@/components/common/Awaiting";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useSharedList } from "@/data/reads";
+import { useSharedList } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function SharedListScreen({ route, navigation }: StackScreenProps<"SharedList">) {

@@ -10,7 +10,8 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { Ranking } from "@/components/top10/Ranking";
 import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
 import { useDevice, usePreferences } from "@/data/hooks";
-import { useCategories, useTop10 } from "@/data/reads";
+import { useCategories } from "@/data/reads/categories";
+import { useTop10 } from "@/data/reads/top10";
 
 export function Top10Screen() {
   const { t } = useTranslation();

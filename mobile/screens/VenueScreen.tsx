@@ -8,7 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { useOpenedVenue } from "@/components/venue/useOpenVenue";
 import { VenueDetails } from "@/components/venue/VenueDetails";
 import { useUser } from "@/data/hooks";
-import { useVenue } from "@/data/reads";
+import { useVenue } from "@/data/reads/venue";
 import type { StackScreenProps } from "@/navigation/routes";
 import { radius } from "@/theme/tokens";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Awaiting } from "@/components/common/Awaiting";
 import { EmptyState } from "@/components/common/EmptyState";
-import type { Read } from "@/data/reads";
+import type { Read } from "@/data/reads/useRead";
 import { useShownCategories } from "./useCategoryLook";
 
 /** Shows its children once the city is known to have venues, and until then says why not. */

@@ -1,5 +1,5 @@
 import type { Category, CityCategory } from "@pulse/domain/schemas/categories";
-import { useKnownCategories } from "@/data/reads";
+import { useKnownCategories } from "@/data/reads/categories";
 import { useLanguage, type Language } from "@/i18n";
 
 const NEUTRAL_COLOR = "#4b5563";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { Read } from "@/data/reads";
+import type { Read } from "@/data/reads/useRead";
 import { useLanguage } from "@/i18n";
 import { formatMoment } from "@/i18n/format";
 import { Text } from "./Text";

@@ -1,5 +1,5 @@
 import { useVotedCounts } from "@/data/hooks";
-import { useKnownCategories } from "@/data/reads";
+import { useKnownCategories } from "@/data/reads/categories";
 
 /** How many of a city's venues the user has yet to vote on, by category slug. */
 export function useCardsLeft(city: string): Record<string, number> {

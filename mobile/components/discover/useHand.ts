@@ -4,7 +4,7 @@ import { Image } from "expo-image";
 import { useCallback, useEffect } from "react";
 import { useStore } from "zustand";
 import { photoUrl } from "@/api/address";
-import { handKey, unvoted, type Filter } from "@/data/deck/hands";
+import { handKey, unanswered, type Filter } from "@/data/deck/hands";
 import { useMine, useUser } from "@/data/hooks";
 
 const CARDS_AHEAD = 12;
@@ -24,7 +24,7 @@ export function useHand(filter: Filter): HandView {
   const key = handKey(filter);
   const hand = useStore(deck.hands.held, ({ hands }) => hands.find((one) => one.key === key));
   const hasFailed = useStore(deck.hands.dealing, (dealing) => dealing[key] === "failed");
-  const cards = useMine((mine) => unvoted(hand?.cards ?? [], mine).slice(0, CARDS_AHEAD));
+  const cards = useMine((mine) => unanswered(hand?.cards ?? [], mine).slice(0, CARDS_AHEAD));
 
   useFocusEffect(useCallback(() => deck.supply(filter), [deck, filter]));
 

@@ -2,7 +2,7 @@ import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
 import { useStore } from "zustand";
-import type { Swipe } from "@/data/deck/deck";
+import { isStanding, type Swipe } from "@/data/deck/deck";
 import { fits, type Filter } from "@/data/deck/hands";
 import { useMine, useUser } from "@/data/hooks";
 import { haptics } from "@/platform/haptics";
@@ -16,8 +16,8 @@ export interface Flight {
 /** The last swipe, as long as it belongs to these cards and its vote still stands. */
 function useUndoable(filter: Filter): Swipe | null {
   const last = useStore(useUser().deck.run, (swipes) => swipes.at(-1));
-  const standing = useMine(({ votes }) => last && votes.ballots[last.venue.id]?.actionId);
-  return last && standing === last.actionId && fits(last.venue, filter) ? last : null;
+  const stands = useMine((mine) => last && isStanding(mine, last));
+  return last && stands && fits(last.venue, filter) ? last : null;
 }
 
 /** Turns gestures, buttons and keys into votes, and keeps a swiped card on screen while it flies. */
@@ -40,7 +40,7 @@ export function useSwiping(filter: Filter) {
   };
 
   const takeBack = async (last: Swipe): Promise<void> => {
-    setReturning(last);
+    if (last.kind !== "pass") setReturning({ venue: last.venue, kind: last.kind });
     if (!(await deck.undo(filter, last))) return;
     haptics.tick();
     setFlights((all) => all.filter(({ venue }) => venue.id !== last.venue.id));

@@ -6,7 +6,7 @@ import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { Tag } from "@/components/common/Tag";
 import { useCities } from "@/data/hooks";
-import { useMySuggestions } from "@/data/reads";
+import { useMySuggestions } from "@/data/reads/suggestions";
 
 const TONES = { pending: "warning", added: "success", rejected: "neutral" } as const;
 

@@ -10,7 +10,7 @@ import { Text } from "@/components/common/Text";
 import { PinMap } from "@/components/map/PinMap";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { useDevice } from "@/data/hooks";
-import { useWalk } from "@/data/reads";
+import { useWalk } from "@/data/reads/walk";
 import { useLanguage } from "@/i18n";
 import { formatDistance } from "@/i18n/format";
 import { styles } from "./RouteMap.styles";

@@ -12,7 +12,7 @@ import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useVenueSearch } from "@/data/reads";
+import { useVenueSearch } from "@/data/reads/search";
 import { holds } from "@/data/user/mine";
 import { space } from "@/theme/tokens";
 import { Checkable } from "./Checkable";
@@ -39,7 +39,7 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
   // Choosing a venue saves it, which must not move the rows under the user's finger.
   const [firstOffered] = useState(offered);
   const folded = foldName(typed);
-  const search = useVenueSearch(city.slug, folded ? tidyText(typed) : "");
+  const search = useVenueSearch(folded ? { city: city.slug, q: tidyText(typed) } : null);
   const nearby = firstOffered
     .filter(({ name, status }) => status === "active" && foldName(name).includes(folded))
     .slice(0, MOST_OFFERED);

@@ -8,7 +8,7 @@ import { SectionTitle } from "@/components/common/SectionTitle";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { RankTag } from "@/components/venue/RankTag";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useVenueSearch } from "@/data/reads";
+import { useVenueSearch } from "@/data/reads/search";
 
 interface VenueResultsProps {
   city: { slug: string; name: string };
@@ -20,7 +20,7 @@ interface VenueResultsProps {
 export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const search = useVenueSearch(city.slug, query);
+  const search = useVenueSearch({ city: city.slug, q: query });
   const { data: venues = [], isError, isFetching } = search;
 
   if (venues.length === 0) {

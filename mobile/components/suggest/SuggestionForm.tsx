@@ -10,7 +10,7 @@ import { TextField } from "@/components/common/TextField";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { useCities } from "@/data/hooks";
-import { useKnownCategories } from "@/data/reads";
+import { useKnownCategories } from "@/data/reads/categories";
 import { useLanguage } from "@/i18n";
 import { ChipField } from "./ChipField";
 import { SuggestionFailure } from "./SuggestionFailure";

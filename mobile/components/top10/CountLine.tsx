@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
-import type { Read } from "@/data/reads";
+import type { Read } from "@/data/reads/useRead";
 import { useLanguage } from "@/i18n";
 import { formatMoment } from "@/i18n/format";
 import { useUncountedVotes } from "./useUncountedVotes";

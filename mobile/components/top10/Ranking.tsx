@@ -10,7 +10,7 @@ import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { HowItWorksLink } from "@/components/venue/HowItWorksLink";
 import { OsmCredit } from "@/components/venue/OsmCredit";
-import type { Read } from "@/data/reads";
+import type { Read } from "@/data/reads/useRead";
 import { Contenders } from "./Contenders";
 import { CountLine } from "./CountLine";
 import { RankedRow } from "./RankedRow";

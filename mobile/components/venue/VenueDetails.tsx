@@ -10,7 +10,7 @@ import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
 import { PinMap } from "@/components/map/PinMap";
 import { useCities, useMyVote } from "@/data/hooks";
-import type { Read } from "@/data/reads";
+import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
 import { RankTiles } from "./RankTiles";

@@ -6,15 +6,23 @@ import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { createStore } from "zustand";
 import { fetchListed } from "@/api/venues";
+import { passOf } from "../user/actions";
 import type { Core } from "../user/core";
+import { isAnswered, type Mine } from "../user/mine";
 import { createDuels } from "./duels";
-import { CARDS_IN_VIEW, createHands, HAND_SIZE, handKey, unvoted, type Filter } from "./hands";
+import { CARDS_IN_VIEW, createHands, HAND_SIZE, handKey, unanswered, type Filter } from "./hands";
+
+/** A card has four answers. "Haven't been" is the one that is no vote. */
+export type SwipeKind = VoteKind | "pass";
 
 export interface Swipe {
   venue: Venue;
-  kind: VoteKind;
+  kind: SwipeKind;
   actionId: string;
 }
+
+export const isStanding = ({ votes, passes }: Mine, { venue, kind, actionId }: Swipe): boolean =>
+  kind === "pass" ? venue.id in passes : votes.ballots[venue.id]?.actionId === actionId;
 
 const UNDO_DEPTH = 20;
 /** Offers are fetched this many swipes before a duel, when the server knows most of the round. */
@@ -74,7 +82,7 @@ export function createDeck(core: Core) {
     load: () => Promise.all([hands.held.load(), duels.load()]),
 
     /** A ballot leaves the user's copy when its venue is hidden, and must not uncover the card. */
-    dropVoted: () => hands.revise((cards) => unvoted(cards, mine.getState())),
+    dropAnswered: () => hands.revise((cards) => unanswered(cards, mine.getState())),
 
     /** Keeps a filter supplied, until the function that it returns is called. */
     supply(filter: Filter): () => void {
@@ -96,12 +104,17 @@ export function createDeck(core: Core) {
      * card has been swiped already or the vote could not be stored. `onLeaving` runs at the very
      * moment the card leaves the hand, so that the screen changes in one step.
      */
-    swipe: (filter: Filter, venue: Venue, kind: VoteKind, onLeaving?: () => void) =>
+    swipe: (filter: Filter, venue: Venue, kind: SwipeKind, onLeaving?: () => void) =>
       act(
-        () => (unvoted([venue], mine.getState())[0] ? { type: "vote", venue, kind } : null),
+        () => {
+          if (isAnswered(mine.getState(), venue.id)) return null;
+          return kind === "pass" ? passOf([venue]) : { type: "vote", venue, kind };
+        },
         ({ id: actionId }) => {
           run.setState((swipes) => [...swipes, { venue, kind, actionId }].slice(-UNDO_DEPTH), true);
-          duels.countSwipe(filter);
+          if (kind === "pass")
+            duels.keep(({ left, right }) => left.id !== venue.id && right.id !== venue.id);
+          else duels.countSwipe(filter);
           needsOffers ||= duels.round.getState().swipes === SWIPES_PER_DUEL - OFFERS_LEAD;
           if (!device.preferences.getState().hintSeen)
             device.preferences.setState({ hintSeen: true });
@@ -114,14 +127,14 @@ export function createDeck(core: Core) {
     undo: (filter: Filter, last: Swipe) =>
       act(
         () => {
-          const isStanding =
-            mine.getState().votes.ballots[last.venue.id]?.actionId === last.actionId;
-          return isStanding ? { type: "undo", venue: last.venue, undoes: last.actionId } : null;
+          if (!isStanding(mine.getState(), last)) return null;
+          const { venue, kind, actionId: undoes } = last;
+          return kind === "pass" ? { type: "unpass", venue } : { type: "undo", venue, undoes };
         },
         () => {
           hands.putOnTop(filter, last.venue);
           run.setState((swipes) => swipes.filter((other) => other !== last), true);
-          duels.uncountSwipe();
+          if (last.kind !== "pass") duels.uncountSwipe();
         }
       ),
 

@@ -100,9 +100,17 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core, ha
       ),
 
     /** A null winner is "Can't decide". Resolves to null if the duel had been answered already. */
-    answer: ({ id }: DuelOffer, winner: Venue | null) =>
+    answer: ({ id, left, right }: DuelOffer, winner: Venue | null) =>
       act(
-        () => (closed.has(id) ? null : { type: "duel", offerId: id, winnerId: winner?.id ?? null }),
+        () =>
+          closed.has(id)
+            ? null
+            : {
+                type: "duel",
+                offerId: id,
+                winnerId: winner?.id ?? null,
+                venueIds: [left.id, right.id],
+              },
         closeAnswered
       ),
 

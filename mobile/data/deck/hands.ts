@@ -3,8 +3,9 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { createStore } from "zustand";
 import { fetchDeck } from "@/api/venues";
 import { storedState } from "../storedState";
+import type { VenueRef } from "../user/actions";
 import type { Core } from "../user/core";
-import { holds, type Mine } from "../user/mine";
+import { holds, isAnswered, type Mine } from "../user/mine";
 
 export interface Filter {
   city: string;
@@ -12,7 +13,7 @@ export interface Filter {
   category: string | null;
 }
 
-/** The cards dealt for one filter. Those voted on are passed over until they are dropped. */
+/** The cards dealt for one filter. Those answered are hidden until they are dropped. */
 export interface Hand {
   key: string;
   cards: Venue[];
@@ -27,11 +28,11 @@ const HANDS_KEPT = 8;
 
 export const handKey = ({ city, category }: Filter): string => `${city}/${category ?? ""}`;
 
-export const fits = (venue: Venue, { city, category }: Filter): boolean =>
+export const fits = (venue: VenueRef, { city, category }: Filter): boolean =>
   venue.city === city && (category === null || venue.category === category);
 
-export const unvoted = (cards: Venue[], { votes }: Mine): Venue[] =>
-  cards.filter(({ id }) => !votes.ballots[id]?.vote);
+export const unanswered = (cards: Venue[], mine: Mine): Venue[] =>
+  cards.filter(({ id }) => !isAnswered(mine, id));
 
 export function createHands({ api, folder, mine, outbox }: Core) {
   /** The most recently dealt first. */
@@ -40,7 +41,7 @@ export function createHands({ api, folder, mine, outbox }: Core) {
   const dealing = createStore<Record<string, "underway" | "failed" | "done">>(() => ({}));
   const handOf = (filter: Filter) =>
     held.getState().hands.find(({ key }) => key === handKey(filter));
-  const cardsOf = (filter: Filter) => unvoted(handOf(filter)?.cards ?? [], mine.getState());
+  const cardsOf = (filter: Filter) => unanswered(handOf(filter)?.cards ?? [], mine.getState());
 
   function setHand(filter: Filter, cards: Venue[], isLast = handOf(filter)?.isLast ?? false): void {
     // A card keeps its first place and takes its latest details.
@@ -53,7 +54,7 @@ export function createHands({ api, folder, mine, outbox }: Core) {
   /** Takes in the cards of other hands that fit this one, which needs no network. */
   function borrow(filter: Filter): void {
     const own = cardsOf(filter);
-    const all = held.getState().hands.flatMap(({ cards }) => unvoted(cards, mine.getState()));
+    const all = held.getState().hands.flatMap(({ cards }) => unanswered(cards, mine.getState()));
     const others = all.filter((venue) => fits(venue, filter) && !holds(own, venue));
     if (others.length > 0) setHand(filter, [...own, ...others].slice(0, HAND_SIZE.full));
   }
@@ -81,7 +82,9 @@ export function createHands({ api, folder, mine, outbox }: Core) {
       const kept = () => cardsOf(filter).slice(0, afresh ? CARDS_IN_VIEW : undefined);
       const unsent = outbox.waiting
         .getState()
-        .flatMap((one) => (one.type === "vote" ? one.venue : []));
+        .flatMap((one): VenueRef[] =>
+          one.type === "vote" ? [one.venue] : one.type === "pass" ? one.venues : []
+        );
       const exclude = [...kept(), ...unsent.filter((venue) => fits(venue, filter))];
       const limit = Math.max(1, HAND_SIZE.full - kept().length);
       const result = await fetchDeck(api, {

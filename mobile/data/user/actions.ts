@@ -7,14 +7,18 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import type { Client } from "@/api/client";
 import { postDuel } from "@/api/duels";
 import { patchList, putList } from "@/api/lists";
+import { deletePass, putPasses } from "@/api/passes";
 import type { Result } from "@/api/result";
-import { deleteSaved, deleteVote, putVote } from "@/api/votes";
+import { deleteSaved, deleteVote, putVote, withdrawPick } from "@/api/votes";
+
+export type VenueRef = Pick<Venue, "id" | "city" | "category">;
 
 export type Intent =
   | { type: "vote"; venue: Venue; kind: VoteKind }
   | { type: "undo"; venue: Venue; undoes: string }
-  | { type: "unsave"; venue: Venue }
-  | { type: "duel"; offerId: string; winnerId: string | null }
+  | { type: "unsave" | "withdraw" | "unpass"; venue: Venue }
+  | { type: "pass"; venues: VenueRef[]; batchId?: string }
+  | { type: "duel"; offerId: string; winnerId: string | null; venueIds?: string[] }
   /** Applied to the server's present copy. `venue` is the one that it adds or removes. */
   | { type: "list-edit"; list: Pick<UserList, "id" | "title">; edit: ListEdit; venue?: Venue }
   /** A list that is new, deleted or was edited offline. Of it and the server's, the later stays. */
@@ -22,6 +26,11 @@ export type Intent =
 
 /** Something the user did, as it waits in the outbox. */
 export type Action = Intent & { id: string; at: number };
+
+export const passOf = (venues: VenueRef[]): Intent => ({
+  type: "pass",
+  venues: venues.map(({ id, city, category }) => ({ id, city, category })),
+});
 
 export type Answer = Partial<ProfileAnswer & ListAnswer & ListsAnswer>;
 
@@ -34,6 +43,16 @@ export function sendAction(api: Client, action: Action): Promise<Result<Answer>>
       return deleteVote(api, action.venue.id, { ...stamp, undoes: action.undoes });
     case "unsave":
       return deleteSaved(api, action.venue.id, stamp);
+    case "withdraw":
+      return withdrawPick(api, action.venue.id, stamp);
+    case "pass":
+      return putPasses(api, {
+        ...stamp,
+        action_id: action.batchId ?? action.id,
+        venue_ids: subjectsOf(action),
+      });
+    case "unpass":
+      return deletePass(api, action.venue.id, stamp);
     case "duel":
       return postDuel(api, { ...stamp, offer_id: action.offerId, winner_id: action.winnerId });
     case "list-edit":
@@ -48,7 +67,8 @@ export function sendAction(api: Client, action: Action): Promise<Result<Answer>>
 
 /** The ids of what an action is about. Actions that share one must arrive in their order. */
 export function subjectsOf(action: Action): string[] {
-  if (action.type === "duel") return [action.offerId];
+  if (action.type === "duel") return [action.offerId, ...(action.venueIds ?? [])];
+  if (action.type === "pass") return action.venues.map(({ id }) => id);
   if (action.type === "whole-list") return [action.list.id, ...action.list.venue_ids];
   if (action.type === "list-edit") return [action.list.id, action.venue?.id ?? action.list.id];
   return [action.venue.id];

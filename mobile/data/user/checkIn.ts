@@ -10,7 +10,7 @@ import type { Core } from "./core";
 
 export type CheckInProblem = Failure | { kind: "device"; cause: LocationFailure | "mocked" };
 
-export function createCheckIns({ device, api, folder, refresh }: Core) {
+export function createCheckIns({ device, api, folder, copies, refresh }: Core) {
   /** By venue id: attempts that the server may have accepted without its answer arriving. */
   const unanswered = storedState(folder, "check-ins", {
     attempts: {} as Record<string, { actionId: string; at: number }>,
@@ -36,7 +36,11 @@ export function createCheckIns({ device, api, folder, refresh }: Core) {
       const { [venue_id]: _answered, ...attempts } = openAttempts();
       unanswered.setState({ attempts });
     }
-    if (result.ok) return (void refresh(), null);
+    if (result.ok) {
+      void refresh();
+      void copies.queries.invalidateQueries({ queryKey: [folder.prefix] });
+      return null;
+    }
     return mocked && reasonOf(result.failure) === "low_accuracy"
       ? { kind: "device", cause: "mocked" }
       : result.failure;

@@ -9,7 +9,7 @@ import type { Copies } from "../copies";
 import type { Device } from "../device";
 import { coalesced } from "../serial";
 import type { Folder } from "../storedState";
-import { sendAction, type Action, type Answer, type Intent } from "./actions";
+import { sendAction, subjectsOf, type Action, type Answer, type Intent } from "./actions";
 import { createMineStore } from "./mineStore";
 import { createOutbox } from "./outbox";
 
@@ -38,6 +38,7 @@ export interface Reactions {
 export function createCore(surroundings: Surroundings, reactions: Reactions) {
   const { device, copies, api, folder, canSend } = surroundings;
   let isStale = true;
+  let hasSent = false;
   let retries = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let highestLevel: number | undefined;
@@ -45,6 +46,7 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
   const outbox = createOutbox(folder, {
     send: (action) => sendAction(api, action),
     onAccepted(action, answer) {
+      hasSent = true;
       reactions.onAccepted(action, answer);
       return mine.accept(action, answer);
     },
@@ -52,7 +54,7 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
       isStale = true;
       const isUnlisted = reasonOf(failure) === "unknown_venue";
       if (action.type === "vote" && isUnlisted) reactions.onUnlisted(action.venue.id);
-      if (action.type === "duel" && action.winnerId === null) return;
+      if (action.type === "pass" || (action.type === "duel" && action.winnerId === null)) return;
       const name =
         "list" in action ? action.list.title : "venue" in action ? action.venue.name : "";
       const key = name ? "sync.refused" : "sync.duelRefused";
@@ -80,6 +82,9 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
     const failure = await outbox.drain();
     // A timeout found a connection, and the server may have taken the edit.
     if (failure?.kind === "unreachable" && !failure.hasTimedOut) await reactions.onOffline();
+    // The user's own copy has followed each answer. Other reads about them, such as their picks, have not.
+    if (hasSent) void copies.queries.invalidateQueries({ queryKey: [folder.prefix] });
+    hasSent = false;
     if (isStale && folder.isOpen && !failure) {
       reactions.beforeRead();
       isStale = false;
@@ -109,10 +114,17 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
     async act(describe: () => Intent | null, onStored?: (action: Action) => void) {
       const action = await outbox.add(() => {
         const intent = describe();
-        const venueId = intent && "venue" in intent ? intent.venue?.id : undefined;
-        // A clock that was set back must not make this action look older than the one it replaces.
-        const notBefore = mine.getState().votes.ballots[venueId ?? ""]?.actedAt ?? 0;
-        return intent && { ...intent, id: newId(), at: Math.max(device.now(), notBefore) };
+        if (!intent) return null;
+        const action = {
+          ...intent,
+          id: newId(),
+          at: Math.max(device.now(), outbox.waiting.getState().at(-1)?.at ?? 0),
+        };
+        // A clock that was set back must not make this action look older than those it follows.
+        for (const id of subjectsOf(action)) {
+          action.at = Math.max(action.at, mine.getState().votes.ballots[id]?.actedAt ?? 0);
+        }
+        return action;
       }, onStored);
       if (action) void sync();
       return action;

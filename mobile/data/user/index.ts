@@ -2,6 +2,7 @@ import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { prefixOf } from "@/platform/storage";
 import { createDeck } from "../deck/deck";
+import { passOf } from "./actions";
 import { createCheckIns } from "./checkIn";
 import { createCore, type Surroundings } from "./core";
 import { createLists } from "./lists";
@@ -19,7 +20,7 @@ export async function openUser(
       onAccepted: (action, answer) => lists.checkAnswer(action, answer),
       onUnlisted: (venueId) => deck.dropVenues([venueId]),
       onOffline: () => lists.goOffline(),
-      beforeRead: () => deck.dropVoted(),
+      beforeRead: () => deck.dropAnswered(),
       afterSync: () => deck.topUp(),
     }
   );
@@ -43,6 +44,9 @@ export async function openUser(
     /** A vote made anywhere but on a card. */
     vote: (venue: Venue, kind: VoteKind) =>
       core.act(() => ({ type: "vote", venue, kind }), deck.endRun),
+    withdraw: (venue: Venue) => core.act(() => ({ type: "withdraw", venue }), deck.endRun),
+    /** Up to 100 venues, anywhere but on a card. */
+    pass: (venues: Venue[]) => core.act(() => passOf(venues)),
     unsave: (venue: Venue) => core.act(() => ({ type: "unsave", venue }), deck.endRun),
   };
 }

@@ -64,9 +64,14 @@ export function createLists({ device, api, mine, outbox, act, sync, refresh }: C
     async goOffline(): Promise<void> {
       const edits = outbox.waiting.getState().filter((action) => action.type === "list-edit");
       for (const id of new Set(edits.map(({ list }) => list.id))) {
-        await outbox.combine(isAbout(id), (last) => {
-          const list = find(id);
-          return list ? { type: "whole-list", list, id: last.id, at: last.at } : null;
+        await outbox.combine((waiting) => {
+          const dropped = waiting.filter(isAbout(id));
+          const [list, last] = [find(id), dropped.pop()];
+          if (!list || !last) return null;
+          return {
+            kept: { type: "whole-list", list, id: last.id, at: last.at, order: last.order },
+            dropped,
+          };
         });
       }
     },

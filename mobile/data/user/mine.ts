@@ -7,6 +7,7 @@ import {
   EMPTY_BALLOT,
   removeBookmark,
   undoVote,
+  withdrawVote,
   type Ballot,
 } from "@pulse/domain/rules/votes";
 import { Standing } from "@pulse/domain/rules/weight";
@@ -24,6 +25,8 @@ export interface Mine {
     ballots: Record<string, Ballot & Pick<Venue, "city" | "category">>;
     today: MyVotesAnswer["today"];
   };
+  /** The venues that the user has not been to, by id. */
+  passes: Record<string, Pick<Venue, "city" | "category">>;
   /** Newest first. A venue that is no longer listed stays, with the status "hidden". */
   saved: Venue[];
   lists: UserList[];
@@ -32,12 +35,16 @@ export interface Mine {
 export const NOTHING_YET: Mine = {
   profile: null,
   votes: { ballots: {}, today: { day: 0, swipes: 0, duels: 0 } },
+  passes: {},
   saved: [],
   lists: [],
 };
 
 export const holds = (venues: readonly Venue[], venue: Venue): boolean =>
   venues.some(({ id }) => id === venue.id);
+
+export const isAnswered = ({ votes, passes }: Mine, venueId: string): boolean =>
+  venueId in passes || Boolean(votes.ballots[venueId]?.vote);
 
 /** How much of the allowance is used on the day of a moment. */
 export function usedOn({ votes: { today } }: Mine, at: number): MyVotesAnswer["today"] {
@@ -77,6 +84,7 @@ function apply(draft: Mine, action: Action): void {
       // The app may have died between storing the copy and taking the vote out of the outbox.
       if (draft.votes.ballots[action.venue.id]?.actionId === action.id) return;
       draft.votes.today = { ...used, swipes: used.swipes + 1 };
+      delete draft.passes[action.venue.id];
       const standing = used.swipes < SWIPES_PER_DAY ? Standing.counted : Standing.void;
       const vote = { kind: action.kind, at: action.at, standing };
       return changeBallot(draft, action.venue, (ballot) => castVote(ballot, vote, action.id));
@@ -85,6 +93,16 @@ function apply(draft: Mine, action: Action): void {
       return changeBallot(draft, action.venue, (ballot) => undoVote(ballot, action.undoes));
     case "unsave":
       return changeBallot(draft, action.venue, (ballot) => removeBookmark(ballot, action.at));
+    case "withdraw":
+      return changeBallot(draft, action.venue, (ballot) => withdrawVote(ballot, action.at));
+    case "pass":
+      for (const { id, ...where } of action.venues) {
+        if (!draft.votes.ballots[id]?.vote) draft.passes[id] = where;
+      }
+      return;
+    case "unpass":
+      delete draft.passes[action.venue.id];
+      return;
     case "duel":
       if (action.winnerId === null) return;
       draft.votes.today = { ...used, duels: used.duels + 1 };
@@ -111,7 +129,8 @@ function apply(draft: Mine, action: Action): void {
 /** What the server will hold once it has taken these actions, by the server's own rules. */
 export function after(mine: Mine, actions: readonly Action[]): Mine {
   if (actions.length === 0) return mine;
-  const draft = { ...mine, votes: { ...mine.votes, ballots: { ...mine.votes.ballots } } };
+  const votes = { ...mine.votes, ballots: { ...mine.votes.ballots } };
+  const draft = { ...mine, votes, passes: { ...mine.passes } };
   for (const action of actions) apply(draft, action);
   return draft;
 }

@@ -3,6 +3,7 @@ import { createStore } from "zustand";
 import { fetchProfile } from "@/api/accounts";
 import type { Client } from "@/api/client";
 import { fetchLists } from "@/api/lists";
+import { fetchPasses } from "@/api/passes";
 import { dataOf } from "@/api/result";
 import { fetchSaved, fetchVotes } from "@/api/votes";
 import type { Copies } from "../copies";
@@ -13,6 +14,12 @@ const READS: { [Part in keyof Mine]: (api: Client) => Promise<Mine[Part]> } = {
   profile: (api) => fetchProfile(api).then(dataOf),
   saved: async (api) => dataOf(await fetchSaved(api)).venues,
   lists: async (api) => dataOf(await fetchLists(api)).lists,
+  async passes(api) {
+    const { passes } = dataOf(await fetchPasses(api));
+    return Object.fromEntries(
+      passes.map(({ venue_id, city, category }) => [venue_id, { city, category }])
+    );
+  },
   async votes(api) {
     const { votes, today } = dataOf(await fetchVotes(api));
     const ballots = votes.map(({ venue_id, city, category, ...sent }) => [

@@ -4,6 +4,7 @@ import { removeValues, valuesUnder, writeValue } from "@/platform/storage";
 import { createQueue } from "../serial";
 import type { Folder } from "../storedState";
 import { subjectsOf, type Action, type Answer } from "./actions";
+import { passBatch } from "./passBatch";
 
 /** Each action has a key of its own, so that no write can ever replace another. */
 export type Entry = Action & { order: number };
@@ -52,8 +53,23 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
   const write = (entry: Entry) => writeValue(outboxKey(folder.prefix, entry.id), entry);
   const erase = (ids: string[]) => removeValues(ids.map((id) => outboxKey(folder.prefix, id)));
 
+  /** Changes one entry so that it stands for others too. Resolves to it, or to null if it did not. */
+  const combine = (plan: (entries: Entry[]) => { kept: Entry; dropped: Entry[] } | null) =>
+    queue(async (): Promise<Entry | null> => {
+      const { kept, dropped } = (folder.isOpen && plan(waiting.getState())) || {};
+      if (!kept || !dropped || !(await write(kept))) return null;
+      const left = waiting.getState().filter((entry) => !dropped.includes(entry));
+      waiting.setState(
+        left.map((entry) => (entry.id === kept.id ? kept : entry)),
+        true
+      );
+      await erase(dropped.map(({ id }) => id));
+      return kept;
+    });
+
   /** Resolves to the failure that the action must wait for, if any. */
-  async function deliver(action: Action): Promise<Failure | null> {
+  async function deliver(entry: Entry): Promise<Failure | null> {
+    const action = (await combine((entries) => passBatch(entry, entries))) ?? entry;
     const result = await handlers.send(action);
     if (!folder.isOpen) return { kind: "superseded" };
     if (!result.ok && result.failure.kind !== "refused") return result.failure;
@@ -86,21 +102,7 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
         return action;
       }),
 
-    /** Puts one action in the place of the last of those picked, and drops the others. */
-    combine: (isPicked: (action: Action) => boolean, describe: (last: Action) => Action | null) =>
-      queue(async (): Promise<void> => {
-        const picked = waiting.getState().filter(isPicked);
-        const last = picked.pop();
-        const action = last && folder.isOpen && describe(last);
-        const entry = action && { ...action, id: last.id, order: last.order };
-        if (!entry || !(await write(entry))) return;
-        const kept = waiting.getState().filter((one) => !picked.includes(one));
-        waiting.setState(
-          kept.map((one) => (one === last ? entry : one)),
-          true
-        );
-        await erase(picked.map(({ id }) => id));
-      }),
+    combine,
 
     /** Sends in order until an action has to wait, and resolves to why. Run one drain at a time. */
     async drain(): Promise<Failure | null> {

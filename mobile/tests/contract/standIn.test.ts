@@ -1,3 +1,5 @@
+import { MyPassesAnswer } from "@pulse/domain/schemas/deck";
+import { DistrictsAnswer } from "@pulse/domain/schemas/districts";
 import { randomUUID } from "node:crypto";
 import { isoTime } from "@pulse/domain/rules/time";
 import { CategoriesAnswer } from "@pulse/domain/schemas/categories";
@@ -10,7 +12,7 @@ import { Profile } from "@pulse/domain/schemas/profile";
 import { SuggestionsAnswer } from "@pulse/domain/schemas/suggestions";
 import { Top10Answer } from "@pulse/domain/schemas/top10";
 import { SearchAnswer, VenueDetail, VenuesAnswer } from "@pulse/domain/schemas/venues";
-import { MyVotesAnswer } from "@pulse/domain/schemas/votes";
+import { MyVotesAnswer, PicksAnswer } from "@pulse/domain/schemas/votes";
 import { WalkAnswer } from "@pulse/domain/schemas/walks";
 import { describe, expect, it } from "vitest";
 import { SERVERS } from "./servers";
@@ -23,6 +25,8 @@ describe.each(SERVERS)("%s", (_, start) => {
   it("answers each read in the shape of its schema", async () => {
     const { answer, venues } = await start();
     await answer("PUT /votes", voteFor(venues[0], "save"));
+    await answer("PUT /votes", voteFor(venues[1], "like"));
+    await answer("PUT /passes", { venue_ids: [venues[2].id] });
     await answer("POST /suggestions", { name: "Yeni Yer", city, category: "burger" });
     for (const [route, schema, query] of [
       ["GET /cities", CitiesAnswer],
@@ -33,6 +37,10 @@ describe.each(SERVERS)("%s", (_, start) => {
       ["GET /top10", Top10Answer, { city, category: "burger", view: "trend" }],
       ["GET /me", Profile],
       ["GET /votes", MyVotesAnswer],
+      ["GET /passes", MyPassesAnswer],
+      ["GET /picks", PicksAnswer, { city }],
+      ["GET /districts", DistrictsAnswer, { city }],
+      ["GET /venues/listed", VenuesAnswer, { ids: venues[0].id }],
       ["GET /saved", VenuesAnswer],
       ["GET /duels/next", OffersAnswer, { city }],
       ["GET /curator-lists", CuratorListsAnswer, { city }],
@@ -63,11 +71,13 @@ describe.each(SERVERS)("%s", (_, start) => {
     ]);
   });
 
-  it("deals neither voted nor excluded venues", async () => {
+  it("deals neither voted, passed nor excluded venues", async () => {
     const { answer, venues } = await start();
     await answer("PUT /votes", voteFor(venues[0], "skip"));
+    await answer("PUT /passes", { venue_ids: idsOf(venues.slice(2, 4)) });
+    await answer(`DELETE /passes/${venues[3].id}`);
     const deck = await answer("GET /venues", { city, exclude: venues[1].id });
-    expect(idsOf(deck.venues)).toEqual(idsOf(venues.slice(2)));
+    expect(idsOf(deck.venues)).toEqual(idsOf(venues.slice(3)));
   });
 
   it("replaces, repeats, unsaves and undoes votes", async () => {

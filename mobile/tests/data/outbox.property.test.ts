@@ -3,6 +3,7 @@ import { device, kill, wipeDevice } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { killApp, restartApp, settle } from "../support/restart";
 import { createStandIn, profileOf } from "../support/standIn";
+import { hasPassed } from "../support/standIn/passes";
 
 const FILTER = { city: "izmir", category: null };
 const venue = fc.nat(5);
@@ -15,8 +16,9 @@ const step = fc.oneof(
       kind: fc.constantFrom("like", "skip", "save"),
     }),
   },
-  { weight: 2, arbitrary: fc.record({ type: fc.constant("unsave"), venue }) },
-  { weight: 2, arbitrary: fc.constant({ type: "undo" }) },
+  { weight: 10, arbitrary: fc.record({ type: fc.constant("pass"), venue: fc.nat(11) }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constantFrom("unsave", "withdraw"), venue }) },
+  { weight: 5, arbitrary: fc.constant({ type: "undo" }) },
   { weight: 2, arbitrary: fc.record({ type: fc.constant("duel"), isDecided: fc.boolean() }) },
   { weight: 3, arbitrary: fc.constant({ type: "sync" }) },
   // The app dies after this many more writes: between any two steps of sending an action.
@@ -35,10 +37,12 @@ function createDiary() {
   return {
     actions: [],
     duels: [],
+    passes: new Set(),
     venues,
     vote(id, kind) {
       const { kind: was, before, saved, points } = entryOf(id);
       found = entryOf(id);
+      this.passes.delete(id);
       venues.set(id, {
         kind,
         before: was === "save" ? before : was,
@@ -47,6 +51,7 @@ function createDiary() {
       });
     },
     undo: (id) => venues.set(id, found),
+    withdraw: (id) => venues.set(id, { ...entryOf(id), kind: null, before: null }),
     unsave(id) {
       const entry = entryOf(id);
       const kind = entry.kind === "save" ? entry.before : entry.kind;
@@ -62,6 +67,10 @@ const summaryOf = (entries) =>
       .filter(([, { kind, saved }]) => kind || saved)
   );
 
+let time = Date.now();
+beforeEach(() => jest.spyOn(Date, "now").mockImplementation(() => time));
+afterEach(() => jest.restoreAllMocks());
+
 async function play(steps, luck) {
   await killApp();
   wipeDevice();
@@ -74,18 +83,29 @@ async function play(steps, luck) {
   let last = null;
 
   for (const { type, kind, isDecided, writes, ...rest } of steps) {
+    time += 1000;
     const target = server.venues[rest.venue];
     if (type === "vote") {
       last = { venue: target, actionId: (await app.user.vote(target, kind)).id };
       diary.actions.push(last.actionId);
       diary.vote(target.id, kind);
+    } else if (type === "pass") {
+      const isAnswered = diary.passes.has(target.id) || Boolean(diary.venues.get(target.id)?.kind);
+      expect((await app.user.deck.swipe(FILTER, target, "pass")) === null).toBe(isAnswered);
+      if (isAnswered) continue;
+      last = { venue: target, kind: "pass" };
+      diary.passes.add(target.id);
+    } else if (type === "undo" && last?.kind === "pass") {
+      diary.actions.push((await app.user.deck.undo(FILTER, last)).id);
+      diary.passes.delete(last.venue.id);
+      last = null;
     } else if (type === "undo" && last) {
       diary.actions.push((await app.user.deck.undo(FILTER, last)).id);
       diary.undo(last.venue.id);
       last = null;
-    } else if (type === "unsave") {
-      diary.actions.push((await app.user.unsave(target)).id);
-      diary.unsave(target.id);
+    } else if (type === "unsave" || type === "withdraw") {
+      diary.actions.push((await app.user[type](target)).id);
+      diary[type](target.id);
       last = null;
     } else if (type === "duel") {
       for (let swipes = 0; swipes < 8; swipes++) app.user.deck.duels.countSwipe(FILTER);
@@ -103,6 +123,7 @@ async function play(steps, luck) {
       device.beforeAccess = null;
       app = await restartApp(server);
     }
+    expect(new Set(Object.keys(app.mine.passes))).toEqual(diary.passes);
     const shown = Object.entries(app.mine.votes.ballots);
     expect(summaryOf(shown)).toEqual(summaryOf(diary.venues));
   }
@@ -110,7 +131,14 @@ async function play(steps, luck) {
   server.fate = () => "delivered";
   expect(await app.flush()).toBe(0);
   const points = [...diary.venues.values()].reduce((sum, entry) => sum + entry.points, 0);
-  expect([...server.user.answers.keys()]).toEqual(diary.actions);
+  const batches = server.requests.flatMap(
+    ({ path, body }) => (path === "/passes" && body?.action_id) || []
+  );
+  expect([...server.user.answers.keys()].filter((id) => !batches.includes(id))).toEqual(
+    diary.actions
+  );
+  const passed = server.venues.map(({ id }) => id).filter((id) => hasPassed(server.user, id));
+  expect(new Set(passed)).toEqual(diary.passes);
   expect(summaryOf(server.user.ballots)).toEqual(summaryOf(diary.venues));
   expect(server.user.duels).toEqual(diary.duels);
   expect(profileOf(server.user).points).toBe(points + 2 * diary.duels.length);

@@ -202,3 +202,36 @@ it("removes the bookmark of a venue that is no longer listed", async () => {
   await app.user.unsave(venues[0]);
   expect(app.mine.saved).toEqual([]);
 });
+
+describe("waiting passes", () => {
+  const sentOf = (server) =>
+    server.requests
+      .filter(({ method }) => method === "PUT")
+      .map(({ body }) => body.venue_ids?.length ?? body.kind);
+
+  it("go a hundred to a request, ahead of votes on other venues, and earn nothing", async () => {
+    const { server, app, venues } = await start({ venues: someVenues(140) });
+    server.fate = () => "lost";
+    for (const [index, venue] of venues.entries()) {
+      await (index % 70 === 0 ? app.user.vote(venue, "like") : app.user.pass([venue]));
+    }
+    server.fate = () => "delivered";
+    expect(await app.flush()).toBe(0);
+    expect(sentOf(server)).toEqual(["like", 100, "like", 38]);
+    expect([server.user.passes.size, pointsOf(app), app.mine.votes.today.swipes]).toEqual([
+      138, 2, 2,
+    ]);
+  });
+
+  it("join no batch that has been sent, after a restart either", async () => {
+    const { server, app, venues } = await start();
+    server.fate = () => "answer_lost";
+    await app.user.pass([venues[0]]);
+    await app.flush();
+    await app.user.pass([venues[1]]);
+    await app.flush();
+    server.fate = () => "delivered";
+    await restartApp(server);
+    expect(server.user.passes.size).toBe(2);
+  });
+});

@@ -7,6 +7,7 @@ import { CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { Top10Query } from "@pulse/domain/schemas/top10";
 import { DeckQuery } from "@pulse/domain/schemas/deck";
 import { ListedQuery, SearchQuery } from "@pulse/domain/schemas/venues";
+import { hasPassed } from "./passes";
 import { listedVenue, listedVenues, open } from "./state";
 
 const pulseOf = (rank) => ({
@@ -37,9 +38,21 @@ export const catalogueRoutes = {
 
   "GET /venues": ({ server, user, query }) => {
     const { limit, exclude = [], ...filter } = DeckQuery.parse(query);
-    const isFresh = ({ id }) => !user.ballots.get(id)?.vote && !exclude.includes(id);
+    const isFresh = ({ id }) =>
+      !user.ballots.get(id)?.vote && !hasPassed(user, id) && !exclude.includes(id);
     return { venues: listedVenues(server, filter).filter(isFresh).slice(0, limit) };
   },
+
+  "GET /districts": open(({ server, query }) => {
+    const venues = listedVenues(server, query);
+    const names = [...new Set(venues.map(({ district }) => district))];
+    const districts = names.map((name) => ({
+      name,
+      venue_count: venues.filter(({ district }) => district === name).length,
+      outline: server.outlines?.[name] ?? null,
+    }));
+    return { districts };
+  }),
 
   "GET /venues/listed": open(({ server, query }) => {
     const { ids } = ListedQuery.parse(query);

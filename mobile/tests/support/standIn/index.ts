@@ -4,6 +4,7 @@ import { CATEGORIES, CITIES, someVenues } from "../fixtures";
 import { accountRoutes } from "./accounts";
 import { catalogueRoutes } from "./catalogue";
 import { listRoutes } from "./lists";
+import { passRoutes } from "./passes";
 import { profileOf, Refused } from "./state";
 import { votingRoutes } from "./voting";
 
@@ -51,7 +52,7 @@ export function createStandIn({ venues = someVenues(12), ...fields } = {}) {
     curatorLists: [],
     user: null,
     now: () => Date.now(),
-    routes: { ...accountRoutes, ...catalogueRoutes, ...votingRoutes, ...listRoutes },
+    routes: { ...accountRoutes, ...catalogueRoutes, ...votingRoutes, ...passRoutes, ...listRoutes },
     /** Every request that arrived, in order. */
     requests: [],
     fate: () => "delivered",

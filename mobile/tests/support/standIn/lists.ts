@@ -1,4 +1,5 @@
 import { editList, editTime, impliedSaves, replacesCopy } from "@pulse/domain/rules/lists";
+import { ReportRequest } from "@pulse/domain/schemas/reports";
 import { randomUUID } from "node:crypto";
 import { foldName } from "@pulse/domain/rules/names";
 import { isoTime } from "@pulse/domain/rules/time";
@@ -81,6 +82,13 @@ export const listRoutes = {
     const pending = { status: "pending", venue_id: null, created_at: isoTime(server.now()) };
     user.suggestions.push({ id: randomUUID(), name, city, category, ...pending });
     return { suggestion: user.suggestions.at(-1) };
+  },
+
+  "POST /reports": ({ server, body }) => {
+    const { venue_id = null, curator_list_id = null, reason } = ReportRequest.parse(body);
+    const subject = venue_id ? "venue" : curator_list_id ? "curator_list" : "shared_list";
+    const filed = { id: randomUUID(), status: "open", created_at: isoTime(server.now()) };
+    return { report: { ...filed, subject, venue_id, curator_list_id, reason } };
   },
 
   "GET /suggestions": ({ user }) => ({ suggestions: user.suggestions.toReversed() }),

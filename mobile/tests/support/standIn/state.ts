@@ -16,6 +16,8 @@ export function newUser(now) {
     ballots: new Map(),
     /** The day of each. */
     swipes: [],
+    /** By venue id: `{ at, isUndone }`. */
+    passes: new Map(),
     offers: [],
     duels: [],
     checkIns: [],

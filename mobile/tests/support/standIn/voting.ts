@@ -7,7 +7,14 @@ import { distanceMetres } from "@pulse/domain/rules/geo";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { calendarDay, isoTime } from "@pulse/domain/rules/time";
-import { castVote, EMPTY_BALLOT, removeBookmark, undoVote } from "@pulse/domain/rules/votes";
+import {
+  castVote,
+  EMPTY_BALLOT,
+  removeBookmark,
+  undoVote,
+  withdrawVote,
+  opinionOf,
+} from "@pulse/domain/rules/votes";
 import { signalWeight, Standing } from "@pulse/domain/rules/weight";
 import { CheckInRequest } from "@pulse/domain/schemas/check-ins";
 import { Queued } from "@pulse/domain/schemas/common";
@@ -23,6 +30,7 @@ function changeBallot(user, venueId, change) {
 
 export function cast(server, venueId, kind, at, actionId = null) {
   server.user.swipes.push(calendarDay(at));
+  server.user.passes.delete(venueId);
   const vote = { kind, at, standing: Standing.counted };
   return changeBallot(server.user, venueId, (ballot) => castVote(ballot, vote, actionId));
 }
@@ -83,6 +91,23 @@ export const votingRoutes = {
     changeBallot(user, params.venue_id, (ballot) =>
       undoVote(ballot, UndoQuery.parse(query).undoes)
     );
+    return { profile: profileOf(user) };
+  },
+
+  "GET /picks": ({ server, user, query }) => {
+    const picks = listedVenues(server, query)
+      .filter(({ id }) => opinionOf(user.ballots.get(id) ?? EMPTY_BALLOT)?.kind === "like")
+      .map((venue) => ({
+        venue,
+        duels_won: user.duels.filter(({ winner_id }) => winner_id === venue.id).length,
+        liked_at: isoTime(user.ballots.get(venue.id).actedAt),
+      }));
+    return { picks: picks.sort((a, b) => b.duels_won - a.duels_won), total: picks.length };
+  },
+
+  "DELETE /picks/:venue_id": ({ server, user, params, query }) => {
+    const at = timeOf(server, Queued.parse(query).acted_at);
+    changeBallot(user, params.venue_id, (ballot) => withdrawVote(ballot, at));
     return { profile: profileOf(user) };
   },
 
