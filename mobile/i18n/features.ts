@@ -7,6 +7,8 @@ import * as curators from "./strings/curators";
 import * as discover from "./strings/discover";
 import * as duel from "./strings/duel";
 import * as how from "./strings/how";
+import * as known from "./strings/known";
+import * as picks from "./strings/picks";
 import * as profile from "./strings/profile";
 import * as refusals from "./strings/refusals";
 import * as saved from "./strings/saved";
@@ -27,6 +29,8 @@ export const features = {
   discover,
   duel,
   how,
+  known,
+  picks,
   profile,
   refusals,
   saved,

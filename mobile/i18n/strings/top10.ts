@@ -1,5 +1,6 @@
 export const en = {
   view: "Ranking",
+  allTitle: "All venues",
   people_one: "{{count}} person",
   people_other: "{{count}} people",
   voters: "{{voters}} of {{needed}} people",
@@ -25,6 +26,7 @@ export const en = {
 
 export const tr: typeof en = {
   view: "Sıralama",
+  allTitle: "Tüm mekânlar",
   people_one: "{{count}} kişi",
   people_other: "{{count}} kişi",
   voters: "{{voters}}/{{needed}} kişi",

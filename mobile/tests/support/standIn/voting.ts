@@ -50,7 +50,7 @@ function openOffers(server, filter) {
     );
   const numberOf = (venue) => server.venues.indexOf(venue);
   const pairs = pickPairs({
-    duellists: venues.map((venue) => ({ venue: numberOf(venue), category: venue.category })),
+    venues: venues.map((venue) => ({ key: numberOf(venue), category_key: venue.category })),
     offered: offers.map(({ left, right }) => [numberOf(left), numberOf(right)]),
     count: OFFERS_AHEAD - stillOpen().length,
   });
