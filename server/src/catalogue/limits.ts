@@ -5,11 +5,12 @@ export const IMPORT_LIMITS = {
   rows: 100_000,
   /** In characters. A building's outline fits many times over. */
   cellLength: 100_000,
-  /** One line of text, or one feature of a JSON file, which may be a whole province's coast. */
+  /** One row of text, or one feature of a JSON file, which may be a whole province's coast. */
   recordLength: 8 * MEGABYTE,
   jsonDepth: 32,
   /** Tags and attributes of a KML or GPX file, which is read as a whole tree. */
-  xmlNodes: 300_000,
+  xmlNodes: 200_000,
+  xmlLength: 16 * MEGABYTE,
   xmlDepth: 100,
   /** A workbook or a KMZ is a zip, whose size on disk says little. */
   unpackedBytes: 64 * MEGABYTE,

@@ -103,7 +103,7 @@ test("Overpass's own answer holds the same venues as its GeoJSON export", async 
 
 describe("a file is refused with the cause", () => {
   const long = "a".repeat(IMPORT_LIMITS.cellLength + 1);
-  const huge = "a".repeat(IMPORT_LIMITS.recordLength + 200_000);
+  const huge = "a".repeat(IMPORT_LIMITS.recordLength + 600_000);
 
   test.each([
     ['reference system "EPSG:5254"', withCrs("urn:ogc:def:crs:EPSG::5254")],
@@ -137,6 +137,8 @@ describe("a file is refused with the cause", () => {
     ["row 2 has a value longer than", csv("name,lat,lng,note", `Vapur,1,2,${long}`)],
     ["row 1 has a value longer than", geoJson(point({ name: long }, 1, 2))],
     ["line 2 is longer than", csv("name,lat,lng", huge)],
+    ["or has an unclosed quote", csv("name,lat,lng", `"${huge.replace(/a{999}/g, "$&\n")}"`)],
+    ["XML is larger than", kml(huge + huge)],
     ["feature 1 is larger than", geoJson(point({ note: huge }, 1, 2))],
     [
       "JSON is nested deeper",

@@ -13,16 +13,18 @@ const OPENING_LENGTH = 100_000;
 /** Blank lines cost memory too, so there may be only so many more lines than rows. */
 const MOST_LINES = 20 * IMPORT_LIMITS.rows;
 
-/** Before parsing, which takes many times the size of a line. */
+/** Before parsing, which takes many times the size of a row. An open quote joins lines into one. */
 function checkLines(text: string): void {
-  let line = 0;
+  let [line, rowLength, quotes] = [0, 0, 0];
   for (const [content] of text.matchAll(/[^\r\n]*(?:\r\n?|\n|$)/g)) {
     if (++line > MOST_LINES) throw new ImportError(`the file has more than ${MOST_LINES} lines`);
-    if (content.length > IMPORT_LIMITS.recordLength) {
+    rowLength = content.length + (quotes % 2 === 0 ? 0 : rowLength);
+    if (rowLength > IMPORT_LIMITS.recordLength) {
       throw new ImportError(
-        `line ${line} is longer than the limit of ${IMPORT_LIMITS.recordLength / MEGABYTE} MB`
+        `the row at line ${line} is longer than the limit of ${IMPORT_LIMITS.recordLength / MEGABYTE} MB, or has an unclosed quote`
       );
     }
+    quotes += content.split('"').length - 1;
   }
 }
 

@@ -25,13 +25,16 @@ export function readFeatures(path: string, onFeature: OnFeature): Promise<void> 
   return read ? read(path, onFeature) : readJson(readUtf8(path), onFeature);
 }
 
+const REMEMBERED_PROPERTIES = 10_000;
 const SHOWN_PROPERTIES = 8;
 
 export async function readMap(path: string, onRow: (row: SourceRow) => void): Promise<void> {
   const columns = new Map<string, Column | undefined>();
   const cachedColumn = (key: string): Column | undefined => {
-    if (!columns.has(key)) columns.set(key, columnFor(key));
-    return columns.get(key);
+    if (columns.has(key)) return columns.get(key);
+    const column = columnFor(key);
+    if (columns.size < REMEMBERED_PROPERTIES) columns.set(key, column);
+    return column;
   };
 
   let count = 0;

@@ -38,7 +38,7 @@ function parserWithinDepth(): JSONParser {
 function readElement(value: unknown, onFeature: OnFeature): void {
   const feature = fromElement(value);
   if (!feature) return;
-  if (!centreOf(feature.geometry.coordinates)) {
+  if (asObject(value).type !== "node" && !centreOf(feature.geometry.coordinates)) {
     throw new ImportError(
       `${quoted(String(feature.id))} has no position; end the query with "out center;"`
     );

@@ -1,7 +1,7 @@
 import { gpxGen, kmlWithFolders, type Folder } from "@tmcw/togeojson";
 import { DOMParser } from "@xmldom/xmldom";
 import { ImportError } from "../import-error";
-import { IMPORT_LIMITS } from "../limits";
+import { IMPORT_LIMITS, MEGABYTE } from "../limits";
 import { quoted } from "../skips";
 import { decodeUtf8 } from "./bytes";
 import { fromFeature, type OnFeature } from "./json-features";
@@ -10,8 +10,13 @@ import { unpack } from "./zip";
 /** Skips over text that only looks like markup, as the HTML of a description does. */
 const MARKUP = /<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)|<[/?!]|\/>|<|=\s*["']/g;
 
-/** Before parsing, since the tree takes some hundred bytes for each tag or attribute. */
+/** Before parsing, since the tree takes over a kilobyte for each tag or attribute. */
 function checkMarkup(xml: string): void {
+  if (xml.length > IMPORT_LIMITS.xmlLength) {
+    throw new ImportError(
+      `the XML is larger than the limit of ${IMPORT_LIMITS.xmlLength / MEGABYTE} MB; split it`
+    );
+  }
   let [nodes, depth] = [0, 0];
   for (const [mark] of xml.matchAll(MARKUP)) {
     if (mark === "</" || mark === "/>") depth--;

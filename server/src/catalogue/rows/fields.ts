@@ -102,9 +102,14 @@ export function checkCellLength(cell: string, row: number): void {
   );
 }
 
-function cellText(value: unknown, row: number): string {
-  const cell = written(value);
-  checkCellLength(cell, row);
+/** Far more than a venue stores of any but these fields, so the rest is not worth judging. */
+const READ_LENGTH = 1000;
+const LONG_FIELDS: ReadonlySet<Field> = new Set(["position", "photos"]);
+
+function cellText(value: unknown, field: Field, row: number): string {
+  const whole = written(value);
+  checkCellLength(whole, row);
+  const cell = LONG_FIELDS.has(field) ? whole : whole.trim().slice(0, READ_LENGTH);
   const text = tidyText(cell.replace(/[\u00AD\u200B\uFEFF]/g, "").replace(/\s+/g, " "));
   return NO_VALUE.has(text) ? "" : text;
 }
@@ -127,7 +132,7 @@ export function readRow(
   const ranks: Partial<Record<Field, number>> = {};
   columns.forEach((column, index) => {
     if (!column || column.rank >= (ranks[column.field] ?? Infinity)) return;
-    const cell = cellText(values[index], row);
+    const cell = cellText(values[index], column.field, row);
     const text = SHOWN_FIELDS.has(column.field) ? withoutContactDetails(cell) : cell;
     if (!text) return;
     fields[column.field] = text;
