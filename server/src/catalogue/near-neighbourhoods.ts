@@ -8,7 +8,7 @@ import { nextRevision } from "../services/guide/catalogue-changes";
 import { VENUES_PER_WRITE } from "./limits";
 
 /** About a quarter of an hour on foot, past which nobody would say "near". */
-export const NEAR_M = 1000;
+const NEAR_M = 1000;
 /** Holds that circle anywhere up to 60° north. */
 const NEAR_DEGREES = (2 * NEAR_M) / 111_000;
 /** A search widens by these steps, so that in a crowded centre it ends after a few venues. */

@@ -23,7 +23,7 @@ export interface Plan {
   steps: Step[];
   /** In the order of the file. */
   skips: Skip[];
-  /** Listed venues that a row skipped as closed takes out of the guide. */
+  /** The venues to hide, each with the row that says it has closed. */
   closings: Closing[];
 }
 
