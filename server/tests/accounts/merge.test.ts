@@ -177,16 +177,22 @@ test("every table of the guest's rows passes them on", async () => {
   await duel(guest);
   await suggest(guest, "Boyozcu");
   await addList(world, guest, "Mine");
+  await guest.put("/passes", { venue_ids: [venues[3].id] });
+  await guest.post("/reports", { venue_id: venues[0].id, reason: "closed" });
+  const here = { user_key: (await profileRow(world, guest)).key, venue_key: 2 };
+  for (const table of ["holds", "watch_checks"]) {
+    await world.db.write((tx) => tx.insertInto(table).values(here).execute());
+  }
   const rowCounts = async (person) => {
     const { key } = await profileRow(world, person);
-    const { sessions: _, merge_tokens: __, ...tables } = await everyTable(world);
-    return Object.entries(tables).map(([name, rows]) => [
-      name,
-      rows.filter((row) => row.user_key === key).length,
-    ]);
+    const tables = Object.entries(await everyTable(world));
+    const endWithTheGuest = ["sessions", "merge_tokens", "recent_cards"];
+    return tables
+      .filter(([name]) => !endWithTheGuest.includes(name))
+      .map(([name, rows]) => [name, rows.filter((row) => row.user_key === key).length]);
   };
   const before = await rowCounts(guest);
-  expect(before.filter(([, count]) => count > 0)).toHaveLength(11);
+  expect(before.filter(([, count]) => count > 0)).toHaveLength(15);
   await merge(guest);
   expect(await rowCounts(account)).toEqual(before);
   expect(await profileRow(world, guest)).toBeUndefined();

@@ -1,6 +1,15 @@
-import { CompiledQuery, PostgresAdapter, sql, type RawBuilder, type Selectable } from "kysely";
+import {
+  CompiledQuery,
+  PostgresAdapter,
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+} from "kysely";
 import type { Queries } from "./database";
 import type { Tables } from "./tables";
+
+const isPostgres = (db: Queries): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 type Tuple<Row, Columns extends readonly (keyof Row)[]> = {
   [At in keyof Columns]: Row[Columns[At]];
@@ -20,30 +29,50 @@ export async function selectTuples<
   where: RawBuilder<unknown>
 ): Promise<Tuple<Selectable<Tables[Table]>, Columns>[]> {
   const values = sql.join(columns.map((column) => sql.ref(column)));
-  const all =
-    db.getExecutor().adapter instanceof PostgresAdapter
-      ? sql`cast(json_agg(json_build_array(${values})) as text)`
-      : sql`json_group_array(json_array(${values}))`;
+  const all = isPostgres(db)
+    ? sql`cast(json_agg(json_build_array(${values})) as text)`
+    : sql`json_group_array(json_array(${values}))`;
   const { rows } = await sql<{ json: string | null }>`
     select ${all} as json from ${sql.table(table)} where ${where}`.execute(db);
   return JSON.parse(rows[0]!.json ?? "[]");
 }
 
-/** Gives a function that inserts rows with the same fields, building a statement once per row count. */
-export function bulkInserter<Table extends keyof Tables>(table: Table) {
-  const statements = new Map<number, string>();
-  return async (tx: Queries, rows: readonly Tables[Table][]): Promise<void> => {
-    if (!statements.has(rows.length)) {
-      statements.set(
-        rows.length,
-        tx
-          .insertInto(table)
-          .values(rows as never)
-          .compile().sql
-      );
-    }
+/** What to do with a row whose key is taken: nothing, or set these of its columns. */
+interface OnConflict<Row> {
+  key: readonly (keyof Row & string)[];
+  update: readonly (keyof Row & string)[];
+}
+
+const listOf = (columns: readonly string[]): string => columns.map((name) => `"${name}"`).join();
+
+function conflictClause({ key, update }: { key: readonly string[]; update: readonly string[] }) {
+  const changes = update.map((name) => `"${name}" = excluded."${name}"`).join();
+  return `on conflict (${listOf(key)}) do ${changes ? `update set ${changes}` : "nothing"}`;
+}
+
+/**
+ * Inserts rows that all have the same fields. Building and parsing such a statement value by value
+ * would cost more than running it, so PostgreSQL gets them as one JSON text.
+ */
+export async function insertRows<Table extends keyof Tables>(
+  tx: Queries,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+  onConflict?: OnConflict<Tables[Table]>
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]!);
+  const insert = (source: string) =>
+    `insert into ${table} (${listOf(columns)}) ${source} ${onConflict ? conflictClause(onConflict) : ""}`;
+  if (isPostgres(tx)) {
+    const source = `select ${listOf(columns)} from json_populate_recordset(null::${table}, $1)`;
+    await tx.executeQuery(CompiledQuery.raw(insert(source), [JSON.stringify(rows)]));
+  } else {
+    const source = `values ${Array(rows.length)
+      .fill(`(${columns.map(() => "?").join()})`)
+      .join()}`;
     const values: unknown[] = [];
-    for (const row of rows) for (const column in row) values.push(row[column]);
-    await tx.executeQuery(CompiledQuery.raw(statements.get(rows.length)!, values));
-  };
+    for (const row of rows) for (const name of columns) values.push(row[name as keyof typeof row]);
+    await tx.executeQuery(CompiledQuery.raw(insert(source), values));
+  }
 }

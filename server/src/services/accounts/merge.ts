@@ -5,7 +5,7 @@ import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
-import { awardBadges, likedCategories, recountLikedCategories } from "../voting/badges";
+import { awardBadges, awardForTaste } from "../voting/badges";
 import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
@@ -35,11 +35,13 @@ const HANDED_OVER = {
 async function handOver(tx: Queries, { account, guest }: Sides): Promise<void> {
   for (const [name, unique] of Object.entries(HANDED_OVER)) {
     const table = sql.table(name);
-    const columns = sql.join(unique.map((column) => sql.ref(column)));
+    const same = unique.map((column) => sql`kept.${sql.ref(column)} = ${table}.${sql.ref(column)}`);
     await sql`
       update ${table} set user_key = ${account.key}
-      where user_key = ${guest.key}
-        and (${columns}) not in (select ${columns} from ${table} where user_key = ${account.key})
+      where user_key = ${guest.key} and not exists (
+        select 1 from ${table} as kept
+        where kept.user_key = ${account.key} and ${sql.join(same, sql` and `)}
+      )
     `.execute(tx);
   }
 }
@@ -95,13 +97,8 @@ async function recount(tx: Queries, account: User, now: number): Promise<number>
       ),
     ])
     .executeTakeFirstOrThrow();
-  await recountLikedCategories(tx, [account]);
-  await awardBadges(
-    tx,
-    account,
-    { ...done, likedCategories: likedCategories(account).length },
-    now
-  );
+  await awardBadges(tx, account, done, now);
+  await awardForTaste(tx, new Map([[account, null]]), now);
   return (
     votePoints +
     done.duels * USER_POINTS.duel +

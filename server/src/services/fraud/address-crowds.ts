@@ -2,6 +2,7 @@ import { ADDRESS_CROWD } from "@pulse/domain/rules/limits";
 import { canBeHeld } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import { groupBy } from "../../infrastructure/collections";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import { given } from "../../infrastructure/database/values";
 import type { Network } from "../../infrastructure/network";
@@ -43,7 +44,7 @@ async function readNewcomers(tx: Queries, marks: readonly Mark[], since: number)
     select ordinal,
       (select count(*) from (${crowd} limit ${sql.lit(ADDRESS_CROWD.identities)}) as crowd) as size
     from ${rows}
-    where not exists (${crowd} and marks.user_key = given.user_key)
+    where (${crowd} and marks.user_key = given.user_key) is null
     order by ordinal`.execute(tx);
   return newcomers.rows.map(({ ordinal, size }) => ({ ...marks[ordinal]!, size }));
 }
@@ -68,17 +69,15 @@ export async function holdAddressCrowds(
   );
 
   // Each signal renews its mark, so that whoever stays active keeps taking one of the places.
-  await tx
-    .insertInto("address_marks")
-    .values(marks.map((mark) => ({ ...mark, created_at: now })))
-    .onConflict((conflict) =>
-      conflict.columns(["address_hash", "venue_key", "user_key"]).doUpdateSet({ created_at: now })
-    )
-    .execute();
-  if (held.length === 0) return;
-  await tx
-    .insertInto("holds")
-    .values(held.map(({ user_key, venue_key }) => ({ user_key, venue_key })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertRows(
+    tx,
+    "address_marks",
+    marks.map((mark) => ({ ...mark, created_at: now })),
+    {
+      key: ["address_hash", "venue_key", "user_key"],
+      update: ["created_at"],
+    }
+  );
+  const holds = held.map(({ user_key, venue_key }) => ({ user_key, venue_key }));
+  await insertRows(tx, "holds", holds, { key: ["user_key", "venue_key"], update: [] });
 }

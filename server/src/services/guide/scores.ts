@@ -19,8 +19,6 @@ const COLUMNS = [
   "entered_at",
   "moved_by",
   "moved_at",
-  "dealt_votes",
-  "dealt_likes",
 ] as const;
 export type ScoreRow = Pick<Tables["pulse_scores"], (typeof COLUMNS)[number]>;
 

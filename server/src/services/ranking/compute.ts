@@ -1,6 +1,5 @@
 import { breakdownOf, PulseTally, VIEWS } from "@pulse/domain/rules/pulse";
 import { nextHistory, rankVenues } from "@pulse/domain/rules/ranking";
-import { isApproval } from "@pulse/domain/rules/votes";
 import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
@@ -21,21 +20,13 @@ export interface Computation {
 
 async function tallySignals(tx: Queries, highestVenue: number, now: number) {
   const tally = new PulseTally(highestVenue, now);
-  const dealtVotes = new Uint32Array(highestVenue + 1);
-  const dealtLikes = new Uint32Array(highestVenue + 1);
   const staleUsers: number[] = [];
   for await (const users of everyonesSignals(tx, now)) {
     for (const user of users) {
-      const applied = tally.addUser(user);
-      if (hasStaleWeights(user, applied)) staleUsers.push(user.key);
-      user.votes.forEach(({ venue, kind, dealt }, index) => {
-        if (!dealt || applied.votes[index] === 0) return;
-        dealtVotes[venue]!++;
-        if (isApproval(kind)) dealtLikes[venue]!++;
-      });
+      if (hasStaleWeights(user, tally.addUser(user))) staleUsers.push(user.key);
     }
   }
-  return { tally, dealtVotes, dealtLikes, staleUsers };
+  return { tally, staleUsers };
 }
 
 function readVenues(tx: Queries) {
@@ -47,7 +38,6 @@ function readVenues(tx: Queries) {
 }
 
 type VenueRow = Awaited<ReturnType<typeof readVenues>>[number];
-type Tallied = Awaited<ReturnType<typeof tallySignals>>;
 
 /** For each of `VIEWS`, the ranks by venue key; 0 is no rank. */
 function rankAll(venues: VenueRow[], tally: PulseTally, highestVenue: number): Uint32Array[] {
@@ -66,11 +56,11 @@ function rankAll(venues: VenueRow[], tally: PulseTally, highestVenue: number): U
   });
 }
 
-function* scoreRows(venues: VenueRow[], tallied: Tallied, last: Scores, now: number) {
-  const ranks = rankAll(venues, tallied.tally, venues.at(-1)?.key ?? 0);
+function* scoreRows(venues: VenueRow[], tally: PulseTally, last: Scores, now: number) {
+  const ranks = rankAll(venues, tally, venues.at(-1)?.key ?? 0);
   for (const venue of venues) {
     for (const [index, view] of VIEWS.entries()) {
-      const scored = tallied.tally.scoreOf(venue.key, view);
+      const scored = tally.scoreOf(venue.key, view);
       if (!scored) continue;
       const rank = ranks[index]![venue.key] || null;
       const before = rankedRow(last, view, venue);
@@ -93,8 +83,6 @@ function* scoreRows(venues: VenueRow[], tallied: Tallied, last: Scores, now: num
         entered_at: history?.enteredAt ?? 0,
         moved_by: history?.movedBy ?? 0,
         moved_at: history?.movedAt ?? 0,
-        dealt_votes: tallied.dealtVotes[venue.key]!,
-        dealt_likes: tallied.dealtLikes[venue.key]!,
       };
     }
   }
@@ -105,8 +93,7 @@ export async function computeScores(tx: Queries, now: number): Promise<Computati
   const meta = await tx.selectFrom("meta").select("recomputes_asked").executeTakeFirstOrThrow();
   const last = await readScores(tx);
   const venues = await readVenues(tx);
-  const tallied = await tallySignals(tx, venues.at(-1)?.key ?? 0, now);
-  const rows = scoreRows(venues, tallied, last, now);
-  const { staleUsers } = tallied;
+  const { tally, staleUsers } = await tallySignals(tx, venues.at(-1)?.key ?? 0, now);
+  const rows = scoreRows(venues, tally, last, now);
   return { follows: last.generation, serves: meta.recomputes_asked, rows, staleUsers };
 }

@@ -1,5 +1,5 @@
 import { chunked, inChunks } from "../../infrastructure/collections";
-import { bulkInserter } from "../../infrastructure/database/bulk";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import { writeInPieces } from "../../infrastructure/database/pieces";
 import type { Context } from "../context";
@@ -30,7 +30,9 @@ async function sweep(db: Database, published: number): Promise<void> {
 async function publish(db: Database, computation: Computation, now: number): Promise<void> {
   const { follows, serves, rows } = computation;
   await sweep(db, follows);
-  await writeInPieces(db, inChunks(rows, SCORES_PER_PIECE), bulkInserter("pulse_scores"));
+  await writeInPieces(db, inChunks(rows, SCORES_PER_PIECE), (tx, piece) =>
+    insertRows(tx, "pulse_scores", piece)
+  );
   await db.write((tx) =>
     tx
       .updateTable("meta")

@@ -5,7 +5,7 @@ import type { Queries } from "../../infrastructure/database/database";
 import type { User } from "../accounts/users";
 import { readHolds } from "../fraud/holds";
 
-type StoredVote = VoteSignal & { weight: number; dealt: number };
+type StoredVote = VoteSignal & { weight: number };
 export type StoredDuel = DuelSignal & { weight: number };
 
 /** A user's signals, each vote and duel with the weight that is stored for it. */
@@ -19,15 +19,7 @@ export interface StoredSignals extends UserSignals {
 const VOTER_COLUMNS = ["key", "is_anonymous", "email_linked_at", "trust"] as const;
 type VoterRow = Pick<User, (typeof VOTER_COLUMNS)[number]>;
 
-const VOTE = [
-  "user_key",
-  "venue_key",
-  "kind",
-  "created_at",
-  "standing",
-  "weight",
-  "dealt",
-] as const;
+const VOTE = ["user_key", "venue_key", "kind", "created_at", "standing", "weight"] as const;
 const DUEL = ["user_key", "winner_key", "loser_key", "created_at", "standing", "weight"] as const;
 const CHECK_IN = ["user_key", "venue_key", "created_at", "standing"] as const;
 
@@ -46,8 +38,8 @@ export async function readSignals(
   const theirs = sql`user_key in (${sql.join([...byKey.keys()])})`;
 
   const votes = await selectTuples(tx, "votes", VOTE, theirs);
-  for (const [key, venue, kind, at, standing, weight, dealt] of votes) {
-    if (kind) byKey.get(key)!.votes.push({ venue, kind, at, standing, weight, dealt });
+  for (const [key, venue, kind, at, standing, weight] of votes) {
+    if (kind) byKey.get(key)!.votes.push({ venue, kind, at, standing, weight });
   }
   const duels = await selectTuples(tx, "duels", DUEL, theirs);
   for (const [key, winner, loser, at, standing, weight] of duels) {

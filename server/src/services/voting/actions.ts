@@ -1,5 +1,6 @@
 import { actionTime } from "@pulse/domain/rules/time";
 import type { Profile } from "@pulse/domain/schemas/profile";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import { given } from "../../infrastructure/database/values";
 import type { Context } from "../context";
@@ -97,7 +98,7 @@ export async function performEachOnce<A extends Action, Answer>(
     const row = { user_key: user.key, action_id: actionId, kind, created_at: now };
     return [{ ...row, answer: storedForm(answer as StoredAnswer) }];
   });
-  if (rows.length > 0) await tx.insertInto("actions").values(rows).execute();
+  await insertRows(tx, "actions", rows);
   return names.map((name) => answers.get(name) as Answer | Refusal);
 }
 

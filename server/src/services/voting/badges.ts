@@ -2,28 +2,31 @@ import { badgesEarned, type Achievements } from "@pulse/domain/rules/badges";
 import { isoTime } from "@pulse/domain/rules/time";
 import { APPROVALS } from "@pulse/domain/rules/votes";
 import { groupBy } from "../../infrastructure/collections";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { User } from "../accounts/users";
 
+/** Adds to the object the badges that these counts earn, and returns their rows. */
+function earn(user: User, achievements: Partial<Achievements>, now: number) {
+  const fresh = badgesEarned(achievements).filter((id) => !user.badges.some((b) => b.id === id));
+  user.badges = [...user.badges, ...fresh.map((id) => ({ id, earned_at: isoTime(now) }))];
+  return fresh.map((badge_id) => ({ user_key: user.key, badge_id, earned_at: now }));
+}
+
+/** A merge has handed over badges that the object does not know of. */
+const UNLESS_EARNED = { key: ["user_key", "badge_id"], update: [] } as const;
+
 /** Gives a locked user the badges that these counts earn. Only Undo takes one back. */
-export async function awardBadges(
+export function awardBadges(
   tx: Queries,
   user: User,
   achievements: Partial<Achievements>,
-  now: number,
-  action_id: string | null = null
+  now: number
 ): Promise<void> {
-  const fresh = badgesEarned(achievements).filter((id) => !user.badges.some((b) => b.id === id));
-  if (fresh.length === 0) return;
-  await tx
-    .insertInto("user_badges")
-    .values(fresh.map((badge_id) => ({ user_key: user.key, badge_id, earned_at: now, action_id })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  user.badges = [...user.badges, ...fresh.map((id) => ({ id, earned_at: isoTime(now) }))];
+  return insertRows(tx, "user_badges", earn(user, achievements, now), UNLESS_EARNED);
 }
 
-export function likedCategories(user: User): number[] {
+function likedCategories(user: User): number[] {
   return JSON.parse(user.liked_categories);
 }
 
@@ -34,7 +37,7 @@ export function mayBroadenTaste(user: User, categoryKey: number): boolean {
 }
 
 /** Sets `liked_categories` on the objects for the caller to store. */
-export async function recountLikedCategories(tx: Queries, users: readonly User[]): Promise<void> {
+async function recountLikedCategories(tx: Queries, users: readonly User[]): Promise<void> {
   if (users.length === 0) return;
   const rows = await tx
     .selectFrom("votes")
@@ -53,6 +56,22 @@ export async function recountLikedCategories(tx: Queries, users: readonly User[]
     const categories = (liked.get(user.key) ?? []).map((row) => row.category_key);
     user.liked_categories = JSON.stringify(categories);
   }
+}
+
+/** Awards the badge for liking many categories, naming for each locked user the swipe that earns it. */
+export async function awardForTaste(
+  tx: Queries,
+  swipes: ReadonlyMap<User, string | null>,
+  now: number
+): Promise<void> {
+  await recountLikedCategories(tx, [...swipes.keys()]);
+  const rows = [...swipes].flatMap(([user, action_id]) =>
+    earn(user, { likedCategories: likedCategories(user).length }, now).map((row) => ({
+      ...row,
+      action_id,
+    }))
+  );
+  await insertRows(tx, "user_badges", rows, UNLESS_EARNED);
 }
 
 /** Takes back the badge that an undone swipe earned, unless the user's other likes earn it too. */

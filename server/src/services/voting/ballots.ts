@@ -3,10 +3,11 @@ import { Dealt } from "@pulse/domain/rules/deck-counts";
 import { EMPTY_BALLOT, type Ballot } from "@pulse/domain/rules/votes";
 import { canBeHeld, doublesVote, Standing, voteWeight } from "@pulse/domain/rules/weight";
 import { sql, type Nullable } from "kysely";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { given } from "../../infrastructure/database/values";
-import type { Allowance } from "./allowances";
+import type { SwipeCount } from "./allowances";
 import type { User } from "../accounts/users";
 
 export type VoteRow = Tables["votes"];
@@ -55,31 +56,29 @@ const CHANGING_COLUMNS = [
   "action_id",
 ] as const;
 
+const HERE = "user_key = given.user_key and venue_key = given.venue_key";
+
 // Written as SQL, since building this for every batch would cost more than running it.
+// Subqueries, since PostgreSQL takes longer to plan that many joins than to run them.
 const BALLOT_COLUMNS = sql.raw(`
   given.ordinal, votes.id, ${CHANGING_COLUMNS.map((column) => `votes.${column}`).join(", ")},
-  allowances.swipes, allowances.duels, deals.dealt as dealt_as, holds.released,
-  passes.created_at as passed_at,
-  (select max(created_at) from check_ins
-    where user_key = given.user_key and venue_key = given.venue_key and standing != ${Standing.void}
-  ) as visited_at`);
+  (select swipes from allowances where user_key = given.user_key and day = given.day) as swipes,
+  (select dealt from deals where ${HERE}) as dealt_as,
+  (select released from holds where ${HERE}) as released,
+  (select created_at from passes where ${HERE}) as passed_at,
+  (select created_at from check_ins where ${HERE} and standing != ${Standing.void}
+    order by created_at desc limit 1) as visited_at`);
 
-const BALLOT_JOINS = sql.raw(`
-  ${["votes", "deals", "holds", "passes"].map((table) => `left join ${table} using (user_key, venue_key)`).join(" ")}
-  left join allowances using (user_key, day)`);
+type BallotRow = { ordinal: number } & Nullable<
+  VoteRow & Record<"swipes" | "released" | "passed_at" | "visited_at", number> & { dealt_as: Dealt }
+>;
 
-type BallotRow = Nullable<
-  VoteRow &
-    Pick<Allowance, "swipes" | "duels"> &
-    Record<"released" | "passed_at" | "visited_at", number> & { dealt_as: Dealt }
-> & { ordinal: number };
-
-/** For each locked user and venue, in order: the ballot, and the user's allowance on the given day. */
+/** For each locked user and venue, in order: the ballot, and the user's swipes on the given day. */
 export async function openBallots(
   tx: Queries,
   wanted: readonly { user: User; venueKey: number; day: number }[],
   now: number
-): Promise<{ open: OpenBallot; allowance: Allowance }[]> {
+): Promise<{ open: OpenBallot; allowance: SwipeCount }[]> {
   const keys = given(
     { ordinal: "bigint", user_key: "bigint", venue_key: "bigint", day: "bigint" },
     wanted.map(({ user, venueKey, day }, ordinal) => ({
@@ -90,7 +89,8 @@ export async function openBallots(
     }))
   );
   const { rows } = await sql<BallotRow>`
-    select ${BALLOT_COLUMNS} from ${keys} ${BALLOT_JOINS}
+    select ${BALLOT_COLUMNS} from ${keys}
+    left join votes using (user_key, venue_key)
     order by given.ordinal`.execute(tx);
 
   return rows.map((row) => {
@@ -108,7 +108,7 @@ export async function openBallots(
         hasPassed: row.passed_at !== null,
         isHeld: row.released === 0 && canBeHeld(user.email_linked_at, now),
       },
-      allowance: { user_key: user.key, day, swipes: row.swipes ?? 0, duels: row.duels ?? 0 },
+      allowance: { user_key: user.key, day, swipes: row.swipes ?? 0 },
     };
   });
 }
@@ -133,14 +133,7 @@ function rowOf(open: OpenBallot): VoteRow {
   };
 }
 
-const NEW_VALUES = Object.fromEntries(
-  CHANGING_COLUMNS.map((column) => [column, sql.ref(`excluded.${column}`)])
-);
-
-export async function storeBallots(tx: Queries, ballots: readonly OpenBallot[]): Promise<void> {
-  await tx
-    .insertInto("votes")
-    .values(ballots.map(rowOf))
-    .onConflict((conflict) => conflict.columns(["user_key", "venue_key"]).doUpdateSet(NEW_VALUES))
-    .execute();
+export function storeBallots(tx: Queries, ballots: readonly OpenBallot[]): Promise<void> {
+  const replacing = { key: ["user_key", "venue_key"], update: CHANGING_COLUMNS } as const;
+  return insertRows(tx, "votes", ballots.map(rowOf), replacing);
 }

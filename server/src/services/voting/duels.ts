@@ -31,7 +31,7 @@ async function recordDuel(
   if (++allowance.duels > DUELS_PER_DAY) {
     throw new Refusal(422, "duel_limit", `A day has ${DUELS_PER_DAY} duels, and they are used up.`);
   }
-  await storeAllowances(tx, [allowance]);
+  await storeAllowances(tx, "duels", [allowance]);
   const standing = Standing.counted;
   const heldAt = (await readHolds(tx, [user], now)).get(user.key);
   const isHeld = heldAt?.has(duel.winner_key) || heldAt?.has(duel.loser_key);
@@ -53,7 +53,7 @@ export async function answerDuel(
   ctx: Context,
   caller: Caller,
   request: DuelRequest,
-  network: Network = { name: "127.0.0.1", isLocal: true }
+  network: Network
 ): Promise<ProfileAnswer> {
   const { catalogue } = await ctx.guide.current();
   const action = { kind: "duel", actionId: request.action_id } as const;

@@ -15,8 +15,8 @@ import { given } from "../../infrastructure/database/values";
 import type { Network } from "../../infrastructure/network";
 import type { Action } from "./actions";
 import { holdAddressCrowds } from "../fraud/address-crowds";
-import { storeAllowances, type Allowance } from "./allowances";
-import { awardBadges, likedCategories, mayBroadenTaste, recountLikedCategories } from "./badges";
+import { storeAllowances, type SwipeCount } from "./allowances";
+import { awardForTaste, mayBroadenTaste } from "./badges";
 import { openBallots, storeBallots, weightOf, type OpenBallot } from "./ballots";
 import type { Context } from "../context";
 import { replacePasses } from "../deck/stored-passes";
@@ -83,7 +83,7 @@ export async function applySwipes(
   const stored = await openBallots(tx, wanted, now);
 
   const ballots = new Map<string, OpenBallot>();
-  const allowances = new Map<string, Allowance>();
+  const allowances = new Map<string, SwipeCount>();
   const broadening = new Map<User, string>();
   const outcomes: SwipeOutcome[] = [];
   for (const [index, swipe] of swipes.entries()) {
@@ -117,11 +117,8 @@ export async function applySwipes(
     tx,
     passed.map(({ user, venueKey }) => ({ user_key: user.key, venue_key: venueKey }))
   );
-  await storeAllowances(tx, [...allowances.values()]);
-  await recountLikedCategories(tx, [...broadening.keys()]);
-  for (const [user, actionId] of broadening) {
-    await awardBadges(tx, user, { likedCategories: likedCategories(user).length }, now, actionId);
-  }
+  await storeAllowances(tx, "swipes", [...allowances.values()]);
+  await awardForTaste(tx, broadening, now);
   await storeVoters(tx, voters, now);
   return outcomes;
 }

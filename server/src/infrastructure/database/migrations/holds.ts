@@ -33,7 +33,11 @@ async function holdIdentities(db: Queries, engine: Engine): Promise<void> {
   for (const index of ["votes_held", "check_ins_held"]) await db.schema.dropIndex(index).execute();
 }
 
-async function countLikesAndSaves(db: Queries, engine: Engine): Promise<void> {
+/** The deck's counts have moved to a table of their own. */
+async function reshapeScores(db: Queries, engine: Engine): Promise<void> {
+  for (const column of ["dealt_votes", "dealt_likes"]) {
+    await db.schema.alterTable("pulse_scores").dropColumn(column).execute();
+  }
   for (const column of ["likes", "saves"]) {
     await db.schema.alterTable("pulse_scores").addColumn(column, "integer", startsAt(0)).execute();
   }
@@ -45,7 +49,7 @@ async function countLikesAndSaves(db: Queries, engine: Engine): Promise<void> {
 
 export async function widenHolds(db: Queries, engine: Engine): Promise<void> {
   await holdIdentities(db, engine);
-  await countLikesAndSaves(db, engine);
+  await reshapeScores(db, engine);
   await db.schema
     .createTable("watch_checks")
     .$call(withOwner)

@@ -22,8 +22,5 @@ export interface RankingTables {
     entered_at: number;
     moved_by: number;
     moved_at: number;
-    /** What the deck learns from: counted votes on dealt cards. */
-    dealt_votes: number;
-    dealt_likes: number;
   };
 }
