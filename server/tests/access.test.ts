@@ -24,6 +24,8 @@ const CALLERS = {
   "a reviewer": (world) => world.reviewer(),
 };
 
+const ENDS_THE_SESSION = ["POST /auth/signout", "DELETE /me"];
+
 /** What operators and installed apps rely on. */
 const PROMISED = {
   "GET /health": "public",
@@ -38,11 +40,14 @@ const PROMISED = {
   "GET /me/export": "identity",
   "GET /cities": "public",
   "GET /categories": "public",
+  "GET /districts": "public",
   "GET /venues": "identity",
   "GET /venues/search": "public",
   "GET /venues/{id}": "optional",
   "PUT /votes": "identity",
   "DELETE /votes/{venue_id}": "identity",
+  "PUT /passes": "identity",
+  "DELETE /passes/{venue_id}": "identity",
   "GET /duels/next": "identity",
   "POST /duels": "identity",
   "POST /checkins": "identity",
@@ -57,6 +62,10 @@ const PROMISED = {
   "GET /curator-lists": "public",
   "PUT /curator-lists/{id}": "curator",
   "POST /suggestions": "identity",
+  "POST /reports": "identity",
+  "GET /review/reports": "reviewer",
+  "GET /privacy": "public",
+  "GET /delete-account": "public",
   "GET /route": "identity",
   "POST /events": "public",
   "PUT /review/curators": "reviewer",
@@ -80,10 +89,11 @@ const outcomeOf = ({ status }) => ([401, 403].includes(status) || status >= 500 
 test.each(Object.keys(CALLERS))("%s gets in only where a route's rule allows", async (who) => {
   const world = await startWorld();
   const [outcomes, expected] = [{}, {}];
+  let caller = await CALLERS[who](world);
   for (const { name, access, call } of await routesOf(world)) {
     expect(Object.keys(LET_IN), name).toContain(access);
-    // A new caller each time, since some routes end the session or the account.
-    outcomes[name] = outcomeOf(await call(await CALLERS[who](world)));
+    outcomes[name] = outcomeOf(await call(caller));
+    if (ENDS_THE_SESSION.includes(name)) caller = await CALLERS[who](world);
     expected[name] = LET_IN[access].includes(who) ? "in" : SIGNED_IN.includes(who) ? 403 : 401;
   }
   expect(outcomes).toEqual(expected);

@@ -6,6 +6,7 @@ import type { Context } from "../services/context";
 import { Refusal } from "../services/refusal";
 import { guardRoutes } from "./access";
 import { ignoreBlanks } from "./blanks";
+import { limitValues } from "./body-size";
 import { answerInTime } from "./deadline";
 import { answerError } from "./errors";
 import { addHeaders } from "./headers";
@@ -55,6 +56,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   queueByClient(app);
   sendLargeAnswers(app);
   ignoreBlanks(app);
+  limitValues(app);
   await describeRoutes(app);
   for (const addRoutes of ROUTES) await addRoutes(app.withTypeProvider<ZodTypeProvider>(), ctx);
   if (webDir) await serveWebApp(app, webDir);

@@ -1,5 +1,5 @@
 import type { FastifyInstance, onSendHookHandler, preValidationHookHandler } from "fastify";
-import { unavailable } from "../services/refusal";
+import { clientLeft, unavailable } from "../services/refusal";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -18,15 +18,15 @@ const callOff: onSendHookHandler = (request, _reply, _payload, done) => {
 };
 
 /**
- * Answers 503 to a request that has no answer after `patience` milliseconds, whatever it waits for.
- * Fastify's own `handlerTimeout` would also cut off uploads and downloads on a slow link.
+ * Answers 503 to a request that has no answer after `patience` milliseconds, unless it is still
+ * arriving. Fastify's own `handlerTimeout` would cut off uploads and downloads on a slow link.
  */
 export function answerInTime(app: FastifyInstance, patience: number): void {
   app.decorateRequest("deadline");
   app.addHook("onRequest", (request, reply, done) => {
     request.deadline = setTimeout(() => {
-      const isUploading = request.raw.complete === false && !request.raw.destroyed;
-      if (isUploading) request.deadline!.refresh();
+      if (request.raw.socket.destroyed) void reply.send(clientLeft());
+      else if (request.raw.complete === false) request.deadline!.refresh();
       else void reply.send(unavailable());
     }, patience).unref();
     done();

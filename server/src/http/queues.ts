@@ -1,6 +1,7 @@
-import { setImmediate as letOthersIn } from "node:timers/promises";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import type { FastifyInstance, preValidationHookHandler } from "fastify";
 import pLimit, { type LimitFunction } from "p-limit";
+import { clientLeft } from "../services/refusal";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -14,17 +15,24 @@ const AT_ONCE = { identity: 1, network: 16 };
 /** These get cheaper the more arrive together: they share a transaction, or a ready answer. */
 const UNQUEUED = ["PUT /votes", "GET /top10"];
 
+/** After a request that took this many milliseconds, the next in its queue lets others finish. */
+const SLOW = 30;
+
 type Work = () => Promise<unknown>;
 
 /** One queue for each name, which exists only while it is in use. */
 function queuesOf(concurrency: number): (name: string, work: Work) => Promise<void> {
-  const queues = new Map<string, { limit: LimitFunction; length: number }>();
+  const queues = new Map<string, LimitFunction>();
   return async (name, work) => {
-    const queue = queues.get(name) ?? { limit: pLimit(concurrency), length: 0 };
+    const queue = queues.get(name) ?? pLimit(concurrency);
     queues.set(name, queue);
-    const mustWait = ++queue.length > concurrency;
-    await queue.limit(mustWait ? () => letOthersIn().then(work) : work);
-    if (--queue.length === 0) queues.delete(name);
+    await queue(async () => {
+      const started = performance.now();
+      await work();
+      const wasSlow = performance.now() - started > SLOW;
+      if (queue.pendingCount > 0) await (wasSlow ? sleep(SLOW) : setImmediate());
+      else if (queue.activeCount === 1) queues.delete(name);
+    });
   };
 }
 
@@ -33,6 +41,7 @@ function queueForRoute(): preValidationHookHandler {
   return (request, reply, done) => {
     const handle = async () => {
       if (reply.sent) return;
+      if (request.method === "GET" && request.raw.socket.destroyed) return done(clientLeft());
       await new Promise<void>((resolve) => {
         request.leaveQueue = resolve;
         done();

@@ -29,3 +29,7 @@ export const unknownVenue = (): Refusal =>
 
 export const unavailable = (): Refusal =>
   new Refusal(503, "unavailable", "The service is unavailable. Try again shortly.");
+
+/** Nobody hears it. It ends the request without counting as the server's fault. */
+export const clientLeft = (): Refusal =>
+  new Refusal(408, "invalid_request", "The connection was closed.");

@@ -1,7 +1,6 @@
 import { isoTime } from "@pulse/domain/rules/time";
 import type { ExportAnswer } from "@pulse/domain/schemas/export";
-import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
-import { groupBy } from "../../infrastructure/collections";
+import { sql, type Selectable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { presentCheckIn } from "../voting/check-ins";
@@ -20,20 +19,11 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
       select * from ${sql.table(table)} where user_key = ${key} order by created_at`.execute(tx);
     return rows;
   };
-  const lists = tx.selectFrom("user_lists").where("user_key", "=", key);
-  const curatorLists = tx.selectFrom("curator_lists").where("user_key", "=", key);
-  const itemsOf = async (
-    items: "list_items" | "curator_items",
-    listIds: SelectQueryBuilder<Tables, never, { id: string }>
-  ) => {
-    const rows = await tx
-      .selectFrom(items)
-      .selectAll()
-      .where("list_id", "in", listIds)
-      .orderBy("position")
-      .execute();
-    return groupBy(rows, (row) => row.list_id);
-  };
+  const venueKeys = (items: "list_items" | "curator_items") =>
+    sql<string | null>`(
+      select string_agg(cast(venue_key as text), ',' order by position)
+      from ${sql.table(items)} where list_id = list.id
+    )`.as("venue_keys");
   return {
     user: await readUser(tx, key),
     votes: await oldestFirst("votes"),
@@ -43,10 +33,20 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
     flags: await oldestFirst("fraud_flags"),
     suggestions: await oldestFirst("suggestions"),
     reports: await reportsOf(tx, catalogue, key),
-    lists: await lists.selectAll().orderBy("position").execute(),
-    curatorLists: await curatorLists.selectAll().execute(),
-    listItems: await itemsOf("list_items", lists.select("id")),
-    curatorItems: await itemsOf("curator_items", curatorLists.select("id")),
+    lists: await tx
+      .selectFrom("user_lists as list")
+      .selectAll()
+      .select(venueKeys("list_items"))
+      .where("user_key", "=", key)
+      .where("deleted", "=", 0)
+      .orderBy("position")
+      .execute(),
+    curatorLists: await tx
+      .selectFrom("curator_lists as list")
+      .selectAll()
+      .select(venueKeys("curator_items"))
+      .where("user_key", "=", key)
+      .execute(),
   };
 }
 
@@ -56,7 +56,7 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
     readRows(tx, catalogue, caller.key, ctx.clock.now())
   );
   const venueId = (key: number) => catalogue.venueAt(key)!.id;
-  const venueIds = (items: { venue_key: number }[] = []) => items.map((i) => venueId(i.venue_key));
+  const venueIds = (keys: string | null) => keys?.split(",").map(Number).map(venueId) ?? [];
   const stamp = (row: { id: string; created_at: number }) => ({
     id: row.id,
     user_id: user.user_id,
@@ -88,24 +88,22 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
     saved: rows.votes.flatMap(({ venue_key, saved_at }) =>
       saved_at === null ? [] : [{ venue_id: venueId(venue_key), created_at: isoTime(saved_at) }]
     ),
-    lists: rows.lists
-      .filter((list) => !list.deleted)
-      .map(({ id, title, share_token, position, updated_at }) => ({
-        id,
-        user_id: user.user_id,
-        title,
-        share_token,
-        position,
-        updated_at: isoTime(updated_at),
-        venue_ids: venueIds(rows.listItems.get(id)),
-      })),
-    curator_lists: rows.curatorLists.map(({ id, city_key, title, intro, status }) => ({
+    lists: rows.lists.map(({ id, title, share_token, position, updated_at, venue_keys }) => ({
+      id,
+      user_id: user.user_id,
+      title,
+      share_token,
+      position,
+      updated_at: isoTime(updated_at),
+      venue_ids: venueIds(venue_keys),
+    })),
+    curator_lists: rows.curatorLists.map(({ id, city_key, title, intro, status, venue_keys }) => ({
       id,
       city: catalogue.cityAt(city_key).slug,
       title,
       intro,
       status,
-      venue_ids: venueIds(rows.curatorItems.get(id)),
+      venue_ids: venueIds(venue_keys),
     })),
     suggestions: rows.suggestions.map((row) => ({
       ...stamp(row),
