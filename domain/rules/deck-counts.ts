@@ -23,9 +23,12 @@ const TRIAL = { worthInLikes: 3, mostLikes: 10 } as const;
 const PRIOR_LIKES = 0.5;
 const USUAL_RATE = { atFirst: 0.1, least: 0.01 } as const;
 /** The benefit of the doubt, in standard deviations of the like rate. */
-const OPTIMISM = 2;
-/** Up to this many showings, renown goes by likes alone: passes and skips cannot bury a venue. */
-const GRACE_SHOWINGS = 450;
+const OPTIMISM = 3;
+/**
+ * Renown goes by likes alone, so that passes and skips cannot bury a venue, until it has had the
+ * showings that usually bring this many likes.
+ */
+const GRACE = { likes: 15, mostShowings: 450 } as const;
 
 /** What the deck knows of a venue. */
 export interface Counts {
@@ -74,10 +77,11 @@ export function meritsOf(counts: Counts, usual: number): Record<Merit, number> {
   const likes = counts.likes + TRIAL.worthInLikes * Math.min(counts.trial_likes, TRIAL.mostLikes);
   const evidence = counts.showings + PRIOR_LIKES / usual;
   const rate = Math.min(0.99, (likes + PRIOR_LIKES) / evidence);
+  const grace = Math.min(GRACE.likes / usual, GRACE.mostShowings);
   return {
     promise: rate + OPTIMISM * Math.sqrt((rate * (1 - rate)) / (evidence + 1)),
     // The rate, being under 1, only orders venues with equal likes.
-    renown: (likes + rate) / Math.max(counts.showings, GRACE_SHOWINGS),
+    renown: (likes + rate) / Math.max(counts.showings, grace),
     neglect: -counts.showings,
   };
 }

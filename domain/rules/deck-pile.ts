@@ -30,7 +30,8 @@ type Sorted = Record<Merit, Rated[]>;
 export interface Pile {
   city: Sorted;
   districts: Map<string, Sorted>;
-  cells: Map<number, Sorted>;
+  /** Made when somebody first deals around a position. */
+  cells?: Map<number, Sorted>;
 }
 
 /** A pile, or its part inside an area. */
@@ -56,15 +57,14 @@ function cellsAround({ lat, lng }: Point): number[] {
   return cells;
 }
 
-const nothingSorted = (): Sorted => ({ promise: [], renown: [], neglect: [] });
-
 function splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Map<Key, Sorted> {
   const parts = new Map<Key, Sorted>();
   for (const merit of MERITS) {
     for (const rated of city[merit]) {
       const key = keyOf(rated.venue);
-      if (!parts.has(key)) parts.set(key, nothingSorted());
-      parts.get(key)![merit].push(rated);
+      let part = parts.get(key);
+      if (!part) parts.set(key, (part = { promise: [], renown: [], neglect: [] }));
+      part[merit].push(rated);
     }
   }
   return parts;
@@ -87,11 +87,7 @@ export function arrangePile(
     renown: [...rated].sort((a, b) => b.renown - a.renown),
     neglect: [...rated].sort((a, b) => b.neglect - a.neglect),
   };
-  return {
-    city,
-    districts: splitBy(city, (venue) => venue.district),
-    cells: splitBy(city, ({ lat, lng }) => cellAt(cellLine(lat), cellLine(lng))),
-  };
+  return { city, districts: splitBy(city, (venue) => venue.district) };
 }
 
 export function isStale(pile: Pile, answersSince: number): boolean {
@@ -115,9 +111,9 @@ function* merged(parts: Sorted[], merit: Merit, area: Area | undefined): Generat
 
 function partsOf(pile: Pile, area: Area | undefined): (Sorted | undefined)[] {
   if (!area) return [pile.city];
-  return "near" in area
-    ? cellsAround(area.near).map((cell) => pile.cells.get(cell))
-    : area.districts.map((district) => pile.districts.get(district));
+  if ("districts" in area) return area.districts.map((district) => pile.districts.get(district));
+  pile.cells ??= splitBy(pile.city, ({ lat, lng }) => cellAt(cellLine(lat), cellLine(lng)));
+  return cellsAround(area.near).map((cell) => pile.cells!.get(cell));
 }
 
 export function stockOf(pile: Pile, area?: Area): Stock {
