@@ -7,7 +7,7 @@ import pg from "pg";
 /** Set by `npm run test:postgres`. Every test then gets a database of its own on that server. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+async function administer(statement: string) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -20,7 +20,7 @@ export async function emptyDatabase({ embedded = !POSTGRES_URL } = {}) {
   const env = { PULSE_DATA_DIR: folder, DATABASE_URL: "" };
   if (!embedded) {
     await administer(`create database ${name}`);
-    env.DATABASE_URL = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+    env.DATABASE_URL = Object.assign(new URL(POSTGRES_URL!), { pathname: name }).href;
   }
   return {
     env,
