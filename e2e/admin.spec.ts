@@ -168,8 +168,8 @@ test("a reviewer handles fraud and curators, and the log tells of it", async ({
 
   await openPage(page, "Watch list");
   await button(page, "Identities").click();
-  await expect(button(page, "Block")).toHaveCount(21);
-  await confirm(page, page, "Block 21");
+  await expect(button(page, "Block")).toHaveCount(22);
+  await confirm(page, page, "Block 22");
   await expect(page.getByText("Left this list").first()).toBeVisible();
 
   await openPage(page, "Curators");
@@ -180,7 +180,7 @@ test("a reviewer handles fraud and curators, and the log tells of it", async ({
 
   await openPage(page, "Blocked");
   await button(page, "Lift block").first().click();
-  await expect.poll(async () => (await world.rows("activity_log")).length).toBe(28);
+  await expect.poll(async () => (await world.rows("activity_log")).length).toBe(29);
 
   const reconnect = await cutOffApi(page);
   await openPage(page, "Activity log");
