@@ -31,28 +31,27 @@ export function Shell() {
   return (
     <View style={[styles.shell, !isNarrow && styles.beside]}>
       <Sidebar isNarrow={isNarrow} />
-      <ScrollView
-        key={name}
-        role="main"
-        tabIndex={0}
-        style={styles.main}
-        contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
+      <DirectoryContext
+        value={{
+          cities: citiesRead.data?.cities ?? [],
+          categories: categoriesRead.data?.categories ?? [],
+        }}
       >
-        <StaleNote />
-        <Loaded read={citiesRead}>
-          {({ cities }) => (
-            <Loaded read={categoriesRead}>
-              {({ categories }) => (
-                <DirectoryContext value={{ cities, categories }}>
-                  <FormHost>
-                    <Content />
-                  </FormHost>
-                </DirectoryContext>
-              )}
+        <FormHost>
+          <ScrollView
+            key={name}
+            role="main"
+            tabIndex={0}
+            style={styles.main}
+            contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
+          >
+            <StaleNote />
+            <Loaded read={citiesRead}>
+              {() => <Loaded read={categoriesRead}>{() => <Content />}</Loaded>}
             </Loaded>
-          )}
-        </Loaded>
-      </ScrollView>
+          </ScrollView>
+        </FormHost>
+      </DirectoryContext>
       <Dialog visible={hasEnded} title={t("admin.shell.signInAgain")} onClose={() => {}}>
         <SignIn />
         <Button label={t("account.signOut.action")} variant="outline" onPress={session.signOut} />

@@ -27,11 +27,12 @@ export function createAdmin() {
   const client = createClient(credentials, {
     neverRepeatsWrites: true,
     async onOutcome(failure, { token }, method) {
-      const isShutOut =
-        failure?.kind === "unauthorized" || (failure && reasonOf(failure) === "forbidden");
-      if (isShutOut) session.end(token);
-      // After a refusal too, which often means that another reviewer came first.
-      else if (method !== "GET" && (!failure || failure.kind === "refused")) await reload();
+      const reason = failure && (reasonOf(failure) ?? failure.kind);
+      if (reason === "unauthorized" || reason === "forbidden") return session.end(token);
+      if (method === "GET") return;
+      // After a failure too: another reviewer may have come first, or only the answer been lost.
+      const reloaded = reload();
+      if (reason !== "unreachable") await reloaded;
     },
   });
   session.state.subscribe(({ token }, before) => {

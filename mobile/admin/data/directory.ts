@@ -1,4 +1,4 @@
-import { longWhereabouts } from "@pulse/domain/rules/whereabouts";
+import { longWhereabouts, whereaboutsInDistrict } from "@pulse/domain/rules/whereabouts";
 import type { ListedCity } from "@pulse/domain/schemas/cities";
 import type { ReviewedCategory } from "@pulse/domain/schemas/review-catalogue";
 import type { Venue } from "@pulse/domain/schemas/venues";
@@ -34,8 +34,15 @@ export function useDirectory() {
     categoryAndCity,
     cityChoices: cities.map(choiceOf),
     categoryChoices: categories.filter(({ retired }) => !retired).map(choiceOf),
-    /** "Meyhane · İzmir · Gül Sokak 4, Alsancak, Konak", which tells branches apart. */
+    /** "Meyhane · İzmir · Gül Sokak 4, Alsancak, Konak", or with no landmark, its coordinates. */
     describeVenue: (venue: Venue) =>
-      [categoryAndCity(venue), longWhereabouts(venue, language)].filter(Boolean).join(" · "),
+      [
+        categoryAndCity(venue),
+        longWhereabouts(venue, language),
+        !whereaboutsInDistrict(venue, language) &&
+          `${venue.lat.toFixed(4)}, ${venue.lng.toFixed(4)}`,
+      ]
+        .filter(Boolean)
+        .join(" · "),
   };
 }

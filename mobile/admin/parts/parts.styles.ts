@@ -14,7 +14,7 @@ export const useStyles = themedStyles((colors) => ({
   /** Keeps its room. Only the web knows `visibility`, so React Native's types do not. */
   unseen: { visibility: "hidden" } as object,
   field: { gap: 6 },
-  filter: { flexGrow: 1, flexBasis: 150 },
+  filter: { flexGrow: 1, flexBasis: 120 },
   note: { marginBottom: space.md },
   tabs: { maxWidth: 420 },
   photo: { width: 96, height: 72, borderRadius: radius.sm, backgroundColor: colors.well },

@@ -31,7 +31,7 @@ export const en = {
     crowd: "{{identities}} identities on this install.",
     votedOn: "They voted on {{venues}}.",
     trip: "{{from}} → {{to}}: {{distance}} in {{minutes, number(maximumFractionDigits: 1)}} min, at least {{speed, number}} km/h.",
-    tripAtOnce: "{{from}} → {{to}}: {{distance}} in no time.",
+    tripAtOnce: "{{from}} → {{to}}: {{distance}} in under a minute.",
   },
   watch: {
     title: "Watch list",
@@ -101,7 +101,7 @@ export const tr: typeof en = {
     crowd: "Bu kurulumda {{identities}} kimlik var.",
     votedOn: "Oy verdikleri: {{venues}}.",
     trip: "{{from}} → {{to}}: {{minutes, number(maximumFractionDigits: 1)}} dakikada {{distance}}, en az {{speed, number}} km/sa.",
-    tripAtOnce: "{{from}} → {{to}}: aynı anda {{distance}} arayla.",
+    tripAtOnce: "{{from}} → {{to}}: bir dakikadan kısa sürede {{distance}}.",
   },
   watch: {
     title: "İzleme listesi",

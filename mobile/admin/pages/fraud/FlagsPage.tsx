@@ -41,7 +41,7 @@ function useEvidenceText(): (evidence: Evidence) => string {
         return `${crowd} ${t("admin.flags.votedOn", { venues: venues.join(", ") })}`;
       }
       case "impossible_speed":
-        return t(evidence.speed_kmh === null ? "admin.flags.tripAtOnce" : "admin.flags.trip", {
+        return t(evidence.seconds < 60 ? "admin.flags.tripAtOnce" : "admin.flags.trip", {
           from: named(evidence.from),
           to: named(evidence.to),
           distance: formatDistance(evidence.distance_m, language),
