@@ -10,8 +10,9 @@ export interface Preferences {
   city: string | null;
   /** Null follows the device. */
   language: Language | null;
-  /** The category last chosen in each city; null is "All". */
+  /** The category last chosen on Discover in each city; null is "All". */
   categoryByCity: Record<string, string | null>;
+  top10CategoryByCity: Record<string, string | null>;
   hintSeen: boolean;
 }
 
@@ -23,11 +24,19 @@ export interface Notice {
 }
 
 const NOTICES_AT_ONCE = 3;
+const CATEGORY_KEYS = { Discover: "categoryByCity", Top10: "top10CategoryByCity" } as const;
+export type CategoryTab = keyof typeof CATEGORY_KEYS;
 
 /** What belongs to the device, whoever uses it and whichever database it talks to. */
 export function createDevice() {
   const folder = { prefix: DEVICE_PREFIX, isOpen: true };
-  const unset = { city: null, language: null, categoryByCity: {}, hintSeen: false };
+  const unset = {
+    city: null,
+    language: null,
+    categoryByCity: {},
+    top10CategoryByCity: {},
+    hintSeen: false,
+  };
   const preferences = storedState<Preferences>(folder, "preferences", unset);
   const clock = storedState(folder, "clock", { offset: 0 });
   const notices = createStore<Notice[]>(() => []);
@@ -43,8 +52,10 @@ export function createDevice() {
       await Promise.all([preferences.load(), clock.load()]);
     },
 
-    setCategory: (city: string, slug: string | null) =>
-      preferences.setState((was) => ({ categoryByCity: { ...was.categoryByCity, [city]: slug } })),
+    setCategory(city: string, slug: string | null, tab: CategoryTab = "Discover"): void {
+      const key = CATEGORY_KEYS[tab];
+      preferences.setState((was) => ({ [key]: { ...was[key], [city]: slug } }));
+    },
 
     /** A notice replaces an earlier one with the same key, so that a run of refusals shows once. */
     notify(notice: Notice): void {

@@ -5,7 +5,7 @@ import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { App } from "./app";
-import type { Device, Preferences } from "./device";
+import type { CategoryTab, Device, Preferences } from "./device";
 import { CITIES_KEY } from "./session";
 import type { User } from "./user";
 import type { Mine } from "./user/mine";
@@ -22,6 +22,12 @@ export const useUser = (): User => use(UserContext);
 export const usePreferences = <T>(select: (preferences: Preferences) => T): T =>
   useStore(useDevice().preferences, select);
 export const useChosenCity = (): string => usePreferences(({ city }) => city ?? "");
+/** A tab's category in the chosen city. Until Top 10 has one of its own, it opens on Discover's. */
+export const useChosenCategory = (tab: CategoryTab): string | null =>
+  usePreferences(({ city, categoryByCity, top10CategoryByCity }) => {
+    const own = tab === "Top10" ? top10CategoryByCity[city ?? ""] : null;
+    return own ?? categoryByCity[city ?? ""] ?? null;
+  });
 export const useIsOnline = (): boolean => useStore(useDevice().isOnline);
 export const useSessionStatus = () => useStore(useApp().session.state, ({ status }) => status);
 

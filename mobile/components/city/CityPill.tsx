@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Sheet } from "@/components/common/Sheet";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { pressedLook } from "@/theme/tokens";
 import { CityList } from "./CityList";
@@ -17,7 +17,7 @@ export function CityPill({ compact }: { compact: boolean }) {
   const close = () => setIsOpen(false);
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t("city.change", { name })}
         onPress={() => setIsOpen(true)}
@@ -28,7 +28,7 @@ export function CityPill({ compact }: { compact: boolean }) {
           {name}
         </Text>
         <Icon name="chevron-down" size={14} />
-      </Pressable>
+      </Tappable>
       <Sheet visible={isOpen} title={t("city.choose")} onClose={close}>
         <CityList onChosen={close} />
       </Sheet>

@@ -1,6 +1,5 @@
 import {
   ActivityIndicator,
-  Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,6 +10,7 @@ import { useTheme } from "@/theme/useTheme";
 import { styles } from "./Button.styles";
 import { controlLook, type ControlVariant } from "./controlLook";
 import { Icon, type IconName } from "./Icon";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 export interface ButtonProps extends Omit<PressableProps, "children" | "style"> {
@@ -40,7 +40,7 @@ export function Button({
   const usualTone = variant === "outline" ? "neutral" : "primary";
   const { surface, ink } = controlLook(colors, variant, tone ?? usualTone);
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-busy={loading}
       disabled={disabled || loading}
@@ -59,6 +59,6 @@ export function Button({
       <Text variant={size === "sm" ? "label" : "strong"} color={ink} centered style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

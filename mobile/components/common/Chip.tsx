@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import type { PressableProps } from "react-native";
 import { labelColors } from "@/theme/contrast";
 import { pressedLook } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./Chip.styles";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { toggleState } from "./toggleState";
 
@@ -22,7 +23,7 @@ export function Chip({ label, selected = false, color, leading, count, ...props 
   const { fill, ink: inkOnFill } = labelColors(color ?? colors.primary);
   const ink = selected ? inkOnFill : undefined;
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...toggleState(selected)}
       {...props}
@@ -42,6 +43,6 @@ export function Chip({ label, selected = false, color, leading, count, ...props 
           {count}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

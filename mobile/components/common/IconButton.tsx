@@ -1,9 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { disabledLook, pressedLook, radius, TOUCH_TARGET } from "@/theme/tokens";
 import type { Tone } from "@/theme/tones";
 import { useTheme } from "@/theme/useTheme";
 import { controlLook, type ControlVariant } from "./controlLook";
 import { Icon, type IconName } from "./Icon";
+import { Tappable } from "./Tappable";
 
 export interface IconButtonProps extends Omit<PressableProps, "children" | "style"> {
   icon: IconName;
@@ -27,7 +28,7 @@ export function IconButton({
 }: IconButtonProps) {
   const { surface, ink } = controlLook(useTheme().colors, variant, tone);
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       {...props}
@@ -41,6 +42,6 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={Math.round(size * 0.46)} color={ink} />
-    </Pressable>
+    </Tappable>
   );
 }

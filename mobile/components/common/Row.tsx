@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import type { TextTone } from "@/theme/tones";
 import { Icon, type IconName } from "./Icon";
 import { useStyles } from "./Row.styles";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 export interface RowProps {
@@ -45,14 +46,14 @@ export function Row(props: RowProps) {
   return (
     <View testID={testID} style={styles.row}>
       {onPress ? (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={label}
           onPress={onPress}
           style={({ pressed }) => [styles.body, pressed && styles.pressed]}
         >
           {content}
-        </Pressable>
+        </Tappable>
       ) : (
         <View style={styles.body}>{content}</View>
       )}

@@ -1,6 +1,7 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { pressedLook } from "@/theme/tokens";
 import { useStyles } from "./SegmentedControl.styles";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 interface SegmentedControlProps<T> {
@@ -23,7 +24,7 @@ export function SegmentedControl<T extends string>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="tab"
             aria-selected={isChosen}
@@ -35,7 +36,7 @@ export function SegmentedControl<T extends string>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,8 +1,9 @@
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Tag } from "@/components/common/Tag";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { useMyVote } from "@/data/hooks";
@@ -28,7 +29,7 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
   // The picture follows a frame later, while the card that is flying off still covers it.
   const isDrawn = useDeferredValue(true, false);
   return (
-    <Pressable
+    <Tappable
       testID={testID}
       role="button"
       aria-label={[venue.name, venue.district].filter(Boolean).join(", ")}
@@ -52,6 +53,6 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
           {venue.district}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

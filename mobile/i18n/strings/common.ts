@@ -19,7 +19,9 @@ export const en = {
   osmCredit: "Venue data © OpenStreetMap contributors",
   rankInView: "#{{rank}} {{view}}",
   view: { trend: "Trend", all_time: "All Time" },
-  vote: { like: "Like", skip: "Skip", save: "Save" },
+  /** The buttons' accessible names, and then what they read. */
+  vote: { like: "Like", skip: "Skip: Not for me", save: "Save", pass: "Haven't been" },
+  voteCaption: { like: "Like", skip: "Not for me", save: "Save", pass: "Haven't been" },
   tabs: {
     Discover: "Discover",
     Top10: "Top 10",
@@ -54,7 +56,8 @@ export const tr: typeof en = {
   osmCredit: "Mekân verileri © OpenStreetMap katkıcıları",
   rankInView: "#{{rank}} {{view}}",
   view: { trend: "Trend", all_time: "Tüm Zamanlar" },
-  vote: { like: "Beğen", skip: "Geç", save: "Kaydet" },
+  vote: { like: "Beğen", skip: "Beğenmedim", save: "Kaydet", pass: "Gitmedim" },
+  voteCaption: { like: "Beğen", skip: "Beğenmedim", save: "Kaydet", pass: "Gitmedim" },
   tabs: {
     Discover: "Keşfet",
     Top10: "İlk 10",

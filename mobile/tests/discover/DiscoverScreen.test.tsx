@@ -18,7 +18,7 @@ async function open(venues = someVenues(12)) {
 }
 
 const topName = () => screen.getByTestId("top-card-name").props.children;
-const button = (name) => screen.getByRole("button", { name });
+const button = (name) => screen.getByRole("button", { name: new RegExp(`^${name}(:|$)`) });
 
 async function press(name) {
   fireEvent.press(button(name));
@@ -177,7 +177,7 @@ it("puts a duel in the place of the cards after the 8th swipe", async () => {
   const server = await open();
   for (let swipes = 0; swipes < 8; swipes++) await press("Skip");
   expect(screen.queryByTestId("top-card-name")).toBeNull();
-  expect(screen.queryByRole("button", { name: "Skip" })).toBeNull();
+  expect(screen.queryByRole("button", { name: /^Skip/ })).toBeNull();
   const { name, id } = currentApp().user.deck.duels.round.getState().due.right;
   await press(`${name}, Alsancak`);
   expect(server.user.duels).toMatchObject([{ winner_id: id }]);

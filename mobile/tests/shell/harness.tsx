@@ -28,7 +28,7 @@ export async function launch({ city = "izmir", routes = {}, server: given, ...fi
 }
 
 export async function press(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name: name === "Skip" ? "Skip: Not for me" : name }));
   await settle();
   // The tab navigator sets state from a short timer after each switch.
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));

@@ -1,0 +1,17 @@
+export const DOUBLE_TAP_MS = 300;
+/** How far a finger drifts between two taps, in points. Neighbouring controls lie further apart. */
+export const DOUBLE_TAP_REACH = 32;
+
+let lastTap: { x: number; y: number } | null = null;
+
+/**
+ * Takes note of a tap on the screen, and says whether it is the second of a double tap. That one
+ * would land on whatever the first slid under the finger: the next card, row or dialog.
+ */
+export function isSecondTap(x: number, y: number): boolean {
+  if (lastTap && Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP_REACH) return true;
+  const tap = (lastTap = { x, y });
+  // A timer, not a clock: it queues behind a tap that was made in time but met a busy thread.
+  setTimeout(() => lastTap === tap && (lastTap = null), DOUBLE_TAP_MS);
+  return false;
+}
