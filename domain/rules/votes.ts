@@ -89,8 +89,8 @@ export function castVote(ballot: Ballot, vote: Vote, actionId: string | null): B
 /** Takes back one swipe, and leaves the vote, bookmark and points that came before it. */
 export function undoVote(ballot: Ballot, undoes: string | undefined): Ballot {
   if (!ballot.vote || (undoes !== undefined && undoes !== ballot.actionId)) return ballot;
-  const before = ballot.beforeSwipe ?? { saved: ballot.saved && ballot.vote.kind !== "save" };
-  return { ...EMPTY_BALLOT, ...before, actedAt: ballot.actedAt };
+  const before = { ...EMPTY_BALLOT, ...ballot.beforeSwipe, actedAt: ballot.actedAt };
+  return ballot.vote.kind === "save" ? before : { ...before, saved: ballot.saved };
 }
 
 /** Leaves no vote. The bookmark stays, and so do the points, which a new vote does not earn again. */

@@ -8,7 +8,7 @@ import {
 } from "./pulse";
 import { MIN_VOTERS, TOP_SIZE } from "./ranking";
 import { DAY } from "./time";
-import { rounded } from "./weight";
+import { rounded, VISIT_BONUS } from "./weight";
 
 /** An identity is new for as long as its first vote can count in Trend. */
 export const NEW_IDENTITY_AGE = TREND.windowDays * DAY;
@@ -29,9 +29,11 @@ export function madeInBursts<T extends { created_at: number }>(identities: reado
   return [...found];
 }
 
-/** In a quiet list one like can be over half of a score, so it takes more than one vote can give. */
+/** A check-in, and the save that it doubles. In a quiet list that is often over half of a score. */
+const MOST_FROM_ONE_VISIT = EVENT_POINTS.checkin + VISIT_BONUS.factor * EVENT_POINTS.save;
+
 export function dominatesScore(points: number, score: number): boolean {
-  return points > score / 2 && points > EVENT_POINTS.save;
+  return points > score / 2 && points > MOST_FROM_ONE_VISIT;
 }
 
 /** A score or a part of one, and the number of users behind it. */

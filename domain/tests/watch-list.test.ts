@@ -26,12 +26,12 @@ describe("madeInBursts", () => {
 });
 
 it("calls a share dominant only above half of the score", () => {
-  expect(dominatesScore(5, 10)).toBe(false);
-  expect(dominatesScore(5.000001, 10)).toBe(true);
+  expect(dominatesScore(6, 12)).toBe(false);
+  expect(dominatesScore(6.000001, 12)).toBe(true);
 });
 
-it("does not call a single vote dominant, however low the score", () => {
-  expect([dominatesScore(1.5, 1), dominatesScore(1.6, 1)]).toEqual([false, true]);
+it("does not call one visit dominant, however low the score", () => {
+  expect([dominatesScore(5, 1), dominatesScore(5.1, 1)]).toEqual([false, true]);
 });
 
 it("gives a rank only to five users and a score above 0 that nine rivals beat at most", () => {

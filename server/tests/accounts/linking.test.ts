@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { HOUR } from "@pulse/domain/rules/time";
 import { describe, expect, test } from "vitest";
 import { mailboxOf } from "../../src/services/accounts/mailbox";
@@ -146,6 +148,8 @@ describe("the command line", { timeout: 60_000 }, () => {
   ])("without SMTP_URL, serve $args answers $status", async (expected, { onTestFinished }) => {
     const database = await emptyDatabase();
     onTestFinished(database.remove);
+    // With a file there already, the sample is not filled, which would take seconds.
+    writeFileSync(join(database.env.PULSE_DATA_DIR, "sample.db"), "");
     const { origin, output } = await servePulse({ ...database.env, SMTP_URL: "" }, expected.args);
     const { status } = await fetch(`${origin}/auth/email/start`, {
       method: "POST",
