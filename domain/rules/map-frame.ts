@@ -27,6 +27,8 @@ const SHARE_FOR_POINTS = 0.72;
 /** In pixels. Finer bends do not show, and would be most of a path's bytes. */
 const SMALLEST_STEP = 3;
 
+const narrowingAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
+
 /** The closest view that holds all of one or more points and is at least `leastWidthM` wide. */
 export function frameAround(points: readonly Point[], size: Size, leastWidthM: number): MapFrame {
   const extent = (axis: keyof Point) => {
@@ -42,12 +44,19 @@ export function frameAround(points: readonly Point[], size: Size, leastWidthM: n
   return { ...size, center, metresPerPixel };
 }
 
+/** The view at a given scale that has a point at a given pixel. */
+export function frameWith(point: Point, at: Pixel, size: Size, metresPerPixel: number): MapFrame {
+  const degreesPerPixel = metresPerPixel / METRES_PER_DEGREE;
+  const lat = point.lat + (at.y - size.height / 2) * degreesPerPixel;
+  const lng = point.lng - ((at.x - size.width / 2) * degreesPerPixel) / narrowingAt(lat);
+  return { ...size, center: { lat, lng }, metresPerPixel };
+}
+
 export function project(frame: MapFrame, { lat, lng }: Point): Pixel {
   const { center, width, height, metresPerPixel } = frame;
   const perDegree = METRES_PER_DEGREE / metresPerPixel;
-  const narrowing = Math.cos((center.lat * Math.PI) / 180);
   return {
-    x: Math.round(width / 2 + (lng - center.lng) * perDegree * narrowing),
+    x: Math.round(width / 2 + (lng - center.lng) * perDegree * narrowingAt(center.lat)),
     y: Math.round(height / 2 - (lat - center.lat) * perDegree),
   };
 }
@@ -82,11 +91,18 @@ function ringPath([first, ...rest]: Pixel[]): string {
   return steps.length < 2 ? "" : `M${first.x} ${first.y}l${steps.join(" ")}z`;
 }
 
-/** What shows of an outline, as an SVG path to fill by the even-odd rule. Empty if nothing does. */
-export function outlinePath(frame: MapFrame, polygons: Polygons): string {
+/** An outline's rings in pixels, without the points that the frame does not need. */
+export function outlineRings(frame: MapFrame, polygons: Polygons): Pixel[][] {
   return polygons
     .flat()
     .map((ring) => ring.map(([lng, lat]) => project(frame, { lat, lng })))
-    .map((ring) => ringPath(withinEdges(ring, frame)))
-    .join("");
+    .map((ring) => withinEdges(ring, frame));
+}
+
+/** An SVG path to fill by the even-odd rule. */
+export const ringsPath = (rings: readonly Pixel[][]): string => rings.map(ringPath).join("");
+
+/** What shows of an outline, as such a path. Empty if nothing does. */
+export function outlinePath(frame: MapFrame, polygons: Polygons): string {
+  return ringsPath(outlineRings(frame, polygons));
 }

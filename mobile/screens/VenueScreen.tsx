@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { Skeleton, SkeletonRows } from "@/components/common/Skeleton";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { useOpenedVenue } from "@/components/venue/useOpenVenue";
+import { useOpened } from "@/components/venue/useOpenVenue";
 import { VenueDetails } from "@/components/venue/VenueDetails";
 import { useUser } from "@/data/hooks";
 import { useVenue } from "@/data/reads/venue";
@@ -15,16 +15,17 @@ import { radius } from "@/theme/tokens";
 export function VenueScreen({ route, navigation }: StackScreenProps<"Venue">) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const opened = useOpenedVenue(id);
+  const opened = useOpened(id);
   const detail = useVenue(id);
-  const venue = detail.data ?? opened;
+  const venue = detail.data ?? opened?.venue;
   const isGone = detail.data === null;
   const { deck } = useUser();
   useEffect(() => {
     if (isGone) deck.dropVenues([id]);
   }, [deck, id, isGone]);
 
-  if (venue && !isGone) return <VenueDetails key={id} venue={venue} detail={detail} />;
+  if (venue && !isGone)
+    return <VenueDetails key={id} venue={venue} detail={detail} view={opened?.view} />;
   const showTop10 = () => navigation.navigate("Tabs", { screen: "Top10" }, { pop: true });
   return (
     <Screen header={<BackHeader />}>

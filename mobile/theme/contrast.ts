@@ -20,17 +20,18 @@ export function readableOn(background: string): string {
   return contrastRatio("#ffffff", background) >= AA_CONTRAST ? "#ffffff" : "#000000";
 }
 
-function shaded(color: string, share: number): string {
-  return color.replace(/[0-9a-f]{2}/gi, (level) =>
-    Math.floor(parseInt(level, 16) * share)
-      .toString(16)
-      .padStart(2, "0")
-  );
+/** Moves a colour by `share` of the way to white, or by a negative share towards black. */
+export function tinted(color: string, share: number): string {
+  return color.replace(/[0-9a-f]{2}/gi, (pair) => {
+    const level = parseInt(pair, 16);
+    const moved = level + share * (share > 0 ? 255 - level : level);
+    return Math.floor(moved).toString(16).padStart(2, "0");
+  });
 }
 
 /** A fill that can carry text. A colour that nearly takes white is deepened until it does. */
 export function labelColors(color: string): { fill: string; ink: string } {
-  const shades = [1, 0.95, 0.9, 0.85].map((share) => shaded(color, share));
+  const shades = [0, -0.05, -0.1, -0.15].map((share) => tinted(color, share));
   const fill = shades.find((shade) => readableOn(shade) === "#ffffff") ?? color;
   return { fill, ink: readableOn(fill) };
 }

@@ -9,11 +9,14 @@ export interface CategoryArtProps {
   size?: number;
   /** How much of the picture's shorter side the drawing takes. */
   scale?: number;
+  /** A pale disc behind the drawing. Thumbnails have none. */
+  halo?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A category's drawing on its colour. */
-export function CategoryArt({ category, size, scale = size ? 1 : 0.8, style }: CategoryArtProps) {
+export function CategoryArt(props: CategoryArtProps) {
+  const { category, size, scale = size ? 1 : 0.8, halo = !size, style } = props;
   const side: DimensionValue = `${scale * 100}%`;
   return (
     <View
@@ -22,7 +25,7 @@ export function CategoryArt({ category, size, scale = size ? 1 : 0.8, style }: C
     >
       <View style={[styles.drawing, { width: side, height: side }]}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          {!size && <Circle cx="50" cy="50" r="42" fill="#fff" opacity={0.18} />}
+          {halo && <Circle cx="50" cy="50" r="42" fill="#fff" opacity={0.18} />}
           {drawingOf(category.slug)}
         </Svg>
       </View>

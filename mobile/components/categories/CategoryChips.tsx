@@ -5,17 +5,18 @@ import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { IconButton } from "@/components/common/IconButton";
 import type { BrowseTab } from "@/navigation/routes";
+import { useTheme } from "@/theme/useTheme";
 import { CategoryArt } from "./CategoryArt";
 import { styles } from "./CategoryChips.styles";
-import { EdgeFade } from "./EdgeFade";
+import { Fade } from "./Fade";
 import { useShownCategories } from "./useCategoryLook";
 
 /** How much of the row stays in view to the left of the chosen chip. */
 const LEAD_IN = 84;
 
 interface CategoryChipsProps {
-  /** The tab that the overview returns to. */
-  from: BrowseTab;
+  /** The tab that the overview returns to. Without it there is no button for the overview. */
+  from?: BrowseTab;
   /** A slug, or null for "All". */
   selected: string | null;
   onSelect: (slug: string | null) => void;
@@ -27,6 +28,7 @@ interface CategoryChipsProps {
 export function CategoryChips({ from, selected, onSelect, withAll, counts }: CategoryChipsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const categories = useShownCategories();
   const row = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
@@ -46,12 +48,14 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
   };
 
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="grid-outline"
-        label={t("categories.title")}
-        onPress={() => navigation.navigate("Tabs", { screen: "Categories", params: { from } })}
-      />
+    <View style={[styles.bar, from && styles.withOverview]}>
+      {from && (
+        <IconButton
+          icon="grid-outline"
+          label={t("categories.title")}
+          onPress={() => navigation.navigate("Tabs", { screen: "Categories", params: { from } })}
+        />
+      )}
       <View style={styles.row}>
         <ScrollView
           ref={row}
@@ -59,7 +63,7 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
+          contentContainerStyle={[styles.chips, from && styles.afterOverview]}
         >
           {withAll && (
             <Chip
@@ -84,7 +88,7 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
             </View>
           ))}
         </ScrollView>
-        {isScrolled && <EdgeFade />}
+        {isScrolled && <Fade color={colors.page} from={0.2} style={styles.fade} />}
       </View>
     </View>
   );

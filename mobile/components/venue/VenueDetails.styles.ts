@@ -7,5 +7,6 @@ export const styles = StyleSheet.create({
   seeThrough: { pointerEvents: "box-none" },
   body: { gap: space.md, padding: space.lg },
   vote: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   map: { height: 140 },
 });

@@ -31,16 +31,17 @@ const LONG_NAME = 40;
 interface VenueDetailsProps {
   venue: Venue;
   detail: Read<VenueDetail>;
+  view?: RankingView;
 }
 
-export function VenueDetails({ venue, detail }: VenueDetailsProps) {
+export function VenueDetails({ venue, detail, view: openedFrom }: VenueDetailsProps) {
   const { t } = useTranslation();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const category = useCategoryLook(venue.category);
   const city = useCities()?.cities.find(({ slug }) => slug === venue.city);
   const hasVoted = useMyVote(venue.id) !== null;
-  const [chosenView, setView] = useState<RankingView>();
+  const [chosenView, setView] = useState(openedFrom);
   const view = chosenView ?? (venue.ranks.trend === null ? "all_time" : "trend");
   const place = [venue.district, city?.name].filter(Boolean).join(", ");
   const actions = <VenueActions venue={venue} />;

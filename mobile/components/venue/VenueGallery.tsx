@@ -14,7 +14,9 @@ export function VenueGallery({ venue }: { venue: Venue }) {
   const [page, setPage] = useState(0);
   const count = venue.photo_urls.length;
   if (count < 2) {
-    return <VenuePicture venue={venue} scale={0.9} style={count ? styles.photo : styles.drawing} />;
+    return (
+      <VenuePicture venue={venue} variant="card" style={count ? styles.photo : styles.drawing} />
+    );
   }
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.photo}>

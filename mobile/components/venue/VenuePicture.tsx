@@ -1,3 +1,4 @@
+import type { Point } from "@pulse/domain/rules/geo";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { Image } from "expo-image";
 import { useState } from "react";
@@ -5,41 +6,94 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { photoUrl } from "@/api/address";
 import { CategoryArt } from "@/components/categories/CategoryArt";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
-import { radius } from "@/theme/tokens";
+import { isOutlined } from "@/components/map/districtShapes";
+import { useSize } from "@/components/map/useSize";
+import { useOutlinedDistricts } from "@/data/reads/districts";
+import { mapColors } from "@/theme/mapColors";
+import { Fade } from "@/components/categories/Fade";
+import { LAYOUTS, type PictureLayout } from "./pictureLayouts";
+import { VenueMap } from "./VenueMap";
+import { useStyles } from "./VenuePicture.styles";
 
 interface VenuePictureProps {
-  venue: Pick<Venue, "category" | "photo_urls">;
-  /** Which of its photos to show. */
-  index?: number;
+  venue: Pick<Venue, "city" | "category" | "district" | "lat" | "lng" | "photo_urls">;
   /** A rounded thumbnail of this width and height. Without it, size the picture through `style`. */
   size?: number;
-  /** How much of the picture's shorter side the drawing takes. */
-  scale?: number;
+  /** A banner keeps the left 60% for white text. */
+  variant?: keyof typeof LAYOUTS;
+  /** Which of its photos to show. */
+  index?: number;
+  /** Shown as a second dot. */
+  user?: Point | null;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The venue's photo over its category's drawing, which shows while there is no photo to see. */
-export function VenuePicture({ venue, index = 0, size, scale, style }: VenuePictureProps) {
+/** A venue's photo, or else a map of where it is, or else its category's drawing. */
+export function VenuePicture(props: VenuePictureProps) {
+  const { venue, size, variant = size ? "thumbnail" : "card", index = 0, user, style } = props;
+  const styles = useStyles();
   const category = useCategoryLook(venue.category);
+  const districts = useOutlinedDistricts(venue.city);
+  const [measured, onLayout] = useSize();
   const [brokenUrl, setBrokenUrl] = useState<string>();
+
   const url = venue.photo_urls[index];
-  const thumbnail = size ? { width: size, height: size, borderRadius: radius.control } : null;
+  const hasPhoto = url !== undefined && url !== brokenUrl;
+  const hasMap = !hasPhoto && isOutlined(districts, venue);
+  const isBanner = variant === "banner";
+  const colors = mapColors(category.color);
+  const layout: PictureLayout = LAYOUTS[variant];
+  const square = size ? { width: size, height: size } : null;
+  const mapSize = square ?? measured;
+  const badge = hasMap && layout.badge;
   return (
-    <View aria-hidden style={[{ overflow: "hidden" }, thumbnail, style]}>
-      <CategoryArt category={category} size={size} scale={scale} style={StyleSheet.absoluteFill} />
-      {url !== undefined && url !== brokenUrl && (
-        // The key keeps the last venue's photo from showing while this one loads.
-        <Image
-          key={url}
-          testID="venue-photo"
-          accessibilityLabel=""
-          source={{ uri: photoUrl(url) }}
-          contentFit="cover"
-          draggable={false}
-          onError={() => setBrokenUrl(url)}
-          style={StyleSheet.absoluteFill}
+    <View
+      aria-hidden
+      onLayout={square ? undefined : onLayout}
+      style={[square && [square, styles.thumbnail], badge && roomFor(badge), style]}
+    >
+      <View style={[styles.ground, { backgroundColor: colors.sea }]}>
+        {hasMap && mapSize && (
+          <VenueMap {...{ venue, districts, colors, layout, user }} size={mapSize} />
+        )}
+        {isBanner && (
+          <CategoryArt
+            category={{ ...category, color: "transparent" }}
+            scale={1}
+            halo={false}
+            style={styles.bannerArt}
+          />
+        )}
+        {!isBanner && !hasMap && (
+          <CategoryArt category={category} size={size} style={StyleSheet.absoluteFill} />
+        )}
+        {hasPhoto && (
+          // The key keeps the last venue's photo from showing while this one loads.
+          <Image
+            key={url}
+            testID="venue-photo"
+            accessibilityLabel=""
+            source={{ uri: photoUrl(url) }}
+            contentFit="cover"
+            draggable={false}
+            onError={() => setBrokenUrl(url)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {isBanner && <Fade color={colors.sea} from={0.6} to={0.74} style={styles.ground} />}
+      </View>
+      {badge && (
+        <CategoryArt
+          category={category}
+          size={badge.size}
+          style={[
+            styles.badge,
+            { left: badge.left, bottom: badge.bottom, borderRadius: badge.size / 4 },
+          ]}
         />
       )}
     </View>
   );
 }
+
+const roomFor = ({ bottom }: { bottom: number }) => ({ marginBottom: Math.max(0, -bottom) });

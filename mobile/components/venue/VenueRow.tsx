@@ -1,20 +1,28 @@
+import type { View as RankingView } from "@pulse/domain/rules/pulse";
+import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Row, type RowProps } from "@/components/common/Row";
+import { useLanguage } from "@/i18n";
 import { disabledLook } from "@/theme/tokens";
+import { useDistance } from "./useDistance";
 import { useOpenVenue } from "./useOpenVenue";
 import { VenuePicture } from "./VenuePicture";
 
 /** Joins the parts that are there: "Meyhane · Alsancak". */
-export function detailLine(...parts: (string | undefined)[]): string {
+export function detailLine(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
 interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPress"> {
   venue: Venue;
+  /** False in a list of one category. */
+  withCategory?: boolean;
+  /** The ranking that the row is part of, which the venue's screen then explains. */
+  view?: RankingView;
   /** Laid over the picture. */
   badge?: ReactNode;
   /** Opens the venue unless set. Null makes a row that cannot be pressed. */
@@ -22,13 +30,16 @@ interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPr
 }
 
 /** A venue in a `Card rows`. `leading` goes before its picture. */
-export function VenueRow({ venue, subtitle, leading, badge, onPress, ...row }: VenueRowProps) {
+export function VenueRow(props: VenueRowProps) {
+  const { venue, withCategory = true, view, subtitle, leading, badge, onPress, ...row } = props;
   const { t } = useTranslation();
   const category = useCategoryLook(venue.category);
   const openVenue = useOpenVenue();
   const isHidden = venue.status === "hidden";
-  const open = isHidden ? null : () => openVenue(venue);
-  const details = subtitle ?? detailLine(category.name, venue.district);
+  const open = isHidden ? null : () => openVenue(venue, view);
+  const whereabouts = shortWhereabouts(venue, useLanguage());
+  const distance = useDistance(venue);
+  const details = subtitle ?? detailLine(withCategory && category.name, whereabouts, distance);
   return (
     <Row
       testID="venue-row"

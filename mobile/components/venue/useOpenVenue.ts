@@ -1,19 +1,26 @@
+import type { View as RankingView } from "@pulse/domain/rules/pulse";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useNavigation } from "@react-navigation/native";
 import { create } from "zustand";
 
-/** Not a route parameter, because those end up in the browser's address bar. */
-const useLastOpened = create<{ venue: Venue | null }>(() => ({ venue: null }));
+interface Opened {
+  venue: Venue;
+  /** The ranking that it was opened from. */
+  view?: RankingView;
+}
+
+/** Not route parameters, because those end up in the browser's address bar. */
+const useLastOpened = create<Opened | null>(() => null);
 
 /** Opens a venue's screen, which starts from what the card or row already knew. */
-export function useOpenVenue(): (venue: Venue) => void {
+export function useOpenVenue(): (venue: Venue, view?: RankingView) => void {
   const navigation = useNavigation();
-  return (venue) => {
-    useLastOpened.setState({ venue });
+  return (venue, view) => {
+    useLastOpened.setState({ venue, view }, true);
     navigation.navigate("Venue", { id: venue.id });
   };
 }
 
-export function useOpenedVenue(id: string): Venue | null {
-  return useLastOpened(({ venue }) => (venue?.id === id ? venue : null));
+export function useOpened(id: string): Opened | null {
+  return useLastOpened((opened) => (opened?.venue.id === id ? opened : null));
 }

@@ -113,7 +113,9 @@ describe("checking in", () => {
 });
 
 it("drops a broken photo for the drawing, and still tries the next venue's", async () => {
-  const picture = (url) => <VenuePicture venue={{ category: "burger", photo_urls: [url] }} />;
+  const picture = (url) => (
+    <VenuePicture venue={{ city: "izmir", category: "burger", photo_urls: [url] }} />
+  );
   const photo = () => screen.queryByTestId("venue-photo", { includeHiddenElements: true });
   await show(picture("https://example.com/a.jpg"));
   await act(async () => photo().props.onError({ nativeEvent: { error: "404" } }));
