@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { MAX_AREA_DISTRICTS } from "../rules/area";
 import { DECK_ORDERS } from "../rules/deck";
-import { MAX_EXCLUDED_CARDS } from "../rules/limits";
+import { MAX_EXCLUDED_CARDS, TEXT_LENGTHS } from "../rules/limits";
 import { MAX_PASSES_PER_BATCH } from "../rules/passes";
-import { Id, Latitude, Longitude, PageSize, Queued, Slug, Time } from "./common";
+import { Id, Latitude, Longitude, PageSize, Queued, Slug, text, Time } from "./common";
 
 const CommaSeparated = z.string().transform((items) => items.split(",").filter(Boolean));
 
@@ -23,7 +23,9 @@ export const DeckQuery = z
     limit: PageSize,
     /** The cards in hand, in the order that they will be shown. */
     exclude: CommaSeparated.pipe(z.array(Id).max(MAX_EXCLUDED_CARDS)).optional(),
-    districts: CommaSeparated.pipe(z.array(z.string()).max(MAX_AREA_DISTRICTS)).optional(),
+    districts: CommaSeparated.pipe(
+      z.array(text(TEXT_LENGTHS.district)).max(MAX_AREA_DISTRICTS)
+    ).optional(),
     near: Near.optional(),
     order: z.enum(DECK_ORDERS).optional(),
   })

@@ -5,10 +5,11 @@ import {
   type Counts,
   type Lesson,
 } from "@pulse/domain/rules/deck-counts";
+import type { Vote } from "@pulse/domain/rules/votes";
 import { rounded } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import { inChunks } from "../../infrastructure/collections";
-import { selectTuples } from "../../infrastructure/database/bulk";
+import { insertRows, selectTuples } from "../../infrastructure/database/bulk";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import { writeInPieces } from "../../infrastructure/database/pieces";
 
@@ -16,7 +17,7 @@ import { writeInPieces } from "../../infrastructure/database/pieces";
 export type DeckCounts = Map<number, Counts>;
 
 const COUNTS = ["venue_key", "showings", "likes", "trial_likes"] as const;
-const VOTE = ["venue_key", "dealt", "kind", "created_at"] as const;
+const VOTE = ["venue_key", "dealt", "kind", "before_save", "created_at"] as const;
 const PASS = ["venue_key", "dealt"] as const;
 const USERS_PER_PAGE = 100;
 const ROWS_PER_PIECE = 500;
@@ -56,8 +57,10 @@ async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
   for await (const users of trustedUsers(db)) {
     const theirs = sql`user_key in (${sql.join(users)})`;
     const votes = await selectTuples(db, "votes", VOTE, sql`${theirs} and weight > 0`);
-    for (const [venue, dealt, kind, at] of votes) {
-      addLesson(counts, venue, { dealt, answer: kind!, isOld: now - at >= DECK_MEMORY });
+    for (const [venue, dealt, kind, beforeSave, at] of votes) {
+      // Saving a venue does not take back the opinion that came before.
+      const answer = beforeSave ? (JSON.parse(beforeSave) as Vote).kind : kind!;
+      addLesson(counts, venue, { dealt, answer, isOld: now - at >= DECK_MEMORY });
     }
     const passes = await selectTuples(db, "passes", PASS, sql`${theirs} and undone = 0`);
     for (const [venue, dealt] of passes) addLesson(counts, venue, { dealt, answer: "pass" });
@@ -91,17 +94,7 @@ export async function refreshDeckCounts(db: Database, now: number): Promise<void
   const fresh = await countAnswers(db.read, now);
   const rows = changedRows(await readDeckCounts(db.read), fresh);
   await writeInPieces(db, inChunks(rows, ROWS_PER_PIECE), (tx, piece) =>
-    tx
-      .insertInto("deck_counts")
-      .values(piece)
-      .onConflict((on) =>
-        on.column("venue_key").doUpdateSet((eb) => ({
-          showings: eb.ref("excluded.showings"),
-          likes: eb.ref("excluded.likes"),
-          trial_likes: eb.ref("excluded.trial_likes"),
-        }))
-      )
-      .execute()
+    insertRows(tx, "deck_counts", piece, { key: ["venue_key"], update: COUNTS.slice(1) })
   );
   await db.write((tx) =>
     tx

@@ -3,6 +3,7 @@ import type { Dealt } from "@pulse/domain/rules/deck-counts";
 import { MAX_EXCLUDED_CARDS } from "@pulse/domain/rules/limits";
 import { batchedWrites } from "../../infrastructure/batching";
 import { chunked } from "../../infrastructure/collections";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import { perContext, type Context } from "../context";
 
@@ -37,28 +38,17 @@ export async function storeDeals(tx: Queries, deals: readonly Deal[], now: numbe
     const keys = [...after, ...dealt.map((card) => card.venue_key)].slice(-RECENT_CARDS);
     recent.set(user_key, { user_key, venue_keys: JSON.stringify(keys), created_at: now });
   }
-  if (recent.size === 0) return;
 
-  for (const chunk of chunked(cards.values(), DEALS_PER_STATEMENT)) {
-    await tx
-      .insertInto("deals")
-      .values(chunk)
-      .onConflict((on) =>
-        on
-          .columns(["user_key", "venue_key"])
-          .doUpdateSet((eb) => ({ dealt: eb.ref("excluded.dealt"), created_at: now }))
-      )
-      .execute();
+  for (const rows of chunked(cards.values(), DEALS_PER_STATEMENT)) {
+    await insertRows(tx, "deals", rows, {
+      key: ["user_key", "venue_key"],
+      update: ["dealt", "created_at"],
+    });
   }
-  await tx
-    .insertInto("recent_cards")
-    .values([...recent.values()])
-    .onConflict((on) =>
-      on
-        .column("user_key")
-        .doUpdateSet((eb) => ({ venue_keys: eb.ref("excluded.venue_keys"), created_at: now }))
-    )
-    .execute();
+  await insertRows(tx, "recent_cards", [...recent.values()], {
+    key: ["user_key"],
+    update: ["venue_keys", "created_at"],
+  });
 }
 
 /** Hands that are dealt together share one transaction, and so one wait for the disk. */

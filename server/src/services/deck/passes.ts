@@ -6,6 +6,7 @@ import type { MyPassesAnswer, PassRequest } from "@pulse/domain/schemas/deck";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import type { UndoQuery } from "@pulse/domain/schemas/votes";
 import { sql } from "kysely";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import { given } from "../../infrastructure/database/values";
 import type { Network } from "../../infrastructure/network";
@@ -104,15 +105,10 @@ export async function applyPasses(
     venue_key,
     dealt: crowded.has(venue_key) ? Dealt.never : dealt_when_passed || dealt || Dealt.never,
   }));
-  await tx
-    .insertInto("passes")
-    .values(rows)
-    .onConflict((on) =>
-      on
-        .columns(["user_key", "venue_key"])
-        .doUpdateSet((eb) => ({ ...pass, dealt: eb.ref("excluded.dealt") }))
-    )
-    .execute();
+  await insertRows(tx, "passes", rows, {
+    key: ["user_key", "venue_key"],
+    update: ["dealt", "undone", "created_at", "action_id"],
+  });
   await withdrawOffers(tx, user.key, keysOf(taken));
 
   const isFirstAnswer = ({ voted_at, passed_at }: HistoryRow) => (voted_at ?? passed_at) === null;

@@ -6,7 +6,7 @@ export interface DeckTables {
   deck_counts: Counts & { venue_key: number };
   /** One row, whose number tells servers that the counts have changed. */
   deck_refreshes: { number: number };
-  deals: { user_key: number; venue_key: number; dealt: Generated<Dealt>; created_at: number };
+  deals: { user_key: number; venue_key: number; dealt: Dealt; created_at: number };
   /** The venues last dealt to a user, oldest first, as JSON. It keeps namesakes apart across hands. */
   recent_cards: { user_key: number; venue_keys: string; created_at: number };
   duel_offers: {
