@@ -11,8 +11,10 @@ import * as known from "./strings/known";
 import * as picks from "./strings/picks";
 import * as profile from "./strings/profile";
 import * as refusals from "./strings/refusals";
+import * as report from "./strings/report";
 import * as saved from "./strings/saved";
 import * as search from "./strings/search";
+import * as share from "./strings/share";
 import * as suggest from "./strings/suggest";
 import * as sync from "./strings/sync";
 import * as top10 from "./strings/top10";
@@ -33,8 +35,10 @@ export const features = {
   picks,
   profile,
   refusals,
+  report,
   saved,
   search,
+  share,
   suggest,
   sync,
   top10,

@@ -1,4 +1,6 @@
+import { isInside } from "@pulse/domain/rules/area";
 import { CHECK_IN } from "@pulse/domain/rules/check-in";
+import { distanceMetres } from "@pulse/domain/rules/geo";
 import { foldName } from "@pulse/domain/rules/names";
 import { breakdownOf } from "@pulse/domain/rules/pulse";
 import { MIN_VOTERS, TOP_SIZE } from "@pulse/domain/rules/ranking";
@@ -8,7 +10,7 @@ import { Top10Query } from "@pulse/domain/schemas/top10";
 import { DeckQuery } from "@pulse/domain/schemas/deck";
 import { ListedQuery, SearchQuery } from "@pulse/domain/schemas/venues";
 import { hasPassed } from "./passes";
-import { listedVenue, listedVenues, open } from "./state";
+import { listedVenue, listedVenues, open, Refused } from "./state";
 
 const pulseOf = (rank) => ({
   rank,
@@ -37,10 +39,14 @@ export const catalogueRoutes = {
   })),
 
   "GET /venues": ({ server, user, query }) => {
-    const { limit, exclude = [], ...filter } = DeckQuery.parse(query);
+    const { limit, exclude = [], districts = [], near, city, category } = DeckQuery.parse(query);
+    const known = listedVenues(server, { city }).map(({ district }) => district);
+    if (districts.some((name) => !known.includes(name))) throw new Refused(404, "unknown_district");
+    const inside = (venue) => Number(isInside(near ? { near } : { districts }, venue));
     const isFresh = ({ id }) =>
       !user.ballots.get(id)?.vote && !hasPassed(user, id) && !exclude.includes(id);
-    return { venues: listedVenues(server, filter).filter(isFresh).slice(0, limit) };
+    const fresh = listedVenues(server, { city, category }).filter(isFresh);
+    return { venues: fresh.sort((a, b) => inside(b) - inside(a)).slice(0, limit) };
   },
 
   "GET /districts": open(({ server, query }) => {
@@ -62,10 +68,11 @@ export const catalogueRoutes = {
   }),
 
   "GET /venues/search": open(({ server, query }) => {
-    const { q = "", limit, cursor = "0-0-0", ...filter } = SearchQuery.parse(query);
-    const found = listedVenues(server, filter).filter((v) =>
+    const { q = "", limit, cursor = "0-0-0", near, city, category } = SearchQuery.parse(query);
+    const found = listedVenues(server, { city, category }).filter((v) =>
       foldName(v.name).includes(foldName(q))
     );
+    if (near) found.sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
     const start = Number(cursor.split("-").at(-1));
     const end = start + limit;
     return {

@@ -1,0 +1,72 @@
+import { VENUE_REPORT_REASONS, type ReportReason } from "@pulse/domain/rules/reports";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { sendReport } from "@/api/reports";
+import { FailureNote } from "@/components/account/FailureNote";
+import { useAttempt } from "@/components/account/useAttempt";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Row } from "@/components/common/Row";
+import { Sheet } from "@/components/common/Sheet";
+import { Text } from "@/components/common/Text";
+import { Checkable } from "@/components/saved/Checkable";
+import { useUser } from "@/data/hooks";
+import { newId } from "@/platform/ids";
+
+export type ReportSubject =
+  { venue_id: string } | { share_token: string } | { curator_list_id: string };
+
+export const kindOf = (subject: ReportSubject) => ("venue_id" in subject ? "venue" : "list");
+
+const REASONS = { venue: VENUE_REPORT_REASONS, list: ["offensive"] } as const;
+
+/** Its id stays through every attempt, so that one whose answer was lost is not filed again. */
+const reportOf = (reason: ReportReason) => ({ reason, action_id: newId() });
+
+/** Mount it only while it shows. */
+export function ReportSheet({ subject, onClose }: { subject: ReportSubject; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { api, device } = useUser();
+  const kind = kindOf(subject);
+  const [report, setReport] = useState(() => (kind === "list" ? reportOf("offensive") : null));
+  const { isBusy, failure, attempt } = useAttempt();
+
+  async function send(chosen: ReturnType<typeof reportOf>) {
+    const result = await sendReport(api, { ...subject, ...chosen });
+    if (!result.ok) return result.failure;
+    onClose();
+    device.notify({ key: "report.thanks", tone: "success" });
+    return null;
+  }
+
+  const footer = (
+    <>
+      <FailureNote failure={failure} />
+      <Button
+        label={t("report.send")}
+        disabled={!report}
+        loading={isBusy}
+        onPress={() => report && attempt(() => send(report))}
+      />
+    </>
+  );
+  return (
+    <Sheet visible title={t(`report.${kind}.title`)} onClose={onClose} footer={footer}>
+      <Card rows>
+        {REASONS[kind].map((reason) => (
+          <Checkable
+            key={reason}
+            label={t(`report.reason.${reason}`)}
+            isChecked={reason === report?.reason}
+            onToggle={() => setReport(reason === report?.reason ? null : reportOf(reason))}
+          >
+            <Row title={t(`report.reason.${reason}`)} />
+          </Checkable>
+        ))}
+      </Card>
+      <Text variant="caption" tone="muted">
+        {t("report.note")}
+      </Text>
+    </Sheet>
+  );
+}
