@@ -17,7 +17,7 @@ export function trustProxies({ TRUST_PROXY }: Settings): (address: string, hop: 
 /** The headers are a client's text, so only what parses as a web origin is taken from them. */
 function askedOrigin({ protocol, host }: FastifyRequest): string {
   const url = `${protocol === "https" ? "https" : "http"}://${host}`;
-  return URL.canParse(url) ? new URL(url).origin : "";
+  return URL.parse(url)?.origin ?? "";
 }
 
 export function addOrigin(app: FastifyInstance, { PUBLIC_URL }: Settings): void {
