@@ -1,9 +1,11 @@
 // These must stay true to docs/privacy.md, and change with it.
+import { REMATCH_AFTER } from "@pulse/domain/rules/duels";
 import { ACTION_LIFETIME } from "@pulse/domain/rules/limits";
 import { PASS_LIFETIME } from "@pulse/domain/rules/passes";
 import { DAY } from "@pulse/domain/rules/time";
 
 const ACTION_DAYS = ACTION_LIFETIME / DAY;
+const OFFER_DAYS = (ACTION_LIFETIME + REMATCH_AFTER) / DAY;
 const PASS_DAYS = PASS_LIFETIME / DAY;
 
 interface Section {
@@ -37,7 +39,7 @@ const en = {
         heading: "Kept for a while",
         points: [
           `The venues that you marked “Haven't been”: ${PASS_DAYS} days.`,
-          `The cards and duels that you were shown, receipts for your actions, and daily counts: ${ACTION_DAYS} days.`,
+          `The cards and duels that you were shown, receipts for your actions, and daily counts: at most ${OFFER_DAYS} days.`,
           "A keyed hash of your network address, and of an e-mail address that asks for a code, to limit abuse: about a day.",
           "A sign-in code's hash, with the address that it went to: about 10 minutes.",
         ],
@@ -125,7 +127,7 @@ const tr: typeof en = {
         heading: "Bir süre saklananlar",
         points: [
           `Gitmediğini söylediğin mekânlar: ${PASS_DAYS} gün.`,
-          `Sana gösterilen kartlar ve düellolar, işlemlerinin alındıları ve günlük sayımlar: ${ACTION_DAYS} gün.`,
+          `Sana gösterilen kartlar ve düellolar, işlemlerinin alındıları ve günlük sayımlar: en çok ${OFFER_DAYS} gün.`,
           "Kötüye kullanımı sınırlamak için ağ adresinin ve kod isteyen e-posta adresinin anahtarlı özeti: yaklaşık bir gün.",
           "Giriş kodunun özeti ve gönderildiği adres: yaklaşık 10 dakika.",
         ],

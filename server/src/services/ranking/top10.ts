@@ -56,7 +56,7 @@ function listOf(guide: Guide, board: Board, view: View): Top10 {
 /** A list, and its answer as last sent. A server nearly always has one origin. */
 interface Kept {
   list: Top10;
-  sent?: { origin: string; json: string };
+  sent?: { origin: string; json: Buffer };
 }
 
 const listsOf = perRankedBoard((guide, board): Record<View, Kept> => ({
@@ -71,11 +71,12 @@ function find(guide: Guide, { city, category, view }: Top10Query) {
 
 export const top10Of = (guide: Guide, query: Top10Query): Top10 => find(guide, query).list;
 
-/** A `Top10Answer` as JSON. It is the same for everybody, so it is serialised once. */
-export async function top10Json(ctx: Context, query: Top10Query, origin: string): Promise<string> {
+/** A `Top10Answer` as JSON. It is the same for everybody, so it is serialised and encoded once. */
+export async function top10Json(ctx: Context, query: Top10Query, origin: string): Promise<Buffer> {
   const kept = find(await ctx.guide.current(), query);
   if (kept.sent?.origin !== origin) {
-    kept.sent = { origin, json: JSON.stringify({ ...kept.list, url: origin + top10Path(query) }) };
+    const answer: Top10Answer = { ...kept.list, url: origin + top10Path(query) };
+    kept.sent = { origin, json: Buffer.from(JSON.stringify(answer)) };
   }
   return kept.sent.json;
 }
