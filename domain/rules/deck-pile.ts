@@ -20,6 +20,7 @@ export interface DeckVenue extends Location {
 }
 
 interface Rated extends Record<Merit, number> {
+  key: number;
   venue: DeckVenue;
 }
 
@@ -38,7 +39,7 @@ export interface Pile {
 export interface Stock {
   /** Around a position it also counts some venues just outside. */
   size: number;
-  by(merit: Merit): Iterable<DeckVenue>;
+  by(merit: Merit, isWanted: (key: number) => boolean): Iterable<DeckVenue>;
 }
 
 const cellLine = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
@@ -70,33 +71,50 @@ function splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Map<Key, 
   return parts;
 }
 
-export function arrangePile(
+/** Pauses between its steps, so that a server can take requests while it arranges a large pile. */
+export function* arrangingPile(
   venues: readonly DeckVenue[],
   countsOf: (key: number) => Counts,
   random: Random
-): Pile {
+): Generator<void, Pile> {
   const counts = venues.map(({ key }) => countsOf(key));
   const usual = usualRate(counts);
   const rated = venues.map((venue, index): Rated => {
     const { promise, renown, neglect } = meritsOf(counts[index]!, usual);
     const lot = random() * TIE_BREAK;
-    return { venue, promise: promise + lot, renown: renown + lot, neglect: neglect + lot };
+    const { key } = venue;
+    return { key, venue, promise: promise + lot, renown: renown + lot, neglect: neglect + lot };
   });
-  const city = {
-    promise: [...rated].sort((a, b) => b.promise - a.promise),
-    renown: [...rated].sort((a, b) => b.renown - a.renown),
-    neglect: [...rated].sort((a, b) => b.neglect - a.neglect),
-  };
+  yield;
+  const promise = [...rated].sort((a, b) => b.promise - a.promise);
+  yield;
+  const renown = [...rated].sort((a, b) => b.renown - a.renown);
+  yield;
+  const neglect = [...rated].sort((a, b) => b.neglect - a.neglect);
+  yield;
+  const city = { promise, renown, neglect };
   return { city, districts: splitBy(city, (venue) => venue.district) };
 }
 
-export function isStale(pile: Pile, answersSince: number): boolean {
-  return answersSince > pile.city.promise.length * ANSWERS_PER_VENUE;
+export function arrangePile(...request: Parameters<typeof arrangingPile>): Pile {
+  const steps = arrangingPile(...request);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+export function isStale(venues: number, answersSince: number): boolean {
+  return answersSince > venues * ANSWERS_PER_VENUE;
 }
 
 /** Reads several sorted parts as one, only as far as it is asked. */
-function* merged(parts: Sorted[], merit: Merit, area: Area | undefined): Generator<DeckVenue> {
-  const readers = parts.map((part) => ({ list: part[merit], at: 0 }));
+function* merged(parts: Sorted[], merit: Merit, isWanted: (rated: Rated) => boolean) {
+  const readers = parts.map((part) => ({ list: part[merit], at: -1 }));
+  const advance = (reader: (typeof readers)[number]) => {
+    while (++reader.at < reader.list.length && !isWanted(reader.list[reader.at]!));
+  };
+  readers.forEach(advance);
   for (;;) {
     let best: (typeof readers)[number] | undefined;
     for (const reader of readers) {
@@ -104,8 +122,8 @@ function* merged(parts: Sorted[], merit: Merit, area: Area | undefined): Generat
       if (next && (!best || next[merit] > best.list[best.at]![merit])) best = reader;
     }
     if (!best) return;
-    const { venue } = best.list[best.at++]!;
-    if (!area || isInside(area, venue)) yield venue;
+    yield best.list[best.at]!.venue;
+    advance(best);
   }
 }
 
@@ -120,6 +138,7 @@ export function stockOf(pile: Pile, area?: Area): Stock {
   const parts = partsOf(pile, area).filter((part) => part !== undefined);
   return {
     size: parts.reduce((sum, part) => sum + part.promise.length, 0),
-    by: (merit) => merged(parts, merit, area),
+    by: (merit, isWanted) =>
+      merged(parts, merit, ({ key, venue }) => isWanted(key) && (!area || isInside(area, venue))),
   };
 }

@@ -74,11 +74,11 @@ class Hand {
 }
 
 /** Reads the best first, loosely: half of the draws take one of the five best left. */
-function* loosely(venues: Iterable<DeckVenue>, request: DealRequest): Generator<DeckVenue, void> {
+function* loosely(venues: Iterable<DeckVenue>, random: Random): Generator<DeckVenue, void> {
   const shortlist: DeckVenue[] = [];
-  const draw = () => shortlist.splice(Math.floor(request.random() ** 2 * shortlist.length), 1);
+  const draw = () => shortlist.splice(Math.floor(random() ** 2 * shortlist.length), 1);
   for (const venue of venues) {
-    if (request.canDeal(venue.key) && shortlist.push(venue) === SHORTLIST) yield* draw();
+    if (shortlist.push(venue) === SHORTLIST) yield* draw();
   }
   while (shortlist.length > 0) yield* draw();
 }
@@ -92,7 +92,7 @@ class Source {
 
   constructor(stock: Stock, merit: Merit, request: DealRequest) {
     this.share = Math.sqrt(stock.size);
-    this.rest = loosely(stock.by(merit), request);
+    this.rest = loosely(stock.by(merit, request.canDeal), request.random);
   }
 
   next(hand: Hand, gap: number): DeckVenue | undefined {

@@ -148,7 +148,7 @@ describe("an area", () => {
       const venues = MATURE.slice(0, 400).map((venue) => {
         return { ...venue, lat: scatter(near.lat), lng: scatter(near.lng) };
       });
-      expect([...stockOf(pileOf(venues), { near }).by("renown")]).toEqual(
+      expect([...stockOf(pileOf(venues), { near }).by("renown", () => true)]).toEqual(
         venues.filter((venue) => distanceMetres(near, venue) <= 2000)
       );
     });
@@ -210,12 +210,13 @@ describe("mixing categories", () => {
 describe("a pile", () => {
   it("breaks ties by lot, whatever order the catalogue is in", () => {
     for (const merit of ["promise", "renown", "neglect"]) {
-      const firstOf = (seed) => [...stockOf(pileOf(venuesOf(10), seeded(seed))).by(merit)][0].key;
+      const firstOf = (seed) =>
+        [...stockOf(pileOf(venuesOf(10), seeded(seed))).by(merit, () => true)][0].key;
       expect(new Set(range(200).map(firstOf)).size).toBe(10);
     }
   });
 
   it("goes stale after more answers than a quarter of its venues", () => {
-    expect([125, 126].map((answers) => isStale(pileOf(MATURE), answers))).toEqual([false, true]);
+    expect([125, 126].map((answers) => isStale(500, answers))).toEqual([false, true]);
   });
 });

@@ -1,13 +1,13 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { NO_COUNTS, type Lesson } from "@pulse/domain/rules/deck-counts";
-import { arrangePile, isStale, type Pile } from "@pulse/domain/rules/deck-pile";
+import { arrangingPile, isStale, type Pile } from "@pulse/domain/rules/deck-pile";
 import { batched } from "../../infrastructure/batching";
 import { perContext, type Context } from "../context";
 import { boardName, type Board, type StoredVenue } from "../guide/catalogue";
 import { addLesson, readDeckCounts, type DeckCounts } from "./counts";
 
 interface Arrangement {
-  pile: Pile;
+  pile: Promise<Pile>;
   board: Board;
   boardVersion: number;
   answersSince: number;
@@ -38,25 +38,34 @@ const catchUp = perContext((ctx) =>
   })
 );
 
+async function arrange(board: Board, counts: DeckCounts): Promise<Pile> {
+  const countsOf = (venue: number) => counts.get(venue) ?? NO_COUNTS;
+  const steps = arrangingPile([...board.venues.values()], countsOf, Math.random);
+  for (;;) {
+    const step = steps.next();
+    await letOthersRun();
+    if (step.done) return step.value;
+  }
+}
+
 export async function pilesOf(ctx: Context, boards: readonly Board[]): Promise<Pile[]> {
   await catchUp(ctx)(true);
   const memory = memoryOf(ctx);
-  const countsOf = (venue: number) => memory.counts.get(venue) ?? NO_COUNTS;
   const piles: Pile[] = [];
   for (const board of boards) {
     const [anyVenue] = board.venues.values();
     if (!anyVenue) continue;
-    const last = memory.arrangements.get(boardName(anyVenue));
-    const isCurrent = last?.board === board && last.boardVersion === board.version;
-    if (isCurrent && !isStale(last.pile, last.answersSince)) {
-      piles.push(last.pile);
-      continue;
+    let last = memory.arrangements.get(boardName(anyVenue));
+    if (
+      last?.board !== board ||
+      last.boardVersion !== board.version ||
+      isStale(board.venues.size, last.answersSince)
+    ) {
+      const pile = arrange(board, memory.counts);
+      last = { pile, board, boardVersion: board.version, answersSince: 0 };
+      memory.arrangements.set(boardName(anyVenue), last);
     }
-    const pile = arrangePile([...board.venues.values()], countsOf, Math.random);
-    const arrangement = { pile, board, boardVersion: board.version, answersSince: 0 };
-    memory.arrangements.set(boardName(anyVenue), arrangement);
-    piles.push(pile);
-    await letOthersRun();
+    piles.push(await last.pile);
   }
   return piles;
 }
