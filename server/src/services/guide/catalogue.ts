@@ -34,7 +34,8 @@ export class Catalogue {
   private readonly byKey = new Map<number, StoredVenue>();
   private readonly byId = new Map<string, StoredVenue>();
   private readonly byCity = new Map<number, Map<number, StoredVenue>>();
-  private readonly boards = new Map<string, Board>();
+  /** By city key, then category key. */
+  private readonly boards: Board[][] = [];
   private readonly keysByName = new Map<string, number[]>();
 
   put(row: VenueRow): void {
@@ -120,9 +121,8 @@ export class Catalogue {
   }
 
   boardOf(venue: { city_key: number; category_key: number }): Board {
-    const name = boardName(venue);
-    if (!this.boards.has(name)) this.boards.set(name, { venues: new Map(), version: 0 });
-    return this.boards.get(name)!;
+    const inCity = (this.boards[venue.city_key] ??= []);
+    return (inCity[venue.category_key] ??= { venues: new Map(), version: 0 });
   }
 
   /** The boards of a live city: one category's, or all of them. */

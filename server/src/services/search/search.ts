@@ -29,9 +29,19 @@ function fromCursor(cursor: string): Position {
 /** Above any rank. */
 const UNRANKED = 1_000_000;
 
-/** Among equal matches, the lowest comes first. */
-function tieBreaker(guide: Guide, { q, near, order }: SearchQuery): (venue: StoredVenue) => number {
-  if (near && order !== "rank") return (venue) => Math.round(distanceMetres(near, venue));
+/** A little under the truth, so that no venue is ruled out wrongly. */
+const METRES_PER_DEGREE_NORTH = 111_000;
+
+/** Among equal matches, the lowest comes first. Above `toBeat` it need not be exact. */
+type TieBreaker = (venue: StoredVenue, toBeat: number) => number;
+
+function tieBreaker(guide: Guide, { q, near, order }: SearchQuery): TieBreaker {
+  if (near && order !== "rank") {
+    return (venue, toBeat) => {
+      const atLeast = Math.floor(Math.abs(venue.lat - near.lat) * METRES_PER_DEGREE_NORTH);
+      return atLeast > toBeat ? atLeast : Math.round(distanceMetres(near, venue));
+    };
+  }
   // A script that pages through everything gets an order that no recompute disturbs.
   if (!q && !order) return () => 0;
   return (venue) => {
@@ -54,7 +64,10 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
     if (category && venue.category_key !== category.key) return;
     const last = kept.length > query.limit ? kept.peek() : undefined;
     if (last && points < last.points) return;
-    const position = { points, tieBreak: tieBreakOf(venue), key: venue.key };
+    const toBeat = last?.points === points ? last.tieBreak : Infinity;
+    const tieBreak = tieBreakOf(venue, toBeat);
+    if (tieBreak > toBeat) return;
+    const position = { points, tieBreak, key: venue.key };
     if (start && byPosition(position, start) < 0) return;
     if (last && byPosition(position, last) > 0) return;
     if (last) kept.pop();

@@ -6,11 +6,12 @@ export const isAnd = (word: string): boolean => word === "ve" || word === "and";
 
 export const wordsOf = (text: string): string[] => foldWords(text.replaceAll("&", " ve "));
 
-/** The words, and the ways that people run them together: each pair, and all of them. */
-export function termsOf(text: string): string[] {
+/** The ways that people run words together: each pair, and all of them. */
+export function runsOf(text: string): string[] {
   const words = wordsOf(text);
+  if (words.length < 2) return [];
   const pairs = words.slice(1).map((word, index) => words[index] + word);
-  return [...words, ...pairs, words.join(""), words.filter((word) => !isAnd(word)).join("")];
+  return [...pairs, words.join(""), words.filter((word) => !isAnd(word)).join("")];
 }
 
 /** How nearly a term is what was typed, out of ten. */
@@ -34,6 +35,9 @@ function swapsOf(word: string): string[] {
 /** Terms, each with the numbers of the entries that have it. */
 export class TermIndex {
   private readonly terms = new SearchableMap<number[]>();
+
+  /** Less than `shortestBeginning` letters find no longer term. */
+  constructor(private readonly shortestBeginning = 1) {}
 
   add(entry: number, terms: readonly string[]): void {
     for (const term of new Set(terms)) {
@@ -68,6 +72,7 @@ export class TermIndex {
   }
 
   private *beginningWith(text: string, closeness: number): Generator<Hit> {
+    if (text.length < this.shortestBeginning) return;
     for (const entries of this.terms.atPrefix(text).values()) yield [entries, closeness];
   }
 }

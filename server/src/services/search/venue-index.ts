@@ -1,17 +1,28 @@
 import { LRUCache } from "lru-cache";
 import type { CategoryRow, StoredVenue } from "../guide/catalogue";
-import { isAnd, TermIndex, termsOf, wordsOf, type Hit } from "./terms";
+import { isAnd, runsOf, TermIndex, wordsOf, type Hit } from "./terms";
 
-type Searchable = (venue: StoredVenue, category: CategoryRow) => string[];
+interface Field {
+  weight: number;
+  termsOf(venue: StoredVenue, category: CategoryRow): string[];
+  shortestBeginning?: number;
+}
+
+const NAME_WEIGHT = 10;
 
 const known = (...texts: (string | null)[]) => texts.filter((text) => text !== null);
 
 /** Districts and categories repeat, and folding them anew would be half the work of indexing. */
-const sharedTerms = new LRUCache<string, string[]>({ max: 2000, memoMethod: termsOf });
+const sharedTerms = new LRUCache<string, string[]>({
+  max: 2000,
+  memoMethod: (text) => [...wordsOf(text), ...runsOf(text)],
+});
 
 /** Where a word may be found, and what it is worth there. */
-const FIELDS: { weight: number; termsOf: Searchable }[] = [
-  { weight: 10, termsOf: ({ name }) => termsOf(name) },
+const FIELDS: Field[] = [
+  { weight: NAME_WEIGHT, termsOf: ({ name }) => wordsOf(name) },
+  // These are most of the terms, and a short beginning has already found their first word.
+  { weight: NAME_WEIGHT, termsOf: ({ name }) => runsOf(name), shortestBeginning: 6 },
   {
     weight: 7,
     termsOf: ({ district, neighbourhood, branch }, { slug, name_tr, name_en }) =>
@@ -55,9 +66,14 @@ function spellingsOf(words: string[], typed: Typed[]): Map<string, Typed[]> {
  * hit, and "cafe" hits most of a city.
  */
 export class VenueIndex {
-  private readonly fields = FIELDS.map((field) => ({ ...field, index: new TermIndex() }));
+  private readonly fields = FIELDS.map((field) => ({
+    ...field,
+    index: new TermIndex(field.shortestBeginning),
+  }));
   /** Each version of a venue takes a new slot, so that no term ever has to be removed. */
   private readonly slots: (StoredVenue | undefined)[] = [];
+  /** By slot, so that scoring need not visit each venue. */
+  private readonly nameLengths: number[] = [];
   private readonly slotOf = new Map<StoredVenue, number>();
 
   has(venue: StoredVenue): boolean {
@@ -67,6 +83,7 @@ export class VenueIndex {
   add(venue: StoredVenue, category: CategoryRow): void {
     const slot = this.slots.push(venue) - 1;
     this.slotOf.set(venue, slot);
+    this.nameLengths.push(venue.foldedName.length);
     for (const field of this.fields) field.index.add(slot, field.termsOf(venue, category));
   }
 
@@ -86,19 +103,21 @@ export class VenueIndex {
   match(query: string, found: (venue: StoredVenue, points: number) => void): void {
     const typed = this.score(wordsOf(query));
     if (typed.length === 0) return;
-    const isOnlyAnd = typed.every(({ word }) => isAnd(word));
-    const required = typed.filter(({ word }) => isOnlyAnd || !isAnd(word));
-    const first = required[0]!.points;
+    const first = (typed.find(({ word }) => !isAnd(word)) ?? typed[0]!).points;
     for (let slot = 0; slot < first.length; slot++) {
       const venue = first[slot] ? this.slots[slot] : undefined;
-      if (!venue || !required.every(({ points }) => points[slot])) continue;
-      let [total, lettersInName] = [0, 0];
+      if (!venue) continue;
+      let total = 0;
+      let lettersInName = 0;
+      let hasAll = true;
       for (const { word, points, isInName } of typed) {
+        hasAll &&= points[slot]! > 0 || isAnd(word);
         total += points[slot]!;
         if (isInName[slot]) lettersInName += word.length;
       }
+      if (!hasAll) continue;
       // A typo may have dropped one letter.
-      const lacking = Math.max(0, venue.foldedName.length - lettersInName);
+      const lacking = Math.max(0, this.nameLengths[slot]! - lettersInName);
       found(venue, lacking <= 1 ? total + WHOLE_NAME_POINTS - lacking : total);
     }
   }
@@ -111,7 +130,7 @@ export class VenueIndex {
     if (typed.length === 0) return typed;
 
     for (const field of this.fields) {
-      const isName = field === this.fields[0];
+      const isName = field.weight === NAME_WEIGHT;
       const credit = (run: Typed[], hits: Iterable<Hit>) => {
         for (const [slots, closeness] of hits) {
           const earned = field.weight * closeness;
