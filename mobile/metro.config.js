@@ -14,6 +14,11 @@ config.cacheVersion += Object.entries(process.env)
 const usedIcons = join(__dirname, "assets/generated/Ionicons.ttf");
 execFileSync(process.execPath, [join(__dirname, "assets/subset-icons.js"), usedIcons]);
 
+// A module then runs when it is first used, and most of the large libraries never are.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // A web page calls the server that it came from. A phone would only ever say that it is offline.
   if (["ios", "android"].includes(platform) && !process.env.EXPO_PUBLIC_API_URL) {

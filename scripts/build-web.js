@@ -2,7 +2,7 @@
 import { execSync } from "node:child_process";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { gzipSync } from "node:zlib";
+import { brotliCompressSync, gzipSync } from "node:zlib";
 
 const folder = resolve(process.argv[2] ?? "dist/web");
 
@@ -15,5 +15,8 @@ execSync(`npx expo export --platform web --output-dir "${folder}"`, {
 for (const name of readdirSync(folder, { recursive: true })) {
   if (!/\.(js|css|html|ttf)$/.test(name)) continue;
   const file = join(folder, name);
-  writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  const content = readFileSync(file);
+  writeFileSync(`${file}.br`, brotliCompressSync(content));
+  // Browsers ask for Brotli only over HTTPS and on loopback.
+  writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
 }

@@ -17,7 +17,8 @@ async function freePort() {
   return port;
 }
 
-async function startCluster() {
+/** No test can tell whether a commit reached the disk, but a benchmark must pay for it. */
+async function startCluster(isBenchmark) {
   const folder = mkdtempSync(join(tmpdir(), "pulse-postgres-"));
   const id = (flag) => Number(execFileSync("id", [flag, "postgres"]));
   // PostgreSQL refuses to run as root.
@@ -36,7 +37,7 @@ async function startCluster() {
 
   const port = await freePort();
   run("initdb", "-U", "pulse", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 300`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 300 -c fsync=${isBenchmark ? "on" : "off"}`;
   run("pg_ctl", "start", "-l", join(folder, "log"), "-o", options);
   process.on("exit", () => {
     run("pg_ctl", "stop", "-m", "immediate");
@@ -46,7 +47,8 @@ async function startCluster() {
 }
 
 const [command, ...args] = process.argv.slice(2);
-const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? (await startCluster());
+const TEST_DATABASE_URL =
+  process.env.TEST_DATABASE_URL ?? (await startCluster(!args.concat(command).includes("vitest")));
 // Ctrl-C ends the command, and this process then stops the cluster.
 process.on("SIGINT", () => {});
 const { status } = spawnSync(command, args, {

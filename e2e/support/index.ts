@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { createWorld, testClock } from "../../server/tests/support/world";
+import { paceTaps } from "./controls";
 
 export { expect };
 
@@ -19,6 +20,7 @@ export const test = base.extend({
     await provide(Object.assign(world, { origin: await world.listen() }));
     await world.close();
   },
+  page: ({ page }, provide) => (paceTaps(page), provide(page)),
   baseURL: ({ world }, provide) => provide(world.origin),
 });
 

@@ -7,8 +7,7 @@ import { onDemand } from "@/components/common/onDemand";
 // Without this, the tabs behind the one in front could still be reached by keyboard.
 enableScreens();
 
-// Only this web twin names the admin, which keeps it out of the phone bundles.
-const AdminApp = onDemand<object>(async () => (await import("@/admin/AdminApp")).default, {
+const AdminApp = onDemand<object>(async () => (await import("./lazyEntry.web")).AdminApp, {
   failed: (retry) => <OfflineState onRetry={retry} />,
 });
 

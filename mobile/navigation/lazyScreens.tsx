@@ -4,11 +4,12 @@ import { onDemand } from "@/components/common/onDemand";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
+import type * as Entry from "./lazyEntry";
 
 // These screens bring forms, maps or sortable lists, which the web app's first load leaves out.
 
-function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Props>>) {
-  return onDemand(load, {
+function lazyScreen<Props extends object>(pick: (entry: typeof Entry) => ComponentType<Props>) {
+  return onDemand(() => import("./lazyEntry").then(pick), {
     loading: (
       <Screen header={<BackHeader />}>
         <SkeletonRows count={3} />
@@ -22,16 +23,8 @@ function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Prop
   });
 }
 
-export const ListScreen = lazyScreen(async () => (await import("./sortableScreens")).ListScreen);
-export const SavedMapScreen = lazyScreen(
-  async () => (await import("@/screens/SavedMapScreen")).SavedMapScreen
-);
-export const CuratorEditorScreen = lazyScreen(
-  async () => (await import("./sortableScreens")).CuratorEditorScreen
-);
-export const SuggestScreen = lazyScreen(
-  async () => (await import("@/screens/SuggestScreen")).SuggestScreen
-);
-export const EmailScreen = lazyScreen(
-  async () => (await import("@/screens/EmailScreen")).EmailScreen
-);
+export const ListScreen = lazyScreen((entry) => entry.ListScreen);
+export const SavedMapScreen = lazyScreen((entry) => entry.SavedMapScreen);
+export const CuratorEditorScreen = lazyScreen((entry) => entry.CuratorEditorScreen);
+export const SuggestScreen = lazyScreen((entry) => entry.SuggestScreen);
+export const EmailScreen = lazyScreen((entry) => entry.EmailScreen);

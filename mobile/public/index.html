@@ -20,10 +20,25 @@
       #root {
         display: flex;
       }
+      #welcome {
+        margin: auto;
+        padding: 16px;
+        font:
+          15px/1.2 system-ui,
+          sans-serif;
+        text-align: center;
+      }
     </style>
   </head>
   <body>
     <noscript>Pulse needs JavaScript. Pulse için JavaScript gerekli.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Something to read until the app has loaded, when the reader's language is not yet known. -->
+      <div id="welcome">
+        <h1>Pulse</h1>
+        <p lang="tr">Şehrin en iyi mekânları, gerçek oylarla.</p>
+        <p lang="en">The city's best places, by real people's votes.</p>
+      </div>
+    </div>
   </body>
 </html>

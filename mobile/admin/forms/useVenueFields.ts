@@ -17,7 +17,7 @@ import {
 export function useVenueFields(venue?: Venue): Field[] {
   const { t } = useTranslation();
   const { categoryChoices, cityChoices } = useDirectory();
-  const tags = VENUE_TAGS.map((value) => ({ value, label: t(`admin.tag.${value}`) }));
+  const tags = VENUE_TAGS.map((value) => ({ value, label: t(`venue.tag.${value}`) }));
   return [
     textField("name", TEXT_LENGTHS.venueName),
     choiceField("city", cityChoices),

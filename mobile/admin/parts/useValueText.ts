@@ -12,7 +12,7 @@ export function useValueText(): (field: string, value: FieldValue) => string {
     order: categoryName,
     city: cityName,
     status: (status) => t(`admin.status.${status}`),
-    tags: (tag) => t(`admin.tag.${tag}`),
+    tags: (tag) => t(`venue.tag.${tag}`),
   };
   return (field, value) => {
     const items = [value ?? []].flat().map((item) => namers[field]?.(String(item)) ?? item);

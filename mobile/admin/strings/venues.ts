@@ -1,5 +1,3 @@
-import type { VenueTag } from "@pulse/domain/rules/tags";
-
 export const en = {
   suggestions: {
     title: "Suggestions",
@@ -85,20 +83,6 @@ export const en = {
     changed_one: "{{count, number}} venue changed",
     changed_other: "{{count, number}} venues changed",
   },
-  tag: {
-    turkish_coffee: "Turkish coffee",
-    tea: "Tea",
-    hookah: "Hookah",
-    live_music: "Live music",
-    breakfast: "Breakfast",
-    vegan: "Vegan",
-    vegetarian: "Vegetarian",
-    terrace: "Terrace",
-    outdoor_seating: "Outdoor seating",
-    wifi: "Wi-Fi",
-    takeaway: "Takeaway",
-    wheelchair: "Wheelchair access",
-  } satisfies Record<VenueTag, string>,
 };
 
 export const tr: typeof en = {
@@ -186,19 +170,5 @@ export const tr: typeof en = {
     unhideBody: "Aynı noktada aynı adla listelenmiş bir eşi olanlar gizli kalır.",
     changed_one: "{{count, number}} mekân değişti",
     changed_other: "{{count, number}} mekân değişti",
-  },
-  tag: {
-    turkish_coffee: "Türk kahvesi",
-    tea: "Çay",
-    hookah: "Nargile",
-    live_music: "Canlı müzik",
-    breakfast: "Kahvaltı",
-    vegan: "Vegan",
-    vegetarian: "Vejetaryen",
-    terrace: "Teras",
-    outdoor_seating: "Açık hava",
-    wifi: "Wi-Fi",
-    takeaway: "Paket",
-    wheelchair: "Engelli erişimi",
   },
 };

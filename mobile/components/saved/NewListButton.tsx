@@ -9,7 +9,7 @@ import { i18n } from "@/i18n";
 import type { TitleDialogProps } from "./TitleDialog";
 
 const TitleDialog = onDemand<TitleDialogProps>(
-  async () => (await import("./TitleDialog")).TitleDialog,
+  async () => (await import("@/navigation/lazyEntry")).TitleDialog,
   {
     failed: (retry, { onClose }) => (
       <Sheet visible title={i18n.t("saved.newList")} onClose={onClose}>
