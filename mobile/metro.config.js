@@ -14,9 +14,9 @@ config.cacheVersion += Object.entries(process.env)
 const usedIcons = join(__dirname, "assets/generated/Ionicons.ttf");
 execFileSync(process.execPath, [join(__dirname, "assets/subset-icons.js"), usedIcons]);
 
-// A module then runs when it is first used, and most of the large libraries never are.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// In a browser a module then runs when it is first used, and most parts of the large libraries never are.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "../../mobile/components/common/doubleTap";
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@pulse/domain/rules/taps";
 
 export const button = (page, name) =>
   page.getByRole("button", { name: name === "Skip" ? "Skip: Not for me" : name, exact: true });

@@ -1,6 +1,4 @@
-export const DOUBLE_TAP_MS = 300;
-/** How far a finger drifts between two taps, in points. Neighbouring controls lie further apart. */
-export const DOUBLE_TAP_REACH = 32;
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@pulse/domain/rules/taps";
 
 let lastTap: { x: number; y: number } | null = null;
 
