@@ -1,4 +1,4 @@
-import { foldName, foldWords } from "@pulse/domain/rules/names";
+import { foldWords } from "@pulse/domain/rules/names";
 import { foodKinds } from "../placing/kinds";
 import { quoted } from "../skips";
 import type { Fields } from "./fields";
@@ -16,7 +16,7 @@ const GONE_AT_AN_END = new RegExp(`^(?:${GONE}) | (?:${GONE})$`);
 const REMARK_MARKS = /[()[\]*!:,/|–—-]/;
 
 const spaced = (text: string): string => foldWords(text).join(" ");
-const saysShut = (text = ""): boolean => SHUT.test(spaced(text));
+const saysShut = (text: string): boolean => SHUT.test(spaced(text));
 
 /** The name without a remark that the place has closed, or nothing if it has no such remark. */
 export function nameBeforeClosing(name = ""): string | undefined {
@@ -36,14 +36,13 @@ function isPast(date: string, now: number): boolean {
 
 /** What says that the place has closed, if anything does. */
 export function closure(fields: Fields, now: number): string | undefined {
-  const { closed, status, hours = "", endDate = "", formerly, shop } = fields;
+  const { closed, status, hours, endDate, formerly, shop } = fields;
   if (saysYes(closed)) return "it is marked so";
   if (status && saysShut(status)) return `its status is ${quoted(status)}`;
-  if (foldName(hours) === "off" || saysShut(hours)) return `its hours are ${quoted(hours)}`;
-  if (isPast(endDate, now)) return `it ended in ${endDate}`;
+  if (hours && (/^off$/i.test(hours) || saysShut(hours))) return `its hours are ${quoted(hours)}`;
+  if (endDate && isPast(endDate, now)) return `it ended in ${endDate}`;
   if (nameBeforeClosing(fields.name) !== undefined) return "its name says so";
   // A café may well be a former clothes shop.
-  if (foodKinds(fields).isFood) return undefined;
-  if (formerly) return `it is a former ${quoted(formerly)}`;
-  return shop === "vacant" ? "the shop is vacant" : undefined;
+  if ((!formerly && shop !== "vacant") || foodKinds(fields).isFood) return undefined;
+  return formerly ? `it is a former ${quoted(formerly)}` : "the shop is vacant";
 }
