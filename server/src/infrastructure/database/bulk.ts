@@ -10,10 +10,20 @@ import type { Queries } from "./database";
 import type { Tables } from "./tables";
 
 const isPostgres = (db: Queries): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+const listOf = (columns: readonly string[]): string => columns.map((name) => `"${name}"`).join();
 
 type Tuple<Row, Columns extends readonly (keyof Row)[]> = {
   [At in keyof Columns]: Row[Columns[At]];
 };
+
+/** An aggregate: a JSON text with an array of these columns for each row. */
+export function tuplesAsJson(db: Queries, columns: readonly string[]): RawBuilder<string> {
+  return sql.raw(
+    isPostgres(db)
+      ? `cast(coalesce(json_agg(json_build_array(${listOf(columns)})), '[]') as text)`
+      : `json_group_array(json_array(${listOf(columns)}))`
+  );
+}
 
 /**
  * Rows as arrays of the named columns, in no order. They leave the database as one JSON text, since
@@ -28,13 +38,11 @@ export async function selectTuples<
   columns: Columns,
   where: RawBuilder<unknown>
 ): Promise<Tuple<Selectable<Tables[Table]>, Columns>[]> {
-  const values = sql.join(columns.map((column) => sql.ref(column)));
-  const all = isPostgres(db)
-    ? sql`cast(json_agg(json_build_array(${values})) as text)`
-    : sql`json_group_array(json_array(${values}))`;
-  const { rows } = await sql<{ json: string | null }>`
-    select ${all} as json from ${sql.table(table)} where ${where}`.execute(db);
-  return JSON.parse(rows[0]!.json ?? "[]");
+  const { rows } = await sql<{ json: string }>`
+    select ${tuplesAsJson(db, columns)} as json from ${sql.table(table)} where ${where}`.execute(
+    db
+  );
+  return JSON.parse(rows[0]!.json);
 }
 
 /** What to do with a row whose key is taken: nothing, or set these of its columns. */
@@ -42,8 +50,6 @@ interface OnConflict<Row> {
   key: readonly (keyof Row & string)[];
   update: readonly (keyof Row & string)[];
 }
-
-const listOf = (columns: readonly string[]): string => columns.map((name) => `"${name}"`).join();
 
 function conflictClause({ key, update }: { key: readonly string[]; update: readonly string[] }) {
   const changes = update.map((name) => `"${name}" = excluded."${name}"`).join();

@@ -3,7 +3,8 @@ import { levelProgress } from "@pulse/domain/rules/points";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Voter } from "@pulse/domain/rules/weight";
 import type { Profile } from "@pulse/domain/schemas/profile";
-import type { Insertable, Selectable } from "kysely";
+import { sql, type Insertable, type Selectable } from "kysely";
+import { tuplesAsJson } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { Context } from "../context";
@@ -16,32 +17,28 @@ export interface User extends ProfileRow, Voter {
   badges: Profile["badges"];
 }
 
-function toUser(row: ProfileRow): User {
-  return Object.assign(row, { isAnonymous: row.is_anonymous === 1, badges: [] });
+function toUser(row: ProfileRow, badges: [id: string, earnedAt: number][] = []): User {
+  return Object.assign(row, {
+    isAnonymous: row.is_anonymous === 1,
+    badges: badges
+      .sort(([a, aAt], [b, bAt]) => aAt - bAt || a.localeCompare(b))
+      .map(([id, earnedAt]) => ({ id, earned_at: isoTime(earnedAt) })),
+  });
 }
 
-async function withBadges(db: Queries, rows: ProfileRow[]): Promise<Map<number, User>> {
-  const users = new Map(rows.map((row) => [row.key, toUser(row)]));
-  if (users.size === 0) return users;
-  const badges = await db
-    .selectFrom("user_badges")
-    .select(["user_key", "badge_id", "earned_at"])
-    .where("user_key", "in", [...users.keys()])
-    .orderBy("earned_at")
-    .orderBy("badge_id")
-    .execute();
-  for (const { user_key, badge_id, earned_at } of badges) {
-    users.get(user_key)!.badges.push({ id: badge_id, earned_at: isoTime(earned_at) });
-  }
-  return users;
-}
+const withBadges = (row: ProfileRow & { badges: string }): User =>
+  toUser(row, JSON.parse(row.badges));
 
-const selectUsers = (db: Queries, keys: readonly number[]) =>
-  db.selectFrom("profiles").selectAll().where("key", "in", keys);
+function selectUsers(db: Queries, keys: readonly number[]) {
+  const tuples = tuplesAsJson(db, ["badge_id", "earned_at"]);
+  const badges = sql<string>`(select ${tuples} from user_badges where user_key = profiles.key)`;
+  return db.selectFrom("profiles").selectAll().select(badges.as("badges")).where("key", "in", keys);
+}
 
 /** Every write about a user starts here, which puts that user's writes in one order on all servers. */
 export async function lockUsers(tx: Queries, keys: readonly number[]): Promise<Map<number, User>> {
-  return withBadges(tx, await selectUsers(tx, keys).orderBy("key").forUpdate().execute());
+  const rows = await selectUsers(tx, keys).orderBy("key").forUpdate().execute();
+  return new Map(rows.map((row) => [row.key, withBadges(row)]));
 }
 
 /** Refuses with 401 if the user was deleted or merged since their token was checked. */
@@ -52,9 +49,9 @@ export async function lockUser(tx: Queries, key: number): Promise<User> {
 }
 
 export async function readUser(db: Queries, key: number): Promise<User> {
-  const user = (await withBadges(db, await selectUsers(db, [key]).execute())).get(key);
-  if (!user) throw unauthorized();
-  return user;
+  const row = await selectUsers(db, [key]).executeTakeFirst();
+  if (!row) throw unauthorized();
+  return withBadges(row);
 }
 
 export async function createUser(
