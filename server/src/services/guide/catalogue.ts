@@ -40,10 +40,11 @@ export class Catalogue {
 
   put(row: VenueRow): void {
     const venue = {
+      // Not after the spread, where Node 20 gives each venue a shape of its own, slow to read.
+      foldedName: foldName(row.name),
       ...row,
       photo_urls: JSON.parse(row.photo_urls),
       tags: JSON.parse(row.tags),
-      foldedName: foldName(row.name),
     };
     const previous = this.byKey.get(row.key);
     if (previous) {
