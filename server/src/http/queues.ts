@@ -15,7 +15,10 @@ const AT_ONCE = { identity: 1, network: 16 };
 /** These get cheaper the more arrive together: they share a transaction, or a ready answer. */
 const UNQUEUED = ["PUT /votes", "GET /top10"];
 
-/** After a request that took this many milliseconds, the next in its queue lets others finish. */
+/**
+ * A queue rests for this many milliseconds after a request that took longer, even if it is empty:
+ * Node accepts one connection per round of its loop, so more may be waiting ahead of other people's.
+ */
 const SLOW = 30;
 
 type Work = () => Promise<unknown>;
@@ -29,9 +32,9 @@ function queuesOf(concurrency: number): (name: string, work: Work) => Promise<vo
     await queue(async () => {
       const started = performance.now();
       await work();
-      const wasSlow = performance.now() - started > SLOW;
-      if (queue.pendingCount > 0) await (wasSlow ? sleep(SLOW) : setImmediate());
-      else if (queue.activeCount === 1) queues.delete(name);
+      if (performance.now() - started > SLOW) await sleep(SLOW);
+      else if (queue.pendingCount > 0) await setImmediate();
+      if (queue.activeCount + queue.pendingCount === 1) queues.delete(name);
     });
   };
 }
