@@ -1,3 +1,4 @@
+import type { Area } from "@pulse/domain/rules/area";
 import type { Point } from "@pulse/domain/rules/geo";
 import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type * as Venues from "@pulse/domain/schemas/venues";
@@ -5,12 +6,14 @@ import type { Client } from "./client";
 
 const pairOf = (point?: Point) => point && `${point.lat},${point.lng}`;
 
-export const fetchDeck = (api: Client, { exclude, districts, near, ...query }: DeckQuery) =>
+type HandQuery = Omit<DeckQuery, "districts" | "near">;
+
+export const fetchDeck = (api: Client, { exclude, ...query }: HandQuery, area?: Area) =>
   api.get<Venues.VenuesAnswer>("/venues", {
     ...query,
     exclude: exclude?.join(",") || undefined,
-    districts: districts?.join(",") || undefined,
-    near: pairOf(near),
+    ...(area &&
+      ("near" in area ? { near: pairOf(area.near) } : { districts: area.districts.join(",") })),
   });
 
 /** The present copies of those that are still listed. */

@@ -1,3 +1,4 @@
+import type { Area } from "@pulse/domain/rules/area";
 import { SECOND } from "@pulse/domain/rules/time";
 import { createStore } from "zustand";
 import type { Language } from "@/i18n";
@@ -13,7 +14,11 @@ export interface Preferences {
   /** The category last chosen on Discover in each city; null is "All". */
   categoryByCity: Record<string, string | null>;
   top10CategoryByCity: Record<string, string | null>;
+  /** What Discover deals first in each city. A position here is already rounded. */
+  areaByCity: Record<string, Area | undefined>;
   hintSeen: boolean;
+  /** Whether a run of passes has brought the offer of an area and of Places you know. */
+  shortcutsOffered: boolean;
 }
 
 export interface Notice {
@@ -35,7 +40,9 @@ export function createDevice() {
     language: null,
     categoryByCity: {},
     top10CategoryByCity: {},
+    areaByCity: {},
     hintSeen: false,
+    shortcutsOffered: false,
   };
   const preferences = storedState<Preferences>(folder, "preferences", unset);
   const clock = storedState(folder, "clock", { offset: 0 });
@@ -56,6 +63,9 @@ export function createDevice() {
       const key = CATEGORY_KEYS[tab];
       preferences.setState((was) => ({ [key]: { ...was[key], [city]: slug } }));
     },
+
+    setArea: (city: string, area: Area | undefined) =>
+      preferences.setState((was) => ({ areaByCity: { ...was.areaByCity, [city]: area } })),
 
     /** A notice replaces an earlier one with the same key, so that a run of refusals shows once. */
     notify(notice: Notice): void {

@@ -1,37 +1,46 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { CategoryChips } from "@/components/categories/CategoryChips";
+import { useArea, useAreaUpkeep } from "@/components/city/useArea";
 import { Deck } from "@/components/discover/Deck";
-import { DeckChips } from "@/components/discover/DeckChips";
 import { StatusLine } from "@/components/discover/StatusLine";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { handKey, type Filter } from "@/data/deck/hands";
-import { usePreferences } from "@/data/hooks";
+import { useChosenCategory, useChosenCity, useDevice } from "@/data/hooks";
 import { useCategories } from "@/data/reads/categories";
 
 /** The remembered category, or "All" once the city turns out to have no venues in it. */
-function useFilter(): Filter | null {
-  const city = usePreferences((preferences) => preferences.city);
-  const chosen = usePreferences(({ categoryByCity }) => categoryByCity[city ?? ""] ?? null);
+function useFilter(): Filter {
+  const city = useChosenCity();
+  const area = useArea();
+  const chosen = useChosenCategory("Discover");
   const isGone = useCategories().data?.categories?.every(
     ({ slug, venue_count }) => slug !== chosen || venue_count === 0
   );
   const category = isGone ? null : chosen;
-  return useMemo(() => (city ? { city, category } : null), [city, category]);
+  return useMemo(() => ({ city, category, area }), [city, category, area]);
 }
 
 export function DiscoverScreen() {
   const { t } = useTranslation();
+  const { setCategory } = useDevice();
   const filter = useFilter();
+  useAreaUpkeep();
   return (
     <Screen
       scroll={false}
       padded={false}
-      header={<TabHeader title={t("common.tabs.Discover")} searchFrom="Discover" />}
+      header={<TabHeader title={t("common.tabs.Discover")} searchFrom="Discover" withArea />}
     >
-      {filter && <DeckChips filter={filter} />}
-      {filter && <Deck key={handKey(filter)} filter={filter} />}
-      <StatusLine />
+      <CategoryChips
+        withAll
+        from="Discover"
+        selected={filter.category}
+        onSelect={(slug) => setCategory(filter.city, slug)}
+      />
+      <Deck key={handKey(filter)} filter={filter} />
+      <StatusLine category={filter.category} />
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { COUNTED_CHECK_INS } from "@pulse/domain/rules/check-in";
 import { DUELS_PER_DAY, SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
+import { PASS_LIFETIME } from "@pulse/domain/rules/passes";
 import { EVENT_KINDS, EVENT_POINTS, RECOMPUTE_INTERVAL, TREND } from "@pulse/domain/rules/pulse";
 import { MIN_VOTERS } from "@pulse/domain/rules/ranking";
 import { DAY, MINUTE } from "@pulse/domain/rules/time";
@@ -30,13 +32,16 @@ const WEIGHTS = [
   { id: "visited", icon: "location-outline", factor: VISIT_BONUS.factor },
 ] as const;
 
-const RULES = ["views", "ranking", "fairness", "money"] as const;
+const RULES = ["pass", "checkIns", "views", "ranking", "fairness", "money"] as const;
 
 const FIGURES = {
   ...TREND,
   days: VISIT_BONUS.window / DAY,
   needed: MIN_VOTERS,
   minutes: RECOMPUTE_INTERVAL / MINUTE,
+  passDays: PASS_LIFETIME / DAY,
+  checkIns: COUNTED_CHECK_INS.most,
+  checkInDays: COUNTED_CHECK_INS.window / DAY,
   swipes: SWIPES_PER_DAY,
   duels: DUELS_PER_DAY,
 };

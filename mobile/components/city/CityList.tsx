@@ -20,13 +20,17 @@ export function CityList({ onChosen }: { onChosen?: () => void }) {
       <Card rows>
         {cities
           .filter(({ status }) => status === "live")
-          .map(({ slug, name }) => {
+          .map(({ slug, name, venue_count }) => {
             const isCurrent = slug === current?.slug;
+            const mark = venue_count === 0 ? t("categories.noVenues") : undefined;
+            const label = isCurrent ? t("city.current", { name }) : name;
             return (
               <Row
                 key={slug}
                 title={name}
-                label={isCurrent ? t("city.current", { name }) : name}
+                subtitle={mark}
+                label={label}
+
                 icon={isCurrent ? "location" : "location-outline"}
                 tone={isCurrent ? "primary" : undefined}
                 trailing={isCurrent ? <Icon name="checkmark" tone="primary" /> : undefined}

@@ -11,13 +11,15 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Takes the close button's place. The footer must then close the sheet. */
+  action?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel at the bottom of the screen. Its content scrolls, and is mounted only while it shows. */
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, action, footer, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -28,7 +30,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
           <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          {action ?? <IconButton icon="close" label={t("common.close")} onPress={onClose} />}
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}

@@ -17,6 +17,8 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
-  caption: { gap: 2, paddingVertical: space.md, paddingHorizontal: space.lg },
+  caption: { gap: 2, paddingTop: space.sm, paddingBottom: space.md, paddingHorizontal: space.lg },
+  tightCaption: { gap: 0, paddingTop: space.xs, paddingBottom: space.sm },
+  tags: { marginVertical: space.xs },
   credit: { fontSize: 11, lineHeight: 14 },
 }));

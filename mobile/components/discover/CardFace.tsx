@@ -1,4 +1,5 @@
 import { headlineRank } from "@pulse/domain/rules/ranking";
+import { whereaboutsInDistrict } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,16 +7,26 @@ import { View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
+import { useDistanceAway } from "@/components/venue/useDistance";
 import { VenuePicture } from "@/components/venue/VenuePicture";
+import { VenueTags } from "@/components/venue/VenueTags";
+import { usePosition } from "@/data/position";
+import { useLanguage } from "@/i18n";
 import { useStyles } from "./CardFace.styles";
 
+const MOST_TAGS = 3;
+
 /** What a card says besides the venue's name. */
-export function useCardWords(venue: Venue): { place: string; rank: string | null } {
+export function useCardWords(venue: Venue) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const category = useCategoryLook(venue.category);
+  const distance = useDistanceAway(venue);
   const headline = headlineRank(venue.ranks);
   return {
-    place: [category.name, venue.district].filter(Boolean).join(" · "),
+    whereabouts: whereaboutsInDistrict(venue, language),
+    summary: [category.name, venue.district, distance].filter(Boolean).join(" · "),
     rank:
       headline &&
       t("common.rankInView", { rank: headline.rank, view: t(`common.view.${headline.view}`) }),
@@ -32,11 +43,13 @@ interface CardFaceProps {
 export function CardFace({ venue, isTop, children }: CardFaceProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { place, rank } = useCardWords(venue);
+  const { whereabouts, summary, rank } = useCardWords(venue);
+  const isShort = useIsShortScreen();
+  const user = usePosition();
   return (
     <View style={styles.face}>
       <View style={styles.top}>
-        <VenuePicture venue={venue} scale={0.76} style={styles.picture} />
+        <VenuePicture venue={venue} user={user} style={styles.picture} />
         {rank && (
           <View style={styles.rank}>
             <Icon name="trophy" size={14} tone="warning" />
@@ -47,13 +60,24 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
         )}
         {children}
       </View>
-      <View style={styles.caption}>
-        <Text variant="title" numberOfLines={2} testID={isTop ? "top-card-name" : undefined}>
+      <View style={[styles.caption, isShort && styles.tightCaption]}>
+        <Text
+          variant={isShort ? "title" : "heading"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          testID={isTop ? "top-card-name" : undefined}
+        >
           {venue.name}
         </Text>
-        <Text tone="muted" numberOfLines={2}>
-          {place}
+        {whereabouts ? (
+          <Text numberOfLines={isShort ? 1 : 2} maxFontSizeMultiplier={1.5}>
+            {whereabouts}
+          </Text>
+        ) : null}
+        <Text tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {summary}
         </Text>
+        {!isShort && <VenueTags tags={venue.tags.slice(0, MOST_TAGS)} style={styles.tags} />}
         {venue.from_osm && (
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.credit}>
             {t("common.osmCredit")}

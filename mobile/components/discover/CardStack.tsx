@@ -1,9 +1,9 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
+import type { SwipeKind } from "@/data/deck/deck";
 import { CARDS_IN_VIEW } from "@/data/deck/hands";
 import { claimTouches } from "./claimTouches";
 import { styles } from "./Deck.styles";
@@ -19,7 +19,7 @@ interface CardStackProps {
   isSetAside: boolean;
   flights: Flight[];
   returning: Flight | null;
-  onSwipe: (venue: Venue, kind: VoteKind) => Promise<boolean>;
+  onSwipe: (venue: Venue, kind: SwipeKind) => Promise<boolean>;
 }
 
 export function CardStack({ cards, isSetAside, flights, returning, onSwipe }: CardStackProps) {

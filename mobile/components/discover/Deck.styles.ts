@@ -6,14 +6,4 @@ export const styles = StyleSheet.create({
   stage: { flex: 1, zIndex: 1, marginTop: space.xs, marginHorizontal: space.lg },
   stack: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   fill: { flexGrow: 1 },
-  buttons: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 360,
-    marginTop: space.lg + space.xs,
-    paddingHorizontal: space.lg,
-  },
 });

@@ -1,20 +1,21 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { useStore } from "zustand";
 import { OfflineState } from "@/components/common/EmptyState";
 import { Skeleton } from "@/components/common/Skeleton";
 import { DuelCard } from "@/components/duel/DuelCard";
+import { useDueDuel } from "@/components/duel/useDueDuel";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
+import type { SwipeKind } from "@/data/deck/deck";
 import type { Filter } from "@/data/deck/hands";
 import { useUser } from "@/data/hooks";
 import { radius } from "@/theme/tokens";
 import { CardStack } from "./CardStack";
 import { styles } from "./Deck.styles";
 import { DeckButtons } from "./DeckButtons";
+import { DeckNotes } from "./DeckNotes";
 import { Finished } from "./Finished";
-import { useArrowKeys } from "./useArrowKeys";
 import { useHand, type HandView } from "./useHand";
+import { useKeys } from "./useKeys";
 import { useShownCallback } from "./useShownCallback";
 import { useSwiping } from "./useSwiping";
 
@@ -41,21 +42,20 @@ function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
 
 export function Deck({ filter }: { filter: Filter }) {
   const { cards, lack } = useHand(filter);
-  const duel = useStore(useUser().deck.duels.round, ({ due }) =>
-    due?.left.city === filter.city ? due : null
-  );
+  const duel = useDueDuel(filter.city);
   const swiping = useSwiping(filter);
   const openVenue = useOpenVenue();
 
   const top = duel ? undefined : cards[0];
-  const vote = useShownCallback(top && ((kind: VoteKind) => void swiping.cast(top, kind)));
+  const answer = useShownCallback(top && ((kind: SwipeKind) => void swiping.cast(top, kind)));
   const showDetails = useShownCallback(top && (() => openVenue(top)));
   const undo = useShownCallback(swiping.undo);
-  useArrowKeys({
-    left: vote && (() => vote("skip")),
-    right: vote && (() => vote("like")),
-    up: vote && (() => vote("save")),
-    down: undo,
+  useKeys({
+    ArrowLeft: answer && (() => answer("skip")),
+    ArrowRight: answer && (() => answer("like")),
+    ArrowUp: answer && (() => answer("save")),
+    ArrowDown: answer && (() => answer("pass")),
+    Backspace: undo,
   });
 
   return (
@@ -70,10 +70,11 @@ export function Deck({ filter }: { filter: Filter }) {
           returning={swiping.returning}
           onSwipe={swiping.cast}
         />
+        {top && <DeckNotes filter={filter} />}
       </View>
       <DeckButtons
         undoOnly={duel !== null || (!top && lack !== "loading")}
-        onVote={vote}
+        onAnswer={answer}
         onUndo={undo}
         onDetails={showDetails}
       />

@@ -1,49 +1,84 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
-import { styles } from "./Deck.styles";
+import { Text } from "@/components/common/Text";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
+import type { SwipeKind } from "@/data/deck/deck";
+import { styles } from "./DeckButtons.styles";
 
-const SMALL_PHONE = 360;
+const VOTES = [
+  { kind: "skip", icon: "close", tone: "danger", variant: "outline" },
+  { kind: "save", icon: "bookmark", tone: "primary", variant: "outline" },
+  { kind: "like", icon: "heart", tone: "success", variant: "filled" },
+] as const;
 
 interface DeckButtonsProps {
   /** A button without its handler is disabled. */
-  onVote?: (kind: VoteKind) => void;
+  onAnswer?: (kind: SwipeKind) => void;
   onUndo?: () => void;
   onDetails?: () => void;
-  /** Leaves only Undo. The row keeps its room, so that a hurried tap lands on nothing. */
+  /** Leaves only Undo. Its row stays empty, so that a hurried tap lands on nothing. */
   undoOnly: boolean;
 }
 
-export function DeckButtons({ onVote, onUndo, onDetails, undoOnly }: DeckButtonsProps) {
+export function DeckButtons({ onAnswer, onUndo, onDetails, undoOnly }: DeckButtonsProps) {
   const { t } = useTranslation();
-  const size = useWindowDimensions().width < SMALL_PHONE ? 52 : 60;
-  const voteButton = (kind: VoteKind) => ({
-    size,
-    label: t(`common.vote.${kind}`),
-    disabled: !onVote,
-    onPress: () => onVote?.(kind),
-  });
+  const isShort = useIsShortScreen();
+  const size = isShort ? 48 : 60;
   return (
-    <View style={[styles.buttons, { minHeight: size }]}>
-      <IconButton
-        icon="arrow-undo-outline"
-        label={t("discover.undo")}
-        disabled={!onUndo}
-        onPress={onUndo}
-      />
-      {!undoOnly && (
-        <>
-          <IconButton icon="close" tone="danger" {...voteButton("skip")} />
-          <IconButton icon="bookmark" tone="primary" {...voteButton("save")} />
-          <IconButton icon="heart" tone="success" variant="filled" {...voteButton("like")} />
+    <View style={[styles.buttons, isShort && styles.tight]}>
+      <View style={styles.row}>
+        <View style={[styles.side, { height: size }]}>
           <IconButton
-            icon="information"
-            label={t("discover.details")}
-            disabled={!onDetails}
-            onPress={onDetails}
+            icon="arrow-undo-outline"
+            label={t("discover.undo")}
+            disabled={!onUndo}
+            onPress={onUndo}
           />
-        </>
+        </View>
+        {!undoOnly && (
+          <>
+            {VOTES.map(({ kind, ...look }) => (
+              <View key={kind} style={styles.vote}>
+                <IconButton
+                  {...look}
+                  size={size}
+                  label={t(`common.vote.${kind}`)}
+                  disabled={!onAnswer}
+                  onPress={() => onAnswer?.(kind)}
+                />
+                <Text
+                  aria-hidden
+                  centered
+                  variant="label"
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.caption}
+                >
+                  {t(`common.voteCaption.${kind}`)}
+                </Text>
+              </View>
+            ))}
+            <View style={[styles.side, { height: size }]}>
+              <IconButton
+                icon="information"
+                label={t("discover.details")}
+                disabled={!onDetails}
+                onPress={onDetails}
+              />
+            </View>
+          </>
+        )}
+      </View>
+      {!undoOnly && (
+        <Button
+          variant="outline"
+          icon="arrow-down"
+          label={t("common.vote.pass")}
+          aria-label={t("common.vote.pass")}
+          disabled={!onAnswer}
+          onPress={() => onAnswer?.("pass")}
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { radius, space } from "@/theme/tokens";
+import { palettes, radius, space } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
 export const useStyles = themedStyles((colors) => ({
@@ -26,5 +26,6 @@ export const useStyles = themedStyles((colors) => ({
     transform: [{ rotate: "12deg" }],
   },
   save: { bottom: space.xl, alignSelf: "center", backgroundColor: colors.primary },
+  pass: { top: space.xl, alignSelf: "center", backgroundColor: palettes.light.muted },
   word: { letterSpacing: 1 },
 }));

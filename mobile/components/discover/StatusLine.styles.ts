@@ -1,16 +1,16 @@
-import { radius, space } from "@/theme/tokens";
+import { radius, space, TOUCH_TARGET } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
 const row = { flexDirection: "row", alignItems: "center", gap: 6 } as const;
 
 export const useStyles = themedStyles((colors) => ({
-  line: {
-    ...row,
-    justifyContent: "center",
-    gap: space.sm,
-    minHeight: 28,
-    paddingHorizontal: space.sm,
-  },
+  line: { ...row, height: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
+  status: { ...row, flex: 1 },
+  link: { maxWidth: "55%", paddingVertical: 0 },
+  progress: { flexShrink: 1, gap: 2 },
+  steps: { ...row, gap: 2 },
+  step: { width: 11, height: 3, borderRadius: radius.round, backgroundColor: colors.border },
+  stepTaken: { backgroundColor: colors.primaryText },
   part: { ...row, flexShrink: 1 },
   words: { flexShrink: 1 },
   reward: {

@@ -1,31 +1,36 @@
 import { SECOND } from "@pulse/domain/rules/time";
-import { startTransition, useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { startTransition, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { Button } from "@/components/common/Button";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { useIsOnline, useUser } from "@/data/hooks";
 import type { Action } from "@/data/user/actions";
 import { useLanguage } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
+import { DuelProgress } from "./DuelProgress";
 import { useStyles } from "./StatusLine.styles";
 
 /** A vote that is sent within this time was never worth a mention. */
 const PATIENCE = 3 * SECOND;
 const REWARD_SHOWN = 2 * SECOND;
 
-/** A vote that has been undone no longer waits, though both will be sent. */
-function countAnswers(actions: Action[]): number {
+/** A vote that has been undone no longer waits, though both will be sent. A pass is no vote. */
+function countVotes(actions: Action[]): number {
   const undone = new Set(actions.map((action) => action.type === "undo" && action.undoes));
-  return actions.filter(({ type, id }) => (type === "vote" || type === "duel") && !undone.has(id))
-    .length;
+  const isVote = (one: Action) =>
+    one.type === "vote" ? !undone.has(one.id) : one.type === "duel" && one.winnerId !== null;
+  return actions.filter(isVote).length;
 }
 
-function Waiting() {
+/** Shows its children while there is nothing to say. */
+function Waiting({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const count = useStore(useUser().outbox.waiting, countAnswers);
+  const count = useStore(useUser().outbox.waiting, countVotes);
   const isOnline = useIsOnline();
   // Once a queue has been mentioned, it counts down to the end.
   const [isBacklog, setIsBacklog] = useState(false);
@@ -38,7 +43,7 @@ function Waiting() {
     return () => clearTimeout(timer);
   }, [isWaiting]);
 
-  if (isOnline && !isBacklog) return null;
+  if (isOnline && !isBacklog) return children;
   return (
     <View testID="waiting-line" style={styles.part}>
       <Icon
@@ -46,14 +51,21 @@ function Waiting() {
         size={14}
         tone="muted"
       />
-      <Text variant="caption" tone="muted" numberOfLines={1} style={styles.words}>
+      <Text
+        variant="caption"
+        tone="muted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.words}
+      >
         {isWaiting ? t("sync.waiting", { count }) : t("sync.offline")}
       </Text>
     </View>
   );
 }
 
-function Reward() {
+/** Takes the place of its children for a moment. */
+function Reward({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
@@ -76,7 +88,7 @@ function Reward() {
     return () => clearTimeout(timer);
   }, [reward]);
 
-  if (!reward) return null;
+  if (!reward) return children;
   return (
     <View testID="reward" style={styles.reward}>
       <Text variant="label" tone="success">
@@ -89,13 +101,28 @@ function Reward() {
   );
 }
 
-/** The points just earned and the votes not yet sent. It keeps its height, so that nothing jumps. */
-export function StatusLine() {
+/** How the votes are doing, and the way to Places you know. Its height is fixed, so nothing jumps. */
+export function StatusLine({ category }: { category: string | null }) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <View style={styles.line}>
-      <Reward />
-      <Waiting />
+      <View style={styles.status}>
+        <Waiting>
+          <Reward>
+            <DuelProgress />
+          </Reward>
+        </Waiting>
+      </View>
+      <Button
+        variant="ghost"
+        size="sm"
+        icon="list-outline"
+        label={t("known.title")}
+        onPress={() => navigation.navigate("PlacesYouKnow", { category: category ?? undefined })}
+        style={styles.link}
+      />
     </View>
   );
 }

@@ -15,5 +15,6 @@ export const useStyles = themedStyles((colors) => ({
     ...Platform.select<object>({ web: { willChange: "transform", cursor: "grab" } }),
   },
   outOfPlay: { pointerEvents: "none" },
-  setAside: { display: "none" },
+  // Not `display: "none"`: iOS makes no view for that, and gesture-handler gives up on attaching.
+  setAside: { opacity: 0 },
 }));

@@ -1,10 +1,10 @@
-import { VOTE_KINDS, type VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { SWIPE_KINDS, type SwipeKind } from "@/data/deck/deck";
 import { usePreferences } from "@/data/hooks";
 import { CardFace, useCardWords } from "./CardFace";
 import { Stamp } from "./Stamp";
@@ -15,7 +15,7 @@ import { useCardMotion, type CardMotion } from "./useCardMotion";
 interface SwipeCardProps extends Omit<CardMotion, "id" | "onSwipe" | "onTap"> {
   venue: Venue;
   isSetAside?: boolean;
-  onSwipe: (venue: Venue, kind: VoteKind) => Promise<boolean>;
+  onSwipe: (venue: Venue, kind: SwipeKind) => Promise<boolean>;
   onOpen: (venue: Venue) => void;
 }
 
@@ -25,7 +25,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const hintSeen = usePreferences((preferences) => preferences.hintSeen);
-  const { place, rank } = useCardWords(venue);
+  const { whereabouts, summary, rank } = useCardWords(venue);
   const { gesture, style, x, y } = useCardMotion({
     id: venue.id,
     isBehind,
@@ -36,7 +36,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
     onTap: () => onOpen(venue),
   });
   const isTop = !isBehind && !leavesAs && !isSetAside;
-  const label = [venue.name, place, rank].filter(Boolean).join(", ");
+  const label = [venue.name, whereabouts, summary, rank].filter(Boolean).join(", ");
 
   useEffect(() => {
     // Elsewhere the stack is a live region.
@@ -44,7 +44,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
   }, [isTop, label]);
 
   const act = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const kind = VOTE_KINDS.find((name) => name === nativeEvent.actionName);
+    const kind = SWIPE_KINDS.find((name) => name === nativeEvent.actionName);
     if (kind) void onSwipe(venue, kind);
     else onOpen(venue);
   };
@@ -59,14 +59,14 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
         aria-label={label}
         accessibilityActions={[
           { name: "activate", label: t("discover.details") },
-          ...VOTE_KINDS.map((name) => ({ name, label: t(`common.vote.${name}`) })),
+          ...SWIPE_KINDS.map((name) => ({ name, label: t(`common.voteCaption.${name}`) })),
         ]}
         onAccessibilityAction={act}
         style={[styles.card, !isTop && styles.outOfPlay, isSetAside && styles.setAside, style]}
       >
         <CardFace venue={venue} isTop={isTop}>
           {isTop && !hintSeen && <SwipeHint />}
-          {VOTE_KINDS.map((kind) => (
+          {SWIPE_KINDS.map((kind) => (
             <Stamp key={kind} kind={kind} x={x} y={y} />
           ))}
         </CardFace>

@@ -4,7 +4,7 @@ import { themedStyles } from "@/theme/useTheme";
 export const useStyles = themedStyles((colors) => ({
   hint: {
     position: "absolute",
-    bottom: space.md,
+    bottom: 2 * space.xxl + space.lg,
     alignSelf: "center",
     maxWidth: "94%",
     flexDirection: "row",

@@ -1,4 +1,3 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
 import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
@@ -13,9 +12,11 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { isSecondTap } from "@/components/common/doubleTap";
+import type { SwipeKind } from "@/data/deck/deck";
 import { haptics } from "@/platform/haptics";
 import { COLUMN_WIDTH } from "@/theme/tokens";
-import { DIRECTIONS, leaningOf, progressOf, voteOnRelease } from "./swipeRules";
+import { DIRECTIONS, leaningOf, progressOf, swipeOnRelease } from "./swipeRules";
 import { useShownCallback } from "./useShownCallback";
 
 export const FLIGHT_MS = 280;
@@ -47,11 +48,11 @@ export interface CardMotion {
   isBehind: boolean;
   lift: Lift;
   /** Set while the card flies off. */
-  leavesAs?: VoteKind;
+  leavesAs?: SwipeKind;
   /** For a card that Undo brings back: the way it had left. */
-  returnsFrom?: VoteKind;
-  /** Resolves to false if the vote was not taken. */
-  onSwipe: (kind: VoteKind) => Promise<boolean>;
+  returnsFrom?: SwipeKind;
+  /** Resolves to false if the answer was not taken. */
+  onSwipe: (kind: SwipeKind) => Promise<boolean>;
   onTap: () => void;
 }
 
@@ -68,11 +69,11 @@ export function useCardMotion(card: CardMotion) {
   const level = useSharedValue(depth);
   /** A card held low tips the other way than one held high, as it would on a table. */
   const grip = useSharedValue(1);
-  const armed = useSharedValue<VoteKind | null>(null);
+  const armed = useSharedValue<SwipeKind | null>(null);
   const movedAt = useSharedValue(0);
   const isFlying = useSharedValue(false);
 
-  const flyOff = (kind: VoteKind) => {
+  const flyOff = (kind: SwipeKind) => {
     "worklet";
     if (isFlying.get()) return;
     isFlying.set(true);
@@ -88,9 +89,10 @@ export function useCardMotion(card: CardMotion) {
     y.set(withSpring(0, SPRING));
     lift.amount.set(withTiming(0));
   };
-  const commit = async (kind: VoteKind) => {
+  const commit = async (kind: SwipeKind) => {
     if (!(await onSwipe(kind))) springBack();
   };
+  const open = (atX: number, atY: number) => isSecondTap(atX, atY) || onTap();
 
   // Not `useEffectEvent`: inside `memo`, React 19.2 keeps the callback of the first render.
   const follow = useShownCallback(() => {
@@ -129,7 +131,7 @@ export function useCardMotion(card: CardMotion) {
       "worklet";
       if (isFlying.get()) return;
       const pace = frameTime() - movedAt.get() > REST_MS ? 0 : 1;
-      const kind = voteOnRelease(translationX, translationY, pace * velocityX, pace * velocityY);
+      const kind = swipeOnRelease(translationX, translationY, pace * velocityX, pace * velocityY);
       if (!kind || !wasReleased) return springBack();
       flyOff(kind);
       scheduleOnRN(commit, kind);
@@ -137,9 +139,9 @@ export function useCardMotion(card: CardMotion) {
   const tap = Gesture.Tap()
     .withTestId(`tap-${id}`)
     .maxDistance(TAP_SLOP)
-    .onEnd((_, isTap) => {
+    .onEnd(({ absoluteX, absoluteY }, isTap) => {
       "worklet";
-      if (isTap) scheduleOnRN(onTap);
+      if (isTap) scheduleOnRN(open, absoluteX, absoluteY);
     });
 
   // Derived apart, so that a drag restyles only the two cards that it moves.

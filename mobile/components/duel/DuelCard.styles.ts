@@ -9,7 +9,7 @@ export const useStyles = themedStyles((colors) => ({
   ring: { flexGrow: 1, maxHeight: 340, flexDirection: "row", gap: space.md },
   middle: {
     ...StyleSheet.absoluteFill,
-    bottom: 64,
+    bottom: 96,
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",
@@ -24,5 +24,6 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.page,
     backgroundColor: colors.inverse,
   },
+  credit: { fontSize: 11, lineHeight: 14 },
   undecided: { alignSelf: "center", minWidth: 140 },
 }));

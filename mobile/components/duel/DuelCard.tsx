@@ -7,9 +7,10 @@ import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
-import { useArrowKeys } from "@/components/discover/useArrowKeys";
+import { useKeys } from "@/components/discover/useKeys";
 import { useUser } from "@/data/hooks";
 import { useLanguage } from "@/i18n";
+import { upperCase } from "@/i18n/format";
 import { haptics } from "@/platform/haptics";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./DuelCard.styles";
@@ -24,9 +25,8 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   const { t } = useTranslation();
   const { deck } = useUser();
   const { name } = useCategoryLook(offer.left.category);
-  // In English the category falls in mid-sentence.
-  const category = useLanguage() === "en" ? name.toLowerCase() : name;
-  const question = t("duel.question", { category });
+  const language = useLanguage();
+  const question = t("duel.question");
   const isShort = useIsShortScreen();
   const [takesKeys, setTakesKeys] = useState(false);
 
@@ -41,14 +41,14 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   };
   const pickLeft = () => void answer(offer.left);
   const pickRight = () => void answer(offer.right);
-  useArrowKeys(takesKeys ? { left: pickLeft, right: pickRight } : {});
+  useKeys(takesKeys ? { ArrowLeft: pickLeft, ArrowRight: pickRight } : {});
 
   return (
     <ScrollView testID="duel" contentContainerStyle={[styles.duel, isShort && styles.tight]}>
       <View aria-live="polite">
         {!isShort && (
           <Text variant="label" tone="primary" centered style={styles.eyebrow}>
-            {t("duel.eyebrow")}
+            {upperCase(t("duel.eyebrow", { category: name }), language)}
           </Text>
         )}
         <Text variant="title" role="heading" aria-level={2} centered>
@@ -67,7 +67,13 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
         </View>
       </View>
       {(offer.left.from_osm || offer.right.from_osm) && (
-        <Text variant="caption" tone="muted" centered>
+        <Text
+          variant="caption"
+          tone="muted"
+          centered
+          allowFontScaling={false}
+          style={styles.credit}
+        >
           {t("common.osmCredit")}
         </Text>
       )}

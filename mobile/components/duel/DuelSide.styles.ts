@@ -13,6 +13,6 @@ export const useStyles = themedStyles((colors) => ({
   pressed: { borderColor: colors.primary, transform: [{ scale: 0.97 }] },
   picture: { flexGrow: 1, minHeight: 64 },
   vote: { position: "absolute", top: space.sm, left: space.sm },
-  // Room for a name on two lines, so that both pictures end at the same height.
-  caption: { minHeight: 78, justifyContent: "center", paddingHorizontal: space.md },
+  // Room for a name and a street on two lines each, so that both pictures end at the same height.
+  caption: { minHeight: 92, justifyContent: "center", paddingHorizontal: space.md },
 }));

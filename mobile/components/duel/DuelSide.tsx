@@ -1,3 +1,4 @@
+import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +8,7 @@ import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { useMyVote } from "@/data/hooks";
+import { useLanguage } from "@/i18n";
 import { useStyles } from "./DuelSide.styles";
 
 const VOTE_TAGS = {
@@ -26,19 +28,20 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const vote = useMyVote(venue.id);
+  const whereabouts = shortWhereabouts(venue, useLanguage());
   // The picture follows a frame later, while the card that is flying off still covers it.
   const isDrawn = useDeferredValue(true, false);
   return (
     <Tappable
       testID={testID}
       role="button"
-      aria-label={[venue.name, venue.district].filter(Boolean).join(", ")}
+      aria-label={[venue.name, whereabouts].filter(Boolean).join(", ")}
       accessibilityHint={t("duel.pickHint")}
       onPress={onPick}
       style={({ pressed }) => [styles.side, pressed && styles.pressed]}
     >
       <View style={styles.picture}>
-        {isDrawn && <VenuePicture venue={venue} style={styles.picture} />}
+        {isDrawn && <VenuePicture venue={venue} variant="duel" style={styles.picture} />}
       </View>
       {vote && (
         <View style={styles.vote}>
@@ -49,8 +52,8 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
         <Text variant="strong" numberOfLines={2}>
           {venue.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {venue.district}
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {whereabouts}
         </Text>
       </View>
     </Tappable>

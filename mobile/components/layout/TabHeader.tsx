@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { AreaPill } from "@/components/city/AreaPill";
 import { CityPill } from "@/components/city/CityPill";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
@@ -16,11 +17,14 @@ interface TabHeaderProps {
   /** Adds the search button. A category that is found there opens in this tab. */
   searchFrom?: BrowseTab;
   showCity?: boolean;
+  /** The city button also chooses the area. */
+  withArea?: boolean;
   /** Icon buttons on the right. */
   actions?: ReactNode;
 }
 
-export function TabHeader({ title, searchFrom, showCity = true, actions }: TabHeaderProps) {
+export function TabHeader(props: TabHeaderProps) {
+  const { title, searchFrom, showCity = true, withArea, actions } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSample = useCities()?.is_sample;
@@ -44,7 +48,7 @@ export function TabHeader({ title, searchFrom, showCity = true, actions }: TabHe
           </Text>
         )}
       </View>
-      {showCity && <CityPill compact={isNarrow} />}
+      {showCity && (withArea ? <AreaPill compact={isNarrow} /> : <CityPill compact={isNarrow} />)}
       {searchFrom && (
         <IconButton
           icon="search-outline"

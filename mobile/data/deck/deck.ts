@@ -1,7 +1,6 @@
-import { SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
 import { PAGE_SIZE } from "@pulse/domain/rules/limits";
 import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
-import type { VoteKind } from "@pulse/domain/rules/votes";
+import { VOTE_KINDS } from "@pulse/domain/rules/votes";
 import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { createStore } from "zustand";
@@ -9,11 +8,13 @@ import { fetchListed } from "@/api/venues";
 import { passOf } from "../user/actions";
 import type { Core } from "../user/core";
 import { isAnswered, type Mine } from "../user/mine";
+import { watchAllowance } from "./allowance";
 import { createDuels } from "./duels";
 import { CARDS_IN_VIEW, createHands, HAND_SIZE, handKey, unanswered, type Filter } from "./hands";
 
 /** A card has four answers. "Haven't been" is the one that is no vote. */
-export type SwipeKind = VoteKind | "pass";
+export const SWIPE_KINDS = [...VOTE_KINDS, "pass"] as const;
+export type SwipeKind = (typeof SWIPE_KINDS)[number];
 
 export interface Swipe {
   venue: Venue;
@@ -25,18 +26,17 @@ export const isStanding = ({ votes, passes }: Mine, { venue, kind, actionId }: S
   kind === "pass" ? venue.id in passes : votes.ballots[venue.id]?.actionId === actionId;
 
 const UNDO_DEPTH = 20;
-/** Offers are fetched this many swipes before a duel, when the server knows most of the round. */
-const OFFERS_LEAD = 2;
 
 /** The cards and duels of Discover, and the run of swipes that Undo steps back through. */
 export function createDeck(core: Core) {
   const { device, api, mine, act } = core;
   const hands = createHands(core);
-  const duels = createDuels(core, hands);
+  const duels = createDuels(core);
   const run = createStore<Swipe[]>(() => []);
   const dealtAt = new Map<string, number>();
   let onScreen: Filter | null = null;
-  let needsOffers = false;
+  let hasNewVotes = false;
+  watchAllowance(core);
 
   const endRun = () => run.setState([], true);
   const stateOf = (filter: Filter) => hands.dealing.getState()[handKey(filter)];
@@ -44,7 +44,7 @@ export function createDeck(core: Core) {
 
   function dropVenues(ids: string[]): void {
     hands.revise((cards) => cards.filter(({ id }) => !ids.includes(id)));
-    duels.keep(({ left, right }) => !ids.includes(left.id) && !ids.includes(right.id));
+    duels.closeOffersOf(({ id }) => ids.includes(id));
   }
 
   /** What stays through a fresh deal gets its present rank, or goes if it is no longer listed. */
@@ -58,8 +58,14 @@ export function createDeck(core: Core) {
     dropVenues(ids.filter((id) => !listed.has(id)));
   }
 
+  async function restock(filter: Filter): Promise<void> {
+    if (!filter.order && stateOf(filter) !== "failed") await duels.restock(filter);
+  }
+
   async function refill(filter: Filter): Promise<void> {
-    if (isLow(filter) && !hands.handOf(filter)?.isLast) await hands.deal(filter, false);
+    if (!isLow(filter) || hands.handOf(filter)?.isLast || stateOf(filter) === "underway") return;
+    await hands.deal(filter, false);
+    await restock(filter);
   }
 
   /** Gets a filter's cards and duel offers ready. Cards already on the device show meanwhile. */
@@ -67,9 +73,9 @@ export function createDeck(core: Core) {
     const isOld = Date.now() - (dealtAt.get(handKey(filter)) ?? 0) > RECOMPUTE_INTERVAL;
     if (stateOf(filter) === "underway" || !(isOld || isLow(filter) || stateOf(filter) === "failed"))
       return;
-    const dealt = Promise.all([hands.deal(filter, isOld), isOld && recheck(filter)]);
-    await duels.restock(filter, dealt);
+    await Promise.all([hands.deal(filter, isOld), isOld && recheck(filter)]);
     if (isOld && stateOf(filter) !== "failed") dealtAt.set(handKey(filter), Date.now());
+    await restock(filter);
   }
 
   return {
@@ -78,6 +84,7 @@ export function createDeck(core: Core) {
     run,
     endRun,
     prepare,
+    refill,
     dropVenues,
     load: () => Promise.all([hands.held.load(), duels.load()]),
 
@@ -95,8 +102,8 @@ export function createDeck(core: Core) {
     topUp(): void {
       if (!onScreen) return;
       if (stateOf(onScreen) === "failed" || !hands.cardsOf(onScreen)[0]) void prepare(onScreen);
-      else if (needsOffers) void duels.restock(onScreen, refill(onScreen));
-      needsOffers = false;
+      else if (hasNewVotes && duels.wantsOffers(onScreen)) void restock(onScreen);
+      hasNewVotes = false;
     },
 
     /**
@@ -112,10 +119,8 @@ export function createDeck(core: Core) {
         },
         ({ id: actionId }) => {
           run.setState((swipes) => [...swipes, { venue, kind, actionId }].slice(-UNDO_DEPTH), true);
-          if (kind === "pass")
-            duels.keep(({ left, right }) => left.id !== venue.id && right.id !== venue.id);
-          else duels.countSwipe(filter);
-          needsOffers ||= duels.round.getState().swipes === SWIPES_PER_DUEL - OFFERS_LEAD;
+          if (kind !== "pass") duels.countSwipe(filter);
+          hasNewVotes ||= kind !== "pass";
           if (!device.preferences.getState().hintSeen)
             device.preferences.setState({ hintSeen: true });
           onLeaving?.();

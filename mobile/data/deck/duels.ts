@@ -1,17 +1,23 @@
-import { OFFERS_AHEAD, SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
+import { Familiarity } from "@pulse/domain/rules/duel-offers";
+import { SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
 import { DUELS_PER_DAY } from "@pulse/domain/rules/limits";
-import { isApproval } from "@pulse/domain/rules/votes";
+import { opinionOf } from "@pulse/domain/rules/votes";
 import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { fetchOffers } from "@/api/duels";
 import { storedState } from "../storedState";
 import type { Core } from "../user/core";
 import { usedOn } from "../user/mine";
-import { fits, HAND_SIZE, type Filter, type Hands } from "./hands";
+import { fits, type Filter } from "./hands";
 
-const OFFERS_FOR_A_HAND = Math.ceil(HAND_SIZE.full / SWIPES_PER_DUEL);
+/** Pairs among the cards in hand. Offline, a duel between voted venues can only be one of them. */
+const SPARE_OFFERS = 20;
+const OFFERS_KEPT = 80;
+/** A better pair is sought in the last swipes of a round, when the server knows most of it. */
+const OFFERS_LEAD = 3;
 
-export function createDuels({ device, api, folder, mine, outbox, act }: Core, hands: Hands) {
+export function createDuels({ device, api, folder, mine, outbox, act }: Core) {
+  /** The most recently fetched first. */
   const stock = storedState(folder, "offers", { offers: [] as DuelOffer[] });
   /** The swipes since the last duel fell due, and the duel that is waiting for an answer. */
   const round = storedState(folder, "round", { swipes: 0, due: null as DuelOffer | null });
@@ -20,73 +26,60 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core, ha
 
   const isOpen = ({ id, expires_at }: DuelOffer) =>
     !closed.has(id) && Date.parse(expires_at) > device.now();
-  const offersFor = (filter: Filter) =>
-    stock.getState().offers.filter((offer) => isOpen(offer) && fits(offer.left, filter));
+  const held = () => [round.getState().due ?? [], stock.getState().offers].flat();
 
-  function keep(isKept: (offer: DuelOffer) => boolean): void {
-    stock.setState(({ offers }) => ({ offers: offers.filter(isKept) }));
-    round.setState(({ due }) => ({ due: due && isKept(due) ? due : null }));
+  function close(ids: string[]): void {
+    for (const id of ids) closed.add(id);
+    const { offers } = stock.getState();
+    const { due } = round.getState();
+    if (!offers.every(isOpen)) stock.setState({ offers: offers.filter(isOpen) });
+    if (due && !isOpen(due)) round.setState({ due: null });
   }
 
-  function closeAnswered(): void {
-    for (const action of outbox.waiting.getState())
-      if (action.type === "duel") closed.add(action.offerId);
-    keep(isOpen);
+  function closeOffersOf(isGone: (venue: Venue) => boolean): void {
+    const gone = held().filter(({ left, right }) => isGone(left) || isGone(right));
+    close(gone.map(({ id }) => id));
   }
 
-  /** A liked venue is better known than a skipped one, and two skipped ones beat one liked. */
-  function familiarity({ id }: Venue): number {
-    const vote = mine.getState().votes.ballots[id]?.vote;
-    return !vote ? 0 : isApproval(vote.kind) ? 3 : 2;
+  /** A pass withdraws its venue's offers for good, as on the server: its Undo brings none back. */
+  function closeSettled(): void {
+    close(outbox.waiting.getState().flatMap((one) => (one.type === "duel" ? one.offerId : [])));
+    closeOffersOf(({ id }) => id in mine.getState().passes);
   }
 
+  function familiarity({ id }: Venue): Familiarity {
+    const ballot = mine.getState().votes.ballots[id];
+    if (!ballot?.vote) return Familiarity.stranger;
+    return opinionOf(ballot) ? Familiarity.known : Familiarity.saved;
+  }
+  const lesserKnown = (o: DuelOffer) => Math.min(familiarity(o.left), familiarity(o.right));
+  const betterKnown = (o: DuelOffer) => Math.max(familiarity(o.left), familiarity(o.right));
+
+  /** A pair that the user can judge comes before one of the category on screen. */
   function bestOffer(filter: Filter): DuelOffer | null {
     if (usedOn(mine.getState(), device.now()).duels >= DUELS_PER_DAY) return null;
-    const own = offersFor(filter);
-    const offers = own.length > 0 ? own : offersFor({ ...filter, category: null });
-    const known = ({ left, right }: DuelOffer) => familiarity(left) + familiarity(right);
-    return offers.sort((a, b) => known(b) - known(a))[0] ?? null;
-  }
-
-  async function loadOffers(filter: Filter): Promise<void> {
-    const result = await fetchOffers(api, {
-      city: filter.city,
-      category: filter.category ?? undefined,
-    });
-    if (!result.ok) return;
-    const fresh = result.data.offers;
-    // A whole city's answer is only a sample of its open offers, unless it comes up short.
-    const isComplete = filter.category !== null || fresh.length < OFFERS_AHEAD;
-    const isReplaced = (offer: DuelOffer) =>
-      fresh.some(({ id }) => id === offer.id) || (isComplete && fits(offer.left, filter));
-    const others = stock.getState().offers.filter((offer) => !isReplaced(offer));
-    stock.setState({ offers: [...others, ...fresh].filter(isOpen) });
-  }
-
-  /** Where new offers are likeliest to pair venues that the user knows, or is about to see. */
-  function promisingCategory(city: string): string | undefined {
-    const all = { city, category: null };
-    const coming = offersFor(all).length < OFFERS_FOR_A_HAND ? hands.cardsOf(all) : [];
-    const voted = Object.values(mine.getState().votes.ballots).filter(
-      (b) => b.vote && b.city === city
+    const isOnScreen = ({ left }: DuelOffer) => Number(fits(left, filter));
+    const offers = stock.getState().offers.filter((o) => isOpen(o) && o.left.city === filter.city);
+    offers.sort(
+      (a, b) =>
+        lesserKnown(b) - lesserKnown(a) ||
+        isOnScreen(b) - isOnScreen(a) ||
+        betterKnown(b) - betterKnown(a)
     );
-    const counts = new Map<string, number>();
-    for (const { category } of [...voted, ...coming.slice(0, SWIPES_PER_DUEL)]) {
-      counts.set(category, (counts.get(category) ?? 0) + 1);
-    }
-    const likeliest = [...counts].sort((a, b) => b[1] - a[1]).map(([category]) => category);
-    return likeliest.find((category) => offersFor({ city, category }).length < OFFERS_AHEAD);
+    return offers[0] ?? null;
   }
 
   return {
     round,
-    keep,
+    closeOffersOf,
+    venues: () => held().flatMap(({ left, right }) => [left, right]),
+
     /** Call with the outbox loaded: the app may have died just after it stored an answer. */
-    load: () => Promise.all([stock.load(), round.load()]).then(closeAnswered),
-    venues: () =>
-      [round.getState().due ?? [], stock.getState().offers]
-        .flat()
-        .flatMap((o) => [o.left, o.right]),
+    async load(): Promise<void> {
+      await Promise.all([stock.load(), round.load()]);
+      closeSettled();
+      mine.subscribe(closeSettled);
+    },
 
     countSwipe(filter: Filter): void {
       const swipes = round.getState().swipes + 1;
@@ -99,26 +92,33 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core, ha
         swipes === 0 ? { swipes: SWIPES_PER_DUEL - 1, due: null } : { swipes: swipes - 1, due }
       ),
 
+    /** Lets the cards go on without an answer. The offer stays in stock. */
+    giveWay: () => round.setState({ due: null }),
+
+    /** True when a duel is near and no offer pairs two venues here that the user knows. */
+    wantsOffers(filter: Filter): boolean {
+      if (round.getState().swipes < SWIPES_PER_DUEL - OFFERS_LEAD) return false;
+      const best = bestOffer(filter);
+      return !best || !fits(best.left, filter) || lesserKnown(best) < Familiarity.known;
+    },
+
     /** A null winner is "Can't decide". Resolves to null if the duel had been answered already. */
     answer: ({ id, left, right }: DuelOffer, winner: Venue | null) =>
-      act(
-        () =>
-          closed.has(id)
-            ? null
-            : {
-                type: "duel",
-                offerId: id,
-                winnerId: winner?.id ?? null,
-                venueIds: [left.id, right.id],
-              },
-        closeAnswered
-      ),
+      act(() => {
+        if (closed.has(id)) return null;
+        const winnerId = winner?.id ?? null;
+        return { type: "duel", offerId: id, winnerId, venueIds: [left.id, right.id] };
+      }, closeSettled),
 
-    /** One request brings five offers, which is less than a hand needs, so a second one follows. */
-    async restock(filter: Filter, dealt: Promise<unknown>): Promise<void> {
-      await Promise.all([loadOffers(filter), dealt]);
-      const category = filter.category ? null : promisingCategory(filter.city);
-      if (category !== undefined) await loadOffers({ ...filter, category });
+    /** Call after a deal, since the spares are drawn from the cards that were dealt last. */
+    async restock(filter: Filter): Promise<void> {
+      const query = { city: filter.city, category: filter.category ?? undefined };
+      const result = await fetchOffers(api, { ...query, spares: SPARE_OFFERS });
+      if (!result.ok) return;
+      const { offers, spares = [] } = result.data;
+      const others = stock.getState().offers.filter(({ left }) => !fits(left, filter));
+      stock.setState({ offers: [...offers, ...spares, ...others].slice(0, OFFERS_KEPT) });
+      closeSettled();
     },
   };
 }

@@ -5,6 +5,19 @@ export const en = {
   change: "{{name}}, change city",
   current: "{{name}}, current city",
   announced: "Coming soon",
+  area: {
+    title: "Where do you go out?",
+    change: "{{name}}, change area or city",
+    intro: "These districts are dealt first. The Top 10 stays the whole city's.",
+    near: "Near me",
+    whole: "Whole city",
+    full: "Up to {{most}} districts. Untick one to add another.",
+    denied: "Location is off for Pulse. Choose your districts instead.",
+    unavailable: "Your location could not be found. Choose your districts instead.",
+    elsewhere: "You are not in {{name}} now. Choose your districts instead.",
+    district_one: "{{name}}, {{count}} venue",
+    district_other: "{{name}}, {{count}} venues",
+  },
 };
 
 export const tr: typeof en = {
@@ -14,4 +27,17 @@ export const tr: typeof en = {
   change: "{{name}}, şehri değiştir",
   current: "{{name}}, seçili şehir",
   announced: "Yakında",
+  area: {
+    title: "Nerelere gidersin?",
+    change: "{{name}}, bölgeyi ya da şehri değiştir",
+    intro: "Önce bu ilçelerdeki mekânlar gelir. İlk 10 yine tüm şehrin listesidir.",
+    near: "Yakınımda",
+    whole: "Tüm şehir",
+    full: "En çok {{most}} ilçe seçebilirsin. Eklemek için birini çıkar.",
+    denied: "Pulse'un konum izni yok. İlçelerini listeden seç.",
+    unavailable: "Konumun bulunamadı. İlçelerini listeden seç.",
+    elsewhere: "Şu an {{name}} dışındasın. İlçelerini listeden seç.",
+    district_one: "{{name}}, {{count}} mekân",
+    district_other: "{{name}}, {{count}} mekân",
+  },
 };

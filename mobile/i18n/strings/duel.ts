@@ -1,17 +1,17 @@
 export const en = {
-  eyebrow: "DUEL",
-  question: "Which {{category}} wins?",
+  eyebrow: "Duel · {{category}}",
+  question: "Which is better?",
   versus: "VS",
   pickHint: "Picks this venue as the winner",
   undecided: "Can't decide",
-  yourVote: { like: "Liked", skip: "Skipped", save: "Saved" },
+  yourVote: { like: "Liked", skip: "Not for me", save: "Saved" },
 };
 
 export const tr: typeof en = {
-  eyebrow: "DÜELLO",
-  question: "{{category}} için hangisi?",
+  eyebrow: "Düello · {{category}}",
+  question: "Hangisi daha iyi?",
   versus: "VS",
   pickHint: "Bu mekânı kazanan olarak seçer",
   undecided: "Kararsızım",
-  yourVote: { like: "Beğendin", skip: "Geçtin", save: "Kaydettin" },
+  yourVote: { like: "Beğendin", skip: "Beğenmedin", save: "Kaydettin" },
 };

@@ -6,7 +6,7 @@ export const en = {
   event: {
     like: "Like",
     save: "Save",
-    skip: "Skip",
+    skip: "Not for me",
     duel_win: "Duel won",
     duel_loss: "Duel lost",
     checkin: "Check-in",
@@ -16,6 +16,14 @@ export const en = {
   anonymous: "Without one",
   visited: "At a venue where you checked in within {{days}} days",
   rules: {
+    pass: {
+      title: "Haven't been",
+      body: "Vote only on places you know. “Haven't been” is no vote: it changes no score and earns no points, and the venue stays out of your cards for {{passDays}} days.",
+    },
+    checkIns: {
+      title: "Regulars",
+      body: "At one venue, {{checkIns}} of your check-ins count in any {{checkInDays}} days. Further ones still earn you points and double your vote.",
+    },
     views: {
       title: "Trend and All Time",
       body: "All Time adds up everything. Trend keeps the last {{windowDays}} days, and a vote there loses half its value every {{halfLifeDays}} days.",
@@ -26,7 +34,7 @@ export const en = {
     },
     fairness: {
       title: "Keeping it fair",
-      body: "You have one vote per venue. {{swipes}} swipes and {{duels}} duels count each day, and suspicious activity makes a person's votes weigh less.",
+      body: "You have one vote per venue. {{swipes}} votes and {{duels}} duels count each day, and suspicious activity makes a person's votes weigh less.",
     },
     money: {
       title: "Rank cannot be bought",
@@ -42,7 +50,7 @@ export const tr: typeof en = {
   event: {
     like: "Beğenme",
     save: "Kaydetme",
-    skip: "Geçme",
+    skip: "Beğenmeme",
     duel_win: "Kazanılan düello",
     duel_loss: "Kaybedilen düello",
     checkin: "Check-in",
@@ -52,6 +60,14 @@ export const tr: typeof en = {
   anonymous: "Bağlı değilse",
   visited: "Son {{days}} günde check-in yaptığın mekânda",
   rules: {
+    pass: {
+      title: "Gitmedim",
+      body: "Yalnızca bildiğin yerleri oyla. “Gitmedim” oy değildir: skoru değiştirmez, puan kazandırmaz; mekân {{passDays}} gün kartlarında çıkmaz.",
+    },
+    checkIns: {
+      title: "Müdavimler",
+      body: "Bir mekânda {{checkInDays}} gün içinde {{checkIns}} check-in'in sayılır. Fazlası yine puan kazandırır, oyunu da ikiye katlar.",
+    },
     views: {
       title: "Trend ve Tüm Zamanlar",
       body: "Tüm Zamanlar her şeyi toplar. Trend son {{windowDays}} güne bakar; orada oyların değeri her {{halfLifeDays}} günde yarıya iner.",
@@ -62,7 +78,7 @@ export const tr: typeof en = {
     },
     fairness: {
       title: "Adil kalması için",
-      body: "Her mekâna tek oy verirsin. Günde {{swipes}} kaydırma ve {{duels}} düello sayılır; şüpheli hareketler oyların ağırlığını düşürür.",
+      body: "Her mekâna tek oy verirsin. Günde {{swipes}} oy ve {{duels}} düello sayılır; şüpheli hareketler oyların ağırlığını düşürür.",
     },
     money: {
       title: "Sıra satın alınamaz",

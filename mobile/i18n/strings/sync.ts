@@ -2,6 +2,12 @@ export const en = {
   waiting_one: "{{count}} vote is waiting to be sent",
   waiting_other: "{{count}} votes are waiting to be sent",
   offline: "Offline. Your votes are kept on this device.",
+  votesLeft_one:
+    "{{count}} vote left today\nAfter {{limit}} a day, votes don't count and your others weigh less.",
+  votesLeft_other:
+    "{{count}} votes left today\nAfter {{limit}} a day, votes don't count and your others weigh less.",
+  votesLeft_zero:
+    "Today's {{limit}} votes are used\nMore won't count, and make all your votes weigh less. “Haven't been” is still free.",
   refused: "Your change to {{name}} was not recorded.\n{{why}}",
   duelRefused: "A duel was not recorded.\n{{why}}",
   storageFull: "That was not saved. Free some space on this device and try again.",
@@ -14,6 +20,12 @@ export const tr: typeof en = {
   waiting_one: "{{count}} oy gönderilmeyi bekliyor",
   waiting_other: "{{count}} oy gönderilmeyi bekliyor",
   offline: "Çevrimdışısın. Oyların bu cihazda saklanıyor.",
+  votesLeft_one:
+    "Bugün {{count}} oy hakkın kaldı\nGünde {{limit}} oydan sonrası sayılmaz, diğer oylarının da ağırlığı düşer.",
+  votesLeft_other:
+    "Bugün {{count}} oy hakkın kaldı\nGünde {{limit}} oydan sonrası sayılmaz, diğer oylarının da ağırlığı düşer.",
+  votesLeft_zero:
+    "Bugünkü {{limit}} oyunu kullandın\nFazlası sayılmaz, tüm oylarının da ağırlığını düşürür. “Gitmedim” demek serbest.",
   refused: "{{name}} için yaptığın değişiklik kaydedilemedi.\n{{why}}",
   duelRefused: "Bir düello kaydedilemedi.\n{{why}}",
   storageFull: "Kaydedilemedi. Cihazında yer açıp tekrar dene.",

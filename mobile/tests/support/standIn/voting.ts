@@ -2,7 +2,7 @@ import { afterUnsaving } from "@pulse/domain/rules/lists";
 import { presentBallot } from "@pulse/domain/schemas/my-ballot";
 import { randomUUID } from "node:crypto";
 import { CHECK_IN, checkInRefusal } from "@pulse/domain/rules/check-in";
-import { OFFERS_AHEAD, pickPairs } from "@pulse/domain/rules/duels";
+import { Familiarity, planOffers } from "@pulse/domain/rules/duel-offers";
 import { distanceMetres } from "@pulse/domain/rules/geo";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
@@ -20,6 +20,7 @@ import { CheckInRequest } from "@pulse/domain/schemas/check-ins";
 import { Queued } from "@pulse/domain/schemas/common";
 import { DuelRequest, OffersQuery } from "@pulse/domain/schemas/duels";
 import { UndoQuery, VoteRequest } from "@pulse/domain/schemas/votes";
+import { hasPassed } from "./passes";
 import { listedVenue, listedVenues, profileOf, Refused, timeOf, venueOf } from "./state";
 
 function changeBallot(user, venueId, change) {
@@ -41,24 +42,35 @@ const savedOf = (server) =>
     .map(([id]) => venueOf(server, id))
     .reverse();
 
-function openOffers(server, filter) {
-  const { offers } = server.user;
-  const venues = listedVenues(server, filter);
-  const stillOpen = () =>
-    offers.filter(
-      ({ isOpen, left, right }) => isOpen && venues.includes(left) && venues.includes(right)
-    );
-  const numberOf = (venue) => server.venues.indexOf(venue);
-  const pairs = pickPairs({
-    venues: venues.map((venue) => ({ key: numberOf(venue), category_key: venue.category })),
-    offered: offers.map(({ left, right }) => [numberOf(left), numberOf(right)]),
-    count: OFFERS_AHEAD - stillOpen().length,
+/** Every venue without an answer counts as in hand, since the stand-in deals them in order. */
+function planFor(server, { spares = 0, ...filter }) {
+  const { user } = server;
+  const venues = listedVenues(server, filter).filter(({ id }) => !hasPassed(user, id));
+  const keyOf = (venue) => server.venues.indexOf(venue);
+  const refOf = (venue) => ({ key: keyOf(venue), category_key: venue.category });
+  const isVoted = ({ id }) => Boolean(user.ballots.get(id)?.vote);
+  const made = new Map(user.offers.map((one) => [[keyOf(one.left), keyOf(one.right)], one]));
+  const isOpenHere = ({ isOpen, left, right }) =>
+    isOpen && venues.includes(left) && venues.includes(right);
+  const plan = planOffers({
+    met: venues.filter(isVoted).map((one) => ({ ...refOf(one), familiarity: Familiarity.known })),
+    all: () => venues.map(refOf),
+    inHand: venues.filter((venue) => !isVoted(venue)).map(refOf),
+    open: [...made.keys()].filter((pair) => isOpenHere(made.get(pair))),
+    offered: [...made.keys()],
+    spares,
   });
-  for (const [left, right] of pairs.map((pair) => pair.map((number) => server.venues[number]))) {
+  const offerOf = (pair) => {
+    if (made.has(pair)) return made.get(pair);
+    const [left, right] = pair.map((key) => server.venues[key]);
     const expires_at = isoTime(server.now() + ACTION_LIFETIME);
-    offers.push({ id: randomUUID(), left, right, expires_at, isOpen: true });
-  }
-  return stillOpen().slice(0, OFFERS_AHEAD);
+    user.offers.push({ id: randomUUID(), left, right, expires_at, isOpen: true });
+    return user.offers.at(-1);
+  };
+  return {
+    offers: plan.offers.map(offerOf),
+    spares: spares ? plan.spares.map(offerOf) : undefined,
+  };
 }
 
 export const votingRoutes = {
@@ -120,7 +132,7 @@ export const votingRoutes = {
   },
 
   "GET /duels/next": ({ server, user, query }) => ({
-    offers: openOffers(server, OffersQuery.parse(query)),
+    ...planFor(server, OffersQuery.parse(query)),
     duels_left: DUELS_PER_DAY - user.duels.length,
   }),
 

@@ -7,7 +7,7 @@ export const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     gap: space.xs,
     height: TOUCH_TARGET,
-    maxWidth: "42%",
+    maxWidth: "48%",
     paddingHorizontal: space.md,
     borderRadius: radius.round,
     borderWidth: 1,

@@ -1,20 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import type { ArrowHandlers } from "./useArrowKeys";
-
-const ARROWS: Record<string, keyof ArrowHandlers> = {
-  ArrowLeft: "left",
-  ArrowRight: "right",
-  ArrowUp: "up",
-  ArrowDown: "down",
-};
+import type { KeyHandlers } from "./useKeys";
 
 /** Listens while the screen is in focus and no dialog covers it. A held key counts once. */
-export function useArrowKeys(handlers: ArrowHandlers): void {
+export function useKeys(handlers: KeyHandlers): void {
   const isFocused = useIsFocused();
   const onKey = useEffectEvent((event: KeyboardEvent) => {
-    const arrow = ARROWS[event.key];
-    const handler = arrow && handlers[arrow];
+    const handler = handlers[event.key as keyof KeyHandlers];
     const isShortcut = event.altKey || event.ctrlKey || event.metaKey || event.shiftKey;
     if (!handler || isShortcut || document.querySelector("[aria-modal=true]")) return;
     event.preventDefault();

@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { space } from "@/theme/tokens";
+
+export const styles = StyleSheet.create({
+  buttons: { gap: space.sm, marginTop: space.lg + space.xs, paddingHorizontal: space.lg },
+  tight: { gap: space.xs, marginTop: space.lg },
+  row: { flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: 360 },
+  side: { justifyContent: "center" },
+  vote: { flex: 1, alignItems: "center", gap: 2 },
+  // Wider than its column, since "Beğenmedim" is wider than a button.
+  caption: { width: 120, maxWidth: 120, pointerEvents: "none" },
+});
