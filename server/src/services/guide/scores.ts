@@ -1,5 +1,7 @@
 import type { View } from "@pulse/domain/rules/pulse";
 import type { RankHistory } from "@pulse/domain/rules/ranking";
+import { sql } from "kysely";
+import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 
@@ -55,14 +57,28 @@ export async function readScores(tx: Queries, rest?: () => Promise<void>): Promi
   const last = await highestScoredVenue(tx, generation);
   const rows: Record<View, Map<number, ScoreRow>> = { trend: new Map(), all_time: new Map() };
   for (let after = 0; after < last; after += VENUES_PER_PAGE) {
-    const page = await tx
-      .selectFrom("pulse_scores")
-      .select(COLUMNS)
-      .where("generation", "=", generation)
-      .where("venue_key", ">", after)
-      .where("venue_key", "<=", after + VENUES_PER_PAGE)
-      .execute();
-    for (const row of page) rows[row.view].set(row.venue_key, row);
+    const page = sql`generation = ${generation}
+      and venue_key > ${after} and venue_key <= ${after + VENUES_PER_PAGE}`;
+    for (const tuple of await selectTuples(tx, "pulse_scores", COLUMNS, page)) {
+      const [venue_key, view, city_key, category_key, score, rank, prev_rank, ...more] = tuple;
+      const [distinct_voters, likes, saves, largest_share, entered_at, moved_by, moved_at] = more;
+      rows[view].set(venue_key, {
+        venue_key,
+        view,
+        city_key,
+        category_key,
+        score,
+        rank,
+        prev_rank,
+        distinct_voters,
+        likes,
+        saves,
+        largest_share,
+        entered_at,
+        moved_by,
+        moved_at,
+      });
+    }
     await rest?.();
   }
   return { generation, computedAt: computed_at, ...rows };

@@ -91,9 +91,9 @@ function* scoreRows(venues: VenueRow[], tally: PulseTally, last: Scores, now: nu
 /** Scores and ranks every venue from one snapshot. It reads signals and venues, and no curator data. */
 export async function computeScores(tx: Queries, now: number): Promise<Computation> {
   const meta = await tx.selectFrom("meta").select("recomputes_asked").executeTakeFirstOrThrow();
-  const last = await readScores(tx);
   const venues = await readVenues(tx);
   const { tally, staleUsers } = await tallySignals(tx, venues.at(-1)?.key ?? 0, now);
+  const last = await readScores(tx);
   const rows = scoreRows(venues, tally, last, now);
   return { follows: last.generation, serves: meta.recomputes_asked, rows, staleUsers };
 }

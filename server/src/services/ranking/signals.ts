@@ -51,7 +51,8 @@ export async function readSignals(
   return [...byKey.values()];
 }
 
-const USERS_PER_PAGE = 200;
+/** Larger pages outlive the quick garbage collections, and pile up until a full one. */
+const USERS_PER_PAGE = 50;
 
 /** Everybody's signals, a page of users at a time. Call within a snapshot. */
 export async function* everyonesSignals(tx: Queries, now: number): AsyncGenerator<StoredSignals[]> {
