@@ -1,3 +1,4 @@
+import { json } from "node:stream/consumers";
 import { expect, launch, openTab } from "./support";
 import { askForCode, enterCode, proveAddress, test } from "./support/account";
 import { button } from "./support/controls";
@@ -198,7 +199,7 @@ test("signing out warns of unsent votes, then leaves a new visitor in the same c
   expect([user_id, EMAIL, user.token].filter((trace) => stored.includes(trace))).toEqual([]);
 });
 
-test("Delete my data asks first, says when it fails, and then leaves nothing", async ({
+test("my data is exported; deleting it asks first, says when it fails, and then leaves nothing", async ({
   page,
   world,
 }) => {
@@ -207,6 +208,9 @@ test("Delete my data asks first, says when it fails, and then leaves nothing", a
   await voteBy(page, "Save");
   await expect.poll(() => world.rows("votes")).toHaveLength(1);
   await openTab(page, "Profile");
+  const download = page.waitForEvent("download");
+  await button(page, "Export my data").click();
+  expect(await json(await (await download).createReadStream())).toEqual(await user.export());
   await button(page, "Delete my data").click();
   await page.route("**/me", (route) => route.abort());
   await button(page, "Delete everything").click();

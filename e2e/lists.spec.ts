@@ -190,3 +190,20 @@ test("the venue's bookmark asks before it takes the venue out of a list", async 
   await press(page, "Remove");
   await expect.poll(storedLists(me)).toEqual([["Burger tour", "Vapur Burger", "Liman Burger"]]);
 });
+
+test("an edit online keeps what another device has done, and a double tap removes one venue", async ({
+  page,
+  world,
+}) => {
+  const { me, venues, list } = await launchWithList(page, world);
+  const [elsewhere] = await world.addVenues([{ name: "Kordon Burger" }]);
+  await openList(page, "Burger tour");
+  await me.patch(`/lists/${list.id}`, { edit: { type: "rename", title: "Renamed" } });
+  await me.patch(`/lists/${list.id}`, { edit: { type: "add", venue_id: elsewhere.id } });
+  await page.getByRole("button", { name: "Remove Vapur Burger" }).dblclick({ delay: 40 });
+  await expect(page.getByRole("heading", { name: "Renamed" })).toBeVisible();
+  const stored = async () => (await me.get("/lists")).body.lists[0].venue_ids;
+  expect(await stored()).toEqual([venues[1].id, venues[2].id, elsewhere.id]);
+  await press(page.getByTestId("toast"), "Undo");
+  await expect.poll(stored).toEqual([...list.venue_ids, elsewhere.id]);
+});

@@ -19,6 +19,7 @@ export function SignIn() {
   if (!outsider)
     return (
       <EmailCodeForm
+        purpose="admin"
         intro={t("admin.shell.signInIntro")}
         onAddress={session.requestCode}
         onCode={verify}

@@ -30,16 +30,17 @@ export interface Listener {
 interface Options extends Listener {
   /** For writes that carry no action id. Each is given a minute instead, which a photo may need. */
   neverRepeatsWrites?: boolean;
+  /** For when there is nothing to show meanwhile: one try, over before the usual timeout. */
+  isImpatient?: boolean;
 }
 
 async function exchange<T>(config: AxiosRequestConfig, options: Options): Promise<Result<T>> {
   const isOnce = options.neverRepeatsWrites && config.method !== "GET";
+  const timeout = isOnce ? MINUTE : options.isImpatient ? TIMEOUT - SECOND : TIMEOUT;
   for (let attempt = 0; ; attempt++) {
     const sentAt = Date.now();
     try {
-      const { status, headers, data } = await http.request(
-        isOnce ? { ...config, timeout: MINUTE } : config
-      );
+      const { status, headers, data } = await http.request({ ...config, timeout });
       // An answer that may have come out of a cache carries the time it was first given.
       const isCacheable = /max-age=[1-9]/.test(String(headers["cache-control"]));
       if (!isCacheable) options.onDate?.(Date.parse(headers.date), sentAt);
@@ -47,10 +48,11 @@ async function exchange<T>(config: AxiosRequestConfig, options: Options): Promis
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       // React Native on Android reports its timeouts as plain network errors.
-      const hasTimedOut = error.code === "ETIMEDOUT" || Date.now() - sentAt >= TIMEOUT;
+      const hasTimedOut = error.code === "ETIMEDOUT" || Date.now() - sentAt >= timeout;
       // One dropped read is no reason to say "offline". Writes have the outbox and their buttons.
       const isFirstRead = config.method === "GET" && attempt === 0;
-      if (!isOnce && attempt < RETRIES && (hasTimedOut || isFirstRead)) continue;
+      const isWorthAnother = hasTimedOut ? !options.isImpatient : isFirstRead;
+      if (!isOnce && attempt < RETRIES && isWorthAnother) continue;
       return { ok: false, failure: { kind: "unreachable", hasTimedOut } };
     }
   }

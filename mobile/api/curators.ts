@@ -1,3 +1,4 @@
+import type { Done } from "@pulse/domain/schemas/common";
 import type {
   CuratorListAnswer,
   CuratorListRequest,
@@ -16,3 +17,9 @@ export const fetchMyCuratorLists = (api: Client) =>
 
 export const putCuratorList = (api: Client, id: string, body: CuratorListRequest) =>
   api.put<CuratorListAnswer>(`/curator-lists/${id}`, body);
+
+export const unpublishCuratorList = (api: Client, id: string) =>
+  api.post<CuratorListAnswer>(`/curator-lists/${id}/unpublish`);
+
+export const deleteCuratorList = (api: Client, id: string) =>
+  api.delete<Done>(`/curator-lists/${id}`);

@@ -1,12 +1,7 @@
-import {
-  deleteMe,
-  fetchProfile,
-  requestMerge,
-  revokeSession,
-  signInByCode,
-  verifyCode,
-} from "@/api/accounts";
+import { fetchExport, fetchProfile, requestMerge, signInByCode, verifyCode } from "@/api/accounts";
 import { reasonOf, type Failure, type Result } from "@/api/result";
+import { failureText } from "@/i18n/failureText";
+import { saveJson } from "@/platform/saveFile";
 import type { Device } from "./device";
 import type { Session } from "./session";
 
@@ -17,19 +12,13 @@ export type CodeOutcome =
 export function createAccount(device: Device, session: Session) {
   const user = () => session.state.getState().user!;
 
-  async function leave(noticeKey: string): Promise<null> {
-    await session.startAfresh();
-    device.notify({ key: noticeKey });
-    return null;
-  }
-
   return {
-    async enterCode(email: string, code: string): Promise<Result<CodeOutcome>> {
+    async enterCode(email: string, code: string, mayLink: boolean): Promise<Result<CodeOutcome>> {
       const { api, mine } = user();
       const hasEnded = session.state.getState().status === "ended";
       if (hasEnded) return session.signIn(() => signInByCode(api, email, code));
       const wasAnonymous = mine.getState().profile?.is_anonymous;
-      const result = await verifyCode(api, email, code);
+      const result = await verifyCode(api, email, code, mayLink);
       if (result.ok && result.data.status === "linked") await mine.take(result.data);
       if (result.ok || !wasAnonymous || reasonOf(result.failure) !== "code_expired") return result;
 
@@ -45,15 +34,24 @@ export function createAccount(device: Device, session: Session) {
       return result.ok ? null : result.failure;
     },
 
-    async signOut(): Promise<Failure | null> {
-      const result = await revokeSession(user().api);
-      const isOver = result.ok || result.failure.kind === "unauthorized";
-      return isOver ? leave("account.signOut.done") : result.failure;
+    /** Needs no connection: the token is revoked when there is one. */
+    async signOut(): Promise<null> {
+      await session.startAfresh();
+      device.notify({ key: "account.signOut.done" });
+      return null;
     },
 
-    async deleteMyData(): Promise<Failure | null> {
-      const result = await deleteMe(user().api);
-      return result.ok ? leave("account.erase.done") : result.failure;
+    async exportMyData(): Promise<void> {
+      const { api, sync } = user();
+      await sync();
+      const result = await fetchExport(api);
+      if (!result.ok) {
+        const values = { why: failureText(result.failure) };
+        return device.notify({ key: "account.export.failed", values, tone: "error" });
+      }
+      await saveJson("pulse-data.json", JSON.stringify(result.data, null, 2)).catch(() =>
+        device.notify({ key: "account.export.notSaved", tone: "error" })
+      );
     },
   };
 }

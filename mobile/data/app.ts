@@ -26,7 +26,8 @@ export function createApp() {
       if (failure?.kind === "unauthorized" && token) void session.end(token);
     },
   };
-  const clientOf = (credentials: Credentials) => createClient(credentials, listener);
+  const clientOf = (credentials: Credentials, isImpatient = false) =>
+    createClient(credentials, { ...listener, isImpatient });
   const session = createSession(device, copies, clientOf);
   const user = () => session.state.getState().user;
   let stops: (() => void)[] = [];

@@ -3,6 +3,7 @@ import { SECOND } from "@pulse/domain/rules/time";
 import { createStore } from "zustand";
 import type { Language } from "@/i18n";
 import { DEVICE_PREFIX } from "@/platform/storage";
+import { createAwaitedCode } from "./awaitedCode";
 import { storedState } from "./storedState";
 import { upgradeStorage } from "./upgrade";
 
@@ -26,6 +27,8 @@ export interface Notice {
   key: string;
   values?: Record<string, string | number>;
   tone?: "success" | "error";
+  /** Offered as a button for as long as the notice shows. */
+  undo?: () => unknown;
 }
 
 const NOTICES_AT_ONCE = 3;
@@ -46,17 +49,19 @@ export function createDevice() {
   };
   const preferences = storedState<Preferences>(folder, "preferences", unset);
   const clock = storedState(folder, "clock", { offset: 0 });
+  const awaitedCode = createAwaitedCode(folder);
   const notices = createStore<Notice[]>(() => []);
   return {
     folder,
     preferences,
     notices,
+    awaitedCode,
     /** Whether the server answered the last time it was tried. */
     isOnline: createStore(() => true),
 
     async load(): Promise<void> {
       await upgradeStorage();
-      await Promise.all([preferences.load(), clock.load()]);
+      await Promise.all([preferences.load(), clock.load(), awaitedCode.load()]);
     },
 
     setCategory(city: string, slug: string | null, tab: CategoryTab = "Discover"): void {

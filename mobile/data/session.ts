@@ -1,10 +1,10 @@
 import type { CitiesAnswer } from "@pulse/domain/schemas/cities";
 import type { Profile, SessionAnswer } from "@pulse/domain/schemas/profile";
 import { createStore } from "zustand";
-import { createIdentity, fetchProfile } from "@/api/accounts";
+import { createIdentity, deleteMe, fetchProfile, revokeSession } from "@/api/accounts";
 import type { Client, Credentials } from "@/api/client";
 import { fetchCities } from "@/api/directory";
-import type { Result } from "@/api/result";
+import type { Failure, Result } from "@/api/result";
 import { readInstall, readSession, writeSession, type StoredSession } from "@/platform/keyring";
 import {
   DEVICE_PREFIX,
@@ -26,13 +26,15 @@ export interface SessionState {
   /** "offline": there is no identity, and no server to give one. "ended": the token was refused. */
   status: "loading" | "offline" | "ready" | "ended";
   user: User | null;
+  /** Why the status is "offline". */
+  failure?: Failure;
 }
 
 /** Which database the app talks to and as whom. Each change of either waits for the one before. */
 export function createSession(
   device: Device,
   copies: Copies,
-  clientOf: (as: Credentials) => Client
+  clientOf: (as: Credentials, isImpatient?: boolean) => Client
 ) {
   const state = createStore<SessionState>(() => ({ status: "loading", user: null }));
   const queue = createQueue();
@@ -86,16 +88,51 @@ export function createSession(
     const keepsQueue = user?.mine.getState().profile?.is_anonymous ?? false;
     const isAnother = user && user.id !== profile.user_id;
     const previous = isAnother ? { userId: user.id, keepsQueue } : stored.previous;
-    return replace({ identity: { token, userId: profile.user_id }, previous }, profile);
+    return replace(
+      { identity: { token, userId: profile.user_id }, previous, toRevoke: stored.toRevoke },
+      profile
+    );
+  }
+
+  const amend = (change: Partial<StoredSession>) =>
+    writeSession(databaseId, (stored = { ...stored, ...change }));
+
+  /** Wipes what is stored for the user, and leaves their token to be revoked. */
+  async function giveUp(): Promise<void> {
+    if (!stored.identity) return;
+    const { userId, token } = stored.identity;
+    const toRevoke = [...(stored.toRevoke ?? []), token].filter(Boolean);
+    await replace({ identity: null, previous: { userId, keepsQueue: false }, toRevoke });
+  }
+
+  async function revoke(token: string): Promise<void> {
+    const result = await revokeSession(clientOf({ databaseId, token }, true));
+    if (!result.ok && result.failure.kind !== "unauthorized") return;
+    await queue(() => amend({ toRevoke: stored.toRevoke?.filter((other) => other !== token) }));
+  }
+
+  /** The server answers a repeat with success, which tells a lost answer from an ended session. */
+  async function tryDeleting(): Promise<Failure | null> {
+    await amend({ isDeleting: true });
+    const result = await deleteMe(state.getState().user!.api);
+    if (!result.ok) {
+      if (result.failure.kind === "unauthorized") await amend({ isDeleting: false });
+      return result.failure;
+    }
+    await giveUp();
+    device.notify({ key: "account.erase.done" });
+    void connect();
+    return null;
   }
 
   /** Learns which database the server holds, and gets an identity there if the device has none. */
-  const connect = coalesced(async (): Promise<void> => {
+  const connect: () => Promise<void> = coalesced(async (): Promise<void> => {
     const install = databaseId ? null : await readInstall();
     // A new install cannot hold an identity anywhere, so both questions share one round trip.
     const [cities, first] = await Promise.all([
-      fetchCities(clientOf({})),
-      install?.isNew ? createIdentity(clientOf({}), install.id) : null,
+      fetchCities(clientOf({}, true)),
+      install?.isNew ? createIdentity(clientOf({}, true), install.id) : null,
+      ...(stored.toRevoke ?? []).map(revoke),
     ]);
     await queue(async () => {
       if (cities.ok) copies.queries.setQueryData(CITIES_KEY, cities.data);
@@ -108,10 +145,10 @@ export function createSession(
       if (stored.identity) return;
       const { id } = install ?? (await readInstall());
       const issued = cities.ok
-        ? (first ?? (await createIdentity(clientOf({ databaseId }), id)))
+        ? (first ?? (await createIdentity(clientOf({ databaseId }, true), id)))
         : cities;
       if (issued.ok) await adopt(issued.data);
-      else state.setState({ status: "offline" });
+      else state.setState({ status: "offline", failure: issued.failure });
     });
   });
 
@@ -137,9 +174,10 @@ export function createSession(
     /** Waits for a sign-in under way, since a merge ends the old token before it gives the new. */
     end: (token: string) =>
       queue(async () => {
-        if (token !== stored.identity?.token || stored.hasEnded) return;
+        if (token !== stored.identity?.token) return;
+        if (stored.isDeleting && (await tryDeleting()) === null) return;
         state.setState({ status: "ended" });
-        await writeSession(databaseId, (stored = { ...stored, hasEnded: true }));
+        await amend({ hasEnded: true });
       }),
 
     /** Runs a request that opens a session, and takes that session on. */
@@ -150,12 +188,11 @@ export function createSession(
         return result;
       }),
 
+    deleteUser: () => queue(tryDeleting),
+
     /** Forgets this user and all that is stored for them, and starts a new anonymous identity. */
     async startAfresh(): Promise<void> {
-      await queue(async () => {
-        const userId = stored.identity?.userId;
-        if (userId) await replace({ identity: null, previous: { userId, keepsQueue: false } });
-      });
+      await queue(giveUp);
       await connect();
     },
   };

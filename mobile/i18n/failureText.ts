@@ -22,8 +22,9 @@ const LIMITS = {
 export function failureText(failure: Failure): string {
   const language = i18n.language === "tr" ? "tr" : "en";
   const refusal = "refusal" in failure ? failure.refusal : null;
+  const kind = failure.kind === "unreachable" && failure.hasTimedOut ? "timed_out" : failure.kind;
   // A newer server may give a reason that this release has no words for.
-  const keys = [`refusals.${reasonOf(failure) ?? failure.kind}`, `refusals.${failure.kind}`];
+  const keys = [`refusals.${reasonOf(failure) ?? kind}`, `refusals.${failure.kind}`];
   const retryAt = refusal?.retry_at ? Date.parse(refusal.retry_at) : Date.now();
   // Figures are rounded up, so that "150 m away" is never too far, nor the stated minute too soon.
   return i18n.t(keys, {

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
 import { sendScreenView } from "@/api/events";
+import { useResumeCode } from "@/components/account/useResumeCode";
 import { useApp } from "@/data/hooks";
 import { useLiveCategories } from "@/data/reads/categories";
 import { newId } from "@/platform/ids";
@@ -35,6 +36,7 @@ export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   useLiveCategories();
+  useResumeCode();
   const { nobody } = useApp();
   // New at each start of the app, and never stored.
   const [sessionId] = useState(newId);

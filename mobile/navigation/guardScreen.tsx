@@ -1,10 +1,29 @@
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { CrashScreen } from "@/components/layout/CrashScreen";
+import { useUser } from "@/data/hooks";
 
-/** Keeps a crash inside its screen, so that the rest of the app goes on working. */
-export function guardScreen({ children }: { children: ReactNode }) {
+interface GuardProps {
+  route: { name: string };
+  children: ReactNode;
+}
+
+/** These hold nothing of the user's, and are still at work while the identity changes. */
+const OUTLIVE_THE_USER = ["Tabs", "Email"];
+
+function Guard({ route, children }: GuardProps) {
+  const { id } = useUser();
   return (
-    <ErrorBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>{children}</ErrorBoundary>
+    <ErrorBoundary
+      key={OUTLIVE_THE_USER.includes(route.name) ? undefined : id}
+      fallback={(retry) => <CrashScreen onRetry={retry} />}
+    >
+      {children}
+    </ErrorBoundary>
   );
 }
+
+/** Keeps a crash inside its screen, and what one account has typed or opened from the next. */
+export const guardScreen = ({ route, children }: GuardProps) => (
+  <Guard route={route}>{children}</Guard>
+);

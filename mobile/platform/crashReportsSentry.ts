@@ -5,6 +5,7 @@ import {
   type Exception,
   type StackFrame,
 } from "@sentry/react-native";
+import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 /** Those that catch errors and tidy their stacks. The others gather context, such as URLs and taps. */
@@ -55,8 +56,11 @@ function bareEvent(event: ErrorEvent): ErrorEvent {
 }
 
 export function startSentry(dsn: string): (error: unknown) => void {
+  const { version, ios } = Constants.expoConfig ?? {};
   init({
     dsn,
+    // The SDK would ask its native half, which is off.
+    release: `pulse@${version}+${ios?.buildNumber}`,
     // The native SDKs send reports that bypass `beforeSend`, with an id of the installation.
     enableNative: false,
     enableAutoSessionTracking: false,

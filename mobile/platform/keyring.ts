@@ -10,6 +10,10 @@ export interface StoredSession {
   identity: { token: string; userId: string } | null;
   /** The server has refused the token. It stays until the user has chosen what to do. */
   hasEnded?: boolean;
+  /** Deletion was asked for, and its answer may never have arrived. */
+  isDeleting?: boolean;
+  /** Tokens that were given up, which the server has not yet heard of. */
+  toRevoke?: string[];
   /** The identity before this one, whose data is still on the device. */
   previous?: { userId: string; keepsQueue: boolean };
 }

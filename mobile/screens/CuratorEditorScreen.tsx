@@ -10,7 +10,7 @@ import { useCities, usePreferences } from "@/data/hooks";
 import { useMyCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
-export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">) {
+export function CuratorEditorScreen({ route, navigation }: StackScreenProps<"CuratorEditor">) {
   const { t } = useTranslation();
   const id = route.params?.id;
   const mine = useMyCuratorLists();
@@ -24,7 +24,12 @@ export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">
   if (!opened && isFresh && (found || !id)) setOpened({ list: found });
 
   const city = cities.find(({ slug }) => slug === (opened?.list?.city ?? chosenCity));
-  if (opened && city) return <CuratorForm city={city} list={opened.list} />;
+  const reopen = async (listId: string) => {
+    await mine.refetch();
+    navigation.setParams({ id: listId });
+    setOpened(null);
+  };
+  if (opened && city) return <CuratorForm city={city} list={opened.list} onReopen={reopen} />;
   return (
     <Screen header={<BackHeader title={t("curators.editor.title")} />}>
       {isFresh ? (

@@ -8,6 +8,7 @@ import { PickedVenue } from "@/components/curators/PickedVenue";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { Awaiting } from "@/components/common/Awaiting";
+import { ReportButton } from "@/components/report/ReportButton";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { useCuratorList, useCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -47,6 +48,7 @@ export function CuratorListScreen({ route, navigation }: StackScreenProps<"Curat
             ))}
           </Card>
           <OsmCredit venues={list.venues} />
+          <ReportButton subject={{ curator_list_id: id }} />
         </>
       )}
     </Screen>

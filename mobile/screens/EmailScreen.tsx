@@ -1,51 +1,60 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { requestCode } from "@/api/accounts";
-import type { Failure } from "@/api/result";
+import { reasonOf, type Failure } from "@/api/result";
+import { AccountQuestion, type Question } from "@/components/account/AccountQuestion";
 import { EmailCodeForm } from "@/components/account/EmailCodeForm";
-import { MergeQuestion, type MergeOffer } from "@/components/account/MergeQuestion";
+import { PrivacyLinks } from "@/components/account/PrivacyLinks";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { useApp, useUser } from "@/data/hooks";
+import { useApp, useSessionStatus, useUser } from "@/data/hooks";
 import type { StackScreenProps } from "@/navigation/routes";
 
 export function EmailScreen({ navigation, route }: StackScreenProps<"Email">) {
   const { t } = useTranslation();
   const { account, device } = useApp();
   const { api } = useUser();
+  const hasEnded = useSessionStatus() === "ended";
   // A link can put anything in the parameter.
   const mode = route.params.mode === "sign_in" ? "sign_in" : "link";
-  const [offer, setOffer] = useState<MergeOffer | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  const finish = (key: string) => {
+  function finish(key: string): null {
     device.notify({ key, tone: "success" });
-    navigation.popTo("Tabs");
-  };
-  const onCode = async (email: string, code: string): Promise<Failure | null> => {
-    const result = await account.enterCode(email, code);
-    if (!result.ok) return result.failure;
-    const outcome = result.data;
-    if (outcome.status === "existing_account") setOffer({ email, token: outcome.merge_token });
-    else if (outcome.status === "signed_in") finish("account.signedIn");
-    else finish(mode === "link" ? "account.linked" : "account.linkedInstead");
+    navigation.goBack();
     return null;
-  };
+  }
+
+  async function verify(email: string, code: string, mayLink: boolean): Promise<Failure | null> {
+    const result = await account.enterCode(email, code, mayLink);
+    if (!result.ok) {
+      if (hasEnded || reasonOf(result.failure) !== "no_account") return result.failure;
+      setQuestion({ about: "noAccount", email, confirm: () => verify(email, code, true) });
+      return null;
+    }
+    const outcome = result.data;
+    if (outcome.status !== "existing_account") {
+      return finish(outcome.status === "linked" ? "account.linked" : "account.signedIn");
+    }
+    const confirm = async () =>
+      (await account.merge(outcome.merge_token)) ?? finish("account.signedIn");
+    setQuestion({ about: "merge", email, confirm });
+    return null;
+  }
 
   return (
     <Screen header={<BackHeader title={t(`account.title.${mode}`)} />}>
-      {offer ? (
-        <MergeQuestion
-          offer={offer}
-          onMerged={() => finish("account.signedIn")}
-          onStartOver={() => setOffer(null)}
-        />
+      {question ? (
+        <AccountQuestion question={question} onStartOver={() => setQuestion(null)} />
       ) : (
         <EmailCodeForm
+          purpose={mode}
           intro={t(`account.intro.${mode}`)}
           onAddress={(email) => requestCode(api, email)}
-          onCode={onCode}
+          onCode={(email, code) => verify(email, code, mode === "link")}
         />
       )}
+      <PrivacyLinks />
     </Screen>
   );
 }

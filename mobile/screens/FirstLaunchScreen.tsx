@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
+import { PrivacyLinks } from "@/components/account/PrivacyLinks";
 import { CategoryArt } from "@/components/categories/CategoryArt";
 import { CityList } from "@/components/city/CityList";
 import { OfflineState } from "@/components/common/EmptyState";
@@ -22,6 +24,7 @@ const FAN = [
 export function FirstLaunchScreen() {
   const { t } = useTranslation();
   const { session } = useApp();
+  const failure = useStore(session.state, (state) => state.failure);
   const status = useSessionStatus();
   const isSample = useCities()?.is_sample;
   const hasBeenHere = usePreferences(({ city }) => city !== null);
@@ -29,7 +32,7 @@ export function FirstLaunchScreen() {
   if (status === "offline") {
     return (
       <Screen>
-        <OfflineState onRetry={session.retry} />
+        <OfflineState failure={failure} onRetry={session.retry} />
       </Screen>
     );
   }
@@ -61,8 +64,9 @@ export function FirstLaunchScreen() {
         </Text>
         {isSample && <Tag label={t("common.sampleData")} tone="warning" />}
       </View>
-      <SectionTitle>{t("city.choose")}</SectionTitle>
+      {status !== "loading" && <SectionTitle>{t("city.choose")}</SectionTitle>}
       {status === "loading" ? <SkeletonRows /> : <CityList />}
+      <PrivacyLinks />
     </Screen>
   );
 }

@@ -39,6 +39,11 @@ export function SavedScreen({ navigation }: TabScreenProps<"Saved">) {
           subtitle={t("saved.venues", { count: savedCount })}
           onPress={() => open(ALL_SAVED)}
         />
+        <Row
+          icon="heart-outline"
+          title={t("picks.title")}
+          onPress={() => navigation.navigate("MyPicks")}
+        />
       </Card>
       <SectionTitle>{t("saved.myLists")}</SectionTitle>
       {lists.length === 0 ? (

@@ -6,6 +6,7 @@ import { Text } from "@/components/common/Text";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { Awaiting } from "@/components/common/Awaiting";
+import { ReportButton } from "@/components/report/ReportButton";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
@@ -53,6 +54,7 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
             ))}
           </Card>
           <OsmCredit venues={list.venues} />
+          <ReportButton subject={{ share_token: token }} />
         </>
       )}
     </Screen>

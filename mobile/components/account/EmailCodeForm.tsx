@@ -7,6 +7,8 @@ import { string } from "yup";
 import type { Failure, Result } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
+import type { CodePurpose } from "@/data/awaitedCode";
+import { useDevice } from "@/data/hooks";
 import { space } from "@/theme/tokens";
 import { FailureNote } from "./FailureNote";
 import { OneFieldForm } from "./OneFieldForm";
@@ -39,6 +41,7 @@ function ResendButton({ send }: { send: () => Promise<Failure | null> }) {
 }
 
 interface EmailCodeFormProps {
+  purpose: CodePurpose;
   /** Shown above the address field. */
   intro?: string;
   /** Has a code mailed to the address. */
@@ -48,17 +51,35 @@ interface EmailCodeFormProps {
 }
 
 /** Asks for an address, has a code mailed to it, and asks for that code. */
-export function EmailCodeForm({ intro, onAddress, onCode }: EmailCodeFormProps) {
+export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFormProps) {
   const { t } = useTranslation();
-  const [email, setEmail] = useState("");
-  const [codesSent, setCodesSent] = useState(0);
+  const { awaitedCode } = useDevice();
+  const [email, setEmail] = useState(() => {
+    const asked = awaitedCode.current();
+    return asked && (asked.purpose === "admin") === (purpose === "admin") ? asked.email : "";
+  });
+  const [codesSent, setCodesSent] = useState(email ? 1 : 0);
+  const [isHeld, setIsHeld] = useState(false);
 
   const send = async (address: string): Promise<Failure | null> => {
     const result = await onAddress(address);
-    if (!result.ok) return result.failure;
+    // Having asked too often must not shut out someone who holds a good code.
+    if (!result.ok && (codesSent > 0 || result.failure.kind !== "rate_limited"))
+      return result.failure;
+    awaitedCode.remember(address, purpose);
     setEmail(address);
+    setIsHeld(!result.ok);
     setCodesSent((count) => count + 1);
     return null;
+  };
+  const verify = async (code: string): Promise<Failure | null> => {
+    const failure = await onCode(email, code);
+    if (!failure) awaitedCode.forget();
+    return failure;
+  };
+  const startOver = () => {
+    awaitedCode.forget();
+    setCodesSent(0);
   };
 
   if (codesSent === 0) {
@@ -80,7 +101,9 @@ export function EmailCodeForm({ intro, onAddress, onCode }: EmailCodeFormProps) 
   return (
     <View style={{ gap: space.md }}>
       <Text role="status">
-        {t(codesSent > 1 ? "account.sentAgain" : "account.sent", { email })}
+        {t(isHeld ? "account.held" : codesSent > 1 ? "account.sentAgain" : "account.sent", {
+          email,
+        })}
       </Text>
       <OneFieldForm
         key={codesSent}
@@ -90,10 +113,10 @@ export function EmailCodeForm({ intro, onAddress, onCode }: EmailCodeFormProps) 
         autoComplete="one-time-code"
         rule={CODE_RULE}
         submitLabel={t("account.verify")}
-        onSubmit={(code) => onCode(email, code)}
+        onSubmit={verify}
       />
       <ResendButton send={() => send(email)} />
-      <Button label={t("account.changeEmail")} variant="ghost" onPress={() => setCodesSent(0)} />
+      <Button label={t("account.changeEmail")} variant="ghost" onPress={startOver} />
     </View>
   );
 }

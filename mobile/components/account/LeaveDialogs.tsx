@@ -13,7 +13,7 @@ interface LeaveDialogProps {
 export function SignOutDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
   const { account } = useApp();
-  const { isBusy, failure, attempt } = useAttempt();
+  const { isBusy, attempt } = useAttempt();
   const { sync, outbox } = useUser();
   const [unsent, setUnsent] = useState(0);
   const leave = async () => {
@@ -29,7 +29,7 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
     <ConfirmDialog
       visible
       title={t("account.signOut.title")}
-      message={failure ? failureText(failure) : message}
+      message={message}
       confirmLabel={t(unsent ? "account.signOut.anyway" : "account.signOut.action")}
       tone={unsent ? "danger" : undefined}
       loading={isBusy}
@@ -41,7 +41,7 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
 
 export function DeleteDataDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
-  const { account } = useApp();
+  const { session } = useApp();
   const { isBusy, failure, attempt } = useAttempt();
   return (
     <ConfirmDialog
@@ -51,7 +51,7 @@ export function DeleteDataDialog({ onClose }: LeaveDialogProps) {
       confirmLabel={t("account.erase.confirm")}
       tone="danger"
       loading={isBusy}
-      onConfirm={() => attempt(account.deleteMyData)}
+      onConfirm={() => attempt(session.deleteUser)}
       onCancel={() => isBusy || onClose()}
     />
   );

@@ -1,9 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { RequestFailed } from "@/api/result";
 import { OfflineState } from "./EmptyState";
 import { SkeletonRows } from "./Skeleton";
 
 interface AwaitingProps {
-  read: Pick<UseQueryResult, "errorUpdateCount" | "isFetching"> & { refetch: () => unknown };
+  read: Pick<UseQueryResult, "error" | "errorUpdateCount" | "isFetching"> & {
+    refetch: () => unknown;
+  };
   rows?: number;
 }
 
@@ -11,5 +14,12 @@ interface AwaitingProps {
 export function Awaiting({ read, rows = 4 }: AwaitingProps) {
   // A read without data forgets its error while it is tried again.
   if (read.errorUpdateCount === 0) return <SkeletonRows count={rows} />;
-  return <OfflineState onRetry={() => void read.refetch()} retrying={read.isFetching} />;
+  const failure = read.error instanceof RequestFailed ? read.error.failure : undefined;
+  return (
+    <OfflineState
+      failure={failure}
+      onRetry={() => void read.refetch()}
+      retrying={read.isFetching}
+    />
+  );
 }

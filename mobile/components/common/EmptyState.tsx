@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { Failure } from "@/api/result";
+import { failureText } from "@/i18n/failureText";
 import { Button, type ButtonProps } from "./Button";
 import { useStyles } from "./EmptyState.styles";
 import { Icon, type IconName } from "./Icon";
@@ -47,16 +49,19 @@ export function EmptyState(props: EmptyStateProps) {
 interface OfflineStateProps {
   onRetry: () => void;
   retrying?: boolean;
+  /** Without it, the cause is taken to be the connection. */
+  failure?: Failure;
 }
 
 /** For content that could not be fetched and has no cached copy. */
-export function OfflineState({ onRetry, retrying }: OfflineStateProps) {
+export function OfflineState({ onRetry, retrying, failure }: OfflineStateProps) {
   const { t } = useTranslation();
+  const isServers = failure && (failure.kind !== "unreachable" || failure.hasTimedOut);
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={t("common.offlineTitle")}
-      message={t("common.offlineBody")}
+      title={t(isServers ? "common.notAnswering" : "common.offlineTitle")}
+      message={isServers ? failureText(failure) : t("common.offlineBody")}
       action={{ label: t("common.retry"), onPress: () => onRetry(), loading: retrying }}
     />
   );

@@ -9,7 +9,7 @@ export const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     gap: space.sm,
     padding: space.sm,
-    pointerEvents: "none",
+    pointerEvents: "box-none",
   },
   toast: {
     ...shadow,
@@ -24,5 +24,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.inverse,
   },
+  untouchable: { pointerEvents: "none" },
+  undo: { minHeight: 44, justifyContent: "center", paddingHorizontal: space.sm },
   texts: { flex: 1 },
 }));

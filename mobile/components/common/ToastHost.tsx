@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, useStore } from "zustand";
 import type { Notice } from "@/data/device";
 import { useDevice } from "@/data/hooks";
+import { pressedLook } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { useStyles } from "./ToastHost.styles";
 
@@ -24,7 +26,9 @@ function Toast({ notice }: { notice: Notice }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { dismiss } = useDevice();
-  const { icon, duration } = LOOKS[notice.tone ?? "info"];
+  const { undo, tone = "info" } = notice;
+  const { icon } = LOOKS[tone];
+  const { duration } = LOOKS[undo ? "error" : tone];
   const text = t(notice.key, { ...notice.values });
   const [headline, detail] = text.split("\n");
 
@@ -36,7 +40,7 @@ function Toast({ notice }: { notice: Notice }) {
   }, [dismiss, notice, text, duration]);
 
   return (
-    <View testID="toast" style={styles.toast}>
+    <View testID="toast" style={[styles.toast, !undo && styles.untouchable]}>
       <Icon name={icon} size={22} color={colors.onInverse} />
       <View style={styles.texts}>
         <Text variant="strong" color={colors.onInverse}>
@@ -48,11 +52,22 @@ function Toast({ notice }: { notice: Notice }) {
           </Text>
         ) : null}
       </View>
+      {undo && (
+        <Tappable
+          role="button"
+          onPress={() => (dismiss(notice), undo())}
+          style={({ pressed }) => [styles.undo, pressed && pressedLook]}
+        >
+          <Text variant="strong" color={colors.onInverse}>
+            {t("common.undo")}
+          </Text>
+        </Tappable>
+      )}
     </View>
   );
 }
 
-/** Shows what `notify` was given. A second line in the string becomes a detail. Taps pass through. */
+/** Shows what `notify` was given. A second line in the string becomes a detail. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,8 +1,9 @@
 import type { CuratorList } from "@pulse/domain/schemas/curators";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Card } from "@/components/common/Card";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { pressedLook, space } from "@/theme/tokens";
@@ -14,7 +15,7 @@ export function CuratorListCard({ list }: { list: CuratorList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.navigate("CuratorList", { id: list.id })}
       style={({ pressed }) => pressed && pressedLook}
@@ -31,6 +32,6 @@ export function CuratorListCard({ list }: { list: CuratorList }) {
           </Text>
         </View>
       </Card>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -2,6 +2,7 @@ import { headlineRank, type Ranks } from "@pulse/domain/rules/ranking";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Tag } from "@/components/common/Tag";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { VenueRow } from "@/components/venue/VenueRow";
@@ -17,7 +18,8 @@ function communityRank(ranks: Ranks) {
 export function PickedVenue({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const { rank, view } = communityRank(venue.ranks);
-  const label = t("curators.communityRank", { rank, view: t(`common.view.${view}`) });
+  const { name: category } = useCategoryLook(venue.category);
+  const label = t("curators.communityRank", { rank, category, view: t(`common.view.${view}`) });
   return (
     <View testID="picked-venue">
       <VenueRow venue={venue} actions={<BookmarkButton venue={venue} />} />

@@ -2,15 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteDataDialog, SignOutDialog } from "@/components/account/LeaveDialogs";
+import { PrivacyLinks } from "@/components/account/PrivacyLinks";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { SectionTitle } from "@/components/common/SectionTitle";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
-import { useDevice, usePreferences, useSessionStatus } from "@/data/hooks";
+import { useApp, usePreferences, useSessionStatus } from "@/data/hooks";
 
 export function Settings({ isLinked }: { isLinked: boolean }) {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { account, device } = useApp();
   const navigation = useNavigation();
   const language = usePreferences((preferences) => preferences.language);
   const [dialog, setDialog] = useState<"signOut" | "delete" | null>(null);
@@ -38,6 +39,11 @@ export function Settings({ isLinked }: { isLinked: boolean }) {
           title={t("how.title")}
           onPress={() => navigation.navigate("HowPulseWorks")}
         />
+        <Row
+          icon="download-outline"
+          title={t("account.export.action")}
+          onPress={() => void account.exportMyData()}
+        />
         {isLinked && (
           <Row
             icon="log-out-outline"
@@ -52,6 +58,7 @@ export function Settings({ isLinked }: { isLinked: boolean }) {
           onPress={() => setDialog("delete")}
         />
       </Card>
+      <PrivacyLinks />
       {dialog === "signOut" && <SignOutDialog onClose={() => setDialog(null)} />}
       {dialog === "delete" && <DeleteDataDialog onClose={() => setDialog(null)} />}
     </>

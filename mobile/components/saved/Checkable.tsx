@@ -1,18 +1,26 @@
 import type { ReactNode } from "react";
-import { Platform, Pressable, View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { pressedLook, space } from "@/theme/tokens";
 
 interface CheckableProps {
   label: string;
   isChecked: boolean;
   onToggle: () => void;
+  role?: "checkbox" | "radio";
   /** A `Row` that cannot itself be pressed. */
   children: ReactNode;
 }
 
 /** Makes a whole row one checkbox. */
-export function Checkable({ label, isChecked, onToggle, children }: CheckableProps) {
+export function Checkable({
+  label,
+  isChecked,
+  onToggle,
+  role = "checkbox",
+  children,
+}: CheckableProps) {
   // In a browser, `Pressable` answers the space bar only as a button.
   const spaceBar = Platform.select<object>({
     web: {
@@ -24,9 +32,9 @@ export function Checkable({ label, isChecked, onToggle, children }: CheckablePro
     },
   });
   return (
-    <Pressable
+    <Tappable
       {...spaceBar}
-      role="checkbox"
+      role={role}
       aria-label={label}
       aria-checked={isChecked}
       onPress={onToggle}
@@ -41,6 +49,6 @@ export function Checkable({ label, isChecked, onToggle, children }: CheckablePro
         size={24}
         tone={isChecked ? "primary" : "muted"}
       />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -2,12 +2,11 @@ import type { UserList } from "@pulse/domain/schemas/lists";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCity } from "@/components/city/useCity";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Text } from "@/components/common/Text";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { useMine, useUser } from "@/data/hooks";
+import { useChosenCity, useCities, useMine, useUser } from "@/data/hooks";
 import { ButtonPair } from "./ButtonPair";
 import { listSummary } from "./listSummary";
 import { ListOptions } from "./ListOptions";
@@ -19,8 +18,9 @@ import { VenuePicker } from "./VenuePicker";
 
 export function OwnList({ list }: { list: UserList }) {
   const { t } = useTranslation();
-  const { lists } = useUser();
-  const city = useCity();
+  const { lists, removeFromList } = useUser();
+  const chosenCity = useChosenCity();
+  const cities = useCities()?.cities.filter(({ status }) => status === "live") ?? [];
   const saved = useMine((mine) => mine.saved);
   const [sheet, setSheet] = useState<"add" | "share" | null>(null);
   const close = () => setSheet(null);
@@ -73,12 +73,13 @@ export function OwnList({ list }: { list: UserList }) {
             order.map((venue) => venue.id)
           )
         }
-        onRemove={(venue) => lists.remove(id, venue)}
+        onRemove={(venue) => removeFromList(list, venue)}
       />
       {sheet === "share" && <ShareSheet list={list} onClose={close} />}
-      {sheet === "add" && city && (
+      {sheet === "add" && (
         <VenuePicker
-          city={city}
+          cities={cities}
+          firstCity={venues.at(-1)?.city ?? chosenCity}
           offered={saved}
           chosen={venues}
           onAdd={(venue) => lists.add(id, venue)}

@@ -1,32 +1,19 @@
 import type { UserList } from "@pulse/domain/schemas/lists";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, Share } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
-import type { Device } from "@/data/device";
+import { useShareLink } from "@/components/share/useShareLink";
 import { useUser } from "@/data/hooks";
-
-/** Many desktop browsers have nothing behind `Share`. */
-const canSend = (): boolean => Platform.OS !== "web" || "share" in navigator;
-
-async function send(title: string, url: string, notify: Device["notify"]): Promise<void> {
-  try {
-    // Android passes on only the message.
-    await Share.share({ title, message: `${title}\n${url}` });
-  } catch (error) {
-    const wasCancelled = (error as Error).name === "AbortError";
-    if (!wasCancelled) notify({ key: "saved.share.copyInstead", tone: "error" });
-  }
-}
 
 /** Makes the list's link as it opens. Mount it only while it shows. */
 export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => void }) {
   const { t } = useTranslation();
   const { lists, device } = useUser();
+  const { share, dialog } = useShareLink();
   const { id, title, share_token } = list;
   const [link, setLink] = useState<{ url: string | null } | null>(null);
   const [isStopping, setIsStopping] = useState(false);
@@ -64,13 +51,11 @@ export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => v
               {url}
             </Text>
           </Card>
-          {canSend() && (
-            <Button
-              label={t("saved.share.send")}
-              icon="share-outline"
-              onPress={() => send(title, url, device.notify)}
-            />
-          )}
+          <Button
+            label={t("saved.share.send")}
+            icon="share-outline"
+            onPress={() => share(title, url)}
+          />
         </>
       ) : null}
       {link && share_token !== null && (
@@ -82,6 +67,7 @@ export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => v
           onPress={stop}
         />
       )}
+      {dialog}
     </Sheet>
   );
 }

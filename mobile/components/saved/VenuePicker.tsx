@@ -1,5 +1,6 @@
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName, tidyText } from "@pulse/domain/rules/names";
+import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,19 +11,23 @@ import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
+import { ChipField } from "@/components/suggest/ChipField";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useVenueSearch } from "@/data/reads/search";
 import { holds } from "@/data/user/mine";
+import { useLanguage } from "@/i18n";
 import { space } from "@/theme/tokens";
 import { Checkable } from "./Checkable";
 
 /** Of the window: keeps the search box from jumping as results come and go. */
 const RESULTS_HEIGHT = 0.5;
-const MOST_OFFERED = 50;
+const OFFERED_AT_ONCE = 50;
 
 interface VenuePickerProps {
-  city: { slug: string; name: string };
+  /** Those that can be searched, one at a time. */
+  cities: { slug: string; name: string }[];
+  firstCity: string;
   /** Shown before anything is typed, and searched on the device, so also offline. */
   offered: readonly Venue[];
   chosen: Venue[];
@@ -32,18 +37,27 @@ interface VenuePickerProps {
 }
 
 /** Mount it only while it shows. */
-export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }: VenuePickerProps) {
+export function VenuePicker(props: VenuePickerProps) {
+  const { cities, firstCity, offered, chosen, onAdd, onRemove, onClose } = props;
   const { t } = useTranslation();
+  const language = useLanguage();
   const { height } = useWindowDimensions();
+  const [slug, setSlug] = useState(firstCity);
+  const city = cities.find((one) => one.slug === slug) ?? cities[0]!;
+  const [shownCount, setShownCount] = useState(OFFERED_AT_ONCE);
   const [typed, setTyped] = useState("");
   // Choosing a venue saves it, which must not move the rows under the user's finger.
   const [firstOffered] = useState(offered);
   const folded = foldName(typed);
   const search = useVenueSearch(folded ? { city: city.slug, q: tidyText(typed) } : null);
-  const nearby = firstOffered
-    .filter(({ name, status }) => status === "active" && foldName(name).includes(folded))
-    .slice(0, MOST_OFFERED);
-  const venues = [...nearby, ...(search.data ?? []).filter((one) => !holds(nearby, one))];
+  const matching = firstOffered.filter(
+    ({ name, status }) => status === "active" && foldName(name).includes(folded)
+  );
+  const hasMoreOffered = matching.length > shownCount;
+  const found = (search.data ?? []).filter((one) => !holds(matching, one));
+  const venues = hasMoreOffered ? matching.slice(0, shownCount) : [...matching, ...found];
+  const showMore = () =>
+    hasMoreOffered ? setShownCount(shownCount + OFFERED_AT_ONCE) : void search.fetchNextPage();
   const isEmpty = venues.length === 0 && !search.isError;
 
   return (
@@ -53,6 +67,14 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
       onClose={onClose}
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
+      {cities.length > 1 && (
+        <ChipField
+          label={t("suggest.city")}
+          options={cities}
+          value={city.slug}
+          onChange={setSlug}
+        />
+      )}
       <TextField
         label={t("saved.searchIn", { city: city.name })}
         value={typed}
@@ -70,7 +92,7 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
               return (
                 <Checkable
                   key={venue.id}
-                  label={`${venue.name}, ${venue.district}`}
+                  label={`${venue.name}, ${shortWhereabouts(venue, language)}`}
                   isChecked={isChosen}
                   onToggle={() => (isChosen ? onRemove(venue) : onAdd(venue))}
                 >
@@ -85,12 +107,12 @@ export function VenuePicker({ city, offered, chosen, onAdd, onRemove, onClose }:
           <Text tone="muted">{t(folded ? "saved.noMatch" : "saved.typeToSearch")}</Text>
         )}
         {search.isError && <Text tone="warning">{t("saved.searchOffline")}</Text>}
-        {(search.hasNextPage || search.isError) && (
+        {(hasMoreOffered || search.hasNextPage || search.isError) && (
           <Button
             label={t(search.isError ? "common.retry" : "search.more")}
             variant="outline"
             loading={search.isFetching}
-            onPress={() => void search.fetchNextPage()}
+            onPress={showMore}
           />
         )}
         <OsmCredit venues={venues} />

@@ -6,6 +6,7 @@ import { passOf } from "./actions";
 import { createCheckIns } from "./checkIn";
 import { createCore, type Surroundings } from "./core";
 import { createLists } from "./lists";
+import { createRemovals } from "./removals";
 
 /** Opens all that the device holds for one identity. Another identity gets a new one of these. */
 export async function openUser(
@@ -47,7 +48,7 @@ export async function openUser(
     withdraw: (venue: Venue) => core.act(() => ({ type: "withdraw", venue }), deck.endRun),
     /** Up to 100 venues, anywhere but on a card. */
     pass: (venues: Venue[]) => core.act(() => passOf(venues)),
-    unsave: (venue: Venue) => core.act(() => ({ type: "unsave", venue }), deck.endRun),
+    ...createRemovals(core, lists, deck.endRun),
   };
 }
 

@@ -24,10 +24,23 @@ export function createLists({ device, api, mine, outbox, act, sync, refresh }: C
       return title ? { type: "list-edit", list: { id, title }, edit, venue } : null;
     });
 
+  const reorder = (id: string, venue_ids: string[]) => change(id, { type: "reorder", venue_ids });
+  const remove = (id: string, venue: Venue) =>
+    change(id, { type: "remove", venue_id: venue.id }, venue);
+
+  /** Puts a saved venue back where it stood in these copies of the lists. */
+  async function restore(venue: Venue, copies: UserList[]): Promise<void> {
+    for (const { id, venue_ids } of copies) {
+      await change(id, { type: "add", venue_id: venue.id }, venue);
+      await reorder(id, venue_ids);
+    }
+  }
+
   return {
+    restore,
     rename: (id: string, title: string) => change(id, { type: "rename", title }),
-    reorder: (id: string, venue_ids: string[]) => change(id, { type: "reorder", venue_ids }),
-    remove: (id: string, venue: Venue) => change(id, { type: "remove", venue_id: venue.id }, venue),
+    reorder,
+    remove,
 
     /** The save is queued by itself, so that it stands whatever becomes of the list. */
     async add(id: string, venue: Venue): Promise<void> {

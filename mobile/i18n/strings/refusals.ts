@@ -1,7 +1,7 @@
 import type { Reason } from "@pulse/domain/schemas/refusals";
 import type { Failure } from "@/api/result";
 
-export const en: Record<Reason | Failure["kind"], string> = {
+export const en: Record<Reason | Failure["kind"] | "timed_out", string> = {
   action_reused: "That could not be recorded. Try it again.",
   already_curator: "This address is already a curator's.",
   already_decided: "This has already been decided.",
@@ -46,6 +46,7 @@ export const en: Record<Reason | Failure["kind"], string> = {
     "You have {{suggestions}} suggestions waiting. Send more once the team has reviewed some.",
   superseded: "The account or the server changed while this was being sent. Try again.",
   swapped_center: "Latitude and longitude look swapped. Exchange them and try again.",
+  timed_out: "Pulse is taking too long to answer. Try again in a moment.",
   too_far: "You are {{distance}} away. Come within {{reach}} to check in.",
   too_large: "That is too large to send. A photo may be at most {{megabytes}} MB.",
   too_many_photos: "A venue has at most {{photos}} photos. Remove one first.",
@@ -109,6 +110,7 @@ export const tr: typeof en = {
     "Bekleyen {{suggestions}} önerin var. Ekip bir kısmını inceleyince yenisini gönderebilirsin.",
   superseded: "İşlem sürerken hesap ya da sunucu değişti. Tekrar dene.",
   swapped_center: "Enlemle boylam yer değiştirmiş görünüyor. Düzeltip tekrar dene.",
+  timed_out: "Pulse zamanında yanıt vermedi. Birazdan tekrar dene.",
   too_far: "Mekâna {{distance}} uzaktasın. Check-in için en fazla {{reach}} uzakta olmalısın.",
   too_large: "Gönderilemeyecek kadar büyük. Fotoğraf en fazla {{megabytes}} MB olabilir.",
   too_many_photos: "Bir mekânın en fazla {{photos}} fotoğrafı olur. Önce birini kaldır.",

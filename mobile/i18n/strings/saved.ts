@@ -33,6 +33,7 @@ export const en = {
   searchOffline: "Searching needs a connection.",
   save: "Save {{name}}",
   remove: "Remove {{name}}",
+  removed: "{{name}} was removed.",
   reorder: "Reorder {{name}}",
   moveUp: "Move up",
   moveDown: "Move down",
@@ -41,7 +42,6 @@ export const en = {
   unsaveBody_one: "It also leaves your list “{{title}}”.",
   unsaveBody_other: "It also leaves {{count}} of your lists.",
   unsave: "Remove",
-  listFull: "A list holds up to {{max}} venues.",
   lostToLater:
     "“{{title}}” was changed later on another device, so your offline change was not kept.",
   stillLinked: "The link to “{{title}}” works until you are online again.",
@@ -55,7 +55,6 @@ export const en = {
     offline: "Sharing needs a connection.",
     stopUnconfirmed:
       "No answer came, so the link may or may not still work. Try again when you are online.",
-    copyInstead: "The link could not be sent from here. Copy it instead.",
   },
   friend: {
     title: "Shared list",
@@ -81,7 +80,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  all: "Tüm kayıtlılar",
+  all: "Kaydettiklerim",
   myLists: "Listelerim",
   venues_one: "{{count}} mekân",
   venues_other: "{{count}} mekân",
@@ -107,7 +106,7 @@ export const tr: typeof en = {
   emptyListBody: "Kaydettiğin mekânları ekle ya da yenilerini ara.",
   listGone: "Bu liste bulunamadı",
   listGoneBody: "Başka bir cihazdan silinmiş olabilir.",
-  backToSaved: "Kayıtlılara git",
+  backToSaved: "Kaydettiklerime git",
   addVenues: "Mekân ekle",
   searchIn: "{{city}} içinde mekân ara",
   noMatch: "Bu adda bir mekân bulunamadı.",
@@ -115,15 +114,15 @@ export const tr: typeof en = {
   searchOffline: "Aramak için internet gerekiyor.",
   save: "Kaydet: {{name}}",
   remove: "Çıkar: {{name}}",
+  removed: "{{name}} çıkarıldı.",
   reorder: "Sırasını değiştir: {{name}}",
   moveUp: "Yukarı taşı",
   moveDown: "Aşağı taşı",
   place: "{{total}} mekân içinde {{place}}. sırada",
-  unsaveTitle: "{{name}} kayıtlılardan çıkarılsın mı?",
+  unsaveTitle: "{{name}} kaydettiklerinden çıkarılsın mı?",
   unsaveBody_one: "“{{title}}” listenden de çıkar.",
   unsaveBody_other: "Bulunduğu {{count}} listenden de çıkar.",
   unsave: "Çıkar",
-  listFull: "Bir listede en fazla {{max}} mekân olabilir.",
   lostToLater:
     "“{{title}}” sonradan başka bir cihazda değiştirildiği için çevrimdışı yaptığın değişiklik geçerli olmadı.",
   stillLinked: "“{{title}}” bağlantısı sen yeniden çevrimiçi olana kadar çalışır.",
@@ -137,7 +136,6 @@ export const tr: typeof en = {
     offline: "Paylaşmak için internet gerekiyor.",
     stopUnconfirmed:
       "Yanıt gelmedi; bağlantı hâlâ çalışıyor olabilir. Çevrimiçi olunca tekrar dene.",
-    copyInstead: "Bağlantı buradan gönderilemedi. Kopyalayıp iletebilirsin.",
   },
   friend: {
     title: "Paylaşılan liste",

@@ -7,6 +7,10 @@ const intervals = jest.spyOn(global, "setInterval");
 const Sentry = require("@sentry/react-native");
 const { startSentry } = require("@/platform/crashReportsSentry");
 
+jest.mock("expo-constants", () => ({
+  expoConfig: { version: "1.2.3", ios: { buildNumber: "45" } },
+}));
+
 const USER_ID = "7b0c6f0e-52f4-4c0b-9a53-2f6f1f0f6a11";
 const TRACES = [USER_ID, "deniz@example.com", "Kordon", "pulse.example", "38.4237"];
 
@@ -63,6 +67,7 @@ test("a report holds the error's type and place, and nothing of the user or a ve
 
   const [event, ...others] = await whatLeft();
   expect(others).toEqual([]);
+  expect(event.release).toBe("pulse@1.2.3+45");
   expect(event.sdk.settings.infer_ip).toBe("never");
   expect(event.exception.values).toMatchObject([
     {

@@ -26,7 +26,7 @@ async function showProfile(fields, suggestions = []) {
 
 async function showEmail(mode) {
   const server = await openApp();
-  const navigation = { popTo: jest.fn() };
+  const navigation = { goBack: jest.fn() };
   await show(<EmailScreen navigation={navigation} route={{ params: { mode } }} />);
   await submit("E-mail address", ` ${EMAIL} `, "Send code");
   return { server, navigation };
@@ -94,7 +94,7 @@ describe("the e-mail screen", () => {
     expect(screen.getByText(/That code is wrong/)).toBeTruthy();
     await submit("Code", "000000", "Verify");
     expect(currentApp().mine.profile.email).toBe(EMAIL);
-    expect(navigation.popTo).toHaveBeenCalled();
+    expect(navigation.goBack).toHaveBeenCalled();
   });
 
   test("finds that linking worked when its first answer was lost", async () => {
@@ -109,7 +109,7 @@ describe("the e-mail screen", () => {
     };
     await submit("Code", "000000", "Verify");
     expect(currentApp().mine.profile.email).toBe(EMAIL);
-    expect(navigation.popTo).toHaveBeenCalled();
+    expect(navigation.goBack).toHaveBeenCalled();
   });
 
   test("merges only after asking, and starts over when the offer has expired", async () => {

@@ -88,7 +88,8 @@ it("takes neither an answer nor a 401 that was meant for the identity before", a
   let deliver;
   const late = new Promise((resolve) => (deliver = resolve));
   const old = `Bearer ${server.user.token}`;
-  server.fate = ({ headers }) => (headers.Authorization === old ? late : "delivered");
+  server.fate = ({ headers, method }) =>
+    headers.Authorization === old && method === "GET" ? late : "delivered";
   const reading = app.user.refresh();
   await app.session.startAfresh();
   deliver("delivered");

@@ -19,11 +19,12 @@ export const accountRoutes = {
 
   // Set `server.takenEmail` to an address that another account is to have.
   "POST /auth/email/verify": open(({ server, user, body }) => {
-    const { email, code } = EmailVerifyRequest.parse(body);
+    const { email, code, link = true } = EmailVerifyRequest.parse(body);
     if (code !== CODE) throw new Refused(422, "wrong_code");
     if (user && email === server.takenEmail) {
       return { status: "existing_account", merge_token: randomUUID() };
     }
+    if (user && !link) throw new Refused(404, "no_account");
     if (user) return { status: "linked", profile: profileOf(Object.assign(user, { email })) };
     if (server.user?.email !== email) throw new Refused(404, "no_account");
     server.user.token = randomUUID();
@@ -42,10 +43,11 @@ export const accountRoutes = {
 
   "GET /me": ({ user }) => profileOf(user),
 
-  "DELETE /me": ({ server }) => {
-    server.user = null;
+  "DELETE /me": open(({ server, user, headers }) => {
+    if (!user && headers.Authorization !== server.deletedBy) throw new Refused(401, "unauthorized");
+    if (user) Object.assign(server, { user: null, deletedBy: headers.Authorization });
     return { ok: true };
-  },
+  }),
 
   "POST /events": acknowledge(ScreenView),
 };

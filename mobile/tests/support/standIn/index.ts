@@ -32,7 +32,7 @@ function answer(server, { method, path, query = {}, body, headers = {} }) {
   const first = user?.answers.get(actionId);
   if (first?.profile?.is_anonymous && user.email) return { ...first, profile: profileOf(user) };
   if (first) return first;
-  const reply = handler({ server, user: isKnown ? user : null, params, query, body });
+  const reply = handler({ server, user: isKnown ? user : null, params, query, body, headers });
   if (actionId) user.answers.set(actionId, reply);
   return reply;
 }

@@ -1,0 +1,10 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Hands a JSON file to the share sheet, from which it can be kept or sent. Rejects if it cannot. */
+export async function saveJson(name: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
+}

@@ -1,0 +1,5 @@
+export async function saveJson(name: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: "application/json" }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
