@@ -18,7 +18,7 @@ export const DECK_MEMORY = PASS_LIFETIME;
 const OLD_LIKE = 0.1;
 
 /** Whoever looks a venue up surely knows it, but so does a script: hence the bound. */
-const TRIAL = { worthInLikes: 3, mostLikes: 10 } as const;
+const TRIAL = { worthInLikes: 5, mostLikes: 10 } as const;
 /** Each venue starts with half a like, in as many showings as that usually takes. */
 const PRIOR_LIKES = 0.5;
 const USUAL_RATE = { atFirst: 0.1, least: 0.01 } as const;

@@ -39,7 +39,7 @@ describe("merits", () => {
   });
 
   it("end the trial of a venue that nobody likes when it is dealt", () => {
-    const bought = merits({ trial_likes: 10_000, showings: 1500 });
+    const bought = merits({ trial_likes: 10_000, showings: 2000 });
     const honest = merits({ likes: 12, showings: 200 });
     expect(bought.promise).toBeLessThan(honest.promise);
     expect(bought.renown).toBeLessThan(honest.renown);
