@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { CategoriesGate } from "@/components/categories/CategoriesGate";
-import { CategoryTile } from "@/components/categories/CategoryTile";
+import { CategoryTile, VOTE_GOAL } from "@/components/categories/CategoryTile";
 import { useShownCategories } from "@/components/categories/useCategoryLook";
 import { useOpenCategory } from "@/components/categories/useOpenCategory";
 import { StaleNote } from "@/components/common/StaleNote";
@@ -14,6 +14,8 @@ import { useCategories } from "@/data/reads/categories";
 import { browseTab, type TabScreenProps } from "@/navigation/routes";
 import { styles } from "./CategoriesScreen.styles";
 
+const THREE_COLUMNS_FROM = 360;
+
 export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
   const { t } = useTranslation();
   const from = browseTab(route.params);
@@ -21,6 +23,8 @@ export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
   const pull = usePullToRefresh(read.refetch);
   const categories = useShownCategories();
   const voted = useVotedCounts(usePreferences(({ city }) => city));
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale >= THREE_COLUMNS_FROM ? 3 : 2;
   const openCategory = useOpenCategory();
   return (
     <Screen {...pull} header={<TabHeader title={t("categories.title")} searchFrom={from} />}>
@@ -28,7 +32,7 @@ export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
         <StaleNote read={read} />
         <View style={styles.grid}>
           {categories.map((category) => (
-            <View key={category.slug} style={styles.cell}>
+            <View key={category.slug} style={[styles.cell, { width: `${100 / columns}%` }]}>
               <CategoryTile
                 category={category}
                 voted={voted[category.slug] ?? 0}
@@ -38,7 +42,7 @@ export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
           ))}
         </View>
         <Text variant="caption" tone="muted" centered>
-          {t("categories.legend")}
+          {t("categories.legend", { goal: VOTE_GOAL })}
         </Text>
       </CategoriesGate>
     </Screen>

@@ -1,32 +1,35 @@
-import type { Point } from "@pulse/domain/rules/geo";
-import { useEffect, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { EmptyState } from "@/components/common/EmptyState";
+import { IconButton } from "@/components/common/IconButton";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { ALL_SAVED } from "@/components/saved/allSaved";
 import { RouteMap } from "@/components/saved/RouteMap";
 import { styles } from "@/components/saved/RouteMap.styles";
-import { useMine } from "@/data/hooks";
+import { useDevice, useMine } from "@/data/hooks";
+import { useAskPosition, useFollowedPosition } from "@/data/position";
 import type { StackScreenProps } from "@/navigation/routes";
-import { locate } from "@/platform/location";
 
-/** Null without permission, which costs the map only its dot. */
-function useOwnPosition(): Point | null {
-  const [position, setPosition] = useState<Point | null>(null);
-  useEffect(() => {
-    void locate().then((fix) => fix.status === "found" && setPosition(fix.position));
-  }, []);
-  return position;
+function LocateButton() {
+  const { t } = useTranslation();
+  const { notify } = useDevice();
+  const askPosition = useAskPosition();
+  const locate = async () => {
+    const { status } = await askPosition();
+    if (status !== "found") notify({ key: `checkIn.${status}.title`, tone: "error" });
+  };
+  return <IconButton icon="locate-outline" label={t("venue.pins.locate")} onPress={locate} />;
 }
 
 export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap">) {
   const { t } = useTranslation();
   const lists = useMine((mine) => mine.lists);
   const saved = useMine((mine) => mine.saved);
-  const user = useOwnPosition();
+  const user = useFollowedPosition(useIsFocused());
   const listId = route.params?.listId;
   const [openedId] = useState(listId);
 
@@ -44,7 +47,7 @@ export function SavedMapScreen({ route, navigation }: StackScreenProps<"SavedMap
 
   const header = (
     <>
-      <BackHeader title={t("saved.map.title")} />
+      <BackHeader title={t("saved.map.title")} actions={!user && <LocateButton />} />
       {lists.length > 0 && (
         <ScrollView
           horizontal

@@ -26,6 +26,8 @@ const light = {
   successSoft: "#dcfce7",
   dangerSoft: "#fde8e8",
   warningSoft: "#fef3c7",
+  /** Around the land of a map without streets. */
+  sea: "#bfe0ee",
   inverse: "#1e2022",
   onInverse: "#ffffff",
 };
@@ -50,6 +52,7 @@ const dark: Colors = {
   successSoft: "#14321f",
   dangerSoft: "#3b1a1a",
   warningSoft: "#382b0f",
+  sea: "#0e3444",
   inverse: "#f2f3f5",
   onInverse: "#111214",
 };

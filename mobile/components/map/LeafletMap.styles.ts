@@ -1,10 +1,9 @@
 import type { CSSProperties } from "react";
-import { radius, TOUCH_TARGET, type Colors } from "@/theme/tokens";
-import { themedStyles } from "@/theme/useTheme";
+import type { Colors } from "@/theme/tokens";
 
-const CAPTION_WIDTH = 150;
-
-export function paper({ card, well, border, text, muted }: Colors): CSSProperties {
+/** The sea, or squared paper where the coast is not known. */
+export function paper(colors: Colors, hasSea: boolean): CSSProperties {
+  const { sea, card, well, border, text, muted } = colors;
   const rules = (angle: number) => `linear-gradient(${angle}deg, ${well} 1px, transparent 1px)`;
   const controls = { "--map-control": card, "--map-edge": border, "--map-sign": text };
   return {
@@ -12,26 +11,9 @@ export function paper({ card, well, border, text, muted }: Colors): CSSPropertie
     position: "absolute",
     inset: 0,
     color: muted,
-    backgroundColor: card,
-    backgroundImage: `${rules(0)}, ${rules(90)}`,
+    backgroundColor: hasSea ? sea : card,
+    backgroundImage: hasSea ? "none" : `${rules(0)}, ${rules(90)}`,
     backgroundSize: "28px 28px",
     backgroundPosition: "center",
   };
 }
-
-export const useStyles = themedStyles((colors) => ({
-  pressable: { pointerEvents: "auto" },
-  caption: {
-    width: CAPTION_WIDTH,
-    marginLeft: (TOUCH_TARGET - CAPTION_WIDTH) / 2,
-    marginTop: 2,
-    alignItems: "center",
-  },
-  name: {
-    maxWidth: "100%",
-    paddingHorizontal: 6,
-    borderRadius: radius.sm,
-    backgroundColor: colors.card,
-    fontSize: 12,
-  },
-}));

@@ -1,45 +1,39 @@
 import "leaflet/dist/leaflet.css";
 import "./LeafletMap.css";
-import { control, map as createMap, polyline, type Map } from "leaflet";
+import { control, geoJSON, map as createMap, polyline, type Map } from "leaflet";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { Text } from "@/components/common/Text";
 import { TOUCH_TARGET } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
-import { frameOf, pinName } from "./framing";
-import { paper, useStyles } from "./LeafletMap.styles";
+import { paper } from "./LeafletMap.styles";
 import { LeafletMarker } from "./LeafletMarker";
 import { PinMarker, UserDot } from "./Markers";
 import { DOT_SIZE } from "./Markers.styles";
+import { groupPins } from "./pinGroups";
 import type { PinMapProps } from "./types";
 import { useFraming } from "./useFraming";
+import { useGround } from "./useGround";
 
-/** Beyond this many pins, only those on the route are named. */
-const MOST_NAMES = 12;
+const LEAST_ZOOM = 3;
 
-function useLeaflet(interactive: boolean) {
+function useLeaflet() {
   const element = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map | null>(null);
+  const [zoom, setZoom] = useState(LEAST_ZOOM);
   useEffect(() => {
     if (!element.current) return;
     const created = createMap(element.current, {
       attributionControl: false,
       center: [0, 0],
-      zoom: 3,
-      minZoom: 3,
+      zoom: LEAST_ZOOM,
+      minZoom: LEAST_ZOOM,
       maxZoom: 19,
       zoomSnap: 0.25,
       zoomAnimation: false,
-      zoomControl: interactive,
-      dragging: interactive,
-      touchZoom: interactive,
-      scrollWheelZoom: interactive,
       doubleClickZoom: false,
       boxZoom: false,
-      keyboard: interactive,
     });
     control.scale({ imperial: false }).addTo(created);
+    created.on("zoomend", () => setZoom(created.getZoom()));
     // A screen under another one has no size, and is measured again when it returns.
     const observer = new ResizeObserver(([entry]) => {
       if (!entry?.contentRect.height) return;
@@ -51,24 +45,33 @@ function useLeaflet(interactive: boolean) {
       observer.disconnect();
       created.remove();
     };
-  }, [interactive]);
-  return { element, map };
+  }, []);
+  return { element, map, zoom };
 }
 
-/** The browser's map: true positions and a scale on squared paper, with no tile server. */
-export function LeafletMap({ pins, user, route, interactive = true }: PinMapProps) {
-  const styles = useStyles();
+/** The browser's map: true positions and a scale over the city's outlines, with no tile server. */
+export function LeafletMap(props: PinMapProps) {
+  const { pins, user, route, onPress } = props;
   const { colors } = useTheme();
-  const { t } = useTranslation();
-  const { element, map } = useLeaflet(interactive);
+  const { element, map, zoom } = useLeaflet();
+  const { districts, hasSea } = useGround(props);
 
-  useFraming(frameOf(pins, user), map !== null, (frame) => {
+  useFraming(pins, user, map !== null, (region) => {
     const corner = (side: number): [number, number] => [
-      frame.latitude + (side * frame.latitudeDelta) / 2,
-      frame.longitude + (side * frame.longitudeDelta) / 2,
+      region.latitude + (side * region.latitudeDelta) / 2,
+      region.longitude + (side * region.longitudeDelta) / 2,
     ];
     map?.fitBounds([corner(-1), corner(1)], { animate: false });
   });
+
+  useEffect(() => {
+    if (!map) return;
+    const style = { color: colors.border, weight: 1, fillColor: colors.card, fillOpacity: 1 };
+    const outlines = districts.map(({ outline }) => outline);
+    const land = geoJSON(outlines, { style: { ...style, className: "land" }, interactive: false });
+    land.addTo(map).bringToBack();
+    return () => void land.remove();
+  }, [map, districts, colors]);
 
   useEffect(() => {
     if (!map || !route || route.length < 2) return;
@@ -80,34 +83,22 @@ export function LeafletMap({ pins, user, route, interactive = true }: PinMapProp
 
   return (
     <>
-      <div ref={element} data-map-paper style={paper(colors)} />
+      <div ref={element} data-map-paper style={paper(colors, hasSea)} />
       {map &&
-        pins.map((pin) => (
-          <LeafletMarker key={pin.id} map={map} at={pin} size={TOUCH_TARGET} anchor={1}>
-            <Pressable
-              testID="map-pin"
-              role={pin.onPress ? "button" : "img"}
-              aria-label={pinName(pin)}
-              tabIndex={pin.onPress ? 0 : -1}
-              onPress={pin.onPress}
-              style={pin.onPress && styles.pressable}
-            >
-              <PinMarker pin={pin} />
-            </Pressable>
-            {(pins.length <= MOST_NAMES || pin.order !== undefined) && (
-              <View aria-hidden style={styles.caption}>
-                <Text variant="label" numberOfLines={1} style={styles.name}>
-                  {pin.label}
-                </Text>
-              </View>
-            )}
+        groupPins(pins, (point) => map.project(point, zoom)).map((group) => (
+          <LeafletMarker
+            key={group.pins[0].id}
+            map={map}
+            at={group.pins[0]}
+            size={TOUCH_TARGET}
+            anchor={1}
+          >
+            <PinMarker group={group} onPress={onPress} />
           </LeafletMarker>
         ))}
       {map && user && (
         <LeafletMarker map={map} at={user} size={DOT_SIZE} anchor={0.5} zIndexOffset={-1000}>
-          <View testID="map-user-dot" role="img" aria-label={t("common.youAreHere")}>
-            <UserDot />
-          </View>
+          <UserDot />
         </LeafletMarker>
       )}
     </>

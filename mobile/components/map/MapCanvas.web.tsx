@@ -1,8 +1,11 @@
 import { onDemand } from "@/components/common/onDemand";
-import { NoMap } from "./NoMap";
+import { OutlineMap } from "./OutlineMap";
 import type { PinMapProps } from "./types";
 
-export const MapCanvas = onDemand<PinMapProps>(
-  async () => (await import("./LeafletMap")).LeafletMap,
-  { failed: (_retry, { pins }) => <NoMap pins={pins} /> }
-);
+const MovingMap = onDemand<PinMapProps>(async () => (await import("./LeafletMap")).LeafletMap, {
+  failed: (_retry, props) => <OutlineMap {...props} />,
+});
+
+export function MapCanvas(props: PinMapProps) {
+  return props.interactive === false ? <OutlineMap {...props} /> : <MovingMap {...props} />;
+}

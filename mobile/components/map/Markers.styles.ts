@@ -1,5 +1,6 @@
 import { radius, TOUCH_TARGET } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
+import { CAPTION } from "./pinGroups";
 
 export const DOT_SIZE = 32;
 
@@ -20,6 +21,30 @@ export const useStyles = themedStyles((colors) => ({
   chosen: { backgroundColor: colors.success },
   face: { ...head, ...centred },
   eye: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.onFill },
+  others: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    paddingHorizontal: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.inverse,
+  },
+  count: { fontSize: 11, lineHeight: 16, color: colors.onInverse },
+  pressable: { pointerEvents: "auto" },
+  below: {
+    position: "absolute",
+    top: TOUCH_TARGET,
+    left: (TOUCH_TARGET - CAPTION.width) / 2,
+    pointerEvents: "none",
+  },
+  caption: { ...CAPTION, ...centred },
+  name: {
+    maxWidth: "100%",
+    paddingHorizontal: 6,
+    borderRadius: radius.sm,
+    backgroundColor: colors.card,
+    fontSize: 12,
+  },
   halo: {
     ...centred,
     width: DOT_SIZE,

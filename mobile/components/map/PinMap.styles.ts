@@ -1,4 +1,4 @@
-import { radius, space } from "@/theme/tokens";
+import { radius } from "@/theme/tokens";
 import { themedStyles } from "@/theme/useTheme";
 
 export const useStyles = themedStyles((colors) => ({
@@ -11,12 +11,7 @@ export const useStyles = themedStyles((colors) => ({
   },
   fill: { flex: 1 },
   still: { pointerEvents: "none" },
-  noMap: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.sm,
-    padding: space.md,
-  },
-  choices: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.sm },
+  ground: { position: "absolute", inset: 0 },
+  marker: { position: "absolute" },
+  stack: { alignItems: "center" },
 }));

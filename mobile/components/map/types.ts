@@ -6,13 +6,17 @@ export interface Pin extends Point {
   label: string;
   /** Its place in a route, shown on the pin. */
   order?: number;
-  onPress?: () => void;
 }
 
 export interface PinMapProps {
   /** The accessible name of the map. */
   label: string;
+  /** Whose outlines lie under the pins, where there is no street map. */
+  city: string;
+  /** One or more. */
   pins: readonly Pin[];
+  /** Gets one pin, or all that stand too close to be pressed apart. */
+  onPress?: (pins: Pin[]) => void;
   user?: Point | null;
   route?: readonly Point[];
   /** False for a small map inside a page that scrolls. */

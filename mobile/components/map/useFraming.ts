@@ -1,11 +1,17 @@
+import type { Point } from "@pulse/domain/rules/geo";
 import { useEffect, useEffectEvent } from "react";
-import type { Frame } from "./framing";
+import { regionOf, type Region } from "./framing";
 
-/** Moves the map only when the frame's figures change, so that choosing a pin keeps the user's zoom. */
-export function useFraming(frame: Frame | null, isReady: boolean, show: (frame: Frame) => void) {
-  const figures = JSON.stringify(frame);
-  const showFrame = useEffectEvent(() => frame && show(frame));
+/** Moves the map when pins come or go or the user is first found: a step or a press keeps the zoom. */
+export function useFraming(
+  pins: readonly Point[],
+  user: Point | null | undefined,
+  isReady: boolean,
+  show: (region: Region) => void
+) {
+  const subject = JSON.stringify([regionOf(pins), Boolean(user)]);
+  const showAll = useEffectEvent(() => show(regionOf(pins, user)));
   useEffect(() => {
-    if (isReady) showFrame();
-  }, [figures, isReady]);
+    if (isReady) showAll();
+  }, [subject, isReady]);
 }

@@ -32,25 +32,20 @@ export function VenueActions({ venue }: { venue: Venue }) {
   return (
     <>
       {problem && <CheckInNotice problem={problem} />}
-      <Button
-        label={t("checkIn.action")}
-        icon="location-outline"
-        size="lg"
-        loading={isCheckingIn}
-        onPress={tryCheckIn}
-      />
+      <Button label={t("venue.openRoute")} icon="navigate" onPress={showRoute} />
       <View style={styles.pair}>
+        <Button
+          label={t("checkIn.action")}
+          variant="outline"
+          loading={isCheckingIn}
+          style={styles.half}
+          onPress={tryCheckIn}
+        />
         <Button
           label={t("venue.saveToList")}
           variant="outline"
           style={styles.half}
           onPress={() => setIsSaving(true)}
-        />
-        <Button
-          label={t("venue.openRoute")}
-          variant="outline"
-          style={styles.half}
-          onPress={showRoute}
         />
       </View>
       <SaveToListSheet venue={venue} visible={isSaving} onClose={() => setIsSaving(false)} />

@@ -9,46 +9,48 @@ import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
 import { PinMap } from "@/components/map/PinMap";
-import { useCities, useMyVote } from "@/data/hooks";
+import { useChosenCity, useCities } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
-import { RankTiles } from "./RankTiles";
+import { useDistanceAway } from "./useDistance";
 import { VenueActions } from "./VenueActions";
 import { styles } from "./VenueDetails.styles";
+import { VenueFacts } from "./VenueFacts";
 import { VenueGallery } from "./VenueGallery";
 import { detailLine } from "./VenueRow";
+import { VenueStanding } from "./VenueStanding";
+import { VenueTags } from "./VenueTags";
 import { VenueTopBar } from "./VenueTopBar";
-import { VoteButtons } from "./VoteButtons";
 import { WhyItRanks } from "./WhyItRanks";
 
 /** With text larger than this, pinned buttons would leave little room for the page. */
 const LARGE_TEXT = 1.4;
 /** How far the page scrolls before the picture has left the back button. */
-const SOLID_BAR_FROM = 120;
+const SOLID_BAR_FROM = 140;
 const LONG_NAME = 40;
 
 interface VenueDetailsProps {
   venue: Venue;
   detail: Read<VenueDetail>;
+  /** The ranking that the venue was opened from. */
   view?: RankingView;
 }
 
-export function VenueDetails({ venue, detail, view: openedFrom }: VenueDetailsProps) {
+export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
   const { t } = useTranslation();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const category = useCategoryLook(venue.category);
   const city = useCities()?.cities.find(({ slug }) => slug === venue.city);
-  const hasVoted = useMyVote(venue.id) !== null;
-  const [chosenView, setView] = useState(openedFrom);
-  const view = chosenView ?? (venue.ranks.trend === null ? "all_time" : "trend");
-  const place = [venue.district, city?.name].filter(Boolean).join(", ");
+  const isElsewhere = useChosenCity() !== venue.city;
+  const distance = useDistanceAway(venue);
+  const district = [venue.district, (isElsewhere || !venue.district) && city?.name].filter(Boolean);
   const actions = <VenueActions venue={venue} />;
 
   return (
     <View style={styles.fill}>
-      <VenueTopBar name={venue.name} color={category.color} isSolid={isScrolled} />
+      <VenueTopBar name={venue.name} color={category.color} isSolid={isScrolled} action={null} />
       <Screen
         testID="venue-screen"
         padded={false}
@@ -61,27 +63,30 @@ export function VenueDetails({ venue, detail, view: openedFrom }: VenueDetailsPr
             <Text variant={venue.name.length > LONG_NAME ? "title" : "heading"} role="heading">
               {venue.name}
             </Text>
-            <Text tone="muted">{detailLine(category.name, place)}</Text>
+            <Text tone="muted">{detailLine(category.name, district.join(", "), distance)}</Text>
           </View>
           <StaleNote read={detail} />
-          <VoteButtons venue={venue} />
+          <VenueStanding venue={venue} detail={detail.data} />
+          <VenueFacts venue={venue} checkIn={detail.data?.my_check_in} />
+          <VenueTags tags={venue.tags} />
           {hasLargeText && actions}
-          <RankTiles ranks={venue.ranks} view={view} onChange={setView} />
           <WhyItRanks
-            view={view}
-            pulse={detail.data?.pulse[view]}
-            isRanked={venue.ranks[view] !== null}
+            venue={venue}
+            pulses={detail.data?.pulse}
             isOffline={detail.isError}
-            hasVoted={hasVoted}
+            openedFrom={view}
           />
           <PinMap
             label={t("venue.map", { name: venue.name })}
+            city={venue.city}
             pins={[{ id: venue.id, label: venue.name, lat: venue.lat, lng: venue.lng }]}
             interactive={false}
             style={styles.map}
           />
           <CategoryNote category={category} />
-          <HowItWorksLink />
+          <View style={styles.links}>
+            <HowItWorksLink />
+          </View>
           <OsmCredit venues={[venue]} />
         </View>
       </Screen>

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
-  drawing: { height: 190 },
+  map: { height: 210 },
   photo: { height: 250 },
   pager: {
     position: "absolute",

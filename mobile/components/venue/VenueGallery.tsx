@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Tag } from "@/components/common/Tag";
+import { usePosition } from "@/data/position";
 import { styles } from "./VenueGallery.styles";
 import { VenuePicture } from "./VenuePicture";
 
@@ -12,10 +13,16 @@ export function VenueGallery({ venue }: { venue: Venue }) {
   const pages = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
+  const user = usePosition();
   const count = venue.photo_urls.length;
   if (count < 2) {
     return (
-      <VenuePicture venue={venue} variant="card" style={count ? styles.photo : styles.drawing} />
+      <VenuePicture
+        venue={venue}
+        variant="detail"
+        user={user}
+        style={count ? styles.photo : styles.map}
+      />
     );
   }
   return (
@@ -37,6 +44,7 @@ export function VenueGallery({ venue }: { venue: Venue }) {
           <VenuePicture
             key={index + url}
             venue={venue}
+            variant="page"
             index={index}
             style={[styles.photo, { width }]}
           />

@@ -5,12 +5,12 @@ import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { photoUrl } from "@/api/address";
 import { CategoryArt } from "@/components/categories/CategoryArt";
+import { Fade } from "@/components/categories/Fade";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { isOutlined } from "@/components/map/districtShapes";
 import { useSize } from "@/components/map/useSize";
 import { useOutlinedDistricts } from "@/data/reads/districts";
 import { mapColors } from "@/theme/mapColors";
-import { Fade } from "@/components/categories/Fade";
 import { LAYOUTS, type PictureLayout } from "./pictureLayouts";
 import { VenueMap } from "./VenueMap";
 import { useStyles } from "./VenuePicture.styles";
@@ -65,7 +65,11 @@ export function VenuePicture(props: VenuePictureProps) {
           />
         )}
         {!isBanner && !hasMap && (
-          <CategoryArt category={category} size={size} style={StyleSheet.absoluteFill} />
+          <CategoryArt
+            category={{ ...category, color: colors.sea }}
+            size={size}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         {hasPhoto && (
           // The key keeps the last venue's photo from showing while this one loads.

@@ -2,7 +2,6 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
-import { Text } from "@/components/common/Text";
 import { toggleState } from "@/components/common/toggleState";
 import { useUnsave } from "@/components/saved/useUnsave";
 import { useIsSaved, useMyVote, useUser } from "@/data/hooks";
@@ -23,14 +22,6 @@ export function VoteButtons({ venue }: { venue: Venue }) {
   const { unsave, question } = useUnsave();
   return (
     <View style={styles.vote}>
-      <Text
-        aria-live="polite"
-        variant="strong"
-        tone={myVote ? "neutral" : "muted"}
-        style={styles.fill}
-      >
-        {t(myVote ? `venue.myVote.${myVote}` : "venue.noVote")}
-      </Text>
       {BUTTONS.map(({ kind, icon, tone }) => {
         // The bookmark outlives a later like or skip, so it can be on beside either.
         const isOn = kind === "save" ? isSaved : kind === myVote;
@@ -46,7 +37,6 @@ export function VoteButtons({ venue }: { venue: Venue }) {
             icon={isOn ? icon : `${icon}-outline`}
             variant={isOn ? "filled" : "outline"}
             tone={tone}
-            size={48}
             {...toggleState(isOn)}
             onPress={press}
           />

@@ -1,13 +1,15 @@
-import { RECOMPUTE_INTERVAL, TREND, type View as RankingView } from "@pulse/domain/rules/pulse";
-import { MIN_VOTERS } from "@pulse/domain/rules/ranking";
-import { MINUTE } from "@pulse/domain/rules/time";
-import type { ViewPulse } from "@pulse/domain/schemas/venues";
+import { TREND, VIEWS, type View as RankingView } from "@pulse/domain/rules/pulse";
+import { headlineRank, MIN_VOTERS } from "@pulse/domain/rules/ranking";
+import type { Venue, VenueDetail, ViewPulse } from "@pulse/domain/schemas/venues";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { ProgressBar } from "@/components/common/ProgressBar";
+import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { Skeleton } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
+import { useMyVote } from "@/data/hooks";
 import { useLanguage } from "@/i18n";
 import { formatSigned } from "@/i18n/format";
 import { useTheme } from "@/theme/useTheme";
@@ -43,7 +45,7 @@ function Breakdown({ pulse }: { pulse: ViewPulse }) {
       ))}
       <View accessible style={[styles.line, styles.total]}>
         <Text variant="label" style={styles.fill}>
-          {detailLine(t("venue.score"), t("top10.people", { count: pulse.distinct_voters }))}
+          {detailLine(t("venue.score"), t("venue.people", { count: pulse.distinct_voters }))}
         </Text>
         <Text testID="pulse-score" variant="label" style={styles.points}>
           {formatSigned(total, language)}
@@ -53,54 +55,55 @@ function Breakdown({ pulse }: { pulse: ViewPulse }) {
   );
 }
 
-/** The key of the sentence that says why a venue has no rank. */
-function reasonUnranked(pulse: ViewPulse, view: RankingView): string | null {
-  if (pulse.distinct_voters === 0) return `venue.noSignals.${view}`;
-  if (pulse.distinct_voters < MIN_VOTERS) return "venue.needsPeople";
-  return pulse.score <= 0 ? "venue.needsScore" : null;
+/** The keys of the sentences under the breakdown: why there is no rank, and how votes are weighed. */
+function notesOn(pulse: ViewPulse, view: RankingView, hasVoted: boolean): string[] {
+  if (pulse.distinct_voters === 0)
+    return [`venue.noSignals.${view}`, ...(hasVoted ? [] : ["venue.beFirst"])];
+  const weighing = ["venue.weight", `venue.age.${view}`];
+  if (pulse.distinct_voters < MIN_VOTERS) return ["venue.needsPeople", ...weighing];
+  return pulse.score <= 0 ? ["venue.needsScore", ...weighing] : weighing;
 }
 
 interface WhyItRanksProps {
-  view: RankingView;
+  venue: Venue;
   /** Missing until the server has answered. */
-  pulse: ViewPulse | undefined;
-  isRanked: boolean;
+  pulses: VenueDetail["pulse"] | undefined;
   isOffline: boolean;
-  hasVoted: boolean;
+  /** The ranking that the user came from. */
+  openedFrom?: RankingView;
 }
 
-export function WhyItRanks({ view, pulse, isRanked, isOffline, hasVoted }: WhyItRanksProps) {
-  const styles = useStyles();
+export function WhyItRanks({ venue, pulses, isOffline, openedFrom }: WhyItRanksProps) {
   const { t } = useTranslation();
-  // "No votes yet" would be wrong to someone whose vote only waits for the next count.
-  const isFirstVoter = hasVoted && pulse?.distinct_voters === 0 && view === "all_time";
-  const reason = pulse ? reasonUnranked(pulse, view) : isOffline && "venue.needsConnection";
-  const notes = [!isFirstVoter && reason, pulse && hasVoted && "venue.countsLater"];
+  const hasVoted = useMyVote(venue.id) !== null;
+  const [chosenView, setView] = useState(openedFrom);
+  const view = chosenView ?? headlineRank(venue.ranks)?.view ?? "all_time";
+  const [rank, pulse] = [venue.ranks[view], pulses?.[view]];
+  const notes = pulse ? notesOn(pulse, view, hasVoted) : ["venue.needsConnection"];
   const figures = {
     voters: pulse?.distinct_voters,
     needed: MIN_VOTERS,
     days: TREND.windowDays,
-    minutes: RECOMPUTE_INTERVAL / MINUTE,
+    halfLife: TREND.halfLifeDays,
   };
   return (
     <Card>
-      <View style={styles.line}>
-        <Text variant="strong" role="heading" aria-level={2} style={styles.fill}>
-          {t(isRanked ? "venue.whyItRanks" : "venue.whyUnranked")}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {t(`common.view.${view}`)}
-        </Text>
-      </View>
-      {!pulse && !isOffline && <Skeleton height={isRanked ? 120 : 18} />}
+      <Text variant="strong" role="heading" aria-level={2}>
+        {rank === null ? t("venue.whyUnranked") : t("venue.whyItRanks", { rank })}
+      </Text>
+      <SegmentedControl
+        label={t("venue.rankings")}
+        options={VIEWS.map((value) => ({ value, label: t(`common.view.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       {pulse && pulse.distinct_voters > 0 && <Breakdown pulse={pulse} />}
-      {notes.map(
-        (note) =>
-          note && (
-            <Text key={note} variant="caption" tone="muted">
-              {t(note, figures)}
-            </Text>
-          )
+      {pulse || isOffline ? (
+        <Text variant="caption" tone="muted">
+          {notes.map((note) => t(note, figures)).join(" ")}
+        </Text>
+      ) : (
+        <Skeleton height={rank === null ? 18 : 120} />
       )}
     </Card>
   );

@@ -38,6 +38,8 @@ export const LAYOUTS = {
     badge: { size: 68, ...OVERHANGING },
     covered: corners(68, 60),
   },
+  /** One of several photos, which a map stands in for if it is broken. */
+  page: { metresPerPixel: 30, dot: MIDDLE, dotRadius: 8, names: 0 },
   duel: {
     metresPerPixel: 48,
     dot: MIDDLE,

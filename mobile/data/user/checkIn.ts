@@ -4,13 +4,14 @@ import { postCheckIn } from "@/api/checkIns";
 import { reasonOf, type Failure } from "@/api/result";
 import { haptics } from "@/platform/haptics";
 import { newId } from "@/platform/ids";
-import { locate, type LocationFailure, type Position } from "@/platform/location";
+import type { LocationFailure, Position } from "@/platform/location";
+import { askPosition } from "../position";
 import { storedState } from "../storedState";
 import type { Core } from "./core";
 
 export type CheckInProblem = Failure | { kind: "device"; cause: LocationFailure | "mocked" };
 
-export function createCheckIns({ device, api, folder, copies, refresh }: Core) {
+export function createCheckIns({ device, api, folder, copies, mine, refresh }: Core) {
   /** By venue id: attempts that the server may have accepted without its answer arriving. */
   const unanswered = storedState(folder, "check-ins", {
     attempts: {} as Record<string, { actionId: string; at: number }>,
@@ -48,14 +49,16 @@ export function createCheckIns({ device, api, folder, copies, refresh }: Core) {
 
   /** Resolves to what went wrong, or to null once the user is checked in. */
   async function checkIn(venueId: string): Promise<CheckInProblem | null> {
-    const fix = await locate({ precise: true });
+    const fix = await askPosition(copies.queries, { precise: true });
     const problem =
       fix.status === "found"
         ? await send(venueId, fix.position)
         : ({ kind: "device", cause: fix.status } as const);
     haptics[problem ? "error" : "success"]();
     const values = { points: USER_POINTS.checkin };
-    if (!problem) device.notify({ key: "checkIn.done", values, tone: "success" });
+    const hasVoted = Boolean(mine.getState().votes.ballots[venueId]?.vote);
+    const key = hasVoted ? "checkIn.doneWithVote" : "checkIn.done";
+    if (!problem) device.notify({ key, values, tone: "success" });
     return problem;
   }
 

@@ -1,6 +1,10 @@
 export const en = {
   action: "Check in",
-  done: "Checked in\n+{{points}} points, and your vote here now weighs more.",
+  done: "Checked in\n+{{points}} points",
+  doneWithVote: "Checked in\n+{{points}} points, and your vote here now weighs more.",
+  last: "You checked in: {{time}}",
+  next: "Next check-in from {{time}}",
+  again: "You can check in again.",
   settings: "Settings",
   browserSettings: "Open the site settings beside the address bar, and allow Location.",
   denied: {
@@ -35,7 +39,12 @@ export const en = {
 
 export const tr: typeof en = {
   action: "Check-in yap",
-  done: "Check-in yapıldı\n+{{points}} puan. Bu mekâna verdiğin oy artık daha ağır basıyor.",
+  done: "Check-in yapıldı\n+{{points}} puan",
+  last: "Son check-in'in: {{time}}",
+  next: "Sonraki check-in için en erken: {{time}}",
+  again: "Yeniden check-in yapabilirsin.",
+  doneWithVote:
+    "Check-in yapıldı\n+{{points}} puan. Bu mekâna verdiğin oy artık daha ağır basıyor.",
   settings: "Ayarlar",
   browserSettings: "Adres çubuğunun yanındaki site ayarlarını aç ve Konum'a izin ver.",
   denied: {
