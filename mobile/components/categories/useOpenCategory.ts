@@ -9,6 +9,6 @@ export function useOpenCategory(): (slug: string, tab: BrowseTab) => void {
   const { setCategory } = useDevice();
   return (slug, tab) => {
     if (city) setCategory(city, slug);
-    navigation.navigate("Tabs", { screen: tab }, { pop: true });
+    navigation.navigate("Tabs", { screen: tab, merge: true }, { pop: true });
   };
 }

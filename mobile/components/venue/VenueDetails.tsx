@@ -5,10 +5,13 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { IconButton } from "@/components/common/IconButton";
 import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
 import { PinMap } from "@/components/map/PinMap";
+import { ReportButton } from "@/components/report/ReportButton";
+import { useShareLink } from "@/components/share/useShareLink";
 import { useChosenCity, useCities } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
@@ -46,11 +49,26 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
   const isElsewhere = useChosenCity() !== venue.city;
   const distance = useDistanceAway(venue);
   const district = [venue.district, (isElsewhere || !venue.district) && city?.name].filter(Boolean);
+  const { share, dialog } = useShareLink();
+  const url = detail.data?.url;
   const actions = <VenueActions venue={venue} />;
 
   return (
     <View style={styles.fill}>
-      <VenueTopBar name={venue.name} color={category.color} isSolid={isScrolled} action={null} />
+      <VenueTopBar
+        name={venue.name}
+        color={category.color}
+        isSolid={isScrolled}
+        action={
+          url && (
+            <IconButton
+              icon="share-outline"
+              label={t("share.action")}
+              onPress={() => share(venue.name, url)}
+            />
+          )
+        }
+      />
       <Screen
         testID="venue-screen"
         padded={false}
@@ -86,10 +104,12 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
           <CategoryNote category={category} />
           <View style={styles.links}>
             <HowItWorksLink />
+            <ReportButton subject={{ venue_id: venue.id }} />
           </View>
           <OsmCredit venues={[venue]} />
         </View>
       </Screen>
+      {dialog}
     </View>
   );
 }
