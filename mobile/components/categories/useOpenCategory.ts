@@ -8,7 +8,7 @@ export function useOpenCategory(): (slug: string, tab: BrowseTab) => void {
   const city = usePreferences((preferences) => preferences.city);
   const { setCategory } = useDevice();
   return (slug, tab) => {
-    if (city) setCategory(city, slug);
+    if (city) setCategory(city, slug, tab);
     navigation.navigate("Tabs", { screen: tab, merge: true }, { pop: true });
   };
 }
