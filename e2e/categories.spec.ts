@@ -18,13 +18,12 @@ test("the overview shows leaders and progress, and opens a category", async ({ p
   await shown(page, "chip-meyhane").click();
   await expect(page.getByTestId("top-card-name")).toHaveText(/İmbat|Venue/);
   await button(page, "Like").click();
-  await expect(shown(page, "chip-meyhane")).toHaveText("Meyhane2");
   await button(page, "Categories").click();
 
   await expect(shown(page, /^category-/)).toHaveText([
-    "Breakfast0 of 1Needs votes",
-    "Meyhane1 of 3#1 İmbat",
-    "Seafood0 of 1Needs votes",
+    "BreakfastNeeds votes0 of 1 voted",
+    "Meyhane#1 İmbat1 of 3 voted",
+    "SeafoodNeeds votes0 of 1 voted",
   ]);
   expect(await seriousViolations(page)).toEqual([]);
   await page.getByTestId("category-seafood").click();
@@ -50,26 +49,26 @@ test("the chosen chip is remembered for each city, across a restart", async ({ p
 test("a category added while the app is open appears in it", async ({ page, world }) => {
   await launch(page, world);
   await expect(shown(page, /^chip-/)).toHaveCount(3);
-  const manti = {
-    slug: "manti",
-    name_en: "Dumplings",
-    name_tr: "Mantı",
-    description_en: "Tiny dumplings under garlic yoghurt.",
-    description_tr: "Sarımsaklı yoğurtla gelen küçük hamurlar.",
+  const soup = {
+    slug: "soup",
+    name_en: "Soup",
+    name_tr: "Çorba",
+    description_en: "A bowl at any hour of the night.",
+    description_tr: "Gecenin her saatinde bir kâse.",
     color: "#FFE066",
     words: [],
   };
   const reviewer = await world.reviewer();
-  expect((await reviewer.post("/review/categories", manti)).status).toBe(200);
-  await world.addVenue({ name: "Kaşık", category: "manti" });
+  expect((await reviewer.post("/review/categories", soup)).status).toBe(200);
+  await world.addVenue({ name: "Kaşık", category: "soup" });
 
   await button(page, "Categories").click();
-  const tile = page.getByTestId("category-manti");
-  await expect(tile).toContainText("Dumplings");
+  const tile = page.getByTestId("category-soup");
+  await expect(tile).toContainText("Soup");
   await expect(tile.locator("svg path").first()).toBeVisible();
   await tile.click();
   await expect(page.getByTestId("top-card-name")).toHaveText("Kaşık");
-  await expect(shown(page, "chip-manti").getByText("Dumplings")).toHaveCSS("color", "rgb(0, 0, 0)");
+  await expect(shown(page, "chip-soup").getByText("Soup")).toHaveCSS("color", "rgb(0, 0, 0)");
 });
 
 test("search finds a category in either language", async ({ page, world }) => {

@@ -23,6 +23,11 @@ test(
     await expect.poll(() => namesOfPins(page)).toEqual(["Köz Burger", "Vapur Burger"]);
     for (const pin of await page.getByTestId("map-pin").all()) await expect(pin).toBeInViewport();
     await expect(page.getByTestId("map-user-dot")).toBeInViewport();
+    const dot = () => page.getByTestId("map-user-dot").boundingBox();
+    const [pin, before] = [await page.getByTestId("map-pin").first().boundingBox(), await dot()];
+    await context.setGeolocation({ latitude: 38.434, longitude: 27.146, accuracy: 20 });
+    await expect.poll(async () => (await dot())?.y).toBeLessThan(before.y - 10);
+    expect(await page.getByTestId("map-pin").first().boundingBox()).toEqual(pin);
     await press(page, "All saved");
     await expect(page.getByTestId("map-pin")).toHaveCount(3);
     expect(await seriousViolations(page)).toEqual([]);
@@ -59,6 +64,25 @@ test("pins pressed in order draw a route, offline too", async ({ page, world }) 
   await expect(page.getByTestId("map-route")).toBeVisible();
   await press(page, "Clear route");
   await expect(page.getByTestId("map-route")).toHaveCount(0);
+});
+
+test("close pins share a marker, until zoomed apart or opened as a list", async ({
+  page,
+  world,
+}) => {
+  const [near, far] = BURGERS;
+  const twin = { ...near, name: "Komşu", lat: near.lat + 0.0004 };
+  const me = await launch(page, world);
+  for (const venue of await world.addVenues([near, twin, far])) await me.vote(venue, "save");
+  await page.goto("/app/map");
+  await press(page, /^2 venues: /);
+  await press(page, /^Komşu/);
+  await expect(page.getByRole("heading", { name: "Komşu" })).toBeVisible();
+  await press(page, "Back");
+  await expect(async () => {
+    await page.getByRole("button", { name: "Zoom in" }).click();
+    expect(await namesOfPins(page)).toHaveLength(3);
+  }).toPass();
 });
 
 test("a router's walk is drawn, with its length", async ({ page, world }) => {

@@ -22,7 +22,7 @@ test("acceptance 3: Changing a vote", { tag: "@smoke" }, async ({ page, world })
   await expect(button(page, "Like")).toHaveAttribute("aria-pressed", "true");
 
   await button(page, "Skip").click();
-  await expect(page.getByText("You skipped this")).toBeVisible();
+  await expect(page.getByText("You said it's not for you.")).toBeVisible();
   await expect
     .poll(async () => (await me.export()).votes)
     .toMatchObject([{ venue_id: venue.id, kind: "skip" }]);
@@ -38,17 +38,15 @@ test("a link opens the venue, whose reasons add up in both views", async ({ page
   await world.recompute();
   await openByLink(page, world, venue);
 
-  await expect(page.getByRole("tab", { name: "#1 Trend" })).toHaveAttribute(
-    "aria-selected",
-    "true"
-  );
+  await expect(page.getByTestId("venue-ranks")).toHaveText("#1 Trend#1 All Time");
+  await page.getByRole("tab", { name: "Trend" }).click();
   await expect(page.getByTestId("pulse-score")).toHaveText(/^\+5\.[34]$/);
-  await page.getByRole("tab", { name: "#1 All Time" }).click();
+  await page.getByRole("tab", { name: "All Time" }).click();
   await expect(page.getByTestId("pulse-line")).toHaveText([
-    "5 likes+6.0",
-    "2 saves+3.0",
+    "5 liked it+6.0",
+    "2 saved it+3.0",
     "1 check-in+2.0",
-    "1 skip−0.3",
+    "1 didn't like it−0.3",
   ]);
   await expect(page.getByTestId("pulse-score")).toHaveText("+10.7");
   await expect(page.getByTestId("map-pin")).toHaveCount(1);
@@ -69,11 +67,7 @@ test("a hidden venue and a garbled link both lead back to the Top 10", async ({ 
   await expect(page).toHaveURL(/\/app\/top10$/);
 });
 
-test("a row opens its venue offline, though the map cannot load", async ({
-  page,
-  context,
-  world,
-}) => {
+test("a row opens its venue offline, with its map", async ({ page, context, world }) => {
   await world.addVotes(await world.addVenue({ name: "Telve" }), 5);
   await world.recompute();
   await launch(page, world);
@@ -81,9 +75,9 @@ test("a row opens its venue offline, though the map cannot load", async ({
   await page.getByTestId("top10-row").waitFor();
   await context.setOffline(true);
   await page.getByTestId("top10-row").click();
-  await expect(page.getByRole("tab", { name: "#1 All Time" })).toBeVisible();
+  await expect(page.getByTestId("venue-ranks")).toContainText("#1 All Time");
   await expect(page.getByText("Connect to see how its score adds up.")).toBeVisible();
-  await expect(page.getByText("The map can't be shown here.")).toBeVisible();
+  await expect(page.getByTestId("map-pin")).toBeVisible();
 });
 
 test("photos page, and a broken one gives way to the drawing", async ({ page, world }) => {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { distanceMetres } from "../rules/geo";
-import { frameAround, outlinePath, project } from "../rules/map-frame";
+import { frameAround, frameWith, outlinePath, project } from "../rules/map-frame";
 
 const SIZE = { width: 400, height: 200 };
 const MODA = { lat: 40.98, lng: 29.03 };
@@ -41,6 +41,15 @@ test("a frame holds all of its points, clear of the edges", () => {
     }),
     { seed: 14 }
   );
+});
+
+test("a frame can hold a point at any of its pixels", () => {
+  for (const at of [
+    { x: 200, y: 100 },
+    { x: 312, y: 52 },
+    { x: 0, y: 200 },
+  ])
+    expect(project(frameWith(MODA, at, SIZE, 48), MODA)).toEqual(at);
 });
 
 test("an outline out of view has no path, and one around the view keeps a few corners", () => {

@@ -1,4 +1,4 @@
-import { AA_CONTRAST, contrastRatio, tinted } from "./contrast";
+import { AA_CONTRAST, contrastRatio, readableOn, tinted } from "./contrast";
 
 export interface MapColors {
   sea: string;
@@ -12,12 +12,12 @@ export interface MapColors {
 
 const INK = "#ffffff";
 const LAND_TINT = 0.14;
-const LIT_TINT = 0.5;
+const LIT_TINT = 0.4;
 
 /** A map's shades of one colour, which is deepened until the land can carry white text. */
 export function mapColors(color: string): MapColors {
   let sea = color;
   while (contrastRatio(tinted(sea, LAND_TINT), INK) < AA_CONTRAST) sea = tinted(sea, -0.03);
   const [land, lit] = [tinted(sea, LAND_TINT), tinted(sea, LIT_TINT)];
-  return { sea, land, lit, ink: INK, litInk: tinted(sea, -0.7) };
+  return { sea, land, lit, ink: INK, litInk: readableOn(lit) };
 }

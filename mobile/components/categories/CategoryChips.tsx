@@ -21,11 +21,9 @@ interface CategoryChipsProps {
   selected: string | null;
   onSelect: (slug: string | null) => void;
   withAll?: boolean;
-  /** A figure for each slug, such as how many venues are left to swipe. */
-  counts?: Record<string, number>;
 }
 
-export function CategoryChips({ from, selected, onSelect, withAll, counts }: CategoryChipsProps) {
+export function CategoryChips({ from, selected, onSelect, withAll }: CategoryChipsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -78,7 +76,6 @@ export function CategoryChips({ from, selected, onSelect, withAll, counts }: Cat
                 testID={`chip-${category.slug}`}
                 label={category.name}
                 color={category.color}
-                count={counts?.[category.slug]}
                 selected={category.slug === selected}
                 leading={
                   <CategoryArt category={category} size={30} scale={0.9} style={styles.art} />

@@ -5,12 +5,12 @@ import { OutlineMap } from "./OutlineMap";
 import { StreetMap } from "./StreetMap";
 import type { PinMapProps } from "./types";
 
+/** Without a key, Google's map view crashes the app. */
+export const hasStreetMap = (): boolean =>
+  Platform.OS !== "android" || Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
+
 export function MapCanvas(props: PinMapProps) {
   const { scheme } = useTheme();
-  // Without a key, Google's map view crashes the app.
-  if (Platform.OS === "android" && !Constants.expoConfig?.extra?.hasGoogleMapsKey) {
-    return <OutlineMap {...props} />;
-  }
   // Android's map takes its colour scheme only when it is made.
-  return <StreetMap key={scheme} {...props} />;
+  return hasStreetMap() ? <StreetMap key={scheme} {...props} /> : <OutlineMap {...props} />;
 }

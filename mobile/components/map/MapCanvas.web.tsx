@@ -6,6 +6,8 @@ const MovingMap = onDemand<PinMapProps>(async () => (await import("./LeafletMap"
   failed: (_retry, props) => <OutlineMap {...props} />,
 });
 
+export const hasStreetMap = (): boolean => false;
+
 export function MapCanvas(props: PinMapProps) {
   return props.interactive === false ? <OutlineMap {...props} /> : <MovingMap {...props} />;
 }

@@ -15,7 +15,7 @@ import { useGround } from "./useGround";
 import { useSize } from "./useSize";
 
 /** Outlines have no streets, so a lone pin needs a wide view to be anywhere. */
-const LEAST_WIDTH_M = { lone: 4000, several: 600 };
+const LEAST_WIDTH_M = { lone: 8000, several: 600 };
 const MOST_NAMES = 6;
 
 function Drawn({ size, ...props }: PinMapProps & { size: Size }) {

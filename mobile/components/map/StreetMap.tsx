@@ -44,7 +44,7 @@ export function StreetMap({ pins, user, route, onPress, interactive = true }: Pi
   const groups = size ? groupPins(pins, pixelsIn(shown ?? whole, size)) : [];
 
   return (
-    // Android's map view has no `pointerEvents` of its own, and ignores the scheme with `liteMode`.
+    // Android's map view has no `pointerEvents`, and with `liteMode`, even false, it stays light.
     <View
       testID="street-map"
       onLayout={onLayout}

@@ -9,13 +9,13 @@ import { IconButton } from "@/components/common/IconButton";
 import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import { Screen } from "@/components/layout/Screen";
-import { PinMap } from "@/components/map/PinMap";
 import { ReportButton } from "@/components/report/ReportButton";
 import { useShareLink } from "@/components/share/useShareLink";
 import { useChosenCity, useCities } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
+import { SmallMap } from "./SmallMap";
 import { useDistanceAway } from "./useDistance";
 import { VenueActions } from "./VenueActions";
 import { styles } from "./VenueDetails.styles";
@@ -94,13 +94,7 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
             isOffline={detail.isError}
             openedFrom={view}
           />
-          <PinMap
-            label={t("venue.map", { name: venue.name })}
-            city={venue.city}
-            pins={[{ id: venue.id, label: venue.name, lat: venue.lat, lng: venue.lng }]}
-            interactive={false}
-            style={styles.map}
-          />
+          <SmallMap venue={venue} />
           <CategoryNote category={category} />
           <View style={styles.links}>
             <HowItWorksLink />

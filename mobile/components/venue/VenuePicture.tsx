@@ -49,6 +49,7 @@ export function VenuePicture(props: VenuePictureProps) {
   return (
     <View
       aria-hidden
+      testID="venue-picture"
       onLayout={square ? undefined : onLayout}
       style={[square && [square, styles.thumbnail], badge && roomFor(badge), style]}
     >

@@ -1,14 +1,16 @@
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
-import { locate } from "@/platform/location";
+import { locate, locateIfAllowed, watchPosition } from "@/platform/location";
 import { openRoute } from "@/platform/mapApp";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: async () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(async () => ({
     coords: { latitude: 38.4, longitude: 27.1, accuracy: 9 },
-  }),
+  })),
 }));
 
 it("takes an approximate position for the map, and not for a check-in", async () => {
@@ -22,6 +24,21 @@ it("takes an approximate position for the map, and not for a check-in", async ()
     status: "found",
     position: { lat: 38.4, lng: 27.1, accuracyM: 9, isMocked: false },
   });
+});
+
+// expo-location's LocationModule.kt raises Android's dialog unless it is told not to.
+it("raises neither a prompt nor the system's dialog unless the user asked", async () => {
+  jest.clearAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await locateIfAllowed()).toEqual({ status: "denied" });
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  expect(await locateIfAllowed()).toMatchObject({ status: "found" });
+  await watchPosition(() => {});
+  for (const read of [Location.getCurrentPositionAsync, Location.watchPositionAsync])
+    expect(read.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it("hands a place to the phone's own map app, with its name as plain text", async () => {

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { AA_CONTRAST, contrastRatio, labelColors, readableOn } from "@/theme/contrast";
+import { mapColors } from "@/theme/mapColors";
 import { palettes } from "@/theme/tokens";
 import { fillOf, inkOf, softOf } from "@/theme/tones";
 
@@ -23,6 +24,21 @@ it("finds readable text for any colour that a reviewer gives a category", () => 
   );
 });
 
+it("keeps text on a venue's map readable in any such colour", () => {
+  fc.assert(
+    fc.property(anyColor, (color) => {
+      const { sea, land, lit, ink, litInk } = mapColors(color);
+      const ratios = [
+        contrastRatio(sea, ink),
+        contrastRatio(land, ink),
+        contrastRatio(lit, litInk),
+      ];
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(AA_CONTRAST);
+    }),
+    { seed: 1, numRuns: 2000, examples: [["#ffffff"], ["#000000"], ["#FFE066"]] }
+  );
+});
+
 it("deepens a colour that nearly takes white, and leaves a pale one alone", () => {
   expect(labelColors("#B87D0A").ink).toBe("#ffffff");
   expect(labelColors("#ffe066")).toEqual({ fill: "#ffe066", ink: "#000000" });
@@ -36,6 +52,7 @@ it.each(Object.entries(palettes))("meets AA with every pairing of the %s theme",
     ...TONES.map((tone) => [inkOf(colors, tone), softOf(colors, tone)]),
     ...TONES.map((tone) => Object.values(fillOf(colors, tone))),
     [colors.text, colors.raised],
+    [colors.muted, colors.sea],
   ];
   expect(pairs.filter(([a, b]) => contrastRatio(a, b) < AA_CONTRAST)).toEqual([]);
 });

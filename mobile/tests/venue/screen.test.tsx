@@ -1,11 +1,10 @@
-import { go, launch, press } from "./harness";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { go, launch, press } from "../shell/harness";
+import { act, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
-import { Linking, Platform } from "react-native";
-import { PinMap } from "@/components/map/PinMap";
-import { VenuePicture } from "@/components/venue/VenuePicture";
+import { Linking, Platform, Share } from "react-native";
+import { i18n } from "@/i18n";
 import { locate, POSITION_DEADLINE } from "@/platform/location";
-import { currentApp, show } from "../support/app";
+import { currentApp, setOnline } from "../support/app";
 import { aVenue } from "../support/fixtures";
 
 const venue = aVenue({ from_osm: true, ranks: { trend: 1, all_time: 2 } });
@@ -16,8 +15,8 @@ function standAt({ north = 0, accuracy = 20, mocked, permission = { granted: tru
   Location.getCurrentPositionAsync.mockResolvedValue({ coords, mocked });
 }
 
-async function openVenue() {
-  const server = await launch({ venues: [venue] });
+async function openVenue(fields, options) {
+  const server = await launch({ venues: [{ ...venue, ...fields }], ...options });
   await go("Venue", { id: venue.id });
   return server;
 }
@@ -28,9 +27,71 @@ describe("the venue screen", () => {
     await press("Top 10", "tab");
     server.fate = ({ path }) => (path.includes(venue.id) ? new Promise(() => {}) : "delivered");
     await press(/Kordon Meze/);
-    expect(screen.getByText("Meyhane · Alsancak, İzmir")).toBeOnTheScreen();
-    expect(screen.getByRole("tab", { name: /All Time/ })).toHaveTextContent(/#2/);
+    expect(screen.getByText("Meyhane · Alsancak")).toBeOnTheScreen();
+    expect(screen.getByTestId("venue-ranks")).toHaveTextContent("#1 Trend#2 All Time");
     expect(screen.getByRole("link", { name: /OpenStreetMap/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Trend", "Why it is #1", /half its worth every 3 days/],
+    ["All Time", "Why it is #2", /nothing fades with age/],
+  ])("explains %s when opened from it", async (view, heading, age) => {
+    await launch({ venues: [venue] });
+    await press("Top 10", "tab");
+    await press(view, "tab");
+    await press(/Kordon Meze/);
+    expect(screen.getByText(heading)).toBeOnTheScreen();
+    expect(screen.getByText(age)).toHaveTextContent(/guest's vote weighs less/);
+  });
+
+  it("says where and when, and links the website", async () => {
+    await openVenue({
+      address: "Gül Sokak 4",
+      neighbourhood: "Kültür",
+      opening_hours: "Mo-Su 12:00-01:00",
+      website: "https://www.kordon.example/menu",
+      tags: ["live_music"],
+    });
+    for (const text of ["Gül Sokak 4, Kültür, Alsancak", "Every day 12:00–01:00", "Live music"])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    await press("Website: kordon.example", "link");
+    expect(Linking.openURL).toHaveBeenLastCalledWith("https://www.kordon.example/menu");
+  });
+
+  it.each(["javascript:alert(1)", "tel:+905550000000"])("makes no link of %s", async (website) => {
+    await openVenue({ website });
+    expect(screen.queryByRole("link", { name: /Website/ })).toBeNull();
+  });
+
+  it("names the city and category of a venue elsewhere, and shares its page", async () => {
+    const server = await openVenue({}, { city: "istanbul" });
+    expect(screen.getByText("Meyhane · Alsancak, İzmir")).toBeOnTheScreen();
+    expect(server.requests).toContainEqual(
+      expect.objectContaining({ path: "/districts", query: { city: "izmir" } })
+    );
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
+    await press("Share");
+    expect(JSON.stringify(share.mock.lastCall)).toContain(`https://pulse.example/v/${venue.id}`);
+  });
+
+  it("follows a vote with its words, until the vote is counted", async () => {
+    const server = await openVenue({ ranks: { trend: null, all_time: null } });
+    expect(screen.getByText(/Yours can be the first/)).toBeOnTheScreen();
+    server.fate = () => "lost";
+    await press("Like");
+    expect(
+      screen.getByText("You liked this. Your vote counts within 15 minutes.")
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/Yours can be the first/)).toBeNull();
+    await setOnline(server, true);
+    expect(await screen.findByText("You liked this.")).toBeOnTheScreen();
+
+    await act(() => i18n.changeLanguage("tr"));
+    expect(screen.getByText("Henüz sıralamada değil")).toBeOnTheScreen();
+    expect([
+      i18n.t("venue.lines.skip", { count: 3 }),
+      i18n.t("venue.lines.save", { count: 1 }),
+    ]).toEqual(["3 kişi beğenmedi", "1 kişi kaydetti"]);
   });
 
   it("keeps the bookmark through a like, and removes it on a second press", async () => {
@@ -78,6 +139,19 @@ describe("checking in", () => {
     expect(user.checkIns).toEqual([]);
   });
 
+  it.each([
+    [false, "+10 points"],
+    [true, "+10 points, and your vote here now weighs more."],
+  ])("stays on the screen, and speaks of a vote only if there is one: %s", async (votes, toast) => {
+    await openVenue();
+    standAt();
+    if (votes) await press("Like");
+    await press("Check in");
+    expect(screen.getByText(toast)).toBeOnTheScreen();
+    expect(screen.getByText(/^You checked in: \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Next check-in from .*\d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
   it("leads to Settings when the permission is denied", async () => {
     await openVenue();
     standAt({ permission: { granted: false } });
@@ -110,24 +184,4 @@ describe("checking in", () => {
     jest.useRealTimers();
     expect(await fix).toEqual({ status: "unavailable" });
   });
-});
-
-it("drops a broken photo for the drawing, and still tries the next venue's", async () => {
-  const picture = (url) => (
-    <VenuePicture venue={{ city: "izmir", category: "burger", photo_urls: [url] }} />
-  );
-  const photo = () => screen.queryByTestId("venue-photo", { includeHiddenElements: true });
-  await show(picture("https://example.com/a.jpg"));
-  await act(async () => photo().props.onError({ nativeEvent: { error: "404" } }));
-  expect(photo()).toBeNull();
-  screen.rerender(picture("https://example.com/b.jpg"));
-  expect(photo()).not.toBeNull();
-});
-
-it("lets pins be pressed, on a map or, on Android without a key, in its place", async () => {
-  const pin = { id: "a", label: "İmbat", lat: 38.4, lng: 27.1, onPress: jest.fn() };
-  await show(<PinMap label="Map" pins={[pin]} user={{ lat: 38.41, lng: 27.1 }} />);
-  fireEvent.press(screen.getByTestId("map-pin"));
-  expect(pin.onPress).toHaveBeenCalledTimes(1);
-  expect(screen.UNSAFE_queryAllByType("MapView")).toHaveLength(Platform.OS === "ios" ? 1 : 0);
 });
