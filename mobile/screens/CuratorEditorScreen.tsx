@@ -10,7 +10,7 @@ import { useCities, usePreferences } from "@/data/hooks";
 import { useMyCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
-export function CuratorEditorScreen({ route, navigation }: StackScreenProps<"CuratorEditor">) {
+export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">) {
   const { t } = useTranslation();
   const id = route.params?.id;
   const mine = useMyCuratorLists();
@@ -25,11 +25,13 @@ export function CuratorEditorScreen({ route, navigation }: StackScreenProps<"Cur
 
   const city = cities.find(({ slug }) => slug === (opened?.list?.city ?? chosenCity));
   const reopen = async (listId: string) => {
-    await mine.refetch();
-    navigation.setParams({ id: listId });
-    setOpened(null);
+    const { data, isError } = await mine.refetch();
+    if (!isError) setOpened({ list: data?.lists.find((list) => list.id === listId) });
   };
-  if (opened && city) return <CuratorForm city={city} list={opened.list} onReopen={reopen} />;
+  if (opened && city)
+    return (
+      <CuratorForm key={opened.list?.version} city={city} list={opened.list} onReopen={reopen} />
+    );
   return (
     <Screen header={<BackHeader title={t("curators.editor.title")} />}>
       {isFresh ? (
