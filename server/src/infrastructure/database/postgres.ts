@@ -13,7 +13,9 @@ const BRIEF_LOCK_WAIT = 150;
 /** PostgreSQL ends a transaction whose process has been silent so long, which frees its locks. */
 const FROZEN_AFTER = 5000;
 
+/** At the default page cost, meant for spinning disks, a batch of keys scans whole small tables. */
 const BEGIN_WRITE = `begin;
+  set local random_page_cost = 1.1;
   set local lock_timeout = ${BRIEF_LOCK_WAIT};
   set local idle_in_transaction_session_timeout = ${FROZEN_AFTER}`;
 

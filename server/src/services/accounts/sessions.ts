@@ -20,8 +20,19 @@ const callerLookup = perContext((ctx) =>
   batched(async (hashes: readonly string[]) => {
     const rows = await ctx.db.read
       .selectFrom("sessions")
-      .innerJoin("profiles", "profiles.key", "sessions.user_key")
-      .select(["key", "role", "token_hash as tokenHash", "sessions.created_at as signedInAt"])
+      .select((eb) => [
+        "user_key as key",
+        "token_hash as tokenHash",
+        "created_at as signedInAt",
+        // A join would take PostgreSQL longer to plan than to run.
+        eb
+          .selectFrom("profiles")
+          .select("role")
+          .whereRef("key", "=", "user_key")
+          .$asScalar()
+          .$notNull()
+          .as("role"),
+      ])
       .where("token_hash", "in", hashes)
       .execute();
     const callers = new Map(rows.map((row) => [row.tokenHash, row]));
