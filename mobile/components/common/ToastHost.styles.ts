@@ -25,6 +25,8 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.inverse,
   },
   untouchable: { pointerEvents: "none" },
+  /** A toast with a button takes taps, and must leave the header's own within reach. */
+  belowHeader: { marginTop: 52 },
   undo: { minHeight: 44, justifyContent: "center", paddingHorizontal: space.sm },
   texts: { flex: 1 },
 }));

@@ -40,7 +40,7 @@ function Toast({ notice }: { notice: Notice }) {
   }, [dismiss, notice, text, duration]);
 
   return (
-    <View testID="toast" style={[styles.toast, !undo && styles.untouchable]}>
+    <View testID="toast" style={[styles.toast, undo ? styles.belowHeader : styles.untouchable]}>
       <Icon name={icon} size={22} color={colors.onInverse} />
       <View style={styles.texts}>
         <Text variant="strong" color={colors.onInverse}>
