@@ -31,7 +31,7 @@ type Sorted = Record<Merit, Rated[]>;
 export interface Pile {
   city: Sorted;
   districts: Map<string, Sorted>;
-  /** Made when somebody first deals around a position. */
+  /** Made when somebody first deals around a position, unless it was made ahead. */
   cells?: Map<number, Sorted>;
 }
 
@@ -58,7 +58,17 @@ function cellsAround({ lat, lng }: Point): number[] {
   return cells;
 }
 
-function splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Map<Key, Sorted> {
+/** Work that pauses, so that a server can take requests while it arranges a large pile. */
+export type Steps<Result> = Generator<void, Result>;
+
+function atOnce<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+function* splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Steps<Map<Key, Sorted>> {
   const parts = new Map<Key, Sorted>();
   for (const merit of MERITS) {
     for (const rated of city[merit]) {
@@ -67,16 +77,16 @@ function splitBy<Key>(city: Sorted, keyOf: (venue: DeckVenue) => Key): Map<Key, 
       if (!part) parts.set(key, (part = { promise: [], renown: [], neglect: [] }));
       part[merit].push(rated);
     }
+    yield;
   }
   return parts;
 }
 
-/** Pauses between its steps, so that a server can take requests while it arranges a large pile. */
 export function* arrangingPile(
   venues: readonly DeckVenue[],
   countsOf: (key: number) => Counts,
   random: Random
-): Generator<void, Pile> {
+): Steps<Pile> {
   const counts = venues.map(({ key }) => countsOf(key));
   const usual = usualRate(counts);
   const rated = venues.map((venue, index): Rated => {
@@ -93,15 +103,15 @@ export function* arrangingPile(
   const neglect = [...rated].sort((a, b) => b.neglect - a.neglect);
   yield;
   const city = { promise, renown, neglect };
-  return { city, districts: splitBy(city, (venue) => venue.district) };
+  return { city, districts: yield* splitBy(city, (venue) => venue.district) };
 }
 
 export function arrangePile(...request: Parameters<typeof arrangingPile>): Pile {
-  const steps = arrangingPile(...request);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+  return atOnce(arrangingPile(...request));
+}
+
+export function splittingByCell(pile: Pile): Steps<Map<number, Sorted>> {
+  return splitBy(pile.city, ({ lat, lng }) => cellAt(cellLine(lat), cellLine(lng)));
 }
 
 export function isStale(venues: number, answersSince: number): boolean {
@@ -130,7 +140,7 @@ function* merged(parts: Sorted[], merit: Merit, isWanted: (rated: Rated) => bool
 function partsOf(pile: Pile, area: Area | undefined): (Sorted | undefined)[] {
   if (!area) return [pile.city];
   if ("districts" in area) return area.districts.map((district) => pile.districts.get(district));
-  pile.cells ??= splitBy(pile.city, ({ lat, lng }) => cellAt(cellLine(lat), cellLine(lng)));
+  pile.cells ??= atOnce(splittingByCell(pile));
   return cellsAround(area.near).map((cell) => pile.cells!.get(cell));
 }
 

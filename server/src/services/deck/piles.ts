@@ -1,6 +1,12 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { NO_COUNTS, type Lesson } from "@pulse/domain/rules/deck-counts";
-import { arrangingPile, isStale, type Pile } from "@pulse/domain/rules/deck-pile";
+import {
+  arrangingPile,
+  isStale,
+  splittingByCell,
+  type Pile,
+  type Steps,
+} from "@pulse/domain/rules/deck-pile";
 import { batched } from "../../infrastructure/batching";
 import { perContext, type Context } from "../context";
 import { boardName, type Board, type StoredVenue } from "../guide/catalogue";
@@ -38,14 +44,20 @@ const catchUp = perContext((ctx) =>
   })
 );
 
-async function arrange(board: Board, counts: DeckCounts): Promise<Pile> {
-  const countsOf = (venue: number) => counts.get(venue) ?? NO_COUNTS;
-  const steps = arrangingPile([...board.venues.values()], countsOf, Math.random);
+async function betweenRequests<Result>(steps: Steps<Result>): Promise<Result> {
   for (;;) {
     const step = steps.next();
     await letOthersRun();
     if (step.done) return step.value;
   }
+}
+
+async function arrange(board: Board, counts: DeckCounts): Promise<Pile> {
+  const countsOf = (venue: number) => counts.get(venue) ?? NO_COUNTS;
+  const pile = await betweenRequests(
+    arrangingPile([...board.venues.values()], countsOf, Math.random)
+  );
+  return { ...pile, cells: await betweenRequests(splittingByCell(pile)) };
 }
 
 export async function pilesOf(ctx: Context, boards: readonly Board[]): Promise<Pile[]> {
