@@ -1,4 +1,4 @@
-import { expect } from "./support";
+import { expect, launch } from "./support";
 import { test } from "./support/account";
 import {
   confirm,
@@ -11,8 +11,11 @@ import {
   signInToAdmin,
 } from "./support/admin";
 import { button } from "./support/controls";
+import { topName } from "./support/deck";
 
 test.use({ viewport: DESKTOP });
+
+const PHONE = { width: 390, height: 844 };
 
 const search = (page, text) => page.getByRole("searchbox", { name: "Search" }).fill(text);
 
@@ -44,10 +47,21 @@ test("all 137 branches of a chain are hidden in one action", async ({ page, worl
   await expect(row(page, "Venues hidden")).toContainText("137 venues: Zincir Kahve Rezerv, Zincir");
 });
 
-test("a reported venue leaves the deck from the queue", async ({ page, world, mail }) => {
+test("a report goes from the phone to the queue, and the venue leaves the deck", async ({
+  page,
+  browser,
+  world,
+  mail,
+}) => {
   const [closed, misfiled] = await world.addVenues([{ name: "Kapanan" }, { name: "Pideci" }]);
-  const person = await world.visitor();
-  await person.post("/reports", { venue_id: closed.id, reason: "closed" });
+  const phone = await browser.newPage({ baseURL: world.origin, viewport: PHONE, locale: "en-GB" });
+  const person = await launch(phone, world);
+  await expect(topName(phone)).toBeVisible();
+  await phone.goto(`/app/venue/${closed.id}`);
+  await button(phone, "Report a problem").click();
+  await phone.getByRole("radio", { name: "It has closed for good" }).click();
+  await button(phone, "Send report").click();
+  await expect(phone.getByText("Thanks, the team will check it.")).toBeVisible();
   await person.post("/reports", { venue_id: misfiled.id, reason: "wrong_category" });
   await signInToAdmin(page, world, mail);
   await openPage(page, "Reports");
@@ -60,6 +74,10 @@ test("a reported venue leaves the deck from the queue", async ({ page, world, ma
   await expect(page.getByText("Left this list")).toHaveCount(2);
   const deck = await person.get("/venues", { city: "izmir" });
   expect(deck.body.venues).toMatchObject([{ name: "Pideci", category: "pide" }]);
+  await phone.goto("/app/");
+  await expect(topName(phone)).toHaveText("Pideci");
+  await expect(phone.getByText("Kapanan")).toHaveCount(0);
+  await phone.close();
 });
 
 test("a venue without a district gets details, and the log says which", async ({

@@ -6,15 +6,11 @@ const send = (page) => button(page, "Send suggestion").click();
 const choose = (page, group, name) =>
   button(page.getByRole("group", { name: group }), name).click();
 
-async function openForm(page, world) {
+test("acceptance 11: Duplicate suggestion", { tag: "@smoke" }, async ({ page, world }) => {
+  const venue = await world.addVenue({ name: "Kordon Meze", category: "meyhane" });
   await launch(page, world);
   await openTab(page, "Profile");
   await page.getByRole("button", { name: /^Suggest a venue/ }).click();
-}
-
-test("acceptance 11: Duplicate suggestion", { tag: "@smoke" }, async ({ page, world }) => {
-  const venue = await world.addVenue({ name: "Kordon Meze", category: "meyhane" });
-  await openForm(page, world);
   await nameField(page).fill("kordon meze");
   await choose(page, "Category", "Meyhane");
   await send(page);
@@ -26,11 +22,15 @@ test("acceptance 11: Duplicate suggestion", { tag: "@smoke" }, async ({ page, wo
   await expect(page.getByRole("heading", { name: "Kordon Meze" })).toBeVisible();
 });
 
-test("a suggestion is checked, outlives a lost connection and is followed in Profile", async ({
+test("a search becomes a suggestion, which outlives a lost connection and shows in Profile", async ({
   page,
   world,
 }) => {
-  await openForm(page, world);
+  await launch(page, world);
+  await button(page, "Search").click();
+  await page.getByRole("searchbox").fill(" Boyozcu  Ali");
+  await button(page, "Suggest “Boyozcu Ali”").click();
+  await expect(nameField(page)).toHaveValue("Boyozcu Ali");
   await nameField(page).fill("B");
   await send(page);
   await expect(page.getByText("Enter a name of 2 to 80 characters")).toBeVisible();
@@ -49,6 +49,8 @@ test("a suggestion is checked, outlives a lost connection and is followed in Pro
   await expect(page.getByText("Thanks, the team will review it.")).toBeVisible();
 
   await button(page, "Done").click();
+  await button(page, "Back").click();
+  await openTab(page, "Profile");
   for (const words of ["Boyozcu <b>Ali</b>", "Breakfast · Ankara", "Pending"]) {
     await expect(page.getByText(words, { exact: true })).toBeVisible();
   }

@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { SessionEndedDialog } from "@/components/account/SessionEndedDialog";
-import { useCity } from "@/components/city/useCity";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { ToastHost } from "@/components/common/ToastHost";
 import { AppFrame } from "@/components/layout/AppFrame";
@@ -21,8 +20,7 @@ import { FirstLaunchScreen } from "@/screens/FirstLaunchScreen";
 function Content() {
   usePreferredLanguage();
   const user = useStore(useApp().session.state, (state) => state.user);
-  const city = useCity();
-  if (!user || !city) return <FirstLaunchScreen />;
+  if (!user) return <FirstLaunchScreen />;
   return (
     <UserContext value={user}>
       <RootNavigator />

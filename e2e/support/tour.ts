@@ -58,6 +58,13 @@ export async function tour(page, world, inspect) {
   await see("duel", /Can't decide|Kararsızım/);
 
   await visit("top10", SPACED);
+  await button(page, /^All 12|^12 mekânın/).click();
+  await see("all venues", /Best ranked|En iyi/);
+  await button(page, /^(Back|Geri)$/).click();
+  await page.getByRole("button", { name: /Places you know|Bildiğin yerler/ }).click();
+  await see("places you know", /Haven't been|gitmedim/i);
+  await visit("my-picks", /Muvaffak/);
+  await button(page, /^(Back|Geri)$/).click();
   await openTab(page, /Curators|Küratörler/);
   await see("curators", TITLE);
   await visit("categories", "#1");
@@ -65,6 +72,9 @@ export async function tour(page, world, inspect) {
   await page.getByRole("searchbox").fill("muvaffak");
   await see("search", UNBROKEN);
   await visit(`venue/${venue.id}`, /Pulse (score|skoru)/);
+  await button(page, /Report a problem|Sorun bildir/).click();
+  await see("report", /Send report|Bildirimi gönder/);
+  await button(page, /^(Close|Kapat)$/).click();
   await button(page, /Save to list|Listeye ekle/).click();
   await see("save to list", TITLE);
   await visit("how-pulse-works", /What counts|Neler sayılır/);

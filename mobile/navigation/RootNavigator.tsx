@@ -1,9 +1,10 @@
-import type { ScreenName } from "@pulse/domain/rules/screens";
+import { SCREENS } from "@pulse/domain/rules/screens";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
 import { sendScreenView } from "@/api/events";
 import { useResumeCode } from "@/components/account/useResumeCode";
+import { useCity } from "@/components/city/useCity";
 import { useApp } from "@/data/hooks";
 import { useLiveCategories } from "@/data/reads/categories";
 import { newId } from "@/platform/ids";
@@ -15,9 +16,10 @@ import { MyPicksScreen } from "@/screens/MyPicksScreen";
 import { PlacesYouKnowScreen } from "@/screens/PlacesYouKnowScreen";
 import { SearchScreen } from "@/screens/SearchScreen";
 import { SharedListScreen } from "@/screens/SharedListScreen";
+import { Top10LinkScreen } from "@/screens/Top10LinkScreen";
 import { VenueScreen } from "@/screens/VenueScreen";
 import { useTheme } from "@/theme/useTheme";
-import { guardScreen } from "./guardScreen";
+import { gateScreen } from "./CityGate";
 import {
   CuratorEditorScreen,
   EmailScreen,
@@ -32,11 +34,16 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+function LiveCategories() {
+  useLiveCategories();
+  return null;
+}
+
 export function RootNavigator() {
   const { scheme, colors } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
-  useLiveCategories();
   useResumeCode();
+  const city = useCity();
   const { nobody } = useApp();
   // New at each start of the app, and never stored.
   const [sessionId] = useState(newId);
@@ -44,10 +51,11 @@ export function RootNavigator() {
 
   const reportCurrentScreen = () => {
     const route = navigationRef.getCurrentRoute();
-    if (!route || route.key === reportedKey.current) return;
+    const screen = SCREENS.find((name) => name === route?.name);
+    if (!route || !screen || route.key === reportedKey.current) return;
     reportedKey.current = route.key;
     // Only the route's name is sent, since its parameters name venues and lists.
-    void sendScreenView(nobody, { screen: route.name as ScreenName, session_id: sessionId });
+    void sendScreenView(nobody, { screen, session_id: sessionId });
   };
 
   return (
@@ -59,9 +67,11 @@ export function RootNavigator() {
       onReady={reportCurrentScreen}
       onStateChange={reportCurrentScreen}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      {city && <LiveCategories />}
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={gateScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Venue" component={VenueScreen} />
+        <Stack.Screen name="Top10Link" component={Top10LinkScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="PlacesYouKnow" component={PlacesYouKnowScreen} />
         <Stack.Screen name="AllVenues" component={AllVenuesScreen} />

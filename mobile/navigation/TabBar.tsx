@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { disabledLook, pressedLook } from "@/theme/tokens";
 import { browseTab } from "./routes";
@@ -29,22 +30,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isCurrent = name === current;
         const tone = isCurrent ? "primary" : "muted";
         return (
-          <Pressable
+          <Tappable
             key={name}
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={isCurrent}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
             style={({ pressed }) => [styles.tab, pressed && pressedLook]}
           >
             <Icon name={isCurrent ? icon : `${icon}-outline`} size={23} tone={tone} />
             <Text {...LABEL} tone={tone} style={styles.label}>
               {t(`common.tabs.${name}`)}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
-      <Pressable
+      <Tappable
         disabled
         role="tab"
         aria-label={`${t("common.tabs.Experience")}, ${t("common.comingSoon")}`}
@@ -59,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <Text {...LABEL} tone="muted" style={styles.smallLabel}>
           {t("common.comingSoon")}
         </Text>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

@@ -1,9 +1,26 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
+import { API_URL } from "@/api/address";
 import type { StackParams } from "./routes";
 
+/** What the sentence around a link leaves stuck to it. */
+const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
+
+/** The path that a link means, with each of its parameters once. */
+function mended(link: string): string {
+  const [path = "", query] = link
+    .split("#")[0]!
+    .split("?", 2)
+    .map((part) => part.replace(STRAY_ENDING, ""));
+  const params = new URLSearchParams(Object.fromEntries(new URLSearchParams(query)));
+  // The tab has no city of its own: it shows the chosen one.
+  const screen = params.has("city") ? path.replace(/\btop10$/, "t") : path;
+  return `${screen}?${params}`;
+}
+
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: ["pulse://"],
+  prefixes: API_URL ? ["pulse://", API_URL] : ["pulse://"],
+  getStateFromPath: (link, config) => getStateFromPath(mended(link), config),
   config: {
     path: Platform.OS === "web" ? "app" : undefined,
     // Puts the tabs under a screen that a link opens, so that Back has somewhere to go.
@@ -19,7 +36,9 @@ export const linking: LinkingOptions<StackParams> = {
           Categories: "categories",
         },
       },
-      Venue: "venue/:id",
+      // The one-letter paths are the server's pages, which a phone opens here.
+      Venue: { path: "venue/:id", alias: ["v/:id"] },
+      Top10Link: { path: "t/:city/:category?/:view?", alias: ["t"] },
       Search: "search",
       PlacesYouKnow: "places-you-know",
       AllVenues: "all/:category",
@@ -27,12 +46,15 @@ export const linking: LinkingOptions<StackParams> = {
       HowPulseWorks: "how-pulse-works",
       List: "list/:id",
       SavedMap: "map",
-      SharedList: "shared/:token",
+      SharedList: { path: "shared/:token", alias: ["s/:token"] },
       CuratorList: "curator-list/:id",
       MyCuratorLists: "my-curator-lists",
       CuratorEditor: "curator-editor",
       Suggest: "suggest",
-      Email: "email/:mode",
+      Email: {
+        path: "email/:mode",
+        parse: { mode: (mode) => (mode === "link" ? mode : "sign_in") },
+      },
     },
   },
 };

@@ -1,3 +1,4 @@
+import type { View } from "@pulse/domain/rules/pulse";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
@@ -11,9 +12,14 @@ export function browseTab(params?: { from?: string }): BrowseTab {
   return params?.from === "Top10" ? "Top10" : "Discover";
 }
 
+/** The ranking that a route's `view` names. A link can put anything there too. */
+export function viewOf(params?: { view?: string }): View {
+  return params?.view === "all_time" ? "all_time" : "trend";
+}
+
 export type TabParams = {
   Discover: undefined;
-  Top10: undefined;
+  Top10: { view?: View } | undefined;
   Curators: undefined;
   Saved: undefined;
   Profile: undefined;
@@ -25,6 +31,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** Open it through `useOpenVenue`, so that it shows at once. */
   Venue: { id: Venue["id"] };
+  /** Only links lead here. */
+  Top10Link: { city?: string; category?: string; view?: View };
   Search: { from?: BrowseTab } | undefined;
   PlacesYouKnow: { category?: string } | undefined;
   /** A whole category of the chosen city. */

@@ -14,6 +14,7 @@ import { BackButton } from "@/components/layout/BackHeader";
 import { styles } from "@/components/layout/Header.styles";
 import { Screen } from "@/components/layout/Screen";
 import { matchCategories } from "@/components/search/matchCategories";
+import { useSearchOrigin } from "@/components/search/useSearchOrigin";
 import { VenueResults } from "@/components/search/VenueResults";
 import { browseTab, type StackScreenProps } from "@/navigation/routes";
 
@@ -29,6 +30,7 @@ export function SearchScreen({ route }: StackScreenProps<"Search">) {
   const categories = query
     ? matchCategories(shown, query).slice(0, MOST_MATCHED_CATEGORIES)
     : shown;
+  const near = useSearchOrigin();
   const openCategory = useOpenCategory();
 
   const header = (
@@ -68,9 +70,7 @@ export function SearchScreen({ route }: StackScreenProps<"Search">) {
           </Card>
         </>
       )}
-      {city && query ? (
-        <VenueResults city={city} query={query} hasOtherResults={categories.length > 0} />
-      ) : null}
+      {city && query ? <VenueResults city={city} query={query} near={near} /> : null}
     </Screen>
   );
 }

@@ -1,16 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { SuggestionForm } from "@/components/suggest/SuggestionForm";
+import type { StackScreenProps } from "@/navigation/routes";
 
-export function SuggestScreen() {
+export function SuggestScreen({ route, navigation }: StackScreenProps<"Suggest">) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isSent, setIsSent] = useState(false);
-  if (!isSent) return <SuggestionForm onSent={() => setIsSent(true)} />;
+  const finish = () => {
+    setIsSent(true);
+    navigation.setParams({ name: undefined });
+  };
+  if (!isSent) return <SuggestionForm searched={route.params?.name ?? ""} onSent={finish} />;
   return (
     <Screen header={<BackHeader title={t("suggest.title")} />}>
       <EmptyState

@@ -56,9 +56,10 @@ export function ReportSheet({ subject, onClose }: { subject: ReportSubject; onCl
         {REASONS[kind].map((reason) => (
           <Checkable
             key={reason}
+            role="radio"
             label={t(`report.reason.${reason}`)}
             isChecked={reason === report?.reason}
-            onToggle={() => setReport(reason === report?.reason ? null : reportOf(reason))}
+            onToggle={() => reason !== report?.reason && setReport(reportOf(reason))}
           >
             <Row title={t(`report.reason.${reason}`)} />
           </Checkable>

@@ -1,3 +1,4 @@
+import type { Point } from "@pulse/domain/rules/geo";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Awaiting } from "@/components/common/Awaiting";
@@ -9,29 +10,29 @@ import { OsmCredit } from "@/components/venue/OsmCredit";
 import { RankTag } from "@/components/venue/RankTag";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useVenueSearch } from "@/data/reads/search";
+import { MoreVenues } from "./MoreVenues";
 
 interface VenueResultsProps {
   city: { slug: string; name: string };
   query: string;
-  /** True when a category matched, so that finding no venue is no dead end. */
-  hasOtherResults: boolean;
+  near?: Point;
 }
 
-export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps) {
+export function VenueResults({ city, query, near }: VenueResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const search = useVenueSearch({ city: city.slug, q: query });
-  const { data: venues = [], isError, isFetching } = search;
+  const search = useVenueSearch({ city: city.slug, q: query, near });
+  const venues = search.data;
+  const suggest = () => navigation.navigate("Suggest", { name: query });
 
+  if (!venues) return <Awaiting read={search} rows={3} />;
   if (venues.length === 0) {
-    if (!search.data) return <Awaiting read={search} rows={3} />;
-    if (hasOtherResults) return null;
     return (
       <EmptyState
         icon="search-outline"
         title={t("search.nothing")}
         message={t("search.nothingBody", { city: city.name })}
-        action={{ label: t("categories.suggest"), onPress: () => navigation.navigate("Suggest") }}
+        action={{ label: t("search.suggest", { name: query }), onPress: suggest }}
       />
     );
   }
@@ -43,14 +44,8 @@ export function VenueResults({ city, query, hasOtherResults }: VenueResultsProps
           <VenueRow key={venue.id} venue={venue} trailing={<RankTag ranks={venue.ranks} />} />
         ))}
       </Card>
-      {search.hasNextPage && (
-        <Button
-          label={t(isError ? "common.retry" : "search.more")}
-          variant="outline"
-          loading={isFetching}
-          onPress={() => void search.fetchNextPage()}
-        />
-      )}
+      <MoreVenues search={search} />
+      <Button label={t("search.notHere")} variant="ghost" size="sm" onPress={suggest} />
       <OsmCredit venues={venues} />
     </>
   );

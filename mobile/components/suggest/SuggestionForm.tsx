@@ -16,13 +16,19 @@ import { ChipField } from "./ChipField";
 import { SuggestionFailure } from "./SuggestionFailure";
 import { useSuggestionForm } from "./useSuggestionForm";
 
-export function SuggestionForm({ onSent }: { onSent: () => void }) {
+interface SuggestionFormProps {
+  /** The name to start from. */
+  searched: string;
+  onSent: () => void;
+}
+
+export function SuggestionForm({ searched, onSent }: SuggestionFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const cities = useCities()?.cities ?? [];
   // Every city has the same categories, and the device holds those of the chosen one.
   const categories = useKnownCategories() ?? [];
-  const { fields, isSending, failure, submit } = useSuggestionForm(onSent);
+  const { fields, isSending, failure, submit } = useSuggestionForm(searched, onSent);
   const { name, city, category } = fields;
   const { value, onChange, onBlur, ref } = name.field;
   const isListed = failure !== null && reasonOf(failure) === "already_listed";
@@ -68,7 +74,7 @@ export function SuggestionForm({ onSent }: { onSent: () => void }) {
         error={errorOf(category)}
         onChange={category.field.onChange}
       />
-      <LeaveGuard hasChanges={value.trim() !== "" && !isListed} />
+      <LeaveGuard hasChanges={!["", searched].includes(value.trim()) && !isListed} />
     </Screen>
   );
 }

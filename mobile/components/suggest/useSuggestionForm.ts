@@ -23,11 +23,11 @@ const RULES = object({
   category: string().required("suggest.noCategory"),
 });
 
-export function useSuggestionForm(onSent: () => void) {
+export function useSuggestionForm(searched: string, onSent: () => void) {
   const { city, categoryByCity } = usePreferences((preferences) => preferences);
   const { api } = useUser();
   const { control, handleSubmit } = useForm({
-    defaultValues: { name: "", city: city ?? "", category: categoryByCity[city ?? ""] ?? "" },
+    defaultValues: { name: searched, city: city ?? "", category: categoryByCity[city ?? ""] ?? "" },
     resolver: yupResolver(RULES),
   });
   const fields = {

@@ -2,7 +2,6 @@ import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
 import type { Top10Answer } from "@pulse/domain/schemas/top10";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StaleNote } from "@/components/common/StaleNote";
 import { Text } from "@/components/common/Text";
 import type { Read } from "@/data/reads/useRead";
 import { useLanguage } from "@/i18n";
@@ -25,7 +24,6 @@ export function CountLine({ list }: { list: Read<Top10Answer> }) {
     : t("top10.notCounted");
   return (
     <View>
-      <StaleNote read={list} />
       {!list.isError && (
         <Text testID="top10-counted" variant="caption" tone="muted" centered>
           {counted}

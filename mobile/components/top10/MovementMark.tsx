@@ -4,9 +4,16 @@ import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Tag } from "@/components/common/Tag";
 import { Text } from "@/components/common/Text";
-import { styles } from "./RankedRow.styles";
+import { useStyles } from "./RankedRow.styles";
 
-export function MovementMark({ movement }: { movement: Movement }) {
+interface MovementMarkProps {
+  movement: Movement;
+  /** Gives the arrow a ground of its own. */
+  isOnPicture?: boolean;
+}
+
+export function MovementMark({ movement, isOnPicture }: MovementMarkProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   if (movement === "new") return <Tag label={t("top10.new")} tone="primary" />;
   if (movement === 0) {
@@ -24,10 +31,10 @@ export function MovementMark({ movement }: { movement: Movement }) {
       accessible
       role="img"
       aria-label={t(`top10.${direction}`, { count })}
-      style={styles.arrow}
+      style={[styles.figure, isOnPicture && styles.onPicture]}
     >
-      <Icon name={movement > 0 ? "caret-up" : "caret-down"} size={14} tone={tone} />
-      <Text variant="label" tone={tone}>
+      <Icon name={movement > 0 ? "caret-up" : "caret-down"} size={13} tone={tone} />
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.4}>
         {count}
       </Text>
     </View>

@@ -1,36 +1,59 @@
 import type { View as RankingView } from "@pulse/domain/rules/pulse";
 import type { Top10Entry } from "@pulse/domain/schemas/top10";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { detailLine, VenueRow } from "@/components/venue/VenueRow";
+import { VenueRow } from "@/components/venue/VenueRow";
 import { useMyVote } from "@/data/hooks";
+import { useLanguage } from "@/i18n";
+import { formatNumber } from "@/i18n/format";
 import { MovementMark } from "./MovementMark";
-import { styles } from "./RankedRow.styles";
+import { useStyles } from "./RankedRow.styles";
 import { VoteMark } from "./VoteMark";
 
-const PODIUM = 3;
+export interface EntryProps {
+  entry: Top10Entry;
+  view: RankingView;
+}
 
-export function RankedRow({ entry, view }: { entry: Top10Entry; view: RankingView }) {
+export const approvalsOf = ({ likes, saves }: Top10Entry): number => likes + saves;
+
+export function RankedRow({ entry, view }: EntryProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { rank, venue, movement, distinct_voters: count } = entry;
+  const language = useLanguage();
+  const { rank, venue, movement } = entry;
+  const count = approvalsOf(entry);
   const myVote = useMyVote(venue.id);
   return (
     <VenueRow
       testID="top10-row"
       venue={venue}
-      subtitle={detailLine(venue.district, t("top10.people", { count }))}
+      view={view}
+      withCategory={false}
       leading={
-        <Text
-          variant="title"
-          tone={rank <= PODIUM ? "primary" : "neutral"}
-          allowFontScaling={false}
-          style={styles.rank}
-        >
+        <Text variant="title" allowFontScaling={false} style={styles.rank}>
           {rank}
         </Text>
       }
       badge={myVote && <VoteMark kind={myVote} />}
-      trailing={view === "trend" ? <MovementMark movement={movement} /> : null}
+      trailing={
+        <View style={styles.figures}>
+          <View
+            accessible
+            role="img"
+            aria-label={t("top10.approvals", { count })}
+            style={styles.figure}
+          >
+            <Icon name="heart" size={13} tone="success" />
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {formatNumber(count, language)}
+            </Text>
+          </View>
+          {view === "trend" && <MovementMark movement={movement} />}
+        </View>
+      }
     />
   );
 }

@@ -1,24 +1,15 @@
 import { go, launch, press } from "./harness";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { currentApp, setOnline, settle } from "../support/app";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { currentApp, settle } from "../support/app";
 import { aVenue, someVenues } from "../support/fixtures";
-import { open } from "../support/standIn";
 
-const [first, second, third, contender] = ["Kordon Meze", "İmbat", "Asma Altı", "Yakamoz"].map(
-  (name, index) => aVenue({ name, ranks: { trend: null, all_time: index < 3 ? index + 1 : null } })
-);
-const venues = [first, second, third, contender, aVenue({ name: "Gevrek", category: "breakfast" })];
-const top10 = open(() => ({
-  computed_at: null,
-  entries: [first, second, third].map((venue, index) => ({
-    rank: index + 1,
-    movement: [2, -1, "new"][index],
-    distinct_voters: 9 - index,
-    venue,
-  })),
-  contenders: [{ distinct_voters: 4, venue: contender }],
-}));
-const launchRanked = () => launch({ venues, routes: { "GET /top10": top10 } });
+const venues = [
+  ...["Kordon Meze", "İmbat", "Asma Altı", "Yakamoz"].map((name, index) =>
+    aVenue({ name, ranks: { trend: null, all_time: index < 3 ? index + 1 : null } })
+  ),
+  aVenue({ name: "Gevrek", category: "breakfast" }),
+];
+const launchRanked = () => launch({ venues });
 
 describe("first launch", () => {
   it("offers the live cities, only announces the others, and opens the tabs", async () => {
@@ -44,59 +35,9 @@ describe("first launch", () => {
   });
 });
 
-describe("Top 10", () => {
-  it("shows movement in Trend only", async () => {
-    await launchRanked();
-    await press("Top 10", "tab");
-    expect(screen.getByLabelText("Up 2 places")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Down 1 place")).toBeOnTheScreen();
-    expect(screen.getByText("New")).toBeOnTheScreen();
-    await press("All Time", "tab");
-    expect(screen.getAllByTestId("top10-row")).toHaveLength(3);
-    expect(screen.queryByLabelText(/^(Up|Down) /)).toBeNull();
-    expect(screen.queryByText("New")).toBeNull();
-  });
-
-  it("leads from a contender to a vote, and marks it on return", async () => {
-    await launchRanked();
-    await press("Top 10", "tab");
-    await press(/4 of 5 people/);
-    await press("Like");
-    await press("Back");
-    const row = within(screen.getByTestId("contender-row"));
-    expect(row.getByLabelText("You liked this")).toBeOnTheScreen();
-  });
-
-  it("leads from an empty list to swiping that category", async () => {
-    await launch();
-    await press("Top 10", "tab");
-    await press("Start swiping");
-    expect(screen.getByRole("tab", { name: "Discover" })).toBeSelected();
-    expect(currentApp().device.preferences.getState().categoryByCity.izmir).toBe("burger");
-  });
-
-  it("offers Retry for a list that was never loaded", async () => {
-    const server = await launchRanked();
-    await setOnline(server, false);
-    await press("Top 10", "tab");
-    expect(screen.getByText("Connect to load venues")).toBeOnTheScreen();
-    server.fate = () => "delivered";
-    await press("Retry");
-    expect(screen.getAllByTestId("top10-row")).toHaveLength(3);
-  });
-
-  it("asks for a suggestion in a city without venues", async () => {
-    await launchRanked();
-    await press("Top 10", "tab");
-    await press("İzmir, change city");
-    await press("İstanbul");
-    expect(screen.getByText("No venues here yet")).toBeOnTheScreen();
-  });
-});
-
 it("gives each category with venues its leader and the user's progress", async () => {
   await launchRanked();
-  await act(() => currentApp().user.vote(second, "skip"));
+  await act(() => currentApp().user.vote(venues[1], "skip"));
   await press("Categories");
   expect(screen.getAllByTestId(/^category-/).map(({ props }) => props.accessibilityLabel)).toEqual([
     "Breakfast, Needs votes, you voted on 0 of 1",

@@ -72,7 +72,9 @@ export const catalogueRoutes = {
     const found = listedVenues(server, { city, category }).filter((v) =>
       foldName(v.name).includes(foldName(q))
     );
-    if (near) found.sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
+    const rankOf = ({ ranks }) => ranks.all_time ?? Number.MAX_SAFE_INTEGER;
+    if (query.order) found.sort((a, b) => rankOf(a) - rankOf(b));
+    else if (near) found.sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
     const start = Number(cursor.split("-").at(-1));
     const end = start + limit;
     return {
