@@ -4,6 +4,7 @@ import { CHROMIUM } from "./e2e/support/chromium";
 export default defineConfig({
   testDir: "e2e",
   outputDir: process.env.PLAYWRIGHT_OUTPUT_DIR ?? "test-results",
+  globalSetup: "./server/tests/support/prepare.ts",
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

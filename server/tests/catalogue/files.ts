@@ -1,11 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdtempSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { afterAll } from "vitest";
 import writeXlsxFile from "write-excel-file/node";
 
-const folder = mkdtempSync(join(tmpdir(), "pulse-catalogue-"));
-afterAll(() => rmSync(folder, { recursive: true, force: true }));
+const folder = mkdtempSync(join(process.env.TEST_FOLDER, "files-"));
 
 let count = 0;
 export const newPath = (extension) => join(folder, `file-${++count}.${extension}`);

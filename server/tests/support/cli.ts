@@ -1,30 +1,10 @@
-import { execFileSync, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, rmSync, symlinkSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { fileURLToPath } from "node:url";
-import { afterAll, onTestFinished } from "vitest";
-
-const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
-
-let built;
-afterAll(() => built && rmSync(built, { recursive: true }));
-
-/** The real build, made aside from dist/. It starts several times faster than the source does. */
-function builtCommand() {
-  if (!built) {
-    built = mkdtempSync(join(tmpdir(), "pulse-build-"));
-    for (const name of ["package.json", "node_modules", "server"])
-      symlinkSync(join(ROOT, name), join(built, name));
-    execFileSync(process.execPath, [join(ROOT, "scripts/build-server.js")], { cwd: built });
-  }
-  return join(built, "dist/server/main.js");
-}
+import { onTestFinished } from "vitest";
 
 /** Starts the real `pulse` command. It is killed when the test ends. */
 export function startPulse(args, env) {
-  const child = spawn(process.execPath, [builtCommand(), ...args], {
+  const child = spawn(process.execPath, [process.env.TEST_COMMAND, ...args], {
     env: { ...process.env, DATABASE_URL: "", PORT: "0", ANSWER_SECONDS: "100", ...env },
   });
   const output = { stdout: "", stderr: "" };

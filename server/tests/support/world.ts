@@ -11,7 +11,7 @@ import { createContext } from "../../src/services/context";
 import { openSession } from "../../src/services/accounts/sessions";
 import { createUser } from "../../src/services/accounts/users";
 import { clientOf } from "./client";
-import { emptyDatabase } from "./databases";
+import { migratedDatabase } from "./databases";
 
 /** Noon in Istanbul. */
 export const START = Date.parse("2027-03-01T09:00:00Z");
@@ -45,12 +45,21 @@ function checkAnswers(app) {
  * database and clock this one shares, as a second server would.
  */
 export async function createWorld({ env = {}, beside, clock, webDir, isSample = false } = {}) {
-  const database = beside ? { env: beside.env, remove() {} } : await emptyDatabase();
+  const database = beside ? { env: beside.env, remove() {} } : await migratedDatabase();
   clock ??= beside?.clock ?? testClock();
-  const settings = readSettings({ ...database.env, ANSWER_SECONDS: "100", ...env, LOG_LEVEL: "debug" });
+  const settings = readSettings({
+    ...database.env,
+    ANSWER_SECONDS: "100",
+    ...env,
+    LOG_LEVEL: "debug",
+  });
   const logs = [];
   const log = createLog(settings.LOG_LEVEL, { write: (line) => logs.push(line) });
   const db = await openDatabase(settings, isSample);
+  if (!beside) {
+    const own = { database_id: randomUUID(), secret: randomUUID() };
+    await db.write((tx) => tx.updateTable("meta").set(own).execute());
+  }
   const ctx = await createContext({ db, clock, settings, log, isSample });
   const app = await buildApp(ctx, webDir);
   checkAnswers(app);
