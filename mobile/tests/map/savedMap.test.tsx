@@ -55,7 +55,7 @@ it("asks for the position only on a tap, follows it while shown, and never store
   await act(async () => onMove({ lat: 38.43123, lng: 27.14, accuracyM: 10 }));
   expect(screen.getByText(/Alsancak · 150\sm$/)).toBeOnTheScreen();
 
-  await press(/Venue 1.*Burger/);
+  await press(/^Burger · Alsancak/);
   expect(screen.getByText(/150\sm away$/)).toBeOnTheScreen();
   expect(stopWatching).toHaveBeenCalledTimes(1);
   expect(JSON.stringify(await valuesUnder(""))).not.toMatch(/38\.43(456|123)/);
@@ -73,7 +73,7 @@ it("opens pins at one address as a list, which leads to each venue", async () =>
   await pressPin(/^3 venues: /);
   await press("Add Venue 2 to the route");
   expect(screen.getByRole("button", { name: "Take Venue 2 off the route" })).toBeOnTheScreen();
-  await press(/Venue 3.*Burger/);
+  await press("Venue 3");
   expect(screen.getByRole("heading", { name: "Venue 3" })).toBeOnTheScreen();
 });
 
