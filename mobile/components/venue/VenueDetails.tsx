@@ -30,7 +30,7 @@ import { WhyItRanks } from "./WhyItRanks";
 /** With text larger than this, pinned buttons would leave little room for the page. */
 const LARGE_TEXT = 1.4;
 /** How far the page scrolls before the picture has left the back button. */
-const SOLID_BAR_FROM = 140;
+const SOLID_BAR_FROM = 100;
 const LONG_NAME = 40;
 
 interface VenueDetailsProps {

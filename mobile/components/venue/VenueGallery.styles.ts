@@ -3,6 +3,7 @@ import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
   map: { height: 210 },
+  short: { height: 150 },
   photo: { height: 250 },
   pager: {
     position: "absolute",

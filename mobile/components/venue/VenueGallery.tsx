@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Tag } from "@/components/common/Tag";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { usePosition } from "@/data/position";
 import { styles } from "./VenueGallery.styles";
 import { VenuePicture } from "./VenuePicture";
@@ -14,6 +15,7 @@ export function VenueGallery({ venue }: { venue: Venue }) {
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
   const user = usePosition();
+  const isShort = useIsShortScreen();
   const count = venue.photo_urls.length;
   if (count < 2) {
     return (
@@ -21,7 +23,7 @@ export function VenueGallery({ venue }: { venue: Venue }) {
         venue={venue}
         variant="detail"
         user={user}
-        style={count ? styles.photo : styles.map}
+        style={isShort ? styles.short : count ? styles.photo : styles.map}
       />
     );
   }

@@ -7,11 +7,12 @@ import { photoUrl } from "@/api/address";
 import { CategoryArt } from "@/components/categories/CategoryArt";
 import { Fade } from "@/components/categories/Fade";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { isOutlined } from "@/components/map/districtShapes";
 import { useSize } from "@/components/map/useSize";
 import { useOutlinedDistricts } from "@/data/reads/districts";
 import { mapColors } from "@/theme/mapColors";
-import { LAYOUTS, type PictureLayout } from "./pictureLayouts";
+import { layoutOf, type PictureVariant } from "./pictureLayouts";
 import { VenueMap } from "./VenueMap";
 import { useStyles } from "./VenuePicture.styles";
 
@@ -20,7 +21,7 @@ interface VenuePictureProps {
   /** A rounded thumbnail of this width and height. Without it, size the picture through `style`. */
   size?: number;
   /** A banner keeps the left 60% for white text. */
-  variant?: keyof typeof LAYOUTS;
+  variant?: PictureVariant;
   /** Which of its photos to show. */
   index?: number;
   /** Shown as a second dot. */
@@ -42,7 +43,7 @@ export function VenuePicture(props: VenuePictureProps) {
   const hasMap = !hasPhoto && isOutlined(districts, venue);
   const isBanner = variant === "banner";
   const colors = mapColors(category.color);
-  const layout: PictureLayout = LAYOUTS[variant];
+  const layout = layoutOf(variant, useIsShortScreen());
   const square = size ? { width: size, height: size } : null;
   const mapSize = square ?? measured;
   const badge = hasMap && layout.badge;

@@ -12,9 +12,9 @@ import { useDistance } from "./useDistance";
 import { useOpenVenue } from "./useOpenVenue";
 import { VenuePicture } from "./VenuePicture";
 
-/** Joins the parts that are there: "Meyhane · Alsancak". */
+/** Joins the parts that are there, so that no line starts with a dot: "Meyhane · Alsancak". */
 export function detailLine(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts.filter(Boolean).join("\u00a0· ");
 }
 
 interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPress"> {
@@ -38,8 +38,9 @@ export function VenueRow(props: VenueRowProps) {
   const isHidden = venue.status === "hidden";
   const open = isHidden ? null : () => openVenue(venue, view);
   const whereabouts = shortWhereabouts(venue, useLanguage());
-  const distance = useDistance(venue);
-  const details = subtitle ?? detailLine(withCategory && category.name, whereabouts, distance);
+  // The distance stays on the district's line.
+  const where = [whereabouts, useDistance(venue)].filter(Boolean).join("\u00a0·\u00a0");
+  const details = subtitle ?? detailLine(withCategory && category.name, where);
   return (
     <Row
       testID="venue-row"

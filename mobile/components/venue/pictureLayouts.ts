@@ -21,7 +21,7 @@ const corners = (width: number, height: number) => (size: Size) =>
 const MIDDLE = { x: 0.5, y: 0.5 };
 const OVERHANGING = { left: space.lg, bottom: -20 };
 
-export const LAYOUTS = {
+const LAYOUTS = {
   card: {
     metresPerPixel: 36,
     dot: MIDDLE,
@@ -46,8 +46,25 @@ export const LAYOUTS = {
     dotRadius: 7,
     names: 2,
     badge: { size: 44, left: space.sm, bottom: space.sm },
-    covered: ({ width }) => [{ x: 0, y: 0, width, height: 34 }],
+    covered: ({ width, height }) => [
+      { x: 0, y: 0, width, height: 34 },
+      ...[0, width - 20].map((x) => ({ x, y: 0, width: 20, height })),
+    ],
   },
   banner: { metresPerPixel: 48, dot: { x: 0.78, y: 0.26 }, dotRadius: 6, names: 0 },
   thumbnail: { metresPerPixel: 170, dot: MIDDLE, dotRadius: 3.5, names: 0 },
 } satisfies Record<string, PictureLayout>;
+
+export type PictureVariant = keyof typeof LAYOUTS;
+
+const SHORT_SCREEN = { badgeShare: 0.7, dotY: 0.64 };
+
+/** On a short screen the badge shrinks, and the dot moves down from under what lies on top. */
+export function layoutOf(variant: PictureVariant, isShortScreen: boolean): PictureLayout {
+  const layout: PictureLayout = LAYOUTS[variant];
+  const { badge, dot } = layout;
+  if (!isShortScreen || !badge) return layout;
+  const { badgeShare, dotY } = SHORT_SCREEN;
+  const [size, bottom] = [badge.size * badgeShare, badge.bottom * badgeShare];
+  return { ...layout, dot: { ...dot, y: dotY }, badge: { ...badge, size, bottom } };
+}
