@@ -34,15 +34,21 @@ function sharpShapes(frame: MapFrame, districts: LandProps["districts"]): Shape[
   return shapesIn({ ...frame, width, height, metresPerPixel }, districts);
 }
 
-function placeNames(shapes: Shape[], { frame, names = 0, taken = [] }: LandProps) {
+/** A lit district's name may reach a little over its border, rather than be left out. */
+const LIT_NAME_SHARE = 0.7;
+
+function placeNames(shapes: Shape[], lit: Shape[], { frame, names = 0, taken = [] }: LandProps) {
   const placed: (Box & { shape: Shape })[] = [];
   for (const shape of shapes) {
     if (placed.length === names) break;
     const rings = shape.rings.map((ring) =>
       ring.map(({ x, y }) => ({ x: x / SHARPNESS, y: y / SHARPNESS }))
     );
-    const size = { width: shape.name.length * LETTER_WIDTH, height: NAME_HEIGHT };
-    const spot = nameSpot(rings, size, frame, taken);
+    const spotFor = (share: number) => {
+      const size = { width: share * shape.name.length * LETTER_WIDTH, height: NAME_HEIGHT };
+      return nameSpot(rings, size, frame, taken);
+    };
+    const spot = spotFor(1) ?? (lit.includes(shape) && spotFor(LIT_NAME_SHARE));
     if (spot) placed.push({ ...spot, shape });
   }
   return placed;
@@ -71,22 +77,24 @@ export function Land(props: LandProps) {
         </G>
         {children}
       </Svg>
-      {placeNames([...litShapes, ...otherShapes], props).map(({ shape, x, y, width }) => {
-        const isLit = litShapes.includes(shape);
-        return (
-          <View key={shape.name} style={[styles.spot, { left: x, top: y, width }]}>
-            {/* On its own ground, so that a name wider than foreseen keeps its contrast. */}
-            <Text
-              allowFontScaling={false}
-              color={isLit ? colors.litInk : colors.ink}
-              style={[styles.name, { backgroundColor: isLit ? colors.lit : colors.land }]}
-            >
-              {/* The names are Turkish, whatever the reader's language: FATİH. */}
-              {upperCase(shape.name, "tr")}
-            </Text>
-          </View>
-        );
-      })}
+      {placeNames([...litShapes, ...otherShapes], litShapes, props).map(
+        ({ shape, x, y, width }) => {
+          const isLit = litShapes.includes(shape);
+          return (
+            <View key={shape.name} style={[styles.spot, { left: x + width / 2, top: y }]}>
+              {/* On its own ground, so that a name that crosses a border keeps its contrast. */}
+              <Text
+                allowFontScaling={false}
+                color={isLit ? colors.litInk : colors.ink}
+                style={[styles.name, { backgroundColor: isLit ? colors.lit : colors.land }]}
+              >
+                {/* The names are Turkish, whatever the reader's language: FATİH. */}
+                {upperCase(shape.name, "tr")}
+              </Text>
+            </View>
+          );
+        }
+      )}
     </View>
   );
 }

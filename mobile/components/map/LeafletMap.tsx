@@ -14,6 +14,8 @@ import { useFraming } from "./useFraming";
 import { useGround } from "./useGround";
 
 const LEAST_ZOOM = 3;
+/** Kept clear for the zoom buttons. */
+const CONTROLS: [number, number] = [TOUCH_TARGET, TOUCH_TARGET];
 
 function useLeaflet() {
   const element = useRef<HTMLDivElement>(null);
@@ -61,7 +63,7 @@ export function LeafletMap(props: PinMapProps) {
       region.latitude + (side * region.latitudeDelta) / 2,
       region.longitude + (side * region.longitudeDelta) / 2,
     ];
-    map?.fitBounds([corner(-1), corner(1)], { animate: false });
+    map?.fitBounds([corner(-1), corner(1)], { animate: false, paddingTopLeft: CONTROLS });
   });
 
   useEffect(() => {

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
   seeThrough: { pointerEvents: "box-none" },
   body: { gap: space.md, padding: space.lg, paddingTop: space.md },
   standing: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  rank: { maxWidth: "100%" },
   voteWords: { marginTop: space.sm },
   vote: { flexDirection: "row", gap: space.sm },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },

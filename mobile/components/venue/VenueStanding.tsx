@@ -41,7 +41,9 @@ export function VenueStanding(props: VenueStandingProps) {
       <View style={styles.standing}>
         <View testID="venue-ranks" style={[styles.tags, styles.fill]}>
           {ranks.map((rank) => (
-            <Tag key={rank} tone="primary" label={rank} />
+            <View key={rank} style={styles.rank}>
+              <Tag tone="primary" label={rank} />
+            </View>
           ))}
           {ranks.length === 0 && (
             <Text variant="label" tone="muted">

@@ -13,8 +13,8 @@ const land = () => screen.queryByTestId("land", HIDDEN);
 const photo = () => screen.queryByTestId("venue-photo", HIDDEN);
 
 function openCity({ outlines = OUTLINES, city } = {}) {
-  const server = createStandIn({ venues: [venue, aVenue({ district: "Çiğli" })] });
-  return openApp({ server: Object.assign(server, { outlines }), city });
+  const venues = [venue, aVenue({ district: "Çiğli" })];
+  return openApp({ server: createStandIn({ venues, outlines }), city });
 }
 
 async function showPicture(fields) {

@@ -20,7 +20,7 @@ const mapView = () => screen.UNSAFE_getByType("MapView");
 async function showMap({ hasGoogleMapsKey }) {
   Constants.expoConfig.extra = { hasGoogleMapsKey };
   await openApp({
-    server: Object.assign(createStandIn({ venues: [aVenue()] }), { outlines: OUTLINES }),
+    server: createStandIn({ venues: [aVenue()], outlines: OUTLINES }),
   });
   await show(<PinMap label="Map" city="izmir" pins={pins} interactive={false} />);
   layOutMap();
