@@ -28,7 +28,7 @@ test("a search becomes a suggestion, which outlives a lost connection and shows 
 }) => {
   await launch(page, world);
   await button(page, "Search").click();
-  await page.getByRole("searchbox").fill(" Boyozcu  Ali");
+  await page.getByRole("searchbox").fill(" Boyozcu Ali ");
   await button(page, "Suggest “Boyozcu Ali”").click();
   await expect(nameField(page)).toHaveValue("Boyozcu Ali");
   await nameField(page).fill("B");

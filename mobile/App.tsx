@@ -20,10 +20,12 @@ import { FirstLaunchScreen } from "@/screens/FirstLaunchScreen";
 function Content() {
   usePreferredLanguage();
   const user = useStore(useApp().session.state, (state) => state.user);
+  const [firstUserId, setFirstUserId] = useState(user?.id);
+  if (user && !firstUserId) setFirstUserId(user.id);
   if (!user) return <FirstLaunchScreen />;
   return (
     <UserContext value={user}>
-      <RootNavigator />
+      <RootNavigator isFirstUser={user.id === firstUserId} />
     </UserContext>
   );
 }

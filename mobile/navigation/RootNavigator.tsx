@@ -39,7 +39,10 @@ function LiveCategories() {
   return null;
 }
 
-export function RootNavigator() {
+/** A phone keeps the link that started the app, which would open again after a sign-out. */
+const laterLinking = { ...linking, getInitialURL: () => null };
+
+export function RootNavigator({ isFirstUser }: { isFirstUser: boolean }) {
   const { scheme, colors } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   useResumeCode();
@@ -61,7 +64,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={linking}
+      linking={isFirstUser ? linking : laterLinking}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
       onReady={reportCurrentScreen}

@@ -19,7 +19,7 @@ import { approvalsOf, type EntryProps } from "./RankedRow";
 import { VoteMark } from "./VoteMark";
 
 /** Beyond these, a name in the heading's size would fill the banner or break inside a word. */
-const LONGEST_HEADING = { name: 28, word: 11 };
+const LONGEST_HEADING = { name: 20, word: 10 };
 
 const fitsHeading = (name: string): boolean =>
   name.length <= LONGEST_HEADING.name &&

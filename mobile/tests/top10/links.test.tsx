@@ -60,6 +60,17 @@ it("keeps the user's city under another city's venue", async () => {
   expect(chosenCity()).toBe("izmir");
 });
 
+it("does not open the starting link again after a sign-out", async () => {
+  await arrive(`pulse://venue/${venue.id}`);
+  Linking.getInitialURL.mockClear();
+  const { session } = currentApp();
+  await act(async () => session.state.setState({ user: null }));
+  await act(() => session.startAfresh());
+  await settle();
+  expect(screen.getByRole("tab", { name: "Discover" })).toBeSelected();
+  expect(Linking.getInitialURL).not.toHaveBeenCalled();
+});
+
 it("follows a link that comes while the app is open", async () => {
   await launch({ venues, city: "istanbul" });
   const [, listener] = Linking.addEventListener.mock.calls.findLast(([type]) => type === "url");
