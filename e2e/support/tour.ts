@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isoTime } from "@pulse/domain/rules/time";
 import { button } from "./controls";
 import { topName, voteBy } from "./deck";
-import { expect, launch, openTab } from "./index";
+import { expect, launch } from "./index";
 
 const SPACED = "Meşhur Tarihi Kemeraltı Çarşısı Közde Türk Kahvecisi ve Şambali Tatlıcısı Ustası";
 const UNBROKEN = "Muvaffakiyetsizleştiricileştiriveremeyebileceklerimizdenmişsinizcesine".padEnd(
@@ -45,30 +45,39 @@ export async function tour(page, world, inspect) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
     await inspect(name);
   };
+  // As Back and Forward do it, which spares a start of the app for each screen.
+  const open = (path) =>
+    page.evaluate((url) => {
+      history.pushState(null, "", url);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, `/app/${path}`);
   const visit = async (path, text) => {
-    await page.goto(`/app/${path}`);
+    await open(path);
     await see(path, text);
   };
 
-  await visit("", "Bodrum");
+  await page.goto("/app/");
+  await see("first launch", "Bodrum");
   const { venue, id, token } = await furnish(page, world);
   await expect(topName(page)).toBeVisible();
   await inspect("discover");
+  await page.getByRole("button", { name: /^İzmir/ }).click();
+  await see("area", /Near me|Yakınımda/);
+  await button(page, /^(Close|Kapat)$/).click();
   for (let swipes = 0; swipes < 8; swipes++) await voteBy(page, /^(Like|Beğen)$/);
   await see("duel", /Can't decide|Kararsızım/);
 
-  await visit("top10", SPACED);
+  // The app has not seen what was furnished behind its back.
+  await page.goto("/app/top10");
+  await see("top10", SPACED);
   await button(page, /^All 12|^12 mekânın/).click();
   await see("all venues", /Best ranked|En iyi/);
-  await button(page, /^(Back|Geri)$/).click();
-  await page.getByRole("button", { name: /Places you know|Bildiğin yerler/ }).click();
-  await see("places you know", /Haven't been|gitmedim/i);
+  await visit("places-you-know?category=cafe", /Muvaffak/);
   await visit("my-picks", /Muvaffak/);
-  await button(page, /^(Back|Geri)$/).click();
-  await openTab(page, /Curators|Küratörler/);
-  await see("curators", TITLE);
+  await visit("t/ankara/cafe/trend", /Switch to Ankara|Şehri Ankara yap/);
+  await visit("curators", TITLE);
   await visit("categories", "#1");
-  await page.goto("/app/search");
+  await open("search");
   await page.getByRole("searchbox").fill("muvaffak");
   await see("search", UNBROKEN);
   await visit(`venue/${venue.id}`, /Pulse (score|skoru)/);
@@ -77,6 +86,7 @@ export async function tour(page, world, inspect) {
   await button(page, /^(Close|Kapat)$/).click();
   await button(page, /Save to list|Listeye ekle/).click();
   await see("save to list", TITLE);
+  await button(page, /^(Close|Kapat)$/).click();
   await visit("how-pulse-works", /What counts|Neler sayılır/);
   await visit("saved", TITLE);
   await visit("list/all", SPACED);

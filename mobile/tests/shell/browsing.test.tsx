@@ -40,8 +40,8 @@ it("gives each category with venues its leader and the user's progress", async (
   await act(() => currentApp().user.vote(venues[1], "skip"));
   await press("Categories");
   expect(screen.getAllByTestId(/^category-/).map(({ props }) => props.accessibilityLabel)).toEqual([
-    "Breakfast, Needs votes, you voted on 0 of 1",
-    "Meyhane, #1 Kordon Meze, you voted on 1 of 4",
+    "Breakfast, Needs votes, 0 of 1 voted",
+    "Meyhane, #1 Kordon Meze, 1 of 4 voted",
   ]);
 });
 

@@ -82,7 +82,7 @@ it("leads from a contender to a vote, and marks it on return", async () => {
   await press("Like");
   await press("Back");
   const row = within(screen.getByTestId("contender-row"));
-  expect(row.getByLabelText("You liked this")).toBeOnTheScreen();
+  expect(row.getByLabelText("You liked this.")).toBeOnTheScreen();
 });
 
 it("shares its page in the user's language, and shows a link that could not be sent", async () => {
