@@ -3,7 +3,7 @@ import { distanceMetres, type Point } from "./geo";
 export const MAX_AREA_DISTRICTS = 5;
 export const NEAR_RADIUS_M = 2000;
 /** About 100 m: enough to deal by, and too coarse to tell a front door. */
-export const POSITION_DECIMALS = 3;
+const POSITION_DECIMALS = 3;
 
 /** What a user wants dealt first. It never changes a score or a rank. */
 export type Area = { districts: readonly string[] } | { near: Point };

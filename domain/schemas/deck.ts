@@ -40,8 +40,7 @@ export const PassRequest = Queued.extend({
 });
 export type PassRequest = z.infer<typeof PassRequest>;
 
-export const MyPass = z.object({ venue_id: Id, city: Slug, category: Slug, acted_at: Time });
-export type MyPass = z.infer<typeof MyPass>;
+const MyPass = z.object({ venue_id: Id, city: Slug, category: Slug, acted_at: Time });
 
 /** Those still in force, on listed venues. */
 export const MyPassesAnswer = z.object({ passes: z.array(MyPass) });

@@ -1,4 +1,4 @@
-export const BROWSER = { accept: "text/html,*/*;q=0.8" };
+const BROWSER = { accept: "text/html,*/*;q=0.8" };
 
 /** Opens a path or a whole URL as a browser would, following redirects. */
 export async function open(world, link, headers = {}) {

@@ -3,7 +3,7 @@ import type { CitiesAnswer, City } from "@pulse/domain/schemas/cities";
 import type { Context } from "../context";
 import type { CategoryRow, CityRow } from "./catalogue";
 
-export function presentCity({ key: _key, ...city }: CityRow): City {
+function presentCity({ key: _key, ...city }: CityRow): City {
   return city;
 }
 

@@ -46,9 +46,9 @@ export async function unshareList(ctx: Context, caller: Caller, listId: string):
   return { ok: true };
 }
 
-export async function findSharedList(ctx: Context, token: string): Promise<SharedList | null> {
+export async function sharedList(ctx: Context, token: string): Promise<SharedList> {
   // PostgreSQL would answer a NUL in the token with an error.
-  if (!/^[\w-]+$/.test(token)) return null;
+  if (!/^[\w-]+$/.test(token)) throw unknownList();
   const rows = await ctx.db.read
     .selectFrom("user_lists")
     .leftJoin("list_items", "list_items.list_id", "user_lists.id")
@@ -56,14 +56,8 @@ export async function findSharedList(ctx: Context, token: string): Promise<Share
     .where("share_token", "=", token)
     .orderBy("list_items.position")
     .execute();
-  if (!rows[0]) return null;
+  if (!rows[0]) throw unknownList();
   const guide = await ctx.guide.current();
   const venues = guide.presentAll(rows.flatMap((row) => row.venue_key ?? []));
   return { title: rows[0].title, venues };
-}
-
-export async function sharedList(ctx: Context, token: string): Promise<SharedList> {
-  const list = await findSharedList(ctx, token);
-  if (!list) throw unknownList();
-  return list;
 }

@@ -17,7 +17,7 @@ export const SUBJECT_COLUMNS = ["venue_key", "list_id", "curator_list_id"] as co
 /** One of them is set. */
 export type Subject = Pick<ReportRow, (typeof SUBJECT_COLUMNS)[number]>;
 
-export const isSameSubject = (a: Subject, b: Subject): boolean =>
+const isSameSubject = (a: Subject, b: Subject): boolean =>
   SUBJECT_COLUMNS.every((column) => a[column] === b[column]);
 
 export function kindOf({ venue_key, list_id }: Subject): Report["subject"] {

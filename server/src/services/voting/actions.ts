@@ -13,7 +13,6 @@ export type ActionKind =
   | "undo"
   | "withdraw"
   | "pass"
-  | "undo-pass"
   | "unsave"
   | "report"
   | "list"
