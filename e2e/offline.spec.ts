@@ -12,7 +12,7 @@ test("40 swipes and their duels, with a restart halfway, arrive once and in orde
     ...(await world.addVenues(60)),
     ...(await world.addVenues(60, { category: "kebab" })),
   ];
-  const offered = page.waitForResponse(/\/duels\/next.*category=/);
+  const offered = page.waitForResponse(/\/duels\/next/);
   const user = await launch(page, world);
   await (await offered).finished();
   const reconnect = await cutOffApi(page);

@@ -1,38 +1,16 @@
 import { expect } from "@playwright/test";
 import { button } from "./controls";
+import { holdByMouse, WAYS } from "./drags";
+
+export * from "./drags";
 
 export const topName = (page) => page.getByTestId("top-card-name");
 
-export const WAYS = { like: [170, 10], skip: [-170, 10], save: [5, -200] };
-const STEPS = 12;
-
-async function gripOf(page) {
-  const { x, y, width, height } = await page.getByTestId("top-card").boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Presses the top card and moves it. Returns the function that lets go. */
-export async function holdByMouse(page, [dx, dy]) {
-  const { x, y } = await gripOf(page);
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + dx, y + dy, { steps: STEPS });
-  return () => page.mouse.up();
-}
-
-const sessions = new WeakMap();
-
-export async function holdByTouch(page, [dx, dy]) {
-  const { x, y } = await gripOf(page);
-  if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
-  const browser = sessions.get(page);
-  const touch = (type, ...touchPoints) =>
-    browser.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await touch("touchStart", { x, y });
-  for (let step = 1; step <= STEPS; step++) {
-    await touch("touchMove", { x: x + (dx * step) / STEPS, y: y + (dy * step) / STEPS });
-  }
-  return () => touch("touchEnd");
+/** The browser times the two touches, so that a busy machine cannot part them. */
+export async function doubleTap(page, point) {
+  const browser = await page.context().newCDPSession(page);
+  const gesture = { ...point, tapCount: 2, duration: 20, gestureSourceType: "touch" };
+  await browser.send("Input.synthesizeTapGesture", gesture);
 }
 
 /** Does something to the top card, waits until it has gone, and gives its name. */
@@ -53,6 +31,14 @@ export async function votesOf(user, venues) {
   const { votes } = await user.export();
   const nameOf = (vote) => venues.find(({ id }) => id === vote.venue_id).name;
   return Object.fromEntries(votes.map((vote) => [nameOf(vote), vote.kind]));
+}
+
+/** Like `votesOf`, with "pass" for each venue that the user has not been to. */
+export async function answersOf(user, venues) {
+  const { passes } = (await user.get("/passes")).body;
+  const passed = venues.filter(({ id }) => passes.some(({ venue_id }) => venue_id === id));
+  const answers = Object.fromEntries(passed.map(({ name }) => [name, "pass"]));
+  return { ...answers, ...(await votesOf(user, venues)) };
 }
 
 /** The venue on one side of the duel that is showing. */

@@ -45,11 +45,17 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
   const { t } = useTranslation();
   const { whereabouts, summary, rank } = useCardWords(venue);
   const isShort = useIsShortScreen();
+  const lines = isShort ? "caption" : "body";
   const user = usePosition();
   return (
     <View style={styles.face}>
       <View style={styles.top}>
-        <VenuePicture venue={venue} user={user} style={styles.picture} />
+        <VenuePicture
+          venue={venue}
+          variant={isShort ? "duel" : "card"}
+          user={user}
+          style={styles.picture}
+        />
         {rank && (
           <View style={styles.rank}>
             <Icon name="trophy" size={14} tone="warning" />
@@ -70,11 +76,11 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
           {venue.name}
         </Text>
         {whereabouts ? (
-          <Text numberOfLines={isShort ? 1 : 2} maxFontSizeMultiplier={1.5}>
+          <Text variant={lines} numberOfLines={isShort ? 1 : 2} maxFontSizeMultiplier={1.5}>
             {whereabouts}
           </Text>
         ) : null}
-        <Text tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text variant={lines} tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {summary}
         </Text>
         {!isShort && <VenueTags tags={venue.tags.slice(0, MOST_TAGS)} style={styles.tags} />}

@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
   vote: { flex: 1, alignItems: "center", gap: 2 },
   // Wider than its column, since "Beğenmedim" is wider than a button.
   caption: { width: 120, maxWidth: 120, pointerEvents: "none" },
+  narrowCaption: { fontSize: 11, lineHeight: 15 },
 });

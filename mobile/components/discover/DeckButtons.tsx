@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
+import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import type { SwipeKind } from "@/data/deck/deck";
 import { styles } from "./DeckButtons.styles";
@@ -18,14 +19,15 @@ interface DeckButtonsProps {
   onAnswer?: (kind: SwipeKind) => void;
   onUndo?: () => void;
   onDetails?: () => void;
-  /** Leaves only Undo. Its row stays empty, so that a hurried tap lands on nothing. */
+  /** Leaves only Undo. Its row stays empty, so that a hurried Like picks no winner. */
   undoOnly: boolean;
 }
 
 export function DeckButtons({ onAnswer, onUndo, onDetails, undoOnly }: DeckButtonsProps) {
   const { t } = useTranslation();
   const isShort = useIsShortScreen();
-  const size = isShort ? 48 : 60;
+  const isNarrow = useIsNarrowScreen();
+  const size = isShort || isNarrow ? 48 : 60;
   return (
     <View style={[styles.buttons, isShort && styles.tight]}>
       <View style={styles.row}>
@@ -53,7 +55,7 @@ export function DeckButtons({ onAnswer, onUndo, onDetails, undoOnly }: DeckButto
                   centered
                   variant="label"
                   maxFontSizeMultiplier={1.2}
-                  style={styles.caption}
+                  style={[styles.caption, isNarrow && styles.narrowCaption]}
                 >
                   {t(`common.voteCaption.${kind}`)}
                 </Text>

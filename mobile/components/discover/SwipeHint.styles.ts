@@ -4,7 +4,6 @@ import { themedStyles } from "@/theme/useTheme";
 export const useStyles = themedStyles((colors) => ({
   hint: {
     position: "absolute",
-    bottom: 2 * space.xxl + space.lg,
     alignSelf: "center",
     maxWidth: "94%",
     flexDirection: "row",
@@ -15,5 +14,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.inverse,
   },
+  aboveBadge: { bottom: 2 * space.xxl + space.lg },
+  atTop: { top: space.sm },
   words: { flexShrink: 1 },
 }));

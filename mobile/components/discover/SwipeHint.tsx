@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { useTheme } from "@/theme/useTheme";
 import { useStyles } from "./SwipeHint.styles";
 
@@ -10,8 +11,9 @@ export function SwipeHint() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.hint}>
+    <View style={[styles.hint, isShort ? styles.atTop : styles.aboveBadge]}>
       <Icon name="move" size={18} color={colors.onInverse} />
       <Text
         variant="label"

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { AreaPill } from "@/components/city/AreaPill";
 import { CityPill } from "@/components/city/CityPill";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
+import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
 import { useCities } from "@/data/hooks";
 import type { BrowseTab } from "@/navigation/routes";
 import { styles } from "./Header.styles";
-
-const NARROW_WIDTH = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -28,8 +27,7 @@ export function TabHeader(props: TabHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSample = useCities()?.is_sample;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>

@@ -2,7 +2,7 @@ import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { calendarDay } from "@pulse/domain/rules/time";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { DOUBLE_TAP_MS } from "@/components/common/doubleTap";
+import { DOUBLE_TAP_MS } from "@pulse/domain/rules/taps";
 import { i18n } from "@/i18n";
 import { currentApp, setOnline, settle } from "../support/app";
 import { someVenues } from "../support/fixtures";
@@ -54,7 +54,9 @@ describe("a double tap", () => {
     await settle();
   };
   const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
-  beforeEach(() => jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick"] }));
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] })
+  );
   afterEach(() => {
     wait(DOUBLE_TAP_MS);
     jest.useRealTimers();
