@@ -64,8 +64,13 @@ for (const [input, hold] of Object.entries({ mouse: holdByMouse, touch: holdByTo
       const user = await launch(page, world);
       const first = await topName(page).textContent();
       const { x, y } = await button(page, "Like").boundingBox();
+      await page.evaluate(() => {
+        window.clicks = 0;
+        addEventListener("click", () => window.clicks++, true);
+      });
       if (input === "mouse") await page.mouse.dblclick(x + 30, y + 30, { delay: 20 });
       else await doubleTap(page, { x: x + 30, y: y + 30 });
+      await expect.poll(() => page.evaluate(() => window.clicks)).toBe(2);
       await expect(topName(page)).not.toHaveText(first);
       const second = await drag(page, "skip", hold);
       await expect.poll(() => votesOf(user, venues)).toEqual({ [first]: "like", [second]: "skip" });

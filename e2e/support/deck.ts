@@ -6,11 +6,12 @@ export * from "./drags";
 
 export const topName = (page) => page.getByTestId("top-card-name");
 
-/** The browser times the two touches, so that a busy machine cannot part them. */
+/** Sent without waiting for the page, so that a busy machine cannot part the two taps. */
 export async function doubleTap(page, point) {
   const browser = await page.context().newCDPSession(page);
-  const gesture = { ...point, tapCount: 2, duration: 20, gestureSourceType: "touch" };
-  await browser.send("Input.synthesizeTapGesture", gesture);
+  const touch = (type, ...touchPoints) =>
+    browser.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await Promise.all([1, 2].flatMap(() => [touch("touchStart", point), touch("touchEnd")]));
 }
 
 /** Does something to the top card, waits until it has gone, and gives its name. */

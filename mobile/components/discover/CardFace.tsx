@@ -14,6 +14,7 @@ import { VenueTags } from "@/components/venue/VenueTags";
 import { usePosition } from "@/data/position";
 import { useLanguage } from "@/i18n";
 import { useStyles } from "./CardFace.styles";
+import { useIsCompact } from "./useIsCompact";
 
 const MOST_TAGS = 3;
 
@@ -45,14 +46,15 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
   const { t } = useTranslation();
   const { whereabouts, summary, rank } = useCardWords(venue);
   const isShort = useIsShortScreen();
-  const lines = isShort ? "caption" : "body";
+  const isCompact = useIsCompact();
+  const lines = isCompact ? "caption" : "body";
   const user = usePosition();
   return (
     <View style={styles.face}>
       <View style={styles.top}>
         <VenuePicture
           venue={venue}
-          variant={isShort ? "duel" : "card"}
+          variant={isCompact ? "duel" : "card"}
           user={user}
           style={styles.picture}
         />
@@ -66,9 +68,9 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
         )}
         {children}
       </View>
-      <View style={[styles.caption, isShort && styles.tightCaption]}>
+      <View style={[styles.caption, isCompact && styles.tightCaption]}>
         <Text
-          variant={isShort ? "title" : "heading"}
+          variant={isCompact ? "title" : "heading"}
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           testID={isTop ? "top-card-name" : undefined}
@@ -76,7 +78,7 @@ export function CardFace({ venue, isTop, children }: CardFaceProps) {
           {venue.name}
         </Text>
         {whereabouts ? (
-          <Text variant={lines} numberOfLines={isShort ? 1 : 2} maxFontSizeMultiplier={1.5}>
+          <Text variant={lines} numberOfLines={isCompact ? 1 : 2} maxFontSizeMultiplier={1.5}>
             {whereabouts}
           </Text>
         ) : null}

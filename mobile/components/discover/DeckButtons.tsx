@@ -4,9 +4,9 @@ import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
-import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import type { SwipeKind } from "@/data/deck/deck";
 import { styles } from "./DeckButtons.styles";
+import { useIsCompact } from "./useIsCompact";
 
 const VOTES = [
   { kind: "skip", icon: "close", tone: "danger", variant: "outline" },
@@ -25,11 +25,11 @@ interface DeckButtonsProps {
 
 export function DeckButtons({ onAnswer, onUndo, onDetails, undoOnly }: DeckButtonsProps) {
   const { t } = useTranslation();
-  const isShort = useIsShortScreen();
+  const isCompact = useIsCompact();
   const isNarrow = useIsNarrowScreen();
-  const size = isShort || isNarrow ? 48 : 60;
+  const size = isCompact || isNarrow ? 48 : 60;
   return (
-    <View style={[styles.buttons, isShort && styles.tight]}>
+    <View style={[styles.buttons, isCompact && styles.tight]}>
       <View style={styles.row}>
         <View style={[styles.side, { height: size }]}>
           <IconButton

@@ -4,7 +4,7 @@ import { themedStyles } from "@/theme/useTheme";
 const row = { flexDirection: "row", alignItems: "center", gap: 6 } as const;
 
 export const useStyles = themedStyles((colors) => ({
-  line: { ...row, height: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
+  line: { ...row, minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.xs },
   status: { ...row, flex: 1 },
   link: { maxWidth: "55%", paddingVertical: 0 },
   progress: { flexShrink: 1, gap: 2 },

@@ -101,7 +101,7 @@ function Reward({ children }: { children: ReactNode }) {
   );
 }
 
-/** How the votes are doing, and the way to Places you know. Its height is fixed, so nothing jumps. */
+/** How the votes are doing, and the way to Places you know. It keeps its height, so nothing jumps. */
 export function StatusLine({ category }: { category: string | null }) {
   const styles = useStyles();
   const { t } = useTranslation();
