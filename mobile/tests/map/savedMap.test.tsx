@@ -34,6 +34,7 @@ async function openMap(venues) {
   });
   await go("SavedMap");
   layOutMap();
+  await settle();
   return server;
 }
 

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Appearance, Platform } from "react-native";
 import { PinMap } from "@/components/map/PinMap";
-import { openApp, show } from "../support/app";
+import { openApp, settle, show } from "../support/app";
 import { aVenue } from "../support/fixtures";
 import { createStandIn } from "../support/standIn";
 import { HIDDEN, layOutMap, OUTLINES } from "./support";
@@ -24,6 +24,7 @@ async function showMap({ hasGoogleMapsKey }) {
   });
   await show(<PinMap label="Map" city="izmir" pins={pins} interactive={false} />);
   layOutMap();
+  await settle();
 }
 
 it("draws the outlines on Android without a key, where Google's map would crash", async () => {
