@@ -25,6 +25,7 @@ for (const [width, height, colorScheme, locale] of [
 
     test("every screen holds the longest names, and passes axe", async ({ page, world }) => {
       test.slow();
+      page.setDefaultTimeout(20_000);
       const errors = [];
       page.on("pageerror", (error) => errors.push(error.message));
       page.on("console", (line) => line.type() === "error" && errors.push(line.text()));

@@ -63,7 +63,7 @@ export async function tour(page, world, inspect) {
   await inspect("discover");
   await page.getByRole("button", { name: /^İzmir/ }).click();
   await see("area", /Near me|Yakınımda/);
-  await button(page, /^(Close|Kapat)$/).click();
+  await button(page, /^(Done|Tamam)$/).click();
   for (let swipes = 0; swipes < 8; swipes++) await voteBy(page, /^(Like|Beğen)$/);
   await see("duel", /Can't decide|Kararsızım/);
 
