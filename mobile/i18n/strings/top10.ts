@@ -1,8 +1,6 @@
 export const en = {
   view: "Ranking",
   allTitle: "All venues",
-  people_one: "{{count}} person",
-  people_other: "{{count}} people",
   voters: "{{voters}} of {{needed}} people",
   new: "New",
   up_one: "Up {{count}} place",
@@ -52,8 +50,6 @@ export const en = {
 export const tr: typeof en = {
   view: "Sıralama",
   allTitle: "Tüm mekânlar",
-  people_one: "{{count}} kişi",
-  people_other: "{{count}} kişi",
   voters: "{{voters}}/{{needed}} kişi",
   new: "Yeni",
   up_one: "{{count}} sıra yükseldi",
