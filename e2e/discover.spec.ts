@@ -131,7 +131,7 @@ test("a spent category offers the next, and its full list", async ({ page, world
   await voteBy(page, "Haven't been");
   await expect(page.getByRole("button", { name: /^Next/ })).toHaveCount(0);
   await button(page, "See the full list").click();
-  await expect(page.getByText("Taş Fırın")).toBeVisible();
+  await expect(page.getByTestId("venue-row")).toContainText("Taş Fırın");
 });
 
 test("an area leads the cards and Places you know, after a restart too", async ({

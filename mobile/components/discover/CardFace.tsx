@@ -36,15 +36,16 @@ export function useCardWords(venue: Venue) {
 
 interface CardFaceProps {
   venue: Venue;
+  words: ReturnType<typeof useCardWords>;
   isTop: boolean;
   /** Drawn over the picture. */
   children?: ReactNode;
 }
 
-export function CardFace({ venue, isTop, children }: CardFaceProps) {
+export function CardFace({ venue, words, isTop, children }: CardFaceProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { whereabouts, summary, rank } = useCardWords(venue);
+  const { whereabouts, summary, rank } = words;
   const isShort = useIsShortScreen();
   const isCompact = useIsCompact();
   const lines = isCompact ? "caption" : "body";

@@ -2,8 +2,10 @@ import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
-  // Above the chips and the buttons, which a dragged card passes over.
-  stage: { flex: 1, zIndex: 1, marginTop: space.xs, marginHorizontal: space.lg },
+  // The deck is above the chips, and its stage above the buttons: a dragged card passes over both.
+  deck: { flex: 1, zIndex: 1, marginTop: space.xs, marginHorizontal: space.lg },
+  stage: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
   stack: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  cover: StyleSheet.absoluteFill,
   fill: { flexGrow: 1 },
 });

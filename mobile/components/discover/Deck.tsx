@@ -11,7 +11,7 @@ import { useUser } from "@/data/hooks";
 import { radius } from "@/theme/tokens";
 import { CardStack } from "./CardStack";
 import { styles } from "./Deck.styles";
-import { DeckButtons } from "./DeckButtons";
+import { DeckButtons, UndoButton } from "./DeckButtons";
 import { DeckNotes } from "./DeckNotes";
 import { Finished } from "./Finished";
 import { useHand, type HandView } from "./useHand";
@@ -19,16 +19,17 @@ import { useKeys } from "./useKeys";
 import { useShownCallback } from "./useShownCallback";
 import { useSwiping } from "./useSwiping";
 
-function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
+function Dealing() {
   const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.fill}>
+      <Skeleton rounding={radius.card} style={styles.fill} />
+    </View>
+  );
+}
+
+function NoCards({ filter, lack }: { filter: Filter; lack: HandView["lack"] }) {
   const { deck } = useUser();
-  if (lack === "loading") {
-    return (
-      <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.fill}>
-        <Skeleton rounding={radius.card} style={styles.fill} />
-      </View>
-    );
-  }
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       {lack === "offline" ? (
@@ -58,11 +59,12 @@ export function Deck({ filter }: { filter: Filter }) {
     Backspace: undo,
   });
 
+  // A duel lies over the cards' room and leaves its size alone, so that no map is drawn again.
+  const hasNoCards = duel !== null || (!top && lack !== "loading");
   return (
-    <>
+    <View style={styles.deck}>
       <View style={styles.stage}>
-        {duel && <DuelCard key={duel.id} offer={duel} />}
-        {!duel && !top && <NoCards filter={filter} lack={lack} />}
+        {!top && !hasNoCards && <Dealing />}
         <CardStack
           cards={cards}
           isSetAside={duel !== null}
@@ -73,11 +75,17 @@ export function Deck({ filter }: { filter: Filter }) {
         {top && <DeckNotes filter={filter} />}
       </View>
       <DeckButtons
-        undoOnly={duel !== null || (!top && lack !== "loading")}
+        isHidden={hasNoCards}
         onAnswer={answer}
-        onUndo={undo}
+        onUndo={hasNoCards ? undefined : undo}
         onDetails={showDetails}
       />
-    </>
+      {hasNoCards && (
+        <View style={styles.cover}>
+          {duel ? <DuelCard key={duel.id} offer={duel} /> : <NoCards filter={filter} lack={lack} />}
+          <UndoButton onPress={undo} />
+        </View>
+      )}
+    </View>
   );
 }

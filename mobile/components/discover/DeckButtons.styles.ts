@@ -2,8 +2,9 @@ import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
-  buttons: { gap: space.sm, marginTop: space.lg + space.xs, paddingHorizontal: space.lg },
+  buttons: { gap: space.sm, marginTop: space.lg + space.xs },
   tight: { gap: space.xs, marginTop: space.lg },
+  hidden: { opacity: 0, pointerEvents: "none" },
   row: { flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: 360 },
   side: { justifyContent: "center" },
   vote: { flex: 1, alignItems: "center", gap: 2 },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
@@ -19,69 +20,73 @@ interface DeckButtonsProps {
   onAnswer?: (kind: SwipeKind) => void;
   onUndo?: () => void;
   onDetails?: () => void;
-  /** Leaves only Undo. Its row stays empty, so that a hurried Like picks no winner. */
-  undoOnly: boolean;
+  /** Hidden, they keep their room. */
+  isHidden: boolean;
 }
 
-export function DeckButtons({ onAnswer, onUndo, onDetails, undoOnly }: DeckButtonsProps) {
+export function UndoButton({ onPress }: { onPress?: () => void }) {
+  const { t } = useTranslation();
+  const label = t("discover.undo");
+  return (
+    <IconButton icon="arrow-undo-outline" label={label} disabled={!onPress} onPress={onPress} />
+  );
+}
+
+export function DeckButtons({ isHidden, ...props }: DeckButtonsProps) {
+  // A duel is the dearest frame of a swipe, so the hidden buttons are disabled in the next one.
+  const onAnswer = useDeferredValue(props.onAnswer);
+  const onUndo = useDeferredValue(props.onUndo);
+  const onDetails = useDeferredValue(props.onDetails);
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrowScreen();
   const size = isCompact || isNarrow ? 48 : 60;
   return (
-    <View style={[styles.buttons, isCompact && styles.tight]}>
+    <View
+      aria-hidden={isHidden}
+      style={[styles.buttons, isCompact && styles.tight, isHidden && styles.hidden]}
+    >
       <View style={styles.row}>
         <View style={[styles.side, { height: size }]}>
+          <UndoButton onPress={onUndo} />
+        </View>
+        {VOTES.map(({ kind, ...look }) => (
+          <View key={kind} style={styles.vote}>
+            <IconButton
+              {...look}
+              size={size}
+              label={t(`common.vote.${kind}`)}
+              disabled={!onAnswer}
+              onPress={() => onAnswer?.(kind)}
+            />
+            <Text
+              aria-hidden
+              centered
+              variant="label"
+              maxFontSizeMultiplier={1.2}
+              style={[styles.caption, isNarrow && styles.narrowCaption]}
+            >
+              {t(`common.voteCaption.${kind}`)}
+            </Text>
+          </View>
+        ))}
+        <View style={[styles.side, { height: size }]}>
           <IconButton
-            icon="arrow-undo-outline"
-            label={t("discover.undo")}
-            disabled={!onUndo}
-            onPress={onUndo}
+            icon="information"
+            label={t("discover.details")}
+            disabled={!onDetails}
+            onPress={onDetails}
           />
         </View>
-        {!undoOnly && (
-          <>
-            {VOTES.map(({ kind, ...look }) => (
-              <View key={kind} style={styles.vote}>
-                <IconButton
-                  {...look}
-                  size={size}
-                  label={t(`common.vote.${kind}`)}
-                  disabled={!onAnswer}
-                  onPress={() => onAnswer?.(kind)}
-                />
-                <Text
-                  aria-hidden
-                  centered
-                  variant="label"
-                  maxFontSizeMultiplier={1.2}
-                  style={[styles.caption, isNarrow && styles.narrowCaption]}
-                >
-                  {t(`common.voteCaption.${kind}`)}
-                </Text>
-              </View>
-            ))}
-            <View style={[styles.side, { height: size }]}>
-              <IconButton
-                icon="information"
-                label={t("discover.details")}
-                disabled={!onDetails}
-                onPress={onDetails}
-              />
-            </View>
-          </>
-        )}
       </View>
-      {!undoOnly && (
-        <Button
-          variant="outline"
-          icon="arrow-down"
-          label={t("common.vote.pass")}
-          aria-label={t("common.vote.pass")}
-          disabled={!onAnswer}
-          onPress={() => onAnswer?.("pass")}
-        />
-      )}
+      <Button
+        variant="outline"
+        icon="arrow-down"
+        label={t("common.vote.pass")}
+        aria-label={t("common.vote.pass")}
+        disabled={!onAnswer}
+        onPress={() => onAnswer?.("pass")}
+      />
     </View>
   );
 }

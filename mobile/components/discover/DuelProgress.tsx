@@ -1,5 +1,6 @@
 import { SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
 import { DUELS_PER_DAY } from "@pulse/domain/rules/limits";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -13,7 +14,8 @@ export function DuelProgress() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { now } = useDevice();
-  const { swipes, due } = useStore(useUser().deck.duels.round);
+  // The next card comes first; this can follow a frame later.
+  const { swipes, due } = useDeferredValue(useStore(useUser().deck.duels.round));
   const hasDuelsLeft = useMine((mine) => usedOn(mine, now()).duels < DUELS_PER_DAY);
   if (due || !hasDuelsLeft) return null;
   return (

@@ -25,7 +25,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const hintSeen = usePreferences((preferences) => preferences.hintSeen);
-  const { whereabouts, summary, rank } = useCardWords(venue);
+  const words = useCardWords(venue);
   const { gesture, style, x, y } = useCardMotion({
     id: venue.id,
     isBehind,
@@ -36,7 +36,9 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
     onTap: () => onOpen(venue),
   });
   const isTop = !isBehind && !leavesAs && !isSetAside;
-  const label = [venue.name, whereabouts, summary, rank].filter(Boolean).join(", ");
+  const label = [venue.name, words.whereabouts, words.summary, words.rank]
+    .filter(Boolean)
+    .join(", ");
 
   useEffect(() => {
     // Elsewhere the stack is a live region.
@@ -64,7 +66,7 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps) {
         onAccessibilityAction={act}
         style={[styles.card, !isTop && styles.outOfPlay, isSetAside && styles.setAside, style]}
       >
-        <CardFace venue={venue} isTop={isTop}>
+        <CardFace venue={venue} words={words} isTop={isTop}>
           {isTop && !hintSeen && <SwipeHint />}
           {SWIPE_KINDS.map((kind) => (
             <Stamp key={kind} kind={kind} x={x} y={y} />
