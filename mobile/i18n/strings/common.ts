@@ -33,7 +33,6 @@ export const en = {
     Experience: "Experience",
   },
   comingSoon: "Coming soon",
-  noMap: "The map can't be shown here.",
   youAreHere: "Your location",
 };
 
@@ -71,6 +70,5 @@ export const tr: typeof en = {
     Experience: "Deneyim",
   },
   comingSoon: "Yakında",
-  noMap: "Harita burada gösterilemiyor.",
   youAreHere: "Konumun",
 };
