@@ -29,18 +29,20 @@ export function batched<Item, Result>(
 }
 
 /**
- * Like `batched`, for work that makes one transaction with the `write` that it is given. A batch
- * that meets a lock steps aside and goes on item by item, so that only the lock's own user waits.
+ * Like `batched`, for work that makes one transaction with the `write` that it is given. A user's
+ * items keep to one lane, and so to their order. A batch that meets a lock steps aside and goes on
+ * item by item, so that only the lock's own user waits.
  */
 export function batchedWrites<Item, Result>(
   db: Database,
+  userKeyOf: (item: Item) => number,
   work: (items: readonly Item[], write: Write) => Promise<(Result | Error)[]>
 ): (item: Item) => Promise<Result> {
-  const together = batched((items: readonly Item[]) =>
-    work(items, db.writeUnlessLocked ?? db.write)
+  const lanes = Array.from({ length: db.lanes }, () =>
+    batched((items: readonly Item[]) => work(items, db.writeUnlessLocked ?? db.write))
   );
   return (item) =>
-    together(item).catch(async (error) => {
+    lanes[userKeyOf(item) % lanes.length]!(item).catch(async (error) => {
       if (!(error instanceof RowsLocked)) throw error;
       const [result] = await work([item], db.write);
       if (result instanceof Error) throw result;

@@ -18,6 +18,8 @@ export interface Database {
    * must have no effect outside the database, and must not call `write` itself.
    */
   write: Write;
+  /** How many batches of writes are worth running at once. */
+  lanes: number;
   /** Where rows are locked singly: a `write` that fails with `RowsLocked` rather than wait long. */
   writeUnlessLocked?: Write;
   /** Reads that all see one moment, while writers go on. */

@@ -63,6 +63,8 @@ export function openPostgres(connectionString: string, patience: number): Databa
 
   return {
     engine: "postgres",
+    // This process prepares one batch while PostgreSQL runs the other.
+    lanes: 2,
     read: db,
     writer: db,
     write,

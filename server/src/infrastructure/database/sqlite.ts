@@ -60,6 +60,7 @@ export function openSqlite(file: string, patience: number): Database {
 
   return {
     engine: "sqlite",
+    lanes: 1,
     read,
     writer,
     write,

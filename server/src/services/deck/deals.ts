@@ -53,21 +53,24 @@ export async function storeDeals(tx: Queries, deals: readonly Deal[], now: numbe
 
 /** Hands that are dealt together share one transaction, and so one wait for the disk. */
 const dealQueue = perContext((ctx) =>
-  batchedWrites(ctx.db, (deals: readonly Deal[], write) =>
-    write(async (tx) => {
-      const userKeys = deals.map((deal) => deal.userKey);
-      const users = await tx
-        .selectFrom("profiles")
-        .select("key")
-        .where("key", "in", userKeys)
-        .orderBy("key")
-        .forUpdate()
-        .execute();
-      const present = new Set(users.map(({ key }) => key));
-      const toPresent = deals.filter((deal) => present.has(deal.userKey));
-      await storeDeals(tx, toPresent, ctx.clock.now());
-      return deals.map(() => true);
-    })
+  batchedWrites<Deal, boolean>(
+    ctx.db,
+    ({ userKey }) => userKey,
+    (deals, write) =>
+      write(async (tx) => {
+        const userKeys = deals.map((deal) => deal.userKey);
+        const users = await tx
+          .selectFrom("profiles")
+          .select("key")
+          .where("key", "in", userKeys)
+          .orderBy("key")
+          .forUpdate()
+          .execute();
+        const present = new Set(users.map(({ key }) => key));
+        const toPresent = deals.filter((deal) => present.has(deal.userKey));
+        await storeDeals(tx, toPresent, ctx.clock.now());
+        return deals.map(() => true);
+      })
   )
 );
 

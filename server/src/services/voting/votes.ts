@@ -60,12 +60,16 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
 
 /** Votes that arrive together share one transaction, and so one wait for the disk. */
 const voteQueue = perContext((ctx) =>
-  batchedWrites<Incoming, VoteAnswer>(ctx.db, async (batch, write) => {
-    const guide = await ctx.guide.current();
-    const { answers, lessons } = await write((tx) => recordBatch(ctx, guide, tx, batch));
-    for (const [venue, lesson] of lessons) teachDeck(ctx, venue, lesson);
-    return answers;
-  })
+  batchedWrites<Incoming, VoteAnswer>(
+    ctx.db,
+    ({ caller }) => caller.key,
+    async (batch, write) => {
+      const guide = await ctx.guide.current();
+      const { answers, lessons } = await write((tx) => recordBatch(ctx, guide, tx, batch));
+      for (const [venue, lesson] of lessons) teachDeck(ctx, venue, lesson);
+      return answers;
+    }
+  )
 );
 
 export function recordVote(
