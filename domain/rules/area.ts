@@ -2,11 +2,12 @@ import { distanceMetres, type Point } from "./geo";
 
 export const MAX_AREA_DISTRICTS = 5;
 export const NEAR_RADIUS_M = 2000;
+const OUTSKIRTS_RADIUS_M = 4000;
 /** About 100 m: enough to deal by, and too coarse to tell a front door. */
 const POSITION_DECIMALS = 3;
 
 /** What a user wants dealt first. It never changes a score or a rank. */
-export type Area = { districts: readonly string[] } | { near: Point };
+export type Area = { districts: readonly string[] } | { near: Point; radius?: number };
 
 export interface Location extends Point {
   district: string;
@@ -20,6 +21,11 @@ export function roundedPosition({ lat, lng }: Point): Point {
 
 export function isInside(area: Area, venue: Location): boolean {
   return "near" in area
-    ? distanceMetres(area.near, venue) <= NEAR_RADIUS_M
+    ? distanceMetres(area.near, venue) <= (area.radius ?? NEAR_RADIUS_M)
     : area.districts.includes(venue.district);
+}
+
+/** An area, and then what stands in for it once it is spent, before the whole city does. */
+export function ringsOf(area: Area): Area[] {
+  return "near" in area ? [area, { ...area, radius: OUTSKIRTS_RADIUS_M }] : [area];
 }

@@ -45,9 +45,9 @@ export interface Stock {
 const cellLine = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
 const cellAt = (row: number, column: number): number => row * 1000 * CELLS_PER_DEGREE + column;
 
-function cellsAround({ lat, lng }: Point): number[] {
+function cellsAround({ lat, lng }: Point, radius = NEAR_RADIUS_M): number[] {
   if (Math.abs(lat) > FARTHEST_LATITUDE) return [];
-  const north = NEAR_RADIUS_M / METRES_PER_DEGREE;
+  const north = radius / METRES_PER_DEGREE;
   const east = north / Math.cos((lat * Math.PI) / 180);
   const cells: number[] = [];
   for (let row = cellLine(lat - north); row <= cellLine(lat + north); row++) {
@@ -141,7 +141,7 @@ function partsOf(pile: Pile, area: Area | undefined): (Sorted | undefined)[] {
   if (!area) return [pile.city];
   if ("districts" in area) return area.districts.map((district) => pile.districts.get(district));
   pile.cells ??= atOnce(splittingByCell(pile));
-  return cellsAround(area.near).map((cell) => pile.cells!.get(cell));
+  return cellsAround(area.near, area.radius).map((cell) => pile.cells!.get(cell));
 }
 
 export function stockOf(pile: Pile, area?: Area): Stock {

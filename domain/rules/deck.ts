@@ -1,4 +1,4 @@
-import { isInside, type Area } from "./area";
+import { isInside, ringsOf, type Area } from "./area";
 import { Dealt, type Merit } from "./deck-counts";
 import { stockOf, type DeckVenue, type Pile, type Stock } from "./deck-pile";
 import type { Random } from "./random";
@@ -127,8 +127,9 @@ function drawFrom(sources: Source[], point: number, hand: Hand, gap: number) {
 export function deal(piles: readonly Pile[], request: DealRequest): DeckVenue[] {
   const { count, random, area, order = "learning", after = [] } = request;
   const opened = new Map<string, Source[]>();
+  const rings = area ? ringsOf(area) : [];
   const sourcesOf = (merit: Merit, within?: Area): Source[] => {
-    const name = `${merit} ${within ? "area" : "city"}`;
+    const name = `${merit} ${within ? rings.indexOf(within) : "city"}`;
     if (!opened.has(name)) {
       const stocks = piles.map((pile) => stockOf(pile, within)).filter(({ size }) => size > 0);
       opened.set(
@@ -149,7 +150,10 @@ export function deal(piles: readonly Pile[], request: DealRequest): DeckVenue[] 
     const position = hand.venues.size;
     const { merit, isLocal } = cycle[(firstSlot + position) % cycle.length]!;
     const point = (firstPoint + position * GOLDEN_STEP) % 1;
-    let venue = isLocal ? drawFrom(sourcesOf(merit, area), point, hand, NAMESAKE_GAP) : undefined;
+    let venue: DeckVenue | undefined;
+    for (const ring of isLocal ? rings : []) {
+      venue ??= drawFrom(sourcesOf(merit, ring), point, hand, NAMESAKE_GAP);
+    }
     // When only namesakes remain, they come as far apart as they can.
     for (let gap = NAMESAKE_GAP; !venue && gap >= 0; gap--) {
       venue = drawFrom(sourcesOf(merit), point, hand, gap);

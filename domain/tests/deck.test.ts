@@ -155,6 +155,13 @@ describe("an area", () => {
     fc.assert(property, { seed: 1, numRuns: 50 });
   });
 
+  it("around a position that has no venue takes those within 4 km before the city's", () => {
+    const venues = venuesOf(100, 0, (key) => ({ lat: key < 3 ? 41.03 : 41.05 }));
+    for (const hand of hands([venues], 20, { area: { near: { lat: 41, lng: 29 } } })) {
+      expect(hand.slice(0, 5)).toEqual(expect.arrayContaining([0, 1, 2]));
+    }
+  });
+
   it("at a pole holds nothing", () => {
     expect(stockOf(pileOf(MATURE), { near: { lat: 90, lng: 0 } }).size).toBe(0);
   });
