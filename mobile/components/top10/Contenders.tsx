@@ -24,7 +24,7 @@ function ContenderRow({ venue, distinct_voters: voters, countedAt, view }: Conte
   const { t } = useTranslation();
   const whereabouts = shortWhereabouts(venue, useLanguage());
   const myVote = useMyVote(venue.id);
-  const isWaiting = useUncountedVotes([venue.id], countedAt) > 0;
+  const isWaiting = useUncountedVotes(venue, countedAt) > 0;
   const progress = detailLine(
     t("top10.voters", { voters, needed: MIN_VOTERS }),
     isWaiting && t("top10.yoursWaiting")

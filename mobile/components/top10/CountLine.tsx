@@ -8,13 +8,18 @@ import { useLanguage } from "@/i18n";
 import { formatMoment } from "@/i18n/format";
 import { useUncountedVotes } from "./useUncountedVotes";
 
+interface CountLineProps {
+  list: Read<Top10Answer>;
+  city: string;
+  category: string;
+}
+
 /** When a list was counted, when it next is, and whether the user's votes are in it yet. */
-export function CountLine({ list }: { list: Read<Top10Answer> }) {
+export function CountLine({ list, city, category }: CountLineProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { computed_at = null, entries = [], contenders = [] } = list.data ?? {};
-  const ids = [...entries, ...contenders].map(({ venue }) => venue.id);
-  const count = useUncountedVotes(ids, computed_at);
+  const { computed_at = null } = list.data ?? {};
+  const count = useUncountedVotes({ city, category }, computed_at);
   const nextAt = Date.parse(computed_at ?? "") + RECOMPUTE_INTERVAL;
   const counted = computed_at
     ? t(nextAt > list.dataUpdatedAt ? "top10.counted" : "top10.countedNextSoon", {

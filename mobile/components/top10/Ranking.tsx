@@ -73,7 +73,7 @@ function List({ list, read, city, category, view, onView }: RankingProps & { lis
         title={t("top10.shareTitle", { city: city.name, category: category.name })}
         onShowAll={inOwnCity(() => navigation.navigate("AllVenues", params))}
       />
-      <CountLine list={read} />
+      <CountLine list={read} city={city.slug} category={category.slug} />
       <Card rows>
         {hasMoreInAllTime && (
           <Row

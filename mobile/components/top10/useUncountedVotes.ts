@@ -1,16 +1,20 @@
+import type { Venue } from "@pulse/domain/schemas/venues";
 import { useStore } from "zustand";
 import { useMine, useUser } from "@/data/hooks";
-/** How many of the user's votes on these venues a count at the given time did not see. */
-export function useUncountedVotes(venueIds: string[], countedAt: string | null): number {
+
+/** How many of the user's votes, on one venue or in one list, a count at the given time did not see. */
+export function useUncountedVotes(
+  on: Pick<Venue, "city" | "category"> & { id?: string },
+  countedAt: string | null
+): number {
   const unsent = useStore(useUser().outbox.waiting);
-  return useMine(({ votes }) => {
-    const isUncounted = (id: string) => {
-      const { vote, actionId } = votes.ballots[id] ?? {};
-      if (!vote) return false;
-      return (
-        !countedAt || vote.at > Date.parse(countedAt) || unsent.some((one) => one.id === actionId)
-      );
-    };
-    return venueIds.filter(isUncounted).length;
+  return useMine(({ votes: { ballots } }) => {
+    const candidates = on.id ? [ballots[on.id]] : Object.values(ballots);
+    return candidates.filter((ballot) => {
+      if (!ballot?.vote) return false;
+      if (!on.id && (ballot.city !== on.city || ballot.category !== on.category)) return false;
+      const isLater = !countedAt || ballot.vote.at > Date.parse(countedAt);
+      return isLater || unsent.some(({ id }) => id === ballot.actionId);
+    }).length;
   });
 }

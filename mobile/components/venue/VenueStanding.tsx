@@ -20,7 +20,7 @@ interface VenueStandingProps {
 function useVoteWords({ venue, detail }: VenueStandingProps): string {
   const { t } = useTranslation();
   const vote = useMine(({ votes }) => votes.ballots[venue.id]?.vote);
-  const isUncounted = useUncountedVotes([venue.id], detail?.computed_at ?? null) > 0;
+  const isUncounted = useUncountedVotes(venue, detail?.computed_at ?? null) > 0;
   if (!vote) return "";
   const cast = t(`venue.myVote.${vote.kind}`);
   if (vote.standing === Standing.void) return `${cast} ${t("venue.neverCounts")}`;

@@ -37,6 +37,21 @@ it("says when a Top 10 was counted and that my vote waits, and follows the next 
   expect(screen.queryByText(/is waiting/)).toBeNull();
 });
 
+it("says that a vote is waiting also when its venue is not on the list", async () => {
+  const [venue, other] = [aVenue(), aVenue({ category: "kebab" })];
+  const list = {
+    computed_at: null,
+    entries: [],
+    contenders: [],
+    venue_count: 1,
+    ranked_counts: {},
+  };
+  await launch({ venues: [venue, other], routes: { "GET /top10": open(() => list) } });
+  for (const one of [venue, other]) await act(() => currentApp().user.vote(one, "like"));
+  await press("Top 10", "tab");
+  expect(screen.getByText("Your vote is waiting for the next count.")).toBeOnTheScreen();
+});
+
 it("dates a venue's page that could not be refreshed", async () => {
   const venue = aVenue({ ranks: { trend: 2, all_time: 2 } });
   const server = await launch({ venues: [venue] });
