@@ -3,7 +3,7 @@ import { Awaiting } from "@/components/common/Awaiting";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { Checkable } from "@/components/saved/Checkable";
+import { Checkable } from "@/components/common/Checkable";
 import { useDistricts } from "@/data/reads/districts";
 import { useLanguage } from "@/i18n";
 import { formatNumber } from "@/i18n/format";

@@ -9,7 +9,7 @@ import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { Checkable } from "@/components/saved/Checkable";
+import { Checkable } from "@/components/common/Checkable";
 import { useUser } from "@/data/hooks";
 import { newId } from "@/platform/ids";
 

@@ -6,7 +6,7 @@ import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
 import { useMine, useUser } from "@/data/hooks";
 import { holds } from "@/data/user/mine";
-import { Checkable } from "./Checkable";
+import { Checkable } from "../common/Checkable";
 import { NewListButton } from "./NewListButton";
 import { useUnsave } from "./useUnsave";
 

@@ -18,7 +18,7 @@ import { useVenueSearch } from "@/data/reads/search";
 import { holds } from "@/data/user/mine";
 import { useLanguage } from "@/i18n";
 import { space } from "@/theme/tokens";
-import { Checkable } from "./Checkable";
+import { Checkable } from "../common/Checkable";
 
 /** Of the window: keeps the search box from jumping as results come and go. */
 const RESULTS_HEIGHT = 0.5;

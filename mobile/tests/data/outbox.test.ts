@@ -159,7 +159,10 @@ it("promises points for the day's 300th swipe, none for the next, and again tomo
   server.fate = () => "lost";
   for (const venue of venues.slice(0, -1)) await app.user.vote(venue, "like");
   expect(pointsOf(app)).toBe(SWIPES_PER_DAY);
-  expect(app.said).toEqual(["New level: District Regular"]);
+  expect(app.said).toEqual([
+    "New level: District Regular",
+    expect.stringMatching(/^Today's 300 votes are used/),
+  ]);
   jest.setSystemTime(Date.now() + DAY);
   await app.user.vote(venues.at(-1), "like");
   expect(pointsOf(app)).toBe(SWIPES_PER_DAY + 1);

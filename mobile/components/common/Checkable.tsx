@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
-import { Icon } from "@/components/common/Icon";
-import { Tappable } from "@/components/common/Tappable";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
 import { pressedLook, space } from "@/theme/tokens";
 
 interface CheckableProps {
