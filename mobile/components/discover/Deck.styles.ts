@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
@@ -7,5 +7,11 @@ export const styles = StyleSheet.create({
   stage: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
   stack: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   cover: StyleSheet.absoluteFill,
+  backstage: {
+    opacity: 0,
+    pointerEvents: "none",
+    // Also keeps its buttons from the Tab key.
+    ...Platform.select<object>({ web: { visibility: "hidden" } }),
+  },
   fill: { flexGrow: 1 },
 });

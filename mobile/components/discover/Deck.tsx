@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { OfflineState } from "@/components/common/EmptyState";
 import { Skeleton } from "@/components/common/Skeleton";
-import { DuelCard } from "@/components/duel/DuelCard";
 import { useDueDuel } from "@/components/duel/useDueDuel";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
 import type { SwipeKind } from "@/data/deck/deck";
@@ -13,6 +12,7 @@ import { CardStack } from "./CardStack";
 import { styles } from "./Deck.styles";
 import { DeckButtons, UndoButton } from "./DeckButtons";
 import { DeckNotes } from "./DeckNotes";
+import { DuelStage } from "./DuelStage";
 import { Finished } from "./Finished";
 import { useHand, type HandView } from "./useHand";
 import { useKeys } from "./useKeys";
@@ -80,9 +80,10 @@ export function Deck({ filter }: { filter: Filter }) {
         onUndo={hasNoCards ? undefined : undo}
         onDetails={showDetails}
       />
-      {hasNoCards && (
+      <DuelStage filter={filter} due={duel} onUndo={undo} />
+      {hasNoCards && !duel && (
         <View style={styles.cover}>
-          {duel ? <DuelCard key={duel.id} offer={duel} /> : <NoCards filter={filter} lack={lack} />}
+          <NoCards filter={filter} lack={lack} />
           <UndoButton onPress={undo} />
         </View>
       )}

@@ -7,7 +7,7 @@ import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
-import { useKeys } from "@/components/discover/useKeys";
+import { useKeys, type KeyHandlers } from "@/components/discover/useKeys";
 import { useUser } from "@/data/hooks";
 import { useLanguage } from "@/i18n";
 import { upperCase } from "@/i18n/format";
@@ -19,7 +19,19 @@ import { DuelSide } from "./DuelSide";
 /** A run of key presses meant for cards must not decide a duel that nobody has read yet. */
 const KEYS_WAIT_MS = 600;
 
-export function DuelCard({ offer }: { offer: DuelOffer }) {
+/** Announces a duel as it shows, and soon takes the arrow keys for it. */
+function Cue({ question, keys }: { question: string; keys: KeyHandlers }) {
+  const [takesKeys, setTakesKeys] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(question);
+    const timer = setTimeout(() => setTakesKeys(true), KEYS_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [question]);
+  useKeys(takesKeys ? keys : {});
+  return null;
+}
+
+export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -28,23 +40,19 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
   const language = useLanguage();
   const question = t("duel.question");
   const isShort = useIsShortScreen();
-  const [takesKeys, setTakesKeys] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(question);
-    const timer = setTimeout(() => setTakesKeys(true), KEYS_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [question]);
 
   const answer = async (winner: Venue | null) => {
     if ((await deck.answerDuel(offer, winner)) && winner) haptics.success();
   };
   const pickLeft = () => void answer(offer.left);
   const pickRight = () => void answer(offer.right);
-  useKeys(takesKeys ? { ArrowLeft: pickLeft, ArrowRight: pickRight } : {});
 
   return (
-    <ScrollView testID="duel" contentContainerStyle={[styles.duel, isShort && styles.tight]}>
+    <ScrollView
+      testID={isDue ? "duel" : undefined}
+      contentContainerStyle={[styles.duel, isShort && styles.tight]}
+    >
+      {isDue && <Cue question={question} keys={{ ArrowLeft: pickLeft, ArrowRight: pickRight }} />}
       <View aria-live="polite">
         {!isShort && (
           <Text variant="label" tone="primary" centered style={styles.eyebrow}>
@@ -56,8 +64,8 @@ export function DuelCard({ offer }: { offer: DuelOffer }) {
         </Text>
       </View>
       <View style={styles.ring}>
-        <DuelSide testID="duel-left" venue={offer.left} onPick={pickLeft} />
-        <DuelSide testID="duel-right" venue={offer.right} onPick={pickRight} />
+        <DuelSide key={offer.left.id} testID="duel-left" venue={offer.left} onPick={pickLeft} />
+        <DuelSide key={offer.right.id} testID="duel-right" venue={offer.right} onPick={pickRight} />
         <View aria-hidden style={styles.middle}>
           <View style={styles.versus}>
             <Text variant="label" color={colors.onInverse} allowFontScaling={false}>

@@ -86,6 +86,10 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core) {
       round.setState(swipes < SWIPES_PER_DUEL ? { swipes } : { swipes: 0, due: bestOffer(filter) });
     },
 
+    /** The duel that the next vote is likely to bring. */
+    coming: (filter: Filter): DuelOffer | null =>
+      round.getState().swipes === SWIPES_PER_DUEL - 1 ? bestOffer(filter) : null,
+
     /** Undoing the swipe that brought a duel takes the duel away. */
     uncountSwipe: () =>
       round.setState(({ swipes, due }) =>

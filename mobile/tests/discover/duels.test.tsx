@@ -32,6 +32,15 @@ it("leaves the waiting cards their native views, without which iOS attaches no g
   }
 });
 
+it("is drawn one vote ahead, where nobody can see or reach it", async () => {
+  await open();
+  await press("Skip", 7);
+  expect(screen.getByText("Can't decide", { hidden: true })).not.toBeVisible();
+  expect(screen.queryByRole("button", { name: "Can't decide" })).toBeNull();
+  await press("Skip");
+  expect(screen.getByRole("button", { name: "Can't decide" })).toBeVisible();
+});
+
 it.each(["burger", "meyhane"])("gives way to a tap on the %s chip", async (slug) => {
   await open(someVenues(30), () => currentApp().device.setCategory("izmir", "burger"));
   await press("Skip", 8);
