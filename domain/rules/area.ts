@@ -2,7 +2,7 @@ import { distanceMetres, type Point } from "./geo";
 
 export const MAX_AREA_DISTRICTS = 5;
 export const NEAR_RADIUS_M = 2000;
-const OUTSKIRTS_RADIUS_M = 4000;
+const OUTSKIRTS = { radius: 4000, belowVenues: 100 };
 /** About 100 m: enough to deal by, and too coarse to tell a front door. */
 const POSITION_DECIMALS = 3;
 
@@ -25,7 +25,8 @@ export function isInside(area: Area, venue: Location): boolean {
     : area.districts.includes(venue.district);
 }
 
-/** An area, and then what stands in for it once it is spent, before the whole city does. */
-export function ringsOf(area: Area): Area[] {
-  return "near" in area ? [area, { ...area, radius: OUTSKIRTS_RADIUS_M }] : [area];
+/** An area of so many venues, and then what stands in for it before the whole city does. */
+export function ringsOf(area: Area, venues: number): Area[] {
+  const isSparse = "near" in area && venues < OUTSKIRTS.belowVenues;
+  return isSparse ? [area, { ...area, radius: OUTSKIRTS.radius }] : [area];
 }

@@ -127,7 +127,8 @@ function drawFrom(sources: Source[], point: number, hand: Hand, gap: number) {
 export function deal(piles: readonly Pile[], request: DealRequest): DeckVenue[] {
   const { count, random, area, order = "learning", after = [] } = request;
   const opened = new Map<string, Source[]>();
-  const rings = area ? ringsOf(area) : [];
+  const sizeOf = (within: Area) => piles.reduce((sum, pile) => sum + stockOf(pile, within).size, 0);
+  const rings = area ? ringsOf(area, sizeOf(area)) : [];
   const sourcesOf = (merit: Merit, within?: Area): Source[] => {
     const name = `${merit} ${within ? rings.indexOf(within) : "city"}`;
     if (!opened.has(name)) {
