@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import type { FastifyInstance, FastifyReply, onSendHookHandler } from "fastify";
 import Negotiator from "negotiator";
+import { remembered } from "../infrastructure/remembered";
 import { UnreadAnswers } from "./unread-answers";
 
 /** A smaller answer, such as a vote's, fits a packet or two and goes out as it is. */
@@ -19,11 +20,17 @@ function compressed(body: string | Buffer): Promise<Buffer> {
   return compressedBuffers.get(body)!;
 }
 
+const acceptsGzip = remembered((accepted) => {
+  const negotiator = new Negotiator({ headers: { "accept-encoding": accepted } });
+  return negotiator.encoding(["gzip", "identity"]) === "gzip";
+});
+
 function wantsGzip(reply: FastifyReply): boolean {
   const isText = /json|text/.test(`${reply.getHeader("content-type")}`);
   if (!isText || reply.hasHeader("content-encoding")) return false;
-  reply.header("vary", [reply.getHeader("vary") ?? [], "accept-encoding"].flat().join(", "));
-  return new Negotiator(reply.request).encoding(["gzip", "identity"]) === "gzip";
+  const vary = reply.getHeader("vary");
+  reply.header("vary", vary ? `${vary}, accept-encoding` : "accept-encoding");
+  return acceptsGzip(reply.request.headers["accept-encoding"] ?? "");
 }
 
 /** Compresses them for clients that accept it, and bounds the memory of those that go unread. */

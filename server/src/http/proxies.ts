@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { isPrivateAddress } from "../infrastructure/network";
+import { remembered } from "../infrastructure/remembered";
 import type { Settings } from "../infrastructure/settings";
 
 declare module "fastify" {
@@ -15,10 +16,10 @@ export function trustProxies({ TRUST_PROXY }: Settings): (address: string, hop: 
 }
 
 /** The headers are a client's text, so only what parses as a web origin is taken from them. */
-function askedOrigin({ protocol, host }: FastifyRequest): string {
-  const url = `${protocol === "https" ? "https" : "http"}://${host}`;
-  return URL.parse(url)?.origin ?? "";
-}
+const originOf = remembered((url) => URL.parse(url)?.origin ?? "");
+
+const askedOrigin = ({ protocol, host }: FastifyRequest): string =>
+  originOf(`${protocol === "https" ? "https" : "http"}://${host}`);
 
 export function addOrigin(app: FastifyInstance, { PUBLIC_URL }: Settings): void {
   app.decorateRequest("origin", {

@@ -1,4 +1,5 @@
 import ipaddr from "ipaddr.js";
+import { remembered } from "./remembered";
 
 export interface Network {
   /** An IPv4 address, or the /64 of an IPv6 one, since one subscriber holds all of that. */
@@ -19,7 +20,7 @@ function parseAddress(text: string): ipaddr.IPv4 | ipaddr.IPv6 | undefined {
   return ipaddr.isValid(address) ? ipaddr.process(address) : undefined;
 }
 
-export function networkOf(address: string): Network {
+export const networkOf = remembered((address): Network => {
   const parsed = parseAddress(address);
   if (!parsed) return UNREADABLE;
   const range = parsed.range();
@@ -27,10 +28,10 @@ export function networkOf(address: string): Network {
     name: parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(":") : parsed.toString(),
     isLocal: range === "loopback" || range === "private",
   };
-}
+});
 
 /** Loopback, RFC 1918 or its IPv6 counterpart: where an operator's own proxies stand. */
-export function isPrivateAddress(address: string): boolean {
+export const isPrivateAddress = remembered((address): boolean => {
   const range = parseAddress(address)?.range();
   return range === "loopback" || range === "private" || range === "uniqueLocal";
-}
+});
