@@ -91,7 +91,7 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single", bundler: "metro", favicon: "./assets/icon.png" },
+  web: { output: "single", bundler: "metro" },
   plugins: [
     // Built with Xcode 27, an app without the scene life cycle crashes at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="A city guide that ranks venues by real people's votes." />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/app/favicon.png" />
     <style>
       html,
       body,

@@ -38,7 +38,7 @@ const LAYOUT = `<!doctype html>
 <meta property="og:image:height" content="${PREVIEW_SIZE.height}">
 <meta name="twitter:card" content="summary_large_image">
 {{/hasPreview}}
-<link rel="icon" href="/app/favicon.ico">
+<link rel="icon" href="/app/favicon.png">
 <style>${STYLE}</style>
 </head>
 <body>
