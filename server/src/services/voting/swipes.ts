@@ -84,6 +84,7 @@ export async function applySwipes(
 
   const ballots = new Map<string, OpenBallot>();
   const allowances = new Map<string, SwipeCount>();
+  const flagged = new Set<SwipeCount>();
   const broadening = new Map<User, string>();
   const outcomes: SwipeOutcome[] = [];
   for (const [index, swipe] of swipes.entries()) {
@@ -95,7 +96,8 @@ export async function applySwipes(
 
     if (!isOutdated(before, actedAt)) {
       const isOverLimit = ++allowance.swipes > SWIPES_PER_DAY;
-      if (isOverLimit) {
+      if (isOverLimit && !flagged.has(allowance)) {
+        flagged.add(allowance);
         await raiseFlag(tx, user, { reason: "swipe_limit", occasion: `${day}`, created_at: now });
       }
       const standing = isOverLimit ? Standing.void : Standing.counted;
