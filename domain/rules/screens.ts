@@ -15,6 +15,7 @@ export const SCREENS = [
   "List",
   "SavedMap",
   "SharedList",
+  "Top10Link",
   "CuratorList",
   "MyCuratorLists",
   "CuratorEditor",

@@ -28,6 +28,7 @@ const SCREEN_TITLES: Record<ScreenName, string> = {
   List: "saved.myLists",
   SavedMap: "saved.map.label",
   SharedList: "saved.friend.title",
+  Top10Link: "top10.fromLink",
   CuratorList: "curators.editor.title",
   MyCuratorLists: "curators.mine",
   CuratorEditor: "profile.curatorEditor",

@@ -1,6 +1,7 @@
 export const en = {
   view: "Ranking",
   allTitle: "All venues",
+  fromLink: "Top 10 from a link",
   voters: "{{voters}} of {{needed}} people",
   new: "New",
   up_one: "Up {{count}} place",
@@ -50,6 +51,7 @@ export const en = {
 export const tr: typeof en = {
   view: "Sıralama",
   allTitle: "Tüm mekânlar",
+  fromLink: "Bağlantıyla açılan İlk 10",
   voters: "{{voters}}/{{needed}} kişi",
   new: "Yeni",
   up_one: "{{count}} sıra yükseldi",
