@@ -20,6 +20,26 @@ function isNamed({ name, foldedName }: StoredVenue, folded: string): boolean {
   return foldWords(name).some((_, first, words) => words.slice(first).join("").startsWith(folded));
 }
 
+/** A collator takes several times as long over a whole city. */
+const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+const lastSorted = new WeakMap<Catalogue, { name: string; venues: StoredVenue[] }>();
+
+/** Sorted once for all of a reviewer's pages and filters, until the catalogue changes. */
+function venuesByName(catalogue: Catalogue, city: string): StoredVenue[] {
+  const name = `${city} ${catalogue.edition}`;
+  if (lastSorted.get(catalogue)?.name !== name) {
+    const venues = catalogue
+      .venuesIn(catalogue.city(city))
+      .sort(
+        (a, b) =>
+          compare(a.foldedName, b.foldedName) || compare(a.district, b.district) || a.key - b.key
+      );
+    lastSorted.set(catalogue, { name, venues });
+  }
+  return lastSorted.get(catalogue)!.venues;
+}
+
 /**
  * Unlike the public search this forgives no typo, since all that it finds may be hidden at once. It
  * also finds hidden venues, and those of a city that is not live yet.
@@ -29,26 +49,18 @@ function filterVenues(catalogue: Catalogue, filter: VenueFilter): StoredVenue[] 
   const category = filter.category && catalogue.category(filter.category);
   const folded = foldName(q);
   if (q && !folded) return [];
-  return catalogue
-    .venuesIn(catalogue.city(filter.city))
-    .filter(
-      (venue) =>
-        (!status || venue.status === status) &&
-        (!category || venue.category_key === category.key) &&
-        (!district || venue.district === district) &&
-        isNamed(venue, folded)
-    );
+  return venuesByName(catalogue, filter.city).filter(
+    (venue) =>
+      (!status || venue.status === status) &&
+      (!category || venue.category_key === category.key) &&
+      (!district || venue.district === district) &&
+      isNamed(venue, folded)
+  );
 }
-
-/** A collator takes several times as long over a whole city. */
-const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 export async function findVenues(desk: Desk, query: VenuesQuery): Promise<VenuePage> {
   const guide = await desk.guide.current();
-  const found = filterVenues(guide.catalogue, query).sort(
-    (a, b) =>
-      compare(a.foldedName, b.foldedName) || compare(a.district, b.district) || a.key - b.key
-  );
+  const found = filterVenues(guide.catalogue, query);
   const { items, next_cursor } = slicePage(found, query);
   return {
     items: items.map((venue) => guide.present(venue)),
