@@ -1,4 +1,4 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
+import { opinionOf, type VoteKind } from "@pulse/domain/rules/votes";
 import type { CitiesAnswer } from "@pulse/domain/schemas/cities";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { createContext, use } from "react";
@@ -41,6 +41,13 @@ export const useMine = <T>(select: (mine: Mine) => T): T =>
 
 export const useMyVote = (venueId: string): VoteKind | null =>
   useMine(({ votes }) => votes.ballots[venueId]?.vote?.kind ?? null);
+
+/** The user's like or skip, also where a save lies over it. */
+export const useMyOpinion = (venueId: string): VoteKind | undefined =>
+  useMine(({ votes }) => {
+    const ballot = votes.ballots[venueId];
+    return ballot && opinionOf(ballot)?.kind;
+  });
 
 export const useIsSaved = (venueId: string): boolean =>
   useMine(({ saved }) => saved.some(({ id }) => id === venueId));

@@ -1,11 +1,11 @@
 import "intl-pluralrules";
+import { LANGUAGES, type Language } from "@pulse/domain/rules/languages";
 import { getLocales, type Locale } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next, useTranslation } from "react-i18next";
 import { features } from "./features";
 
-export const LANGUAGES = ["en", "tr"] as const;
-export type Language = (typeof LANGUAGES)[number];
+export { LANGUAGES, type Language };
 
 /** The first of the device's languages that the app speaks. */
 export function spokenLanguage(locales: readonly Locale[]): Language {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Awaiting } from "@/components/common/Awaiting";
-import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
+import { MoreVenues } from "@/components/search/MoreVenues";
 import { useVenueSearch } from "@/data/reads/search";
 import { KnownRows } from "./KnownRows";
 
@@ -35,14 +35,7 @@ export function Favourites({ city, category, query: q }: FavouritesProps) {
   return (
     <>
       <KnownRows venues={search.data} />
-      {search.hasNextPage && (
-        <Button
-          variant="outline"
-          label={t("known.next")}
-          loading={search.isFetching}
-          onPress={() => void search.fetchNextPage()}
-        />
-      )}
+      <MoreVenues search={search} />
     </>
   );
 }

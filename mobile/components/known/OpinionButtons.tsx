@@ -1,9 +1,8 @@
-import { opinionOf } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/common/IconButton";
 import { toggleState } from "@/components/common/toggleState";
-import { useMine, useUser } from "@/data/hooks";
+import { useMyOpinion, useUser } from "@/data/hooks";
 import { haptics } from "@/platform/haptics";
 
 export const OPINIONS = [
@@ -15,10 +14,7 @@ export const OPINIONS = [
 export function OpinionButtons({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const { vote, withdraw } = useUser();
-  const opinion = useMine(({ votes }) => {
-    const ballot = votes.ballots[venue.id];
-    return ballot && opinionOf(ballot)?.kind;
-  });
+  const opinion = useMyOpinion(venue.id);
   return OPINIONS.map(({ kind, icon, tone }) => {
     const isOn = kind === opinion;
     return (

@@ -1,19 +1,15 @@
-import { opinionOf } from "@pulse/domain/rules/votes";
 import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import { useTranslation } from "react-i18next";
 import { OpinionButtons } from "@/components/known/OpinionButtons";
 import { VenueRow } from "@/components/venue/VenueRow";
-import { useMine } from "@/data/hooks";
+import { useMyOpinion } from "@/data/hooks";
 import type { PickedVenue } from "@/data/reads/picks";
 import { useLanguage } from "@/i18n";
 
 export function PickRow({ venue, duelsWon }: PickedVenue) {
   const { t } = useTranslation();
   const whereabouts = shortWhereabouts(venue, useLanguage());
-  const opinion = useMine(({ votes }) => {
-    const ballot = votes.ballots[venue.id];
-    return ballot && opinionOf(ballot)?.kind;
-  });
+  const opinion = useMyOpinion(venue.id);
   const standing =
     opinion === "like"
       ? duelsWon > 0 && t("picks.duelsWon", { count: duelsWon })

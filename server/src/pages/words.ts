@@ -64,7 +64,7 @@ const tr: typeof en = {
   fans: (n) => `${n} kişi beğendi ya da kaydetti`,
 
   top10: {
-    title: (category, city) => `${city} ${category} Top\u00a010`,
+    title: (category, city) => `${city} ${category} İlk\u00a010`,
     numberOne: "Bir numara",
     vote: "Bu listeye oy ver",
     new: "Yeni",
@@ -80,7 +80,7 @@ const tr: typeof en = {
 
   venue: {
     unranked: "Henüz sıralamada değil",
-    invitation: "Gittin mi? Oy ver, Top 10'u sen belirle.",
+    invitation: "Gittin mi? Oy ver, İlk 10'u sen belirle.",
     vote: "Pulse'ta oy ver",
   },
 
