@@ -7,6 +7,7 @@ import { presentCheckIn } from "../voting/check-ins";
 import type { Context } from "../context";
 import { passesInForce } from "../deck/stored-passes";
 import type { Catalogue } from "../guide/catalogue";
+import { keysIn, venueKeysColumn } from "../lists/list-items";
 import { reportsOf } from "../review/reporting";
 import type { Caller } from "./sessions";
 import { presentProfile, readUser } from "./users";
@@ -19,11 +20,6 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
       select * from ${sql.table(table)} where user_key = ${key} order by created_at`.execute(tx);
     return rows;
   };
-  const venueKeys = (items: "list_items" | "curator_items") =>
-    sql<string | null>`(
-      select string_agg(cast(venue_key as text), ',' order by position)
-      from ${sql.table(items)} where list_id = list.id
-    )`.as("venue_keys");
   return {
     user: await readUser(tx, key),
     votes: await oldestFirst("votes"),
@@ -36,7 +32,7 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
     lists: await tx
       .selectFrom("user_lists as list")
       .selectAll()
-      .select(venueKeys("list_items"))
+      .select(venueKeysColumn("list_items", "list.id"))
       .where("user_key", "=", key)
       .where("deleted", "=", 0)
       .orderBy("position")
@@ -44,7 +40,7 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
     curatorLists: await tx
       .selectFrom("curator_lists as list")
       .selectAll()
-      .select(venueKeys("curator_items"))
+      .select(venueKeysColumn("curator_items", "list.id"))
       .where("user_key", "=", key)
       .execute(),
   };
@@ -56,7 +52,7 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
     readRows(tx, catalogue, caller.key, ctx.clock.now())
   );
   const venueId = (key: number) => catalogue.venueAt(key)!.id;
-  const venueIds = (keys: string | null) => keys?.split(",").map(Number).map(venueId) ?? [];
+  const venueIds = (keys: string | null) => keysIn(keys).map(venueId);
   const stamp = (row: { id: string; created_at: number }) => ({
     id: row.id,
     user_id: user.user_id,

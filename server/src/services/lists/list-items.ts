@@ -1,3 +1,4 @@
+import { sql, type AliasedRawBuilder } from "kysely";
 import { groupBy } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
@@ -37,6 +38,19 @@ export async function claimLists(
     .executeTakeFirst();
   if (taken) throw new Refusal(403, "not_your_list", `The list ${taken.id} is someone else's.`);
 }
+
+/** A column of a list's venue keys, in order. A join would repeat the list for each of up to 200. */
+export function venueKeysColumn(
+  table: ItemTable,
+  listId: string
+): AliasedRawBuilder<string | null, "venue_keys"> {
+  return sql<string | null>`(
+    select string_agg(cast(venue_key as text), ',' order by items.position)
+    from ${sql.table(table)} as items where list_id = ${sql.ref(listId)}
+  )`.as("venue_keys");
+}
+
+export const keysIn = (column: string | null): number[] => column?.split(",").map(Number) ?? [];
 
 /** Each list with the keys of its venues, in order. */
 export async function withVenueKeys<List extends { id: string }>(
