@@ -53,8 +53,18 @@ async function addDeletionReceipts(db: Queries): Promise<void> {
   `.execute(db);
 }
 
+/** The first release left rows in the pages that it freed. Using and freeing them again zeroes them. */
+async function zeroFreePages(db: Queries): Promise<void> {
+  await sql`
+    create table filler as
+    with recursive pages(n) as (
+      select freelist_count from pragma_freelist_count union all select n - 1 from pages where n > 0
+    ) select zeroblob(page_size) as zeros from pages, pragma_page_size`.execute(db);
+  await db.schema.dropTable("filler").execute();
+}
+
 export async function extendAccounts(db: Queries, engine: Engine): Promise<void> {
   await allowSeveralCodes(db, engine);
   await addDeletionReceipts(db);
-  if (engine === "postgres") await addNamedLocks(db);
+  await (engine === "postgres" ? addNamedLocks(db) : zeroFreePages(db));
 }
