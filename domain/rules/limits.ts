@@ -28,6 +28,8 @@ export const TEXT_LENGTHS = {
 } as const satisfies Record<string, LengthRange>;
 
 export const MAX_PHOTOS_PER_VENUE = 10;
+/** Nine years of three a day. It bounds what one export, merge or recompute has to read. */
+export const MAX_CHECK_INS = 10_000;
 export const MAX_PICKS = 500;
 export const MAX_LISTS = 100;
 export const LAST_LIST_POSITION = 2 ** 31 - 1;

@@ -1,11 +1,25 @@
 import { isExtraCheckIn, isInCooldown } from "./check-in";
 import { OFFERS_PER_VENUE, pairKey, REMATCH_AFTER, type Pair } from "./duels";
-import { DUELS_PER_DAY } from "./limits";
+import { DUELS_PER_DAY, MAX_LISTS } from "./limits";
 import { calendarDay, MINUTE } from "./time";
 import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote } from "./votes";
 
 /** How long a merge token is good, and after the merge, how long its answer can be asked for again. */
 export const MERGE_TOKEN_LIFETIME = 10 * MINUTE;
+
+/** The most that a merge may leave one account with. It is one transaction, so it must stay short. */
+export const MERGE_LIMITS = { lists: 2 * MAX_LISTS, history: 10_000 } as const;
+/** A guest who has brought no more than this can always merge, so that nobody is locked out. */
+const NEGLIGIBLE = { lists: 0, history: 50 } as const;
+
+/** `history` counts check-ins, duels, duel offers, flags, suggestions, reports and deleted lists. */
+export type Holdings = Record<keyof typeof MERGE_LIMITS, number>;
+
+export function isTooMuchToMerge(account: Holdings, guest: Holdings): boolean {
+  return (["lists", "history"] as const).some(
+    (kind) => guest[kind] > NEGLIGIBLE[kind] && account[kind] + guest[kind] > MERGE_LIMITS[kind]
+  );
+}
 
 /** Something done by one side of a merge: the account, or the anonymous guest who joins it. */
 export interface Deed {

@@ -9,6 +9,7 @@ export const en: Record<Reason | Failure["kind"] | "timed_out", string> = {
   already_listed: "This venue is already in the guide.",
   changed_meanwhile:
     "This was changed elsewhere in the meantime, so nothing was saved. Look at it again.",
+  check_in_limit: "You have reached the most check-ins that one account can hold.",
   city_in_use: "The last city stays, as does one with venues, suggestions or curator lists.",
   city_not_live: "This city is not open yet.",
   code_expired: "That code no longer works. Ask for a new one.",
@@ -26,6 +27,8 @@ export const en: Record<Reason | Failure["kind"] | "timed_out", string> = {
     "Your position must be accurate to {{accuracy}}. Move near a window or outside, and try again.",
   mail_unavailable: "We can't send e-mail just now. Try again in a few minutes.",
   merge_expired: "That took too long, and nothing was changed. Ask for a new code.",
+  merge_limit:
+    "This device and that account hold too much to merge. Delete this device's data in Profile, then sign in.",
   name_taken: "That name or slug is taken.",
   needs_destination: "Pick the category that its venues and suggestions move to.",
   no_account: "No account has this address. Check it, or use another.",
@@ -73,6 +76,7 @@ export const tr: typeof en = {
   already_listed: "Bu mekân zaten rehberde var.",
   changed_meanwhile:
     "Bu arada başka bir yerden değiştirildiği için hiçbir şey kaydedilmedi. Yeniden göz at.",
+  check_in_limit: "Bir hesapta tutulabilecek check-in sayısına ulaştın.",
   city_in_use: "Son şehir ile mekânı, önerisi ya da küratör listesi olan şehirler kaldırılamaz.",
   city_not_live: "Bu şehir henüz açılmadı.",
   code_expired: "Bu kod artık geçerli değil. Yeni bir kod iste.",
@@ -90,6 +94,8 @@ export const tr: typeof en = {
     "Konumundaki sapma en fazla {{accuracy}} olmalı. Pencere kenarında ya da dışarıda tekrar dene.",
   mail_unavailable: "Şu an e-posta gönderemiyoruz. Birkaç dakika sonra tekrar dene.",
   merge_expired: "Süre doldu, hiçbir şey değişmedi. Yeni bir kod iste.",
+  merge_limit:
+    "Bu cihazdaki ve o hesaptaki veriler birleştirilemeyecek kadar çok. Profil'den bu cihazın verilerini sil, sonra giriş yap.",
   name_taken: "Bu ad ya da kısa ad kullanımda.",
   needs_destination: "Mekânların ve önerilerin taşınacağı kategoriyi seç.",
   no_account: "Bu adrese ait bir hesap yok. Adresi kontrol et ya da başka bir adres dene.",

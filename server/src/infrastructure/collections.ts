@@ -1,10 +1,16 @@
-/** Reads `items` only as far as each chunk needs. */
-export function* inChunks<T>(items: Iterable<T>, size: number): Generator<T[]> {
-  let chunk: T[] = [];
+/** Reads `items` only as far as each chunk needs. A chunk ends with the item that fills it. */
+export function* inChunks<T>(
+  items: Iterable<T>,
+  size: number,
+  sizeOf: (item: T) => number = () => 1
+): Generator<T[]> {
+  let [chunk, filled] = [[] as T[], 0];
   for (const item of items) {
-    if (chunk.push(item) < size) continue;
+    chunk.push(item);
+    filled += sizeOf(item);
+    if (filled < size) continue;
     yield chunk;
-    chunk = [];
+    [chunk, filled] = [[], 0];
   }
   if (chunk.length > 0) yield chunk;
 }

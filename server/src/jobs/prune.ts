@@ -5,9 +5,7 @@ import { calendarDay } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import type { Database } from "../infrastructure/database/database";
 import type { Tables } from "../infrastructure/database/tables";
-import { writeInPieces } from "../infrastructure/database/pieces";
-
-const ROWS_PER_PIECE = 500;
+import { deleteInPieces } from "../infrastructure/database/pieces";
 
 /** Each table that holds something for a while: its column of age, and the value below which rows go. */
 function expiries(now: number): [table: keyof Tables, column: string, before: number][] {
@@ -28,22 +26,8 @@ function expiries(now: number): [table: keyof Tables, column: string, before: nu
   ];
 }
 
-/** Rising cut-offs, each some rows past the last, until nothing is left below `before`. */
-async function* cutOffs(db: Database, table: string, column: string, before: number) {
-  const age = sql.ref(column);
-  for (;;) {
-    const { rows } = await sql<{ age: number }>`
-      select ${age} as age from ${sql.table(table)} where ${age} < ${before}
-      order by ${age} limit ${ROWS_PER_PIECE}`.execute(db.read);
-    if (rows.length === 0) return;
-    yield rows.at(-1)!.age;
-  }
-}
-
 export async function prune(db: Database, now: number): Promise<void> {
   for (const [table, column, before] of expiries(now)) {
-    await writeInPieces(db, cutOffs(db, table, column, before), (tx, cutOff) =>
-      sql`delete from ${sql.table(table)} where ${sql.ref(column)} <= ${cutOff}`.execute(tx)
-    );
+    await deleteInPieces(db, { table, where: sql`${sql.ref(column)} < ${before}` });
   }
 }

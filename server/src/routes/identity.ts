@@ -34,7 +34,7 @@ export const identityRoutes: Routes = (api, ctx) => {
   api.get(
     "/me/export",
     {
-      config: { access: "identity" },
+      config: { access: "identity", mayBeLarge: true },
       schema: {
         summary: "All that is stored about me",
         response: { 200: ExportAnswer },

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { Done, IdParams } from "@pulse/domain/schemas/common";
 import {
   ListAnswer,
@@ -9,7 +8,6 @@ import {
   SharedList,
   TokenParams,
 } from "@pulse/domain/schemas/lists";
-import type { FastifyReply } from "fastify";
 import { applyListEdit } from "../services/lists/list-edits";
 import { syncLists } from "../services/lists/list-sync";
 import { listLists } from "../services/lists/lists";
@@ -19,32 +17,20 @@ import type { Routes } from "./api";
 /** Room for the largest request that the schema allows. */
 const LISTS_BODY_LIMIT = 256 * 1024;
 
-/** A hundred full lists are megabytes of JSON, so other requests get in between them. */
-async function sendLists(reply: FastifyReply, { lists }: ListsAnswer): Promise<never> {
-  const parts = [Buffer.from('{"lists":[')];
-  for (const [index, list] of lists.entries()) {
-    if (index > 0) await letOthersRun();
-    parts.push(Buffer.from((index > 0 ? "," : "") + JSON.stringify(list)));
-  }
-  parts.push(Buffer.from("]}"));
-  reply.type("application/json; charset=utf-8");
-  return Buffer.concat(parts) as never;
-}
-
 export const listRoutes: Routes = (api, ctx) => {
   api.get(
     "/lists",
     {
-      config: { access: "identity" },
+      config: { access: "identity", mayBeLarge: true },
       schema: { summary: "My lists", response: { 200: ListsAnswer } },
     },
-    async ({ caller }, reply) => sendLists(reply, await listLists(ctx, caller))
+    ({ caller }) => listLists(ctx, caller)
   );
 
   api.put(
     "/lists",
     {
-      config: { access: "identity" },
+      config: { access: "identity", mayBeLarge: true },
       bodyLimit: LISTS_BODY_LIMIT,
       schema: {
         summary: "Send my changed lists, each whole; the later updated_at wins",
@@ -52,8 +38,7 @@ export const listRoutes: Routes = (api, ctx) => {
         response: { 200: ListsAnswer },
       },
     },
-    async ({ caller, body, network }, reply) =>
-      sendLists(reply, await syncLists(ctx, caller, body.lists, network))
+    ({ caller, body, network }) => syncLists(ctx, caller, body.lists, network)
   );
 
   api.patch(

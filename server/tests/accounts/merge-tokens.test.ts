@@ -71,12 +71,14 @@ test("a merge cut off halfway changes nothing, and can be tried again", async ()
   const { world, guest, merge } = await offeredMerge();
   await duel(guest);
   const rename = (from, to) =>
-    world.db.write((tx) => sql.raw(`alter table votes rename column ${from} to ${to}`).execute(tx));
+    world.db.write((tx) =>
+      sql.raw(`alter table passes rename column ${from} to ${to}`).execute(tx)
+    );
   const before = await everyTable(world);
-  // The duel and the allowance have changed hands by the time that the votes are read.
-  await rename("saved_at", "broken");
+  // The vote, the duel and the allowance have changed hands by the time that passes are read.
+  await rename("undone", "broken");
   expect(outcome(await merge())).toBe("500 internal_error");
-  await rename("broken", "saved_at");
+  await rename("broken", "undone");
   expect(await everyTable(world)).toEqual(before);
   expect((await merge()).body.profile.points).toBe(3);
 });

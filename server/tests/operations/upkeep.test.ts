@@ -1,5 +1,7 @@
-import { DAY, MINUTE } from "@pulse/domain/rules/time";
-import { expect, test } from "vitest";
+import { calendarDay, DAY, MINUTE } from "@pulse/domain/rules/time";
+import { expect, test, vi } from "vitest";
+import { insertRows } from "../../src/infrastructure/database/bulk";
+import { prune } from "../../src/jobs/prune";
 import { recomputeWhenDue } from "../../src/jobs/schedule";
 import { runUpkeep } from "../../src/jobs/upkeep";
 import { askForRecompute } from "../../src/services/ranking/recompute";
@@ -23,6 +25,36 @@ test("action ids and dealt cards are pruned after 30 days, offers after 37, pass
   expect(await countsAfter(7 * DAY)).toEqual([0, 0, 0, 0, 1, 1]);
   expect(await countsAfter(53 * DAY - 1)).toEqual([0, 0, 0, 0, 1, 1]);
   expect(await countsAfter(1)).toEqual([0, 0, 0, 0, 0, 1]);
+});
+
+test("rows that expire at one moment are still pruned a piece at a time", async () => {
+  const world = await startWorld();
+  await world.addVenue();
+  const today = calendarDay(world.clock.now());
+  const crowds = Array.from({ length: 2501 }, (_, n) => {
+    return { day: n === 0 ? today : today - 1, address_hash: `${n}`, venue_key: 1, identities: 1 };
+  });
+  await world.db.write((tx) => insertRows(tx, "pass_crowds", crowds));
+  const write = vi.spyOn(world.db, "write");
+  await prune(world.db, world.clock.now());
+  expect(write).toHaveBeenCalledTimes(3);
+  expect(await world.rows("pass_crowds")).toEqual([crowds[0]]);
+});
+
+test("a recompute reweighs more of one user's votes than fit a transaction", async () => {
+  const world = await startWorld();
+  const [me, venues] = [await world.visitor(), await world.addVenues(2100)];
+  const stale = { user_key: 1, kind: "like", standing: 1, dealt: 0, weight: 9, points: 1 };
+  const votes = venues.map(({ id }, n) => ({
+    ...stale,
+    id,
+    venue_key: n + 1,
+    created_at: 0,
+    acted_at: 0,
+  }));
+  await world.db.write((tx) => insertRows(tx, "votes", votes));
+  await world.recompute();
+  expect(new Set((await me.export()).votes.map(({ weight }) => weight))).toEqual(new Set([0.4]));
 });
 
 function steppedSchedule(world, run = (last) => runUpkeep(world.ctx, last)) {

@@ -3,6 +3,7 @@ import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { Kysely } from "kysely";
 import pLimit from "p-limit";
+import { restAfter } from "../turns";
 import { DatabaseUnavailable, type Database, type Write } from "./database";
 import { beginWriting, reportingOutages, sqliteDialect, type Connection } from "./sqlite-driver";
 import type { Tables } from "./tables";
@@ -52,10 +53,13 @@ export function openSqlite(file: string, patience: number): Database {
     }
     // Counted from now, or each write in the queue would add its own wait to those behind it.
     const ownDeadline = performance.now() + patience;
-    return inOrder(() => {
-      deadline = ownDeadline;
+    let started = 0;
+    const result = await inOrder(() => {
+      [deadline, started] = [ownDeadline, performance.now()];
       return writer.transaction().execute(work);
     });
+    await restAfter(started);
+    return result;
   };
 
   return {

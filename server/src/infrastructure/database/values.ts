@@ -1,4 +1,4 @@
-import { sql, type AliasedRawBuilder } from "kysely";
+import { PrimitiveValueListNode, sql, ValuesNode, type AliasedRawBuilder } from "kysely";
 
 type ColumnType = "bigint" | "double precision" | "text";
 
@@ -12,8 +12,8 @@ export function given<Row extends Record<string, string | number | null>>(
 ): AliasedRawBuilder<Row, "given"> {
   const names = Object.keys(types);
   const columns = names.map((name, at) => `cast(column${at + 1} as ${types[name]}) as "${name}"`);
-  const tuples = rows.map((row) => sql`(${sql.join(names.map((name) => row[name]))})`);
-  return sql<Row>`(select ${sql.raw(columns.join(", "))} from (values ${sql.join(tuples)}) as tuples)`.as(
-    "given"
-  );
+  // As nodes, since a template for each row would cost more than running the statement.
+  const tuples = rows.map((row) => PrimitiveValueListNode.create(names.map((name) => row[name])));
+  const values = { toOperationNode: () => ValuesNode.create(tuples) };
+  return sql<Row>`(select ${sql.raw(columns.join(", "))} from (${values}) as tuples)`.as("given");
 }

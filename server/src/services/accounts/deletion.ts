@@ -1,12 +1,14 @@
 import { ACTION_LIFETIME } from "@pulse/domain/rules/limits";
 import type { Done } from "@pulse/domain/schemas/common";
+import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
+import { deleteInPieces } from "../../infrastructure/database/pieces";
 import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import { askForRecompute } from "../ranking/recompute";
 import { unauthorized } from "../refusal";
 import type { Caller } from "./sessions";
-import { lockUsers } from "./users";
+import { FEW_ROWS, lockUsers } from "./users";
 
 /** Says nothing about the user, and can be found only with the token that asked for the deletion. */
 const receiptOf = (ctx: Context, tokenHash: string): string =>
@@ -26,8 +28,25 @@ export async function wasEndedByDeletion(
   return receipt !== undefined;
 }
 
+/** Thinned out beforehand. What matters least goes first, in case the deletion has to be repeated. */
+const MAY_BE_BULKY = [
+  "actions",
+  "deals",
+  "duel_offers",
+  "passes",
+  "duels",
+  "check_ins",
+  "fraud_flags",
+  "address_marks",
+] as const;
+
 /** All other rows about the user go with the profile, by their foreign keys. */
-export function deleteUser(ctx: Context, { key, tokenHash }: Caller): Promise<Done> {
+export async function deleteUser(ctx: Context, { key, tokenHash }: Caller): Promise<Done> {
+  const where = sql`user_key = ${key}`;
+  const lock = (tx: Queries) => lockUsers(tx, [key]);
+  for (const table of MAY_BE_BULKY) {
+    await deleteInPieces(ctx.db, { table, where, leaving: FEW_ROWS, lock });
+  }
   return ctx.db.write(async (tx) => {
     const user = (await lockUsers(tx, [key])).get(key);
     if (!user) {

@@ -1,8 +1,10 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { ExportAnswer } from "@pulse/domain/schemas/export";
 import { sql, type Selectable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
+import { mapInTurns } from "../../infrastructure/turns";
 import { presentCheckIn } from "../voting/check-ins";
 import type { Context } from "../context";
 import { passesInForce } from "../deck/stored-passes";
@@ -16,6 +18,7 @@ type Dated = "votes" | "duels" | "check_ins" | "fraud_flags" | "suggestions";
 
 async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: number) {
   const oldestFirst = async <Table extends Dated>(table: Table) => {
+    await letOthersRun();
     const { rows } = await sql<Selectable<Tables[Table]>>`
       select * from ${sql.table(table)} where user_key = ${key} order by created_at`.execute(tx);
     return rows;
@@ -67,32 +70,44 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       install_id: user.install_id,
       created_at: isoTime(user.created_at),
     },
-    votes: rows.votes.flatMap(({ kind, weight, ...row }) =>
-      kind ? [{ ...stamp(row), venue_id: venueId(row.venue_key), kind, weight }] : []
+    votes: await mapInTurns(
+      rows.votes.filter(({ kind }) => kind !== null),
+      (row) => ({
+        ...stamp(row),
+        venue_id: venueId(row.venue_key),
+        kind: row.kind!,
+        weight: row.weight,
+      })
     ),
-    passes: rows.passes.map((row) => ({
+    passes: await mapInTurns(rows.passes, (row) => ({
       venue_id: venueId(row.venue_key),
       created_at: isoTime(row.created_at),
     })),
-    duels: rows.duels.map((row) => ({
+    duels: await mapInTurns(rows.duels, (row) => ({
       ...stamp(row),
       winner_id: venueId(row.winner_key),
       loser_id: venueId(row.loser_key),
       weight: row.weight,
     })),
-    checkins: rows.checkIns.map((row) => presentCheckIn(row, user, venueId(row.venue_key))),
-    saved: rows.votes.flatMap(({ venue_key, saved_at }) =>
-      saved_at === null ? [] : [{ venue_id: venueId(venue_key), created_at: isoTime(saved_at) }]
+    checkins: await mapInTurns(rows.checkIns, (row) =>
+      presentCheckIn(row, user, venueId(row.venue_key))
     ),
-    lists: rows.lists.map(({ id, title, share_token, position, updated_at, venue_keys }) => ({
-      id,
-      user_id: user.user_id,
-      title,
-      share_token,
-      position,
-      updated_at: isoTime(updated_at),
-      venue_ids: venueIds(venue_keys),
-    })),
+    saved: await mapInTurns(
+      rows.votes.filter(({ saved_at }) => saved_at !== null),
+      (row) => ({ venue_id: venueId(row.venue_key), created_at: isoTime(row.saved_at!) })
+    ),
+    lists: await mapInTurns(
+      rows.lists,
+      ({ id, title, share_token, position, updated_at, venue_keys }) => ({
+        id,
+        user_id: user.user_id,
+        title,
+        share_token,
+        position,
+        updated_at: isoTime(updated_at),
+        venue_ids: venueIds(venue_keys),
+      })
+    ),
     curator_lists: rows.curatorLists.map(({ id, city_key, title, intro, status, venue_keys }) => ({
       id,
       city: catalogue.cityAt(city_key).slug,
@@ -110,7 +125,7 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       venue_id: row.venue_key === null ? null : venueId(row.venue_key),
     })),
     reports: rows.reports,
-    flags: rows.flags.map(({ reason, status, ...row }) => ({
+    flags: await mapInTurns(rows.flags, ({ reason, status, ...row }) => ({
       ...stamp(row),
       reason,
       resolved: status !== "open",

@@ -4,46 +4,19 @@ import { isSameSuggestion } from "@pulse/domain/rules/suggestions";
 import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
-import type { Tables } from "../../infrastructure/database/tables";
+import { rehearsal, type Derive } from "../../infrastructure/database/derived";
 import { awardBadges, awardForTaste } from "../voting/badges";
 import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
+import { handOver } from "./handover";
 import type { User } from "./users";
-import { uniteBallots, voidSurplus, type Sides } from "./merge-signals";
+import { findClashes, settleClashes } from "./merge-clashes";
 
-/**
- * The tables whose rows change hands as they are, each with the columns that are unique per user.
- * Where both sides have such a row, the account's stays.
- */
-const HANDED_OVER = {
-  actions: ["action_id"],
-  address_marks: ["address_hash", "venue_key"],
-  check_ins: ["id"],
-  deals: ["venue_key"],
-  duel_offers: ["id"],
-  duels: ["id"],
-  fraud_flags: ["id"],
-  holds: ["venue_key"],
-  reports: ["id"],
-  suggestions: ["id"],
-  user_badges: ["badge_id"],
-  user_lists: ["id"],
-  watch_checks: ["venue_key"],
-} satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
-
-async function handOver(tx: Queries, { account, guest }: Sides): Promise<void> {
-  for (const [name, unique] of Object.entries(HANDED_OVER)) {
-    const table = sql.table(name);
-    const same = unique.map((column) => sql`kept.${sql.ref(column)} = ${table}.${sql.ref(column)}`);
-    await sql`
-      update ${table} set user_key = ${account.key}
-      where user_key = ${guest.key} and not exists (
-        select 1 from ${table} as kept
-        where kept.user_key = ${account.key} and ${sql.join(same, sql` and `)}
-      )
-    `.execute(tx);
-  }
+/** Both are locked. The guest is the anonymous identity that ends with the merge. */
+export interface Sides {
+  account: User;
+  guest: User;
 }
 
 /** Prepares the guest's rows that would clash with the account's. */
@@ -107,16 +80,24 @@ async function recount(tx: Queries, account: User, now: number): Promise<number>
   );
 }
 
-/** Gives the account all that the guest had, and deletes the guest with their sessions. */
-export async function mergeUsers(tx: Queries, sides: Sides, now: number): Promise<void> {
+/**
+ * Gives the account all that the guest had, and deletes the guest with their sessions.
+ * The stored weights are left as they were.
+ */
+export async function mergeUsers(
+  tx: Queries,
+  sides: Sides,
+  now: number,
+  derive: Derive = rehearsal()(tx)
+): Promise<void> {
   const { account, guest } = sides;
-  await voidSurplus(tx, sides);
+  const keys = { account: account.key, guest: guest.key };
+  await settleClashes(tx, keys, await findClashes(derive, keys));
   await makeRoom(tx, sides);
-  await handOver(tx, sides);
+  await handOver(tx, keys);
   await addUpAllowances(tx, sides);
   account.blocked = Math.max(account.blocked, guest.blocked);
   await refreshTrust(tx, [account]);
-  await uniteBallots(tx, sides, now);
   await mergePasses(tx, sides, now);
 
   const points = await recount(tx, account, now);

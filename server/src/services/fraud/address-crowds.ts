@@ -22,9 +22,14 @@ type Mark = { address_hash: string; venue_key: number; user_key: number };
 const crowdOf = (mark: Mark): string => `${mark.address_hash} ${mark.venue_key}`;
 
 function distinctMarks(ctx: Context, signals: readonly Signal[]): Mark[] {
+  const networks = new Set(signals.map(({ network }) => network.name));
+  const hashes = new Map([...networks].map((name) => [name, keyedHash(ctx.secret, name)]));
   const marks = signals.map(({ user, venue, network }): [string, Mark] => {
-    const address_hash = keyedHash(ctx.secret, network.name);
-    const mark = { address_hash, venue_key: venue.key, user_key: user.key };
+    const mark = {
+      address_hash: hashes.get(network.name)!,
+      venue_key: venue.key,
+      user_key: user.key,
+    };
     return [`${crowdOf(mark)} ${user.key}`, mark];
   });
   return [...new Map(marks).values()];

@@ -13,7 +13,14 @@ import type { Tables } from "../../infrastructure/database/tables";
 import type { Context } from "../context";
 import type { Guide } from "../guide/guide";
 import type { StoredVenue } from "../guide/catalogue";
-import { claimLists, replaceItems, unknownList, venuesById, withVenueKeys } from "./list-items";
+import {
+  claimLists,
+  keysIn,
+  replaceItems,
+  unknownList,
+  venueKeysColumn,
+  venuesById,
+} from "./list-items";
 import { forbidden, Refusal, unknownVenue } from "../refusal";
 import type { Caller } from "../accounts/sessions";
 import { lockUser, type User } from "../accounts/users";
@@ -33,8 +40,9 @@ const publishedLists = (db: Queries) =>
     .where("role", "=", "curator")
     .where("display_name", "is not", null);
 
-async function read(db: Queries, query: ReturnType<typeof allLists>): Promise<StoredList[]> {
-  return withVenueKeys(db, "curator_items", await query.execute());
+async function read(query: ReturnType<typeof allLists>): Promise<StoredList[]> {
+  const rows = await query.select(venueKeysColumn("curator_items", "curator_lists.id")).execute();
+  return rows.map(({ venue_keys, ...list }) => ({ ...list, venueKeys: keysIn(venue_keys) }));
 }
 
 /** Made from the content, so that no way of changing a list can forget to raise it. */
@@ -77,19 +85,19 @@ export async function listPublished(ctx: Context, citySlug: string): Promise<Cur
     .orderBy("published_at", "desc")
     .orderBy("curator_lists.id")
     .limit(PAGE_SIZE.max);
-  return { lists: presentToReaders(guide, await read(ctx.db.read, newest)) };
+  return { lists: presentToReaders(guide, await read(newest)) };
 }
 
 export async function publishedList(ctx: Context, id: string): Promise<CuratorListAnswer> {
   const query = publishedLists(ctx.db.read).where("curator_lists.id", "=", id);
-  const stored = await read(ctx.db.read, query);
+  const stored = await read(query);
   const [list] = presentToReaders(await ctx.guide.current(), stored);
   if (!list) throw unknownList();
   return { list };
 }
 
 const ownLists = (db: Queries, userKey: number) =>
-  read(db, allLists(db).where("user_key", "=", userKey).orderBy("title"));
+  read(allLists(db).where("user_key", "=", userKey).orderBy("title"));
 
 export async function listOwn(ctx: Context, caller: Caller): Promise<CuratorListsAnswer> {
   const lists = await ownLists(ctx.db.read, caller.key);

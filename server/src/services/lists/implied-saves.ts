@@ -36,6 +36,7 @@ async function unsavedAmong({ tx, user }: ListWrite, venues: StoredVenue[]) {
 
 /** For venues that take no vote: hidden ones, and those with a later action than the list's. */
 async function bookmark({ tx, user, now }: ListWrite, venues: StoredVenue[]): Promise<void> {
+  if (venues.length === 0) return;
   const wanted = venues.map(({ key }) => ({ user, venueKey: key, day: calendarDay(now) }));
   const saved = (await openBallots(tx, wanted, now)).map(({ open }) => ({
     ...open,
@@ -58,6 +59,6 @@ export async function saveListed(write: ListWrite, times: Map<StoredVenue, numbe
         return { user, actionId: undefined, venue, kind: "save" as const, actedAt, network };
       });
     await applySwipes(ctx, tx, swipes, now);
-    await bookmark(write, unsaved);
+    await bookmark(write, await unsavedAmong(write, unsaved));
   }
 }

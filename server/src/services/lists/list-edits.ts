@@ -7,15 +7,17 @@ import type { Context } from "../context";
 import { Refusal } from "../refusal";
 import { actedAt, performOnce } from "../voting/actions";
 import { saveListed, type ListWrite } from "./implied-saves";
-import { replaceItems, unknownList, venuesById, withVenueKeys } from "./list-items";
+import { keysIn, replaceItems, unknownList, venueKeysColumn, venuesById } from "./list-items";
 import { listLists, listsOf } from "./lists";
 
 async function storeEdit(write: ListWrite, id: string, edit: ListEdit, at: number): Promise<void> {
   const { tx, catalogue, user, now } = write;
-  const rows = await listsOf(tx, user.key).selectAll().where("id", "=", id).execute();
-  const [copy] = await withVenueKeys(tx, "list_items", rows);
+  const copy = await listsOf(tx, user.key)
+    .select(["title", "updated_at", venueKeysColumn("list_items", "user_lists.id")])
+    .where("id", "=", id)
+    .executeTakeFirst();
   if (!copy) throw unknownList();
-  const held = copy.venueKeys.map((key) => catalogue.venueAt(key)!.id);
+  const held = keysIn(copy.venue_keys).map((key) => catalogue.venueAt(key)!.id);
   const { title, venue_ids } = editList({ title: copy.title, venue_ids: held }, edit);
   if (venue_ids.length > MAX_LIST_VENUES) {
     throw new Refusal(422, "list_full", `A list holds up to ${MAX_LIST_VENUES} venues.`);

@@ -1,5 +1,5 @@
 import { sql, type AliasedRawBuilder } from "kysely";
-import { groupBy } from "../../infrastructure/collections";
+import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Context } from "../context";
 import type { StoredVenue, Catalogue } from "../guide/catalogue";
@@ -52,27 +52,6 @@ export function venueKeysColumn(
 
 export const keysIn = (column: string | null): number[] => column?.split(",").map(Number) ?? [];
 
-/** Each list with the keys of its venues, in order. */
-export async function withVenueKeys<List extends { id: string }>(
-  db: Queries,
-  table: ItemTable,
-  lists: readonly List[]
-): Promise<(List & { venueKeys: number[] })[]> {
-  if (lists.length === 0) return [];
-  const ids = lists.map(({ id }) => id);
-  const items = await db
-    .selectFrom(table)
-    .select(["list_id", "venue_key"])
-    .where("list_id", "in", ids)
-    .orderBy("position")
-    .execute();
-  const byList = groupBy(items, (item) => item.list_id);
-  return lists.map((list) => ({
-    ...list,
-    venueKeys: byList.get(list.id)?.map((item) => item.venue_key) ?? [],
-  }));
-}
-
 export async function replaceItems(
   tx: Queries,
   table: ItemTable,
@@ -83,5 +62,5 @@ export async function replaceItems(
   const items = lists.flatMap(({ id, venues }) =>
     venues.map(({ key }, position) => ({ list_id: id, venue_key: key, position }))
   );
-  if (items.length > 0) await tx.insertInto(table).values(items).execute();
+  await insertRows(tx, table, items);
 }

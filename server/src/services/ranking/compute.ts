@@ -15,15 +15,18 @@ export interface Computation {
   serves: number;
   /** In the order of the table's key, and made as they are read. */
   rows: Iterable<Tables["pulse_scores"]>;
-  staleUsers: number[];
+  /** Whose stored weights are out of date, each with how many signals they have. */
+  staleUsers: { key: number; signals: number }[];
 }
 
 async function tallySignals(tx: Queries, highestVenue: number, now: number) {
   const tally = new PulseTally(highestVenue, now);
-  const staleUsers: number[] = [];
+  const staleUsers: Computation["staleUsers"] = [];
   for await (const users of everyonesSignals(tx, now)) {
     for (const user of users) {
-      if (hasStaleWeights(user, tally.addUser(user))) staleUsers.push(user.key);
+      if (!hasStaleWeights(user, tally.addUser(user))) continue;
+      const { key, votes, duels, checkIns } = user;
+      staleUsers.push({ key, signals: votes.length + duels.length + checkIns.length });
     }
   }
   return { tally, staleUsers };

@@ -1,4 +1,4 @@
-import { chunked, inChunks } from "../../infrastructure/collections";
+import { inChunks } from "../../infrastructure/collections";
 import { insertRows } from "../../infrastructure/database/bulk";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import { writeInPieces } from "../../infrastructure/database/pieces";
@@ -9,7 +9,7 @@ import { reweigh } from "./reweigh";
 
 const SCORES_PER_PIECE = 500;
 const VENUES_PER_SWEEP = 1000;
-const USERS_PER_PIECE = 20;
+const SIGNALS_PER_PIECE = 1000;
 
 /** Removes every generation but the published one: the last run's, or a killed run's. */
 async function sweep(db: Database, published: number): Promise<void> {
@@ -61,8 +61,13 @@ export function recompute(
     const now = clock.now();
     await prepare?.(now);
     const computation = await db.snapshot((tx) => computeScores(tx, now));
-    await writeInPieces(db, chunked(computation.staleUsers, USERS_PER_PIECE), (tx, keys) =>
-      reweigh(tx, keys, now)
+    const groups = [
+      ...inChunks(computation.staleUsers, SIGNALS_PER_PIECE, ({ signals }) => signals),
+    ];
+    await reweigh(
+      db,
+      groups.map((users) => users.map(({ key }) => key)),
+      now
     );
     await publish(db, computation, now);
     return "done";

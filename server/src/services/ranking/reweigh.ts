@@ -1,11 +1,11 @@
 import { weighEvents, type AppliedWeights } from "@pulse/domain/rules/pulse";
-import { chunked } from "../../infrastructure/collections";
-import type { Queries } from "../../infrastructure/database/database";
+import type { Database, Queries } from "../../infrastructure/database/database";
+import { writeInPieces } from "../../infrastructure/database/pieces";
 import { given } from "../../infrastructure/database/values";
 import { lockUsers } from "../accounts/users";
 import { readSignals, type StoredDuel, type StoredSignals } from "./signals";
 
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_PIECE = 2000;
 
 export function hasStaleWeights(user: StoredSignals, applied: AppliedWeights): boolean {
   return (
@@ -14,14 +14,14 @@ export function hasStaleWeights(user: StoredSignals, applied: AppliedWeights): b
   );
 }
 
-/** Stores the present weights of these users' signals, read afresh since they may have voted again. */
-export async function reweigh(
+/** The signals are read afresh, since their users may have voted again. Says whether any are left. */
+async function reweighSome(
   tx: Queries,
   userKeys: readonly number[],
   now: number
-): Promise<void> {
+): Promise<boolean> {
   const locked = [...(await lockUsers(tx, userKeys)).values()];
-  if (locked.length === 0) return;
+  if (locked.length === 0) return false;
   const votes: { user_key: number; venue_key: number; weight: number }[] = [];
   const duels: (Pick<StoredDuel, "winner" | "loser" | "standing" | "weight"> & {
     user_key: number;
@@ -38,7 +38,8 @@ export async function reweigh(
     });
   }
 
-  for (const rows of chunked(votes, ROWS_PER_STATEMENT)) {
+  if (votes.length > 0) {
+    const rows = votes.splice(0, ROWS_PER_PIECE);
     await tx
       .updateTable("votes")
       .from(given({ user_key: "bigint", venue_key: "bigint", weight: "double precision" }, rows))
@@ -48,7 +49,8 @@ export async function reweigh(
       .execute();
   }
   // A user's duels weigh the same when their venues and standing are the same.
-  for (const rows of chunked(duels, ROWS_PER_STATEMENT)) {
+  if (duels.length > 0) {
+    const rows = duels.splice(0, ROWS_PER_PIECE);
     await tx
       .updateTable("duels")
       .from(
@@ -70,4 +72,25 @@ export async function reweigh(
       .whereRef("duels.standing", "=", "given.standing")
       .execute();
   }
+  return votes.length + duels.length > 0;
+}
+
+/** Stores the present weights of these users' signals, a group to a transaction unless it is large. */
+export function reweigh(
+  db: Database,
+  groups: Iterable<readonly number[]>,
+  now: number
+): Promise<void> {
+  let hasMore = false;
+  function* pieces() {
+    for (const keys of groups) {
+      do yield keys;
+      while (hasMore);
+    }
+  }
+  return writeInPieces(
+    db,
+    pieces(),
+    async (tx, keys) => (hasMore = await reweighSome(tx, keys, now))
+  );
 }

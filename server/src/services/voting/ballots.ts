@@ -42,7 +42,7 @@ export function weightOf({ user, ballot, hasVisited, isHeld }: OpenBallot): numb
   return ballot.vote ? voteWeight(user, ballot.vote.standing, hasVisited, isHeld) : 0;
 }
 
-const CHANGING_COLUMNS = [
+export const CHANGING_COLUMNS = [
   "kind",
   "standing",
   "dealt",
@@ -113,27 +113,40 @@ export async function openBallots(
   });
 }
 
-function rowOf(open: OpenBallot): VoteRow {
-  const { vote, beforeSave, saved, points, actedAt, actionId, beforeSwipe } = open.ballot;
+/** The reverse of `ballotOf`. */
+export function columnsOf(ballot: Ballot, savedAt: number | null) {
+  const { vote, beforeSave, saved, points, actedAt, actionId, beforeSwipe } = ballot;
   return {
-    user_key: open.user.key,
-    venue_key: open.venueKey,
-    id: open.id,
     kind: vote?.kind ?? null,
     standing: vote?.standing ?? Standing.counted,
-    dealt: open.dealt,
-    weight: weightOf(open),
     created_at: vote?.at ?? actedAt,
     acted_at: actedAt,
     points,
-    saved_at: saved ? (open.savedAt ?? actedAt) : null,
+    saved_at: saved ? (savedAt ?? actedAt) : null,
     before_save: beforeSave && JSON.stringify(beforeSave),
     before_swipe: beforeSwipe && JSON.stringify(beforeSwipe),
     action_id: actionId,
   };
 }
 
+function rowOf(open: OpenBallot): VoteRow {
+  return {
+    user_key: open.user.key,
+    venue_key: open.venueKey,
+    id: open.id,
+    dealt: open.dealt,
+    weight: weightOf(open),
+    ...columnsOf(open.ballot, open.savedAt),
+  };
+}
+
+export function storeVoteRows(tx: Queries, rows: readonly VoteRow[]): Promise<void> {
+  return insertRows(tx, "votes", rows, {
+    key: ["user_key", "venue_key"],
+    update: CHANGING_COLUMNS,
+  });
+}
+
 export function storeBallots(tx: Queries, ballots: readonly OpenBallot[]): Promise<void> {
-  const replacing = { key: ["user_key", "venue_key"], update: CHANGING_COLUMNS } as const;
-  return insertRows(tx, "votes", ballots.map(rowOf), replacing);
+  return storeVoteRows(tx, ballots.map(rowOf));
 }

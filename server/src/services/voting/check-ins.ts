@@ -1,3 +1,4 @@
+import { MAX_CHECK_INS } from "@pulse/domain/rules/limits";
 import { randomUUID } from "node:crypto";
 import {
   CHECK_IN,
@@ -83,6 +84,16 @@ async function standingOfNext(
   return isExtraCheckIn(times, now) ? Standing.extra : Standing.counted;
 }
 
+async function refuseIfFull(tx: Queries, userKey: number): Promise<void> {
+  const { count } = await tx
+    .selectFrom("check_ins")
+    .select((eb) => eb.fn.countAll<number>().as("count"))
+    .where("user_key", "=", userKey)
+    .executeTakeFirstOrThrow();
+  if (count < MAX_CHECK_INS) return;
+  throw new Refusal(422, "check_in_limit", `One person can have up to ${MAX_CHECK_INS} check-ins.`);
+}
+
 export async function checkIn(
   ctx: Context,
   caller: Caller,
@@ -110,6 +121,7 @@ export async function checkIn(
     };
     const refusal = checkInRefusal(attempt);
     if (refusal) throw explain(refusal, attempt);
+    await refuseIfFull(tx, user.key);
 
     const last = await latest.executeTakeFirst();
     await replacePasses(tx, [{ user_key: user.key, venue_key: venue.key }]);

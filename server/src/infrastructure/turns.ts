@@ -1,0 +1,30 @@
+import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
+
+/** A request needs several rounds of the event loop, and waits this many milliseconds in each. */
+const TURN = 5;
+
+/** `items.map`, for so many that other requests must get in between. */
+export async function mapInTurns<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item, index: number) => Result
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let turnEnds = performance.now() + TURN;
+  for (const item of items) {
+    if (performance.now() > turnEnds) {
+      await letOthersRun();
+      turnEnds = performance.now() + TURN;
+    }
+    results.push(map(item, results.length));
+  }
+  return results;
+}
+
+const LONG_WORK = 40;
+const REST = { share: 0.1, longest: 150 };
+
+/** If the work that began at `started` was long, lets those that it held up finish before more. */
+export async function restAfter(started: number): Promise<void> {
+  const took = performance.now() - started;
+  if (took > LONG_WORK) await sleep(Math.min(took * REST.share, REST.longest));
+}
