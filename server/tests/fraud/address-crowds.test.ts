@@ -126,30 +126,30 @@ test("whoever stays active keeps one of the 20 places", async () => {
 });
 
 test.each(["like", "skip", "no vote"])(
-  "of 30 guests who give a venue %s and then win its duel, 20 count at either venue",
+  "of 100 guests who give a venue %s and then win its duel, 20 count at either venue",
   async (kind) => {
     const { world, venue } = await crowded();
     const rival = await world.addVenue();
     const weights = [];
-    for (let n = 0; n < 30; n++) {
+    for (let n = 0; n < 100; n++) {
       const guest = await world.visitor({ from: FARM });
       if (kind !== "no vote") await guest.vote(venue, kind);
       // After a held vote, the duel is held from any address.
       await winDuels(kind === "no vote" ? guest : world.as(guest.token), venue);
       weights.push((await guest.export()).duels[0].weight);
     }
-    expect(weights).toEqual([...Array(20).fill(0.4), ...Array(10).fill(0)]);
+    expect(weights).toEqual([...Array(20).fill(0.4), ...Array(80).fill(0)]);
     expect(await scoreOf(world, venue)).toBe({ like: 14.4, skip: 4, "no vote": 6.4 }[kind]);
     expect(await scoreOf(world, rival)).toBe(-3.2);
   }
 );
 
-test("of 60 guests who skip the leader 20 count, and reviewers see the other 40", async () => {
+test("of 260 guests who skip the leader 20 count, and reviewers see the other 240", async () => {
   const { world, venue } = await crowded();
   await world.addVotes(venue, 6);
-  await times(60, async () => (await world.visitor({ from: FARM })).vote(venue, "skip"));
+  await times(260, async () => (await world.visitor({ from: FARM })).vote(venue, "skip"));
   expect(await scoreOf(world, venue)).toBe(3.6);
   expect(await items(await world.reviewer(), "/review/holds")).toMatchObject([
-    { venue: { id: venue.id }, identity_count: 40 },
+    { venue: { id: venue.id }, identity_count: 240 },
   ]);
 });
