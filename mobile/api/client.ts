@@ -12,6 +12,8 @@ export const http = create({
   baseURL: API_URL,
   timeout: TIMEOUT,
   validateStatus: null,
+  // There are no cookies, and looking for one makes each request wait behind whatever renders next.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 

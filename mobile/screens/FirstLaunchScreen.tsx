@@ -28,6 +28,9 @@ export function FirstLaunchScreen() {
   const status = useSessionStatus();
   const isSample = useCities()?.is_sample;
   const hasBeenHere = usePreferences(({ city }) => city !== null);
+  // The first cards travel while Discover is being built.
+  const dealAhead = (city: string) =>
+    void session.state.getState().user?.deck.prepare({ city, category: null });
 
   if (status === "offline") {
     return (
@@ -65,7 +68,7 @@ export function FirstLaunchScreen() {
         {isSample && <Tag label={t("common.sampleData")} tone="warning" />}
       </View>
       {status !== "loading" && <SectionTitle>{t("city.choose")}</SectionTitle>}
-      {status === "loading" ? <SkeletonRows /> : <CityList />}
+      {status === "loading" ? <SkeletonRows /> : <CityList onChosen={dealAhead} />}
       <PrivacyLinks />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useCities, useDevice } from "@/data/hooks";
 import { styles } from "./CityList.styles";
 import { useCity } from "./useCity";
 
-export function CityList({ onChosen }: { onChosen?: () => void }) {
+export function CityList({ onChosen }: { onChosen?: (city: string) => void }) {
   const { t } = useTranslation();
   const { preferences } = useDevice();
   const cities = useCities()?.cities ?? [];
@@ -30,13 +30,12 @@ export function CityList({ onChosen }: { onChosen?: () => void }) {
                 title={name}
                 subtitle={mark}
                 label={label}
-
                 icon={isCurrent ? "location" : "location-outline"}
                 tone={isCurrent ? "primary" : undefined}
                 trailing={isCurrent ? <Icon name="checkmark" tone="primary" /> : undefined}
                 onPress={() => {
                   preferences.setState({ city: slug });
-                  onChosen?.();
+                  onChosen?.(slug);
                 }}
               />
             );
