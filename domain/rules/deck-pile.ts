@@ -1,11 +1,9 @@
 import { isInside, NEAR_RADIUS_M, type Area, type Location } from "./area";
 import { MERITS, meritsOf, usualRate, type Counts, type Merit } from "./deck-counts";
-import type { Point } from "./geo";
+import { METRES_PER_DEGREE, type Point } from "./geo";
 import type { Random } from "./random";
 
 const CELLS_PER_DEGREE = 100;
-/** A little under the truth, so that the cells around a position cover its circle. */
-const METRES_PER_DEGREE = 111_000;
 /** Nearer the poles a circle would span too many cells, and there is no city. */
 const FARTHEST_LATITUDE = 85;
 /** Too small to outweigh a real difference in merit. */

@@ -4,6 +4,8 @@ export interface Point {
 }
 
 const EARTH_RADIUS_M = 6_371_000;
+/** Rounded down, so that a bound in degrees never cuts a distance short. */
+export const METRES_PER_DEGREE = 111_000;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 

@@ -7,20 +7,29 @@ import type { LengthRange } from "./limits";
 const LONG_RUN = /(?:(?!\u034F)[\p{M}\uFF9E\uFF9F]){30}(?=(?!\u034F)[\p{M}\uFF9E\uFF9F])/gu;
 
 function normalize(text: string, form: "NFC" | "NFKD"): string {
-  return text.replace(LONG_RUN, "$&\u034F").normalize(form);
+  return (text.length > 30 ? text.replace(LONG_RUN, "$&\u034F") : text).normalize(form);
 }
 
 /** Not a space, a bare accent, a filler, a format character or a blank of Braille or music. */
 const VISIBLE = /[^\s\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\uFFFC\u{1D159}]/u;
 
+/** An import folds each name many times in a row. */
+const latelyFolded = new Map<string, readonly string[]>();
+const FOLDS_KEPT = 100;
+
 /** The words of a name without case or diacritics. I, İ, ı and i are one letter. */
-export function foldWords(name: string): string[] {
-  return normalize(name, "NFKD")
+export function foldWords(name: string): readonly string[] {
+  const known = latelyFolded.get(name);
+  if (known) return known;
+  const words = normalize(name, "NFKD")
     .toLowerCase()
     .replace(/[\p{M}'’‘ʼ`]/gu, "")
     .replace(/ı/g, "i")
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
+  if (latelyFolded.size >= FOLDS_KEPT) latelyFolded.clear();
+  latelyFolded.set(name, words);
+  return words;
 }
 
 /** The form in which names are compared, by search, duplicate checks and import. Never shown. */

@@ -1,7 +1,7 @@
 import { Namesakes, SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
 import type { Candidate } from "./judge";
 import { isOsmId, parseSpotId, spotId } from "./rows/source-ids";
-import type { Skip } from "./skips";
+import { DUPLICATE, type Skip } from "./skips";
 
 /** How far a row without an id may be corrected between imports and still find its venue. */
 export const CORRECTION_M = 50;
@@ -39,7 +39,7 @@ export function withoutRepeats(candidates: readonly Candidate[]): {
     const first = sameId ?? rivals.flatMap((kept) => kept.within(SAME_SPOT_M, candidate))[0]?.item;
     if (first) {
       const shared = sameId ? "id" : "name and place";
-      const reason = `duplicate: the same ${shared} as row ${first.source.row}`;
+      const reason = `${DUPLICATE} the same ${shared} as row ${first.source.row}`;
       repeats.push({ source, kind: "duplicate", reason });
       continue;
     }

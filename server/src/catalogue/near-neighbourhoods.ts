@@ -1,5 +1,5 @@
 import KDBush from "kdbush";
-import { distanceMetres, type Point } from "@pulse/domain/rules/geo";
+import { distanceMetres, METRES_PER_DEGREE, type Point } from "@pulse/domain/rules/geo";
 import { groupBy, inChunks } from "../infrastructure/collections";
 import type { Database } from "../infrastructure/database/database";
 import { writeInPieces } from "../infrastructure/database/pieces";
@@ -10,7 +10,7 @@ import { VENUES_PER_WRITE } from "./limits";
 /** About a quarter of an hour on foot, past which nobody would say "near". */
 const NEAR_M = 1000;
 /** Holds that circle anywhere up to 60° north. */
-const NEAR_DEGREES = (2 * NEAR_M) / 111_000;
+const NEAR_DEGREES = (2 * NEAR_M) / METRES_PER_DEGREE;
 /** A search widens by these steps, so that in a crowded centre it ends after a few venues. */
 const WIDENING = [1 / 64, 1 / 16, 1 / 4, 1];
 

@@ -4,7 +4,7 @@ import type { Candidate } from "./judge";
 import { matchVenues, withoutRepeats } from "./matching";
 import { revised, type StoredVenue } from "./revise";
 import { unifyNeighbourhoods } from "./rows/details";
-import { quoted, type Skip } from "./skips";
+import { DUPLICATE, quoted, type Skip } from "./skips";
 
 export type Outcome = "added" | "updated" | "unchanged";
 
@@ -42,6 +42,11 @@ function stepFor(candidate: Candidate, venue: StoredVenue | undefined): Step | S
     if (category) return { outcome: "added", candidate, categoryKey: category.key };
     const reason = "neither name nor tags tell the category; fill in the category";
     return { source, kind: "unplaced", reason };
+  }
+  // The row that it repeated is not in the file of skipped rows, and must not be overwritten from it.
+  if (source.fields.leftOutAs?.startsWith(DUPLICATE)) {
+    const reason = `${DUPLICATE} listed as ${quoted(venue.name)}; to update that, clear this reason`;
+    return { source, kind: "duplicate", reason };
   }
   if (sourceId === venue.source_id && isAnotherVenue(venue, candidate)) {
     const reason = `the source_id already belongs to ${quoted(venue.name)} in another city`;

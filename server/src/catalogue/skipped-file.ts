@@ -9,7 +9,7 @@ import { sourceIdOf } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
 const PLAIN_HEADER = "name,city,category,district,lat,lng,photo_urls,source_id".split(",");
-const IN_PLAIN_COLUMNS: readonly Field[] = [
+const WITH_OWN_COLUMNS: readonly Field[] = [
   "name",
   "city",
   "category",
@@ -21,6 +21,7 @@ const IN_PLAIN_COLUMNS: readonly Field[] = [
   "sourceId",
   "id",
   "type",
+  "leftOutAs",
 ];
 /** Without it Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -62,7 +63,7 @@ export async function writeSkipped(
 ): Promise<void> {
   // With its tags and details, a row left as it is gets the same verdict, and a corrected one loses nothing.
   const filled = new Set(skips.flatMap(({ source }) => Object.keys(source.fields) as Field[]));
-  const others = [...filled].filter((field) => !IN_PLAIN_COLUMNS.includes(field));
+  const others = [...filled].filter((field) => !WITH_OWN_COLUMNS.includes(field));
   const header = [...PLAIN_HEADER, ...others.map(firstHeading), "row", "reason"];
   const csv = Papa.unparse([header, ...skips.map((skip) => cellsOf(skip, others, format))], {
     delimiter: format.usesSemicolons ? ";" : ",",

@@ -16,6 +16,9 @@ export const SKIP_KINDS = {
 
 export type SkipKind = keyof typeof SKIP_KINDS;
 
+/** How the reason of a repeated row begins. */
+export const DUPLICATE = "duplicate:";
+
 export interface Skip {
   source: SourceRow;
   kind: SkipKind;

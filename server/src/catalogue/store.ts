@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Clock } from "../infrastructure/clock";
 import { chunked } from "../infrastructure/collections";
+import { insertRows } from "../infrastructure/database/bulk";
 import type { Database, Queries } from "../infrastructure/database/database";
 import { writeInPieces } from "../infrastructure/database/pieces";
 import { given } from "../infrastructure/database/values";
@@ -23,7 +24,7 @@ async function add(tx: Queries, steps: Step[], revision: number, now: number): P
     created_at: now,
     ...asVenue(candidate, categoryKey),
   }));
-  await tx.insertInto("venues").values(rows).execute();
+  await insertRows(tx, "venues", rows);
 }
 
 /** The plan is older than this transaction, and a retired category's venues are in no deck. */

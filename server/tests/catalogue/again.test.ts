@@ -1,7 +1,8 @@
+import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { emptyCatalogue } from "./catalogue";
-import { geoJson, plainCsv, point } from "./files";
+import { fileWith, geoJson, plainCsv, point } from "./files";
 
 /** A latitude this many metres north of the first venue. */
 const north = (metres) => (38.43 + metres / 111_195).toFixed(7);
@@ -32,6 +33,25 @@ test("an id that another city's venue holds does not overwrite it", async () => 
   const { skipped } = await catalogue.run(plainCsv("Kuğulu,ankara,cafe,,39.9,32.86,,1"));
   expect(skipped[0].reason).toContain('belongs to "Vapur"');
   expect(await catalogue.venues()).toMatchObject([{ name: "Vapur", city: "izmir" }]);
+});
+
+test("the file of skipped rows does not overwrite a venue with its repeat, unless corrected", async () => {
+  const catalogue = await emptyCatalogue();
+  const skipped = fileWith("");
+  const rows = ["Vapur,izmir,cafe,,38.43,27.14,,node/1", "VAPUR,izmir,pub,,38.4301,27.14,,way/2"];
+  await catalogue.run(plainCsv(...rows), { skipped });
+  const [before, left] = [await catalogue.venues(), readFileSync(skipped, "utf8")];
+
+  const again = fileWith("");
+  expect(counts(await catalogue.run(skipped, { skipped: again }))).toEqual([0, 0, 0, 1]);
+  expect(counts(await catalogue.run(again))).toEqual([0, 0, 0, 1]);
+  expect(await catalogue.venues()).toEqual(before);
+
+  expect(counts(await catalogue.run(fileWith(left.replace("VAPUR", "Güverte"))))).toEqual([
+    1, 0, 0, 0,
+  ]);
+  const cleared = left.replace(/duplicate.*/, "").replace("way/2", "node/1");
+  expect(counts(await catalogue.run(fileWith(cleared)))).toEqual([0, 1, 0, 0]);
 });
 
 describe("without ids", () => {

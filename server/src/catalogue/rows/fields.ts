@@ -50,6 +50,8 @@ const HEADINGS = {
   endDate: "end_date",
   access: "access",
   service: "fast_food, aeroway",
+  /** Why an earlier import left the row out, in the file that `--skipped` wrote. */
+  leftOutAs: "reason",
 } as const;
 
 export type Field = keyof typeof HEADINGS;

@@ -1,4 +1,4 @@
-import { distanceMetres } from "@pulse/domain/rules/geo";
+import { distanceMetres, METRES_PER_DEGREE } from "@pulse/domain/rules/geo";
 import type { SearchAnswer, SearchQuery } from "@pulse/domain/schemas/venues";
 import TinyQueue from "tinyqueue";
 import type { Context } from "../context";
@@ -29,16 +29,13 @@ function fromCursor(cursor: string): Position {
 /** Above any rank. */
 const UNRANKED = 1_000_000;
 
-/** A little under the truth, so that no venue is ruled out wrongly. */
-const METRES_PER_DEGREE_NORTH = 111_000;
-
 /** Among equal matches, the lowest comes first. Above `toBeat` it need not be exact. */
 type TieBreaker = (venue: StoredVenue, toBeat: number) => number;
 
 function tieBreaker(guide: Guide, { q, near, order }: SearchQuery): TieBreaker {
   if (near && order !== "rank") {
     return (venue, toBeat) => {
-      const atLeast = Math.floor(Math.abs(venue.lat - near.lat) * METRES_PER_DEGREE_NORTH);
+      const atLeast = Math.floor(Math.abs(venue.lat - near.lat) * METRES_PER_DEGREE);
       return atLeast > toBeat ? atLeast : Math.round(distanceMetres(near, venue));
     };
   }

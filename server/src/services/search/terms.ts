@@ -4,7 +4,7 @@ import SearchableMap from "minisearch/SearchableMap";
 /** People leave these out, or type one for the other, as often as they get them right. */
 export const isAnd = (word: string): boolean => word === "ve" || word === "and";
 
-export const wordsOf = (text: string): string[] => foldWords(text.replaceAll("&", " ve "));
+export const wordsOf = (text: string): readonly string[] => foldWords(text.replaceAll("&", " ve "));
 
 /** The ways that people run words together: each pair, and all of them. */
 export function runsOf(text: string): string[] {

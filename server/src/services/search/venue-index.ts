@@ -4,7 +4,7 @@ import { isAnd, runsOf, TermIndex, wordsOf, type Hit } from "./terms";
 
 interface Field {
   weight: number;
-  termsOf(venue: StoredVenue, category: CategoryRow): string[];
+  termsOf(venue: StoredVenue, category: CategoryRow): readonly string[];
   shortestBeginning?: number;
 }
 
@@ -51,7 +51,7 @@ interface Typed {
 }
 
 /** The words alone, each pair run together, and all of them, with the words that each stands for. */
-function spellingsOf(words: string[], typed: Typed[]): Map<string, Typed[]> {
+function spellingsOf(words: readonly string[], typed: Typed[]): Map<string, Typed[]> {
   const runs = typed.flatMap((one, at) => (at === 0 ? [[one]] : [[one], [typed[at - 1]!, one]]));
   const spellings = new Map<string, Typed[]>();
   const add = (text: string, run: Typed[]) =>
@@ -122,7 +122,7 @@ export class VenueIndex {
     }
   }
 
-  private score(words: string[]): Typed[] {
+  private score(words: readonly string[]): Typed[] {
     const perSlot = () => new Uint8Array(this.slots.length);
     const typed = words
       .slice(0, MOST_WORDS)
