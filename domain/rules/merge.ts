@@ -1,6 +1,7 @@
 import { isExtraCheckIn, isInCooldown } from "./check-in";
 import { OFFERS_PER_VENUE, pairKey, REMATCH_AFTER, type Pair } from "./duels";
 import { DUELS_PER_DAY, MAX_LISTS } from "./limits";
+import { MAX_PENDING_SUGGESTIONS } from "./suggestions";
 import { calendarDay, MINUTE } from "./time";
 import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote } from "./votes";
 
@@ -8,16 +9,23 @@ import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote 
 export const MERGE_TOKEN_LIFETIME = 10 * MINUTE;
 
 /** The most that a merge may leave one account with. It is one transaction, so it must stay short. */
-export const MERGE_LIMITS = { lists: 2 * MAX_LISTS, history: 10_000 } as const;
-/** A guest who has brought no more than this can always merge, so that nobody is locked out. */
-const NEGLIGIBLE = { lists: 0, history: 50 } as const;
+export const MERGE_LIMITS = {
+  lists: 2 * MAX_LISTS,
+  pendingSuggestions: 2 * MAX_PENDING_SUGGESTIONS,
+  /** Check-ins, duels, duel offers, flags, suggestions, reports and deleted lists, together. */
+  history: 10_000,
+} as const;
 
-/** `history` counts check-ins, duels, duel offers, flags, suggestions, reports and deleted lists. */
-export type Holdings = Record<keyof typeof MERGE_LIMITS, number>;
+/** The app fetches so many unasked. A guest with no more can always merge, so nobody is locked out. */
+const OFFERS_OF_A_NEW_GUEST = 50;
+
+export type Holdings = Record<keyof typeof MERGE_LIMITS | "offers", number>;
 
 export function isTooMuchToMerge(account: Holdings, guest: Holdings): boolean {
-  return (["lists", "history"] as const).some(
-    (kind) => guest[kind] > NEGLIGIBLE[kind] && account[kind] + guest[kind] > MERGE_LIMITS[kind]
+  const unasked = Math.min(guest.offers, OFFERS_OF_A_NEW_GUEST);
+  const brought = { ...guest, history: guest.history - unasked };
+  return (["lists", "pendingSuggestions", "history"] as const).some(
+    (kind) => brought[kind] > 0 && account[kind] + guest[kind] > MERGE_LIMITS[kind]
   );
 }
 

@@ -7,8 +7,17 @@ import { expect, test, vi } from "vitest";
 import { chunked } from "../../src/infrastructure/collections";
 import { insertRows } from "../../src/infrastructure/database/bulk";
 import { FEW_ROWS } from "../../src/services/accounts/users";
+import { IDENTITIES_PER_INSTALL } from "../../src/services/fraud/install-crowds";
 import { startWorld, times } from "../support";
-import { addList, EMAIL, everyTable, outcome, profileRow, startMailWorld } from "./support";
+import {
+  addList,
+  EMAIL,
+  everyTable,
+  outcome,
+  profileRow,
+  startMailWorld,
+  suggest,
+} from "./support";
 
 const ROWS = {
   actions: (n) => ({ action_id: `action ${n}`, kind: "vote", answer: "{}" }),
@@ -17,6 +26,7 @@ const ROWS = {
     const position = { lat: 38, lng: 27, accuracy_m: 5, distance_m: 5 };
     return { id: randomUUID(), venue_key: 1, standing: 2, ...position };
   },
+  fraud_flags: (n) => ({ id: randomUUID(), reason: "impossible_speed", occasion: `${n}` }),
   duel_offers: () => ({ id: randomUUID(), left_key: 1, right_key: 2, closed: 1 }),
 };
 
@@ -25,12 +35,12 @@ async function twoSides() {
   const { world } = kit;
   const venues = await world.addVenues(2);
   const [account, guest] = [await world.linked({ email: EMAIL }), await world.visitor()];
-  async function pileUp(person, table, count) {
+  async function pileUp(person, table, count, row = ROWS[table]) {
     const own = {
       user_key: (await profileRow(world, person)).key,
       created_at: world.clock.now() - DAY,
     };
-    const rows = Array.from({ length: count }, (_, n) => ({ ...ROWS[table](n), ...own }));
+    const rows = Array.from({ length: count }, (_, n) => ({ ...row(n), ...own }));
     for (const chunk of chunked(rows, 1000))
       await world.db.write((tx) => insertRows(tx, table, chunk));
   }
@@ -125,6 +135,9 @@ test("a merge past the limit on history changes nothing, and a fresh guest still
   for (const person of [fitting, fresh]) {
     expect(outcome(await (await offerMerge(person))())).toBe("200 ok");
   }
+  const adding = await world.visitor();
+  await pileUp(adding, "check_ins", 1);
+  expect(outcome(await (await offerMerge(adding))())).toBe("422 merge_limit");
 });
 
 test("merging again and again cannot pile up lists", async () => {
@@ -150,4 +163,62 @@ test("check-ins end at their limit, after the spec's refusals, and all are expor
   expect(outcome(await guest.checkIn(venues[0]))).toBe("422 too_soon");
   expect(outcome(await guest.checkIn(venues[1]))).toBe("422 check_in_limit");
   expect((await guest.export()).checkins).toHaveLength(MAX_CHECK_INS);
+});
+
+test("nor can it pile up suggestions", async () => {
+  const { world, account, guest, offerMerge } = await twoSides();
+  for (const { id, ...person } of [account, guest])
+    await times(20, (n) => suggest(person, `${id} ${n}`));
+  expect(outcome(await (await offerMerge())())).toBe("200 ok");
+  const another = await world.visitor();
+  await suggest(another, "One more");
+  expect(outcome(await (await offerMerge(another))())).toBe("422 merge_limit");
+});
+
+test("a merge in the middle of a deletion does not wash out flags", async () => {
+  const { world, account, guest, pileUp, offerMerge } = await twoSides();
+  await pileUp(guest, "fraud_flags", FEW_ROWS + 1);
+  const merge = await offerMerge();
+  const { write } = world.db;
+  vi.spyOn(world.db, "write").mockImplementationOnce((work) => write(work).then(() => merge()));
+  expect(outcome(await guest.delete("/me"))).toBe("401 unauthorized");
+  expect(await account.export()).toMatchObject({ flags: [{}], profile: { trust: 0 } });
+});
+
+test.each([
+  ["its owner", [1502, 502, 2], (owner) => owner.delete("/me")],
+  [
+    "it",
+    [1502, 502],
+    (owner, list) => owner.put("/lists", { lists: [{ ...list, deleted: true }] }),
+  ],
+])("a crowd's reports on a list go in pieces when %s is deleted", async (_, counts, remove) => {
+  const { world, account, guest, pileUp, watchWrites } = await twoSides();
+  const [list, other] = [
+    await addList(world, guest, "Rude"),
+    await addList(world, account, "Kept"),
+  ];
+  const on =
+    ({ id }) =>
+    () => ({ id: randomUUID(), list_id: id, reason: "offensive", status: "open" });
+  await pileUp(account, "reports", 2500, on(list));
+  await pileUp(account, "reports", 2, on(other));
+  const left = watchWrites("reports");
+  expect(outcome(await remove(guest, list))).toBe("200 ok");
+  expect([...new Set(left)]).toEqual(counts);
+});
+
+test("an install keeps only its newest identities", async () => {
+  const world = await startWorld();
+  const profiles = Array.from({ length: IDENTITIES_PER_INSTALL - 1 }, () => {
+    return { user_id: randomUUID(), install_id: "phone", is_anonymous: 1, created_at: 0 };
+  });
+  await world.db.write((tx) => insertRows(tx, "profiles", profiles));
+  const released = async () => {
+    await world.visitor({ installId: "phone" });
+    return (await world.rows("profiles"))
+      .filter((row) => row.install_id === null)
+      .map(({ key }) => key);
+  };
+  expect([await released(), await released()]).toEqual([[], [1]]);
 });

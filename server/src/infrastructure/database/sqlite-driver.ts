@@ -58,14 +58,16 @@ class Adapter extends SqliteAdapter {
 
 /** Making the objects here takes half as long as the library's own way. */
 function readRows(statement: BetterSqlite.Statement, values: readonly unknown[]): object[] {
-  const rows = statement.raw().all(values) as unknown[][];
+  const rows = statement.raw().all(values) as object[];
   if (rows.length === 0) return rows;
   const names = statement.columns().map(({ name }) => name);
-  return rows.map((cells) => {
+  // In place, so that a long answer is not in memory twice.
+  rows.forEach((cells, index) => {
     const row: Record<string, unknown> = {};
-    for (let at = 0; at < names.length; at++) row[names[at]!] = cells[at];
-    return row;
+    for (let at = 0; at < names.length; at++) row[names[at]!] = (cells as unknown[])[at];
+    rows[index] = row;
   });
+  return rows;
 }
 
 /** Kysely's dialect with cached statements and a chosen way to begin a transaction. */

@@ -12,7 +12,12 @@ function holdingsOf(db: Queries, key: number): Promise<Holdings> {
   const lists = (deleted: number) => sql<number>`(${count("user_lists")} and deleted = ${deleted})`;
   const history = [lists(1), ...HISTORY.map((table) => sql`(${count(table)})`)];
   return db
-    .selectNoFrom([lists(0).as("lists"), sql<number>`${sql.join(history, sql` + `)}`.as("history")])
+    .selectNoFrom([
+      lists(0).as("lists"),
+      sql<number>`(${count("suggestions")} and status = 'pending')`.as("pendingSuggestions"),
+      sql<number>`(${count("duel_offers")})`.as("offers"),
+      sql<number>`${sql.join(history, sql` + `)}`.as("history"),
+    ])
     .executeTakeFirstOrThrow();
 }
 

@@ -110,6 +110,6 @@ export async function redeemMergeToken(
     }
     return readUser(tx, offer.user_key);
   });
-  await reweigh(ctx.db, [[account.key]], now);
+  if (seen?.guest_key) await reweigh(ctx.db, [[account.key]], now);
   return { token, profile: presentProfile(account) };
 }

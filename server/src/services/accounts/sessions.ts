@@ -5,6 +5,7 @@ import type { Queries } from "../../infrastructure/database/database";
 import type { Network } from "../../infrastructure/network";
 import { hashToken, randomToken } from "../../infrastructure/secrets";
 import { perContext, type Context } from "../context";
+import { makeRoomOnInstall } from "../fraud/install-crowds";
 import { spendRate } from "../fraud/rate-limits";
 import { createUser, presentProfile, type User } from "./users";
 
@@ -70,6 +71,7 @@ export function startAnonymously(
       limit: ctx.settings.IDENTITIES_PER_ADDRESS_HOUR,
       window: HOUR,
     });
+    await makeRoomOnInstall(tx, installId);
     const user = await createUser(tx, { is_anonymous: 1, install_id: installId, created_at: now });
     return openSession(tx, user, now);
   });

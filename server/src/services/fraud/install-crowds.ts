@@ -5,6 +5,25 @@ import type { Context } from "../context";
 import { raiseFlag } from "./flags";
 import { lockUsers, type User } from "../accounts/users";
 
+/** Each first vote reads them all. A script gains nothing past this: it could invent installs. */
+export const IDENTITIES_PER_INSTALL = 1000;
+
+/** Call before an install gets another identity. Its oldest may cease to count as its own. */
+export async function makeRoomOnInstall(tx: Queries, installId: string): Promise<void> {
+  const oneTooMany = tx
+    .selectFrom("profiles")
+    .select("key")
+    .where("install_id", "=", installId)
+    .orderBy("key", "desc")
+    .limit(1)
+    .offset(IDENTITIES_PER_INSTALL - 1);
+  await tx
+    .updateTable("profiles")
+    .set({ install_id: null })
+    .where("key", "=", oneTooMany)
+    .execute();
+}
+
 /** Flags every identity of an install on which too many have voted lately, now that these vote. */
 export async function flagInstallCrowds(
   ctx: Context,

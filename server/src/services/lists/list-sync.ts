@@ -8,6 +8,7 @@ import { lockUser, type User } from "../accounts/users";
 import type { Context } from "../context";
 import type { StoredVenue } from "../guide/catalogue";
 import { Refusal } from "../refusal";
+import { thinOutReports } from "../review/reporting";
 import { saveListed, type ListWrite } from "./implied-saves";
 import { claimLists, replaceItems, venuesById } from "./list-items";
 import { listLists, listsOf } from "./lists";
@@ -43,8 +44,7 @@ async function findWinners(
 }
 
 /** Whether or not a deletion wins, its author believes the link to be dead. */
-async function endLinks(tx: Queries, changes: readonly ListChange[]): Promise<void> {
-  const ids = changes.filter(({ deleted }) => deleted).map(({ id }) => id);
+async function endLinks(tx: Queries, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
   await tx.updateTable("user_lists").set({ share_token: null }).where("id", "in", ids).execute();
 }
@@ -90,12 +90,21 @@ export async function syncLists(
 ): Promise<ListsAnswer> {
   if (changes.length === 0) return listLists(ctx, caller);
   const { catalogue } = await ctx.guide.current();
+  const deleting = changes.filter(({ deleted }) => deleted).map(({ id }) => id);
+  if (deleting.length > 0) {
+    const gone = ctx.db.read
+      .selectFrom("user_lists")
+      .select("id")
+      .where("user_key", "=", caller.key)
+      .where((eb) => eb("deleted", "=", 1).or("id", "in", deleting));
+    await thinOutReports(ctx.db, gone);
+  }
   await ctx.db.write(async (tx) => {
     const user = await lockUser(tx, caller.key);
     const write = { ctx, tx, catalogue, user, network, now: ctx.clock.now() };
     const ids = changes.map(({ id }) => id);
     await claimLists(ctx, tx, "user_lists", user, ids);
-    await endLinks(tx, changes);
+    await endLinks(tx, deleting);
     const winners = await findWinners(write, changes);
     if (winners.length === 0) return;
 

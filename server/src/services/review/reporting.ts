@@ -2,9 +2,12 @@ import { randomUUID } from "node:crypto";
 import { MAX_OPEN_REPORTS } from "@pulse/domain/rules/reports";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Report, ReportAnswer, ReportRequest } from "@pulse/domain/schemas/reports";
-import type { Queries } from "../../infrastructure/database/database";
+import { sql, type Expression } from "kysely";
+import type { Database, Queries } from "../../infrastructure/database/database";
+import { deleteInPieces } from "../../infrastructure/database/pieces";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { Caller } from "../accounts/sessions";
+import { FEW_ROWS } from "../accounts/users";
 import type { Context } from "../context";
 import type { Catalogue } from "../guide/catalogue";
 import { unknownList } from "../lists/list-items";
@@ -96,4 +99,10 @@ export async function sendReport(
     await tx.insertInto("reports").values(row).execute();
     return { report: presentReport(catalogue, row) };
   });
+}
+
+/** Call before deleting lists, whose reports go with them: a crowd can send any number. */
+export function thinOutReports(db: Database, listIds: Expression<{ id: string }>): Promise<void> {
+  const where = sql`list_id in ${listIds}`;
+  return deleteInPieces(db, { table: "reports", where, leaving: FEW_ROWS });
 }
