@@ -115,6 +115,29 @@ test("a second device signs in with votes still queued, and both devices' data i
   await second.context().close();
 });
 
+test("a merge past its limit says what to do, and offers no new code", async ({
+  page,
+  world,
+  mail,
+}) => {
+  await world.addVenues(2);
+  await world.linked({ email: EMAIL });
+  const guest = await launch(page, world);
+  const waiting = { user_key: 1, city_key: 1, category_key: 1, created_at: 0 };
+  const rows = Array.from({ length: 40 }, (_, n) => ({
+    ...waiting,
+    id: `${n}`,
+    name: `Kafe ${n}`,
+  }));
+  await world.db.write((tx) => tx.insertInto("suggestions").values(rows).execute());
+  await guest.post("/suggestions", { name: "Boyozcu", city: "izmir", category: "cafe" });
+  await reachMergeQuestion(page, mail);
+  await button(page, "Sign in and merge").click();
+  await expect(page.getByText("hold too much to merge")).toBeVisible();
+  await expect(button(page, "Send a new code")).toHaveCount(0);
+  expect((await guest.me()).is_anonymous).toBe(true);
+});
+
 test("a merge whose answer is lost succeeds at the second try", async ({ page, world, mail }) => {
   const venues = await world.addVenues(6);
   const account = await world.linked({ email: EMAIL });

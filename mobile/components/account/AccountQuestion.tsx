@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { Failure } from "@/api/result";
+import { reasonOf, type Failure } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { FailureNote } from "./FailureNote";
@@ -17,7 +17,8 @@ export function AccountQuestion(props: { question: Question; onStartOver: () => 
   const { about, email, confirm } = props.question;
   const { t } = useTranslation();
   const { isBusy, failure, attempt } = useAttempt();
-  const needsNewCode = failure?.kind === "refused" || failure?.kind === "unauthorized";
+  const isRefused = failure?.kind === "refused" || failure?.kind === "unauthorized";
+  const needsNewCode = isRefused && reasonOf(failure) !== "merge_limit";
   return (
     <>
       <Text variant="title" role="heading" aria-level={2}>
@@ -25,7 +26,7 @@ export function AccountQuestion(props: { question: Question; onStartOver: () => 
       </Text>
       <Text tone="muted">{t(`account.${about}.body`, { email })}</Text>
       <FailureNote failure={failure} />
-      {!needsNewCode && (
+      {!isRefused && (
         <Button
           label={t(`account.${about}.confirm`)}
           size="lg"
