@@ -28,24 +28,25 @@ const PATIENCE = 60;
 
 export function pickPairs(request: PairingRequest): Pair[] {
   const { venues, offered, count, perVenue = OFFERS_PER_VENUE } = request;
-  const taken = new Set(offered.map(pairKey));
-  const appearances = new Map<number, number>();
-  const appear = (venue: number) => appearances.set(venue, (appearances.get(venue) ?? 0) + 1);
-  const hasRoom = (venue: number) => (appearances.get(venue) ?? 0) < perVenue;
-  offered.flat().forEach(appear);
+  const opponents = new Map<number, number[]>();
+  const meet = (venue: number, other: number) => {
+    if (!opponents.get(venue)?.push(other)) opponents.set(venue, [other]);
+  };
+  const take = ([a, b]: Pair) => (meet(a, b), meet(b, a));
+  const hasRoom = (venue: number) => (opponents.get(venue)?.length ?? 0) < perVenue;
+  offered.forEach(take);
 
   const picked: Pair[] = [];
   const seen = new Map<number, number[]>();
   const pairUp = (venue: number, rivals: number[], isFree: (venue: number) => boolean): boolean => {
     if (picked.length >= count || !isFree(venue)) return false;
     const rival = rivals.find(
-      (other) => other !== venue && isFree(other) && !taken.has(pairKey([other, venue]))
+      (other) => other !== venue && isFree(other) && !opponents.get(venue)?.includes(other)
     );
     if (rival === undefined) return false;
     const pair = [rival, venue] as const;
     picked.push(pair);
-    taken.add(pairKey(pair));
-    pair.forEach(appear);
+    take(pair);
     return true;
   };
   const isUnpicked = (venue: number) => hasRoom(venue) && !picked.some((p) => p.includes(venue));

@@ -8,24 +8,24 @@ import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote 
 /** How long a merge token is good, and after the merge, how long its answer can be asked for again. */
 export const MERGE_TOKEN_LIFETIME = 10 * MINUTE;
 
+/** `history` is check-ins, duels, answered offers, flags, suggestions, reports and deleted lists. */
+export type Holdings = Record<"lists" | "pendingSuggestions" | "history", number>;
+
 /** The most that a merge may leave one account with. It is one transaction, so it must stay short. */
-export const MERGE_LIMITS = {
+export const MERGE_LIMITS: Holdings = {
   lists: 2 * MAX_LISTS,
   pendingSuggestions: 2 * MAX_PENDING_SUGGESTIONS,
-  /** Check-ins, duels, duel offers, flags, suggestions, reports and deleted lists, together. */
   history: 10_000,
-} as const;
+};
+export const MAX_GUEST_HISTORY = 3000;
 
-/** The app fetches so many unasked. A guest with no more can always merge, so nobody is locked out. */
-const OFFERS_OF_A_NEW_GUEST = 50;
-
-export type Holdings = Record<keyof typeof MERGE_LIMITS | "offers", number>;
-
+/** A guest who brings nothing can always merge, so nobody is locked out of their account. */
 export function isTooMuchToMerge(account: Holdings, guest: Holdings): boolean {
-  const unasked = Math.min(guest.offers, OFFERS_OF_A_NEW_GUEST);
-  const brought = { ...guest, history: guest.history - unasked };
-  return (["lists", "pendingSuggestions", "history"] as const).some(
-    (kind) => brought[kind] > 0 && account[kind] + guest[kind] > MERGE_LIMITS[kind]
+  const isOver = (kind: keyof Holdings) =>
+    guest[kind] > 0 && account[kind] + guest[kind] > MERGE_LIMITS[kind];
+  return (
+    guest.history > MAX_GUEST_HISTORY ||
+    (["lists", "pendingSuggestions", "history"] as const).some(isOver)
   );
 }
 

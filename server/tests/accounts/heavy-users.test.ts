@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MAX_CHECK_INS } from "@pulse/domain/rules/limits";
-import { MERGE_LIMITS } from "@pulse/domain/rules/merge";
+import { MAX_GUEST_HISTORY, MERGE_LIMITS } from "@pulse/domain/rules/merge";
 import { DAY, isoTime, MINUTE } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import { expect, test, vi } from "vitest";
@@ -27,7 +27,7 @@ const ROWS = {
     return { id: randomUUID(), venue_key: 1, standing: 2, ...position };
   },
   fraud_flags: (n) => ({ id: randomUUID(), reason: "impossible_speed", occasion: `${n}` }),
-  duel_offers: () => ({ id: randomUUID(), left_key: 1, right_key: 2, closed: 1 }),
+  duel_offers: () => ({ id: randomUUID(), left_key: 1, right_key: 2, closed: 1, answered_at: 0 }),
 };
 
 async function twoSides() {
@@ -131,13 +131,33 @@ test("a merge past the limit on history changes nothing, and a fresh guest still
 
   const [fitting, fresh] = [await world.visitor(), await world.visitor()];
   await pileUp(fitting, "duel_offers", 100);
-  await pileUp(fresh, "duel_offers", 50);
+  await fresh.get("/duels/next", { city: "izmir" });
   for (const person of [fitting, fresh]) {
     expect(outcome(await (await offerMerge(person))())).toBe("200 ok");
   }
   const adding = await world.visitor();
   await pileUp(adding, "check_ins", 1);
   expect(outcome(await (await offerMerge(adding))())).toBe("422 merge_limit");
+});
+
+test.each([
+  [MAX_GUEST_HISTORY, "200 ok"],
+  [MAX_GUEST_HISTORY + 1, "422 merge_limit"],
+])("a guest who brings %i check-ins gets %s", async (count, expected) => {
+  const { guest, pileUp, offerMerge } = await twoSides();
+  await pileUp(guest, "check_ins", count);
+  expect(outcome(await (await offerMerge())())).toBe(expected);
+});
+
+test("unanswered offers never stop a merge, and the newest can still be answered", async () => {
+  const { world, venues, guest, pileUp, offerMerge } = await twoSides();
+  const [offer] = (await guest.get("/duels/next", { city: "izmir" })).body.offers;
+  const withdrawn = () => ({ ...ROWS.duel_offers(), answered_at: null });
+  await pileUp(guest, "duel_offers", 2 * MAX_GUEST_HISTORY, withdrawn);
+  const merged = world.as((await (await offerMerge())()).body.token);
+  expect(await world.rows("duel_offers")).toHaveLength(1);
+  const answer = await merged.post("/duels", { offer_id: offer.id, winner_id: venues[0].id });
+  expect(outcome(answer)).toBe("200 ok");
 });
 
 test("merging again and again cannot pile up lists", async () => {

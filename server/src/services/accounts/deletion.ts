@@ -41,10 +41,14 @@ async function thinOut(db: Database, key: number): Promise<void> {
     tx.updateTable("profiles").set({ blocked: 1, trust: 0 }).where("key", "=", key).execute();
   for (const table of HARMLESS) await deleteInPieces(db, { ...theirs, table, lock });
   for (const table of LIMITING) await deleteInPieces(db, { ...theirs, table, lock: block });
-  await thinOutReports(
-    db,
-    db.read.selectFrom("user_lists").select("id").where("user_key", "=", key)
-  );
+  const lists = db.read.selectFrom("user_lists").select("id").where("user_key", "=", key);
+  await thinOutReports(db, lists);
+  await deleteInPieces(db, {
+    ...theirs,
+    table: "list_items",
+    where: sql`list_id in ${lists}`,
+    lock,
+  });
 }
 
 /** All other rows about the user go with the profile, by their foreign keys. */

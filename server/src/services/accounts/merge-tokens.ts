@@ -5,6 +5,7 @@ import { rehearsal, type Derive } from "../../infrastructure/database/derived";
 import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
 import { restAfter } from "../../infrastructure/turns";
 import type { Context } from "../context";
+import { dropStaleOffers } from "../deck/stored-offers";
 import { reweigh } from "../ranking/reweigh";
 import { Refusal, unauthorized } from "../refusal";
 import { handOverAhead } from "./handover";
@@ -64,6 +65,7 @@ async function prepare(db: Database, keys: SideKeys, derive: Derive): Promise<vo
     // A guest who has gone may have been merged by a retry, and then this request succeeds too.
     if (users.has(keys.guest)) sidesAmong(users, keys);
   });
+  for (const key of [keys.account, keys.guest]) await dropStaleOffers(db, key);
   await findClashes(derive, keys);
   await restAfter(started);
 }

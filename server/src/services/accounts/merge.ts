@@ -5,7 +5,7 @@ import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import { rehearsal, type Derive } from "../../infrastructure/database/derived";
-import { awardBadges, awardForTaste } from "../voting/badges";
+import { awardBadges, awardForTaste, hasTasteBadge } from "../voting/badges";
 import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
@@ -71,7 +71,7 @@ async function recount(tx: Queries, account: User, now: number): Promise<number>
     ])
     .executeTakeFirstOrThrow();
   await awardBadges(tx, account, done, now);
-  await awardForTaste(tx, new Map([[account, null]]), now);
+  if (!hasTasteBadge(account)) await awardForTaste(tx, new Map([[account, null]]), now);
   return (
     votePoints +
     done.duels * USER_POINTS.duel +

@@ -17,6 +17,7 @@ import { readRecentCards } from "./deals";
 import { readPassed } from "./stored-passes";
 
 const VOTE = ["venue_key", "kind", "before_save", "acted_at"] as const;
+const OFFER = ["left_key", "right_key", "id", "closed", "created_at"] as const;
 
 /** How well the user knows each venue that they have met, and which cards they have yet to answer. */
 async function readAcquaintance(tx: Queries, userKey: number) {
@@ -35,19 +36,18 @@ async function readAcquaintance(tx: Queries, userKey: number) {
 }
 
 /** The offers that keep their pair from being offered anew. */
-function readOffers(tx: Queries, userKey: number, now: number) {
-  return tx
-    .selectFrom("duel_offers")
-    .select(["id", "left_key", "right_key", "closed", "created_at"])
-    .where("user_key", "=", userKey)
-    .where((eb) =>
-      eb.or([
-        eb("closed", "=", 0).and("created_at", ">=", now - ACTION_LIFETIME),
-        eb("created_at", ">", now - REMATCH_AFTER),
-        eb("answered_at", ">", now - REMATCH_AFTER),
-      ])
-    )
-    .execute();
+async function readOffers(tx: Queries, userKey: number, now: number) {
+  const where = sql`user_key = ${userKey} and (
+    (closed = 0 and created_at >= ${now - ACTION_LIFETIME})
+    or created_at > ${now - REMATCH_AFTER} or answered_at > ${now - REMATCH_AFTER}
+  )`;
+  const rows = await selectTuples(tx, "duel_offers", OFFER, where);
+  return new Map(
+    rows.map(([left, right, id, closed, created_at]) => [
+      [left, right] as Pair,
+      { id, closed, created_at },
+    ])
+  );
 }
 
 const venuesOf = perRankedBoard((_, board) => [...board.venues.values()]);
@@ -84,8 +84,7 @@ export async function offerDuels(
     const venuesAt = (keys: Iterable<number>) =>
       [...keys].flatMap((key) => boardOf(key)?.venues.get(key) ?? []);
 
-    const rows = await readOffers(tx, user_key, now);
-    const stored = new Map(rows.map((row) => [[row.left_key, row.right_key] as Pair, row]));
+    const stored = await readOffers(tx, user_key, now);
     const isOpenHere = (pair: Pair) => {
       const board = boardOf(pair[0]);
       return !stored.get(pair)!.closed && board !== undefined && board === boardOf(pair[1]);

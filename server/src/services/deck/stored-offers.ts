@@ -1,7 +1,9 @@
 import { ACTION_LIFETIME } from "@pulse/domain/rules/limits";
-import type { SelectQueryBuilder } from "kysely";
-import type { Queries } from "../../infrastructure/database/database";
+import { sql, type SelectQueryBuilder } from "kysely";
+import type { Database, Queries } from "../../infrastructure/database/database";
+import { deleteInPieces } from "../../infrastructure/database/pieces";
 import type { Tables } from "../../infrastructure/database/tables";
+import { FEW_ROWS } from "../accounts/users";
 
 /** Marks a locked user's offer as answered. Undefined if it is not theirs, or is no longer open. */
 export async function closeOffer(
@@ -39,4 +41,20 @@ export async function withdrawOffers(
     .where("closed", "=", 0)
     .where((eb) => eb.or([eb("left_key", "in", venues), eb("right_key", "in", venues)]))
     .execute();
+}
+
+/** Keeps a user's newest unanswered offers, which are many more than a device holds. */
+export async function dropStaleOffers(db: Database, userKey: number): Promise<void> {
+  const unanswered = sql<boolean>`user_key = ${userKey} and answered_at is null`;
+  const firstStale = await db.read
+    .selectFrom("duel_offers")
+    .select("created_at")
+    .where(unanswered)
+    .orderBy("created_at", "desc")
+    .limit(1)
+    .offset(FEW_ROWS)
+    .executeTakeFirst();
+  if (!firstStale) return;
+  const where = sql`${unanswered} and created_at <= ${firstStale.created_at}`;
+  await deleteInPieces(db, { table: "duel_offers", where });
 }

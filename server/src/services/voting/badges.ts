@@ -30,10 +30,12 @@ function likedCategories(user: User): number[] {
   return JSON.parse(user.liked_categories);
 }
 
+export const hasTasteBadge = ({ badges }: User): boolean =>
+  badges.some(({ id }) => id === "five_categories");
+
 /** Whether a like in this category can bring the user nearer to the badge for liking many. */
 export function mayBroadenTaste(user: User, categoryKey: number): boolean {
-  if (user.badges.some(({ id }) => id === "five_categories")) return false;
-  return !likedCategories(user).includes(categoryKey);
+  return !hasTasteBadge(user) && !likedCategories(user).includes(categoryKey);
 }
 
 /** Sets `liked_categories` on the objects for the caller to store. */
