@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
 
-/** A request needs several rounds of the event loop, and waits this many milliseconds in each. */
-const TURN = 5;
+/** A vote needs a dozen rounds of the event loop, and waits this many milliseconds in each. */
+const TURN = 1;
 
 /** `items.map`, for so many that other requests must get in between. */
 export async function mapInTurns<Item, Result>(

@@ -1,5 +1,6 @@
 import type { RawBuilder, Selectable } from "kysely";
-import { mapInTurns } from "../turns";
+import { zipObject } from "../collections";
+import { mapInTurns, restAfter } from "../turns";
 import { selectTuplesAsText } from "./bulk";
 import type { Queries } from "./database";
 import type { Tables } from "./tables";
@@ -25,10 +26,11 @@ export function rehearsal(): (db: Queries) => Derive {
   return (db) => async (table, columns, where, work) => {
     const text = await selectTuplesAsText(db, table, columns, where);
     if (last.get(table)?.text !== text) {
-      const rows = await mapInTurns(JSON.parse(text) as unknown[][], (cells) =>
-        Object.fromEntries(columns.map((name, at) => [name, cells[at]]))
-      );
+      const started = performance.now();
+      const tuples: unknown[][] = JSON.parse(text);
+      const rows = await mapInTurns(tuples, (cells) => zipObject(columns, cells));
       last.set(table, { text, result: await work(rows as never) });
+      await restAfter(started);
     }
     return last.get(table)!.result as never;
   };

@@ -9,6 +9,7 @@ import {
   type SqliteStatement,
 } from "kysely";
 import { LRUCache } from "lru-cache";
+import { zipObject } from "../collections";
 import { DatabaseUnavailable } from "./database";
 
 export type Connection = BetterSqlite.Database;
@@ -62,11 +63,7 @@ function readRows(statement: BetterSqlite.Statement, values: readonly unknown[])
   if (rows.length === 0) return rows;
   const names = statement.columns().map(({ name }) => name);
   // In place, so that a long answer is not in memory twice.
-  rows.forEach((cells, index) => {
-    const row: Record<string, unknown> = {};
-    for (let at = 0; at < names.length; at++) row[names[at]!] = (cells as unknown[])[at];
-    rows[index] = row;
-  });
+  rows.forEach((cells, index) => (rows[index] = zipObject(names, cells as unknown[])));
   return rows;
 }
 

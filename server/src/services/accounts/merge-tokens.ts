@@ -4,7 +4,7 @@ import type { Database, Queries } from "../../infrastructure/database/database";
 import { rehearsal, type Derive } from "../../infrastructure/database/derived";
 import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
 import { restAfter } from "../../infrastructure/turns";
-import type { Context } from "../context";
+import { perContext, type Context } from "../context";
 import { dropStaleOffers } from "../deck/stored-offers";
 import { reweigh } from "../ranking/reweigh";
 import { Refusal, unauthorized } from "../refusal";
@@ -70,7 +70,7 @@ async function prepare(db: Database, keys: SideKeys, derive: Derive): Promise<vo
   await restAfter(started);
 }
 
-export async function redeemMergeToken(
+async function redeem(
   ctx: Context,
   sessionHash: string,
   mergeToken: string
@@ -114,4 +114,19 @@ export async function redeemMergeToken(
   });
   if (seen?.guest_key) await reweigh(ctx.db, [[account.key]], now);
   return { token, profile: presentProfile(account) };
+}
+
+const underWay = perContext(() => new Map<string, Promise<SessionAnswer>>());
+
+/** A large merge can outlast its request. The retry then waits for it, and starts no second one. */
+export function redeemMergeToken(
+  ctx: Context,
+  sessionHash: string,
+  mergeToken: string
+): Promise<SessionAnswer> {
+  const [merges, name] = [underWay(ctx), `${sessionHash} ${mergeToken}`];
+  const merge =
+    merges.get(name) ?? redeem(ctx, sessionHash, mergeToken).finally(() => merges.delete(name));
+  merges.set(name, merge);
+  return merge;
 }
