@@ -29,11 +29,15 @@ const PATIENCE = 60;
 export function pickPairs(request: PairingRequest): Pair[] {
   const { venues, offered, count, perVenue = OFFERS_PER_VENUE } = request;
   const opponents = new Map<number, number[]>();
-  const meet = (venue: number, other: number) => {
-    if (!opponents.get(venue)?.push(other)) opponents.set(venue, [other]);
+  const opponentsOf = (venue: number): number[] => {
+    if (!opponents.has(venue)) opponents.set(venue, []);
+    return opponents.get(venue)!;
   };
-  const take = ([a, b]: Pair) => (meet(a, b), meet(b, a));
-  const hasRoom = (venue: number) => (opponents.get(venue)?.length ?? 0) < perVenue;
+  const take = ([a, b]: Pair) => {
+    opponentsOf(a).push(b);
+    opponentsOf(b).push(a);
+  };
+  const hasRoom = (venue: number) => opponentsOf(venue).length < perVenue;
   offered.forEach(take);
 
   const picked: Pair[] = [];
@@ -41,7 +45,7 @@ export function pickPairs(request: PairingRequest): Pair[] {
   const pairUp = (venue: number, rivals: number[], isFree: (venue: number) => boolean): boolean => {
     if (picked.length >= count || !isFree(venue)) return false;
     const rival = rivals.find(
-      (other) => other !== venue && isFree(other) && !opponents.get(venue)?.includes(other)
+      (other) => other !== venue && isFree(other) && !opponentsOf(venue).includes(other)
     );
     if (rival === undefined) return false;
     const pair = [rival, venue] as const;

@@ -4,7 +4,7 @@ import { isSameSuggestion } from "@pulse/domain/rules/suggestions";
 import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
-import { rehearsal, type Derive } from "../../infrastructure/database/derived";
+import type { Derive } from "../../infrastructure/database/derived";
 import { awardBadges, awardForTaste, hasTasteBadge } from "../voting/badges";
 import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
@@ -88,7 +88,7 @@ export async function mergeUsers(
   tx: Queries,
   sides: Sides,
   now: number,
-  derive: Derive = rehearsal()(tx)
+  derive: Derive
 ): Promise<void> {
   const { account, guest } = sides;
   const keys = { account: account.key, guest: guest.key };

@@ -113,8 +113,10 @@ export async function openBallots(
   });
 }
 
+type BallotColumns = Omit<VoteRow, "user_key" | "venue_key" | "id" | "dealt" | "weight">;
+
 /** The reverse of `ballotOf`. */
-export function columnsOf(ballot: Ballot, savedAt: number | null) {
+export function columnsOf(ballot: Ballot, savedAt: number | null): BallotColumns {
   const { vote, beforeSave, saved, points, actedAt, actionId, beforeSwipe } = ballot;
   return {
     kind: vote?.kind ?? null,
