@@ -16,6 +16,11 @@ export const Near = z
   })
   .pipe(z.object({ lat: Latitude, lng: Longitude }));
 
+/** Names are compared folded, so a comma inside one is sent as a space. */
+export const DistrictNames = CommaSeparated.pipe(
+  z.array(text(TEXT_LENGTHS.district)).max(MAX_AREA_DISTRICTS)
+);
+
 export const DeckQuery = z
   .object({
     city: Slug,
@@ -23,9 +28,7 @@ export const DeckQuery = z
     limit: PageSize,
     /** The cards in hand, in the order that they will be shown. */
     exclude: CommaSeparated.pipe(z.array(Id).max(MAX_EXCLUDED_CARDS)).optional(),
-    districts: CommaSeparated.pipe(
-      z.array(text(TEXT_LENGTHS.district)).max(MAX_AREA_DISTRICTS)
-    ).optional(),
+    districts: DistrictNames.optional(),
     near: Near.optional(),
     order: z.enum(DECK_ORDERS).optional(),
   })

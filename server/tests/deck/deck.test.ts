@@ -52,6 +52,12 @@ test.each([
   expect(isLocal.slice(0, 20).filter(Boolean).length).toBeGreaterThanOrEqual(15);
 });
 
+test("finds a district whose name has a comma, when that is sent as a space", async () => {
+  const { world, me } = await withVenues(30);
+  const there = await world.addVenue({ district: "Alsancak, Kordon" });
+  expect(await hand(me, { districts: "Alsancak  Kordon", limit: 1 })).toEqual([there]);
+});
+
 test("refuses a bad area with a reason, and deals nothing", async () => {
   const { world, me } = await withVenues(3);
   const reasonFor = async (query) =>

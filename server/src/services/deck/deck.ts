@@ -1,34 +1,14 @@
-import type { Area } from "@pulse/domain/rules/area";
 import { deal, howDealt } from "@pulse/domain/rules/deck";
-import type { Pile } from "@pulse/domain/rules/deck-pile";
-import { foldName } from "@pulse/domain/rules/names";
 import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
 import { sql } from "kysely";
 import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
-import { districtsOf } from "../guide/districts";
-import { Refusal } from "../refusal";
+import { areaOfDistricts } from "../guide/area";
 import { readRecentCards, recordDeal } from "./deals";
 import { pilesOf } from "./piles";
 import { readPassed } from "./stored-passes";
-
-/** A district may be spelt in several ways by the venues, and in yet another by the query. */
-async function areaOf(ctx: Context, query: DeckQuery, piles: Pile[]): Promise<Area | undefined> {
-  if (query.near) return { near: query.near };
-  if (!query.districts?.length) return undefined;
-  const wanted = query.districts.map(foldName);
-  const { districts } = await districtsOf(ctx, query.city);
-  const known = new Set(districts.map(({ name }) => foldName(name)));
-  const unknown = query.districts.find((_, index) => !known.has(wanted[index]!));
-  if (unknown !== undefined) {
-    const message = `This city has no district "${unknown}".`;
-    throw new Refusal(404, "unknown_district", message, { field: "districts" });
-  }
-  const spellings = new Set(piles.flatMap((pile) => [...pile.districts.keys()]));
-  return { districts: [...spellings].filter((name) => wanted.includes(foldName(name))) };
-}
 
 /** The keys of the venues that the user has voted on or passed. */
 async function readAnswered({ db, clock }: Context, userKey: number): Promise<Set<number>> {
@@ -47,7 +27,9 @@ export async function dealCards(
   const guide = await ctx.guide.current();
   const { catalogue } = guide;
   const piles = await pilesOf(ctx, catalogue.boardsIn(query.city, query.category));
-  const area = await areaOf(ctx, query, piles);
+  const area = query.near
+    ? { near: query.near }
+    : await areaOfDistricts(ctx, query.city, query.districts);
   const answered = await readAnswered(ctx, caller.key);
   const held = new Set(query.exclude?.flatMap((id) => catalogue.findVenue(id)?.key ?? []));
   const recent = await readRecentCards(ctx.db.read, caller.key);
