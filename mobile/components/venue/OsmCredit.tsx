@@ -1,26 +1,26 @@
-import type { Venue } from "@pulse/domain/schemas/venues";
-import { useTranslation } from "react-i18next";
+import { creditLine, CREDITS_PATH, type Credited } from "@pulse/domain/rules/credits";
 import { Linking, Pressable } from "react-native";
+import { API_URL } from "@/api/address";
 import { Text } from "@/components/common/Text";
+import { useLanguage } from "@/i18n";
 import { pressedLook, TOUCH_TARGET } from "@/theme/tokens";
 
-const LICENCE_URL = "https://www.openstreetmap.org/copyright";
-
-/** Shows only if one of the venues came from OpenStreetMap. */
-export function OsmCredit({ venues }: { venues: readonly Pick<Venue, "from_osm">[] }) {
-  const { t } = useTranslation();
-  if (!venues.some((venue) => venue.from_osm)) return null;
+/** Names the maps that the venues came from, if any, and leads to their licences. */
+export function OsmCredit({ venues }: { venues: readonly Credited[] }) {
+  const language = useLanguage();
+  const credit = creditLine(venues, language);
+  if (!credit) return null;
   return (
     <Pressable
       role="link"
-      onPress={() => void Linking.openURL(LICENCE_URL)}
+      onPress={() => void Linking.openURL(`${API_URL}${CREDITS_PATH}?lang=${language}`)}
       style={({ pressed }) => [
         { minHeight: TOUCH_TARGET, justifyContent: "center" },
         pressed && pressedLook,
       ]}
     >
       <Text variant="caption" tone="muted" centered>
-        {t("common.osmCredit")}
+        {credit}
       </Text>
     </Pressable>
   );

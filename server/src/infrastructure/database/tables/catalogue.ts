@@ -39,8 +39,10 @@ export interface CatalogueTables {
     words: string;
     sort: number;
     retired: Generated<number>;
+    /** The category that took a retired one's venues. */
+    heir_key: number | null;
   };
-  /** Venues are hidden, never deleted. */
+  /** Venues are hidden or merged, and no id is ever given up. */
   venues: {
     key: Generated<number>;
     id: string;
@@ -62,7 +64,13 @@ export interface CatalogueTables {
     photo_urls: Generated<string>;
     status: Generated<"active" | "hidden">;
     source_id: string | null;
+    /** What its source last called it, whatever a reviewer calls it. */
+    source_name: string | null;
     from_osm: Generated<number>;
+    from_overture: Generated<number>;
+    from_foursquare: Generated<number>;
+    /** Set on the hidden row that a merge leaves behind: the key of the venue that stayed. */
+    merged_into: number | null;
     /** A JSON array of the columns that a reviewer has changed, which imports leave alone. */
     edited: Generated<string>;
     /** The catalogue revision that last wrote this row. */
