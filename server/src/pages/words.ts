@@ -38,6 +38,7 @@ const en = {
     noLongerListed: "No longer listed",
     invitation: "Open the list in Pulse to save its venues.",
     open: "Open in Pulse",
+    report: "Report this list",
   },
 
   failures: {
@@ -90,6 +91,7 @@ const tr: typeof en = {
     noLongerListed: "Artık rehberde yok",
     invitation: "Mekânları kaydetmek için listeyi Pulse'ta aç.",
     open: "Pulse'ta aç",
+    report: "Listeyi bildir",
   },
 
   failures: {
