@@ -60,8 +60,18 @@ async function exchange<T>(config: AxiosRequestConfig, options: Options): Promis
   }
 }
 
+type Call = <T>(url: string, content?: object) => Promise<Result<T>>;
+
+export interface Client extends Record<"get" | "post" | "put" | "patch" | "delete", Call> {
+  /** Without the token, for routes that answer everyone alike. They outlive a session. */
+  getOpenly: Call;
+  postOpenly: Call;
+  /** The same client, with `isImpatient`. */
+  impatient: () => Client;
+}
+
 /** Calls the server as one identity, or as nobody. A failure is a result, not an exception. */
-export function createClient(credentials: Credentials, options: Options = {}) {
+export function createClient(credentials: Credentials, options: Options = {}): Client {
   const call =
     (method: string, part: "params" | "data", sender = credentials) =>
     async <T>(url: string, content?: object): Promise<Result<T>> => {
@@ -85,10 +95,8 @@ export function createClient(credentials: Credentials, options: Options = {}) {
     put: call("PUT", "data"),
     patch: call("PATCH", "data"),
     delete: call("DELETE", "params"),
-    /** Without the token, for routes that answer everyone alike. They outlive a session. */
     getOpenly: call("GET", "params", { databaseId }),
     postOpenly: call("POST", "data", { databaseId }),
+    impatient: () => createClient(credentials, { ...options, isImpatient: true }),
   };
 }
-
-export type Client = ReturnType<typeof createClient>;
