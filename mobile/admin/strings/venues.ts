@@ -34,8 +34,9 @@ export const en = {
     takeDown: "Take down",
     takeDownTitle: "Take down “{{name}}”?",
     takeDownBody: {
-      shared_list: "Its link stops working for good. Its owner keeps the list.",
-      curator_list: "It becomes a draft, which its curator keeps.",
+      shared_list:
+        "Its link stops working for good. Its owner is told, and must rename it to share it.",
+      curator_list: "Its curator is told, and must change its words to publish it again.",
     },
   },
   venues: {
@@ -121,8 +122,9 @@ export const tr: typeof en = {
     takeDown: "Yayından kaldır",
     takeDownTitle: "“{{name}}” yayından kaldırılsın mı?",
     takeDownBody: {
-      shared_list: "Bağlantısı bir daha açılmaz. Liste sahibinde kalır.",
-      curator_list: "Taslağa döner ve küratöründe kalır.",
+      shared_list:
+        "Bağlantısı bir daha açılmaz. Sahibi bunu görür ve adını değiştirmeden paylaşamaz.",
+      curator_list: "Küratörü bunu görür ve yazdıklarını değiştirmeden yeniden yayımlayamaz.",
     },
   },
   venues: {
