@@ -40,7 +40,7 @@ export async function sharedListPage(ctx: Context, token: string, visit: Visit):
     title: list.title,
     description: words.kind,
     isUnlisted: true,
-    creditsOsm: list.venues.some((venue) => venue.from_osm),
+    credited: list.venues,
     app: { screen: `shared/${token}`, action: words.open },
     venues,
   });
