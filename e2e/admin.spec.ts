@@ -214,7 +214,7 @@ for (const [colorScheme, viewport] of [
       const overflow = (main) => main.scrollWidth - main.clientWidth;
       expect(await page.getByRole("main").evaluate(overflow), link).toBe(0);
     }
-    await page.goto(links[0]);
+    await page.goto(links[1]);
     await button(page, "Approve").click();
     await button(dialog(page), "Approve").click();
     expect(await seriousViolations(page)).toEqual([]);

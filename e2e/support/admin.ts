@@ -6,11 +6,13 @@ import { expect } from "./index";
 export const REVIEWER = "reviewer@example.com";
 export const DESKTOP = { width: 1280, height: 800 };
 
+/** Ends on Suggestions. */
 export async function signInToAdmin(page, world, mail) {
   await addReviewer(world.ctx, REVIEWER);
   await page.goto("/app/admin");
   await proveAddress(page, mail, REVIEWER);
-  await expect(page.getByRole("heading", { name: "Suggestions" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Overview" })).toBeVisible();
+  await openPage(page, "Suggestions");
 }
 
 export async function openPage(page, name) {

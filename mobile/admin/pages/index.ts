@@ -8,8 +8,8 @@ import { BlockedPage } from "./fraud/BlockedPage";
 import { FlagsPage } from "./fraud/FlagsPage";
 import { HoldsPage } from "./fraud/HoldsPage";
 import { WatchListPage } from "./fraud/WatchListPage";
+import { OverviewPage } from "./overview/OverviewPage";
 import { ReportsPage } from "./ReportsPage";
-import { ScreensPage } from "./ScreensPage";
 import { SuggestionsPage } from "./SuggestionsPage";
 import { VenuesPage } from "./venues/VenuesPage";
 
@@ -21,6 +21,7 @@ export interface AdminPage {
 }
 
 export const PAGES: AdminPage[] = [
+  { name: "overview", icon: "bar-chart-outline", Content: OverviewPage },
   { name: "suggestions", icon: "bulb-outline", Content: SuggestionsPage },
   { name: "reports", icon: "alert-circle-outline", Content: ReportsPage },
   { name: "venues", icon: "restaurant-outline", Content: VenuesPage },
@@ -31,7 +32,6 @@ export const PAGES: AdminPage[] = [
   { name: "watch", icon: "eye-outline", Content: WatchListPage },
   { name: "holds", icon: "pause-circle-outline", Content: HoldsPage },
   { name: "blocked", icon: "ban-outline", Content: BlockedPage },
-  { name: "screens", icon: "bar-chart-outline", Content: ScreensPage },
   { name: "activity", icon: "time-outline", Content: ActivityPage },
 ];
 
@@ -41,6 +41,6 @@ function onHashChange(listener: () => void): () => void {
 }
 
 export function useCurrentPage(): AdminPage {
-  const hash = useSyncExternalStore(onHashChange, () => location.hash);
+  const hash = useSyncExternalStore(onHashChange, () => location.hash.split("?")[0]);
   return PAGES.find(({ name }) => hash === `#${name}`) ?? PAGES[0]!;
 }

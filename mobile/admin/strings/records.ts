@@ -1,11 +1,6 @@
 import type { ReviewAction } from "@pulse/domain/rules/review";
 
 export const en = {
-  screens: {
-    title: "Screen counts",
-    intro: "Views in the last {{days}} days. They are tied to no identity.",
-    empty: "Counts appear once people use the app.",
-  },
   activity: {
     title: "Activity log",
     intro: "Every change that a reviewer has made. Nobody can edit it.",
@@ -54,11 +49,6 @@ export const en = {
 };
 
 export const tr: typeof en = {
-  screens: {
-    title: "Ekran ziyaretleri",
-    intro: "Son {{days}} gündeki görüntülenmeler. Hiçbir kimliğe bağlı değildir.",
-    empty: "Uygulama kullanıldıkça sayılar burada görünür.",
-  },
   activity: {
     title: "İşlem kaydı",
     intro: "İnceleme ekibinin yaptığı tüm değişiklikler. Bu kaydı kimse düzenleyemez.",

@@ -72,3 +72,12 @@ export function readSettings(environment: Record<string, string | undefined>): S
   const issue = result.error.issues[0]!;
   throw new Error(`Bad setting ${issue.path.join(".")}: ${issue.message}`);
 }
+
+/** Pulse speaks no TLS, so an https address means proxies. A guess at how many would fail unseen. */
+export function requireProxyCount({ PUBLIC_URL, TRUST_PROXY }: Settings): void {
+  if (TRUST_PROXY !== undefined || !/^https:/i.test(PUBLIC_URL ?? "")) return;
+  throw new Error(
+    "PUBLIC_URL is https, so set TRUST_PROXY to the number of proxies in front of this server: " +
+      "1 for nginx alone, 2 for a CDN and nginx."
+  );
+}

@@ -62,3 +62,29 @@ test("links start with the host that a trusted proxy forwards", async () => {
   expect(await linkFrom("127.0.0.1")).toMatch(/^https:\/\/pulse\.example\//);
   expect(await linkFrom(PUBLIC)).toMatch(/^http:\/\/inner:3000\//);
 });
+
+const [CLIENT, CDN] = ["198.51.100.1", "203.0.113.50"];
+
+test.each([
+  ["nginx", "1", "127.0.0.1", CLIENT, CLIENT, null],
+  ["nginx, uncounted", "", "127.0.0.1", CLIENT, CLIENT, null],
+  ["a CDN and nginx", "2", "127.0.0.1", `${CLIENT}, ${CDN}`, CLIENT, null],
+  ["no proxy", "0", CLIENT, "", CLIENT, null],
+  ["a CDN, uncounted", "", "127.0.0.1", `${CLIENT}, ${CDN}`, CDN, "too_few_trusted"],
+  ["a CDN, left out of the count", "1", "127.0.0.1", `${CLIENT}, ${CDN}`, CDN, "too_few_trusted"],
+  ["nginx, counted as none", "0", "127.0.0.1", CLIENT, "127.0.0.1", "too_few_trusted"],
+  ["a bare proxy_pass", "1", "127.0.0.1", "", "127.0.0.1", "not_forwarded"],
+  ["a bare proxy_pass, uncounted", "", "127.0.0.1", "", "127.0.0.1", "not_forwarded"],
+  ["a silent proxy elsewhere", "1", CDN, "", CDN, "not_forwarded"],
+  ["nginx, counted twice", "2", "127.0.0.1", CLIENT, CLIENT, "too_many_trusted"],
+])(
+  "Overview tells what the server sees behind %s",
+  async (_, TRUST_PROXY, from, chain, address, fault) => {
+    const world = await startWorld({ env: { TRUST_PROXY } });
+    const options = { from, headers: chain ? { "x-forwarded-for": chain } : {} };
+    const { body } = await (
+      await world.reviewer()
+    ).get("/review/overview", { city: "izmir" }, options);
+    expect(body.connection).toMatchObject({ address, fault });
+  }
+);

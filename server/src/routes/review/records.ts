@@ -1,14 +1,31 @@
+import { CityQuery } from "@pulse/domain/schemas/common";
 import {
   ActivityPage,
   PageQuery,
   ScreenCounts,
   ScreenCountsQuery,
 } from "@pulse/domain/schemas/review";
+import { Overview } from "@pulse/domain/schemas/review-overview";
+import { connectionOf } from "../../services/fraud/connection";
 import { listActivity } from "../../services/review/activity";
-import { countScreens } from "../../services/review/records";
+import { countScreens, readOverview } from "../../services/review/overview";
 import { reading, type ReviewRoutes } from "./route";
 
 export const recordRoutes: ReviewRoutes = (api) => {
+  api.get(
+    "/overview",
+    reading({
+      summary:
+        "A city's people, votes and ranks, what waits for a reviewer, and the server's state",
+      querystring: CityQuery,
+      response: { 200: Overview },
+    }),
+    (request) => {
+      const { desk, query } = request;
+      return readOverview(desk, query.city, connectionOf(request, desk.settings));
+    }
+  );
+
   api.get(
     "/screen-counts",
     reading({

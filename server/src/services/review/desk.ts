@@ -19,7 +19,7 @@ export interface Touched {
 }
 
 /** All that a reviewer's request is given. It has no way to write but the one that logs. */
-export interface Desk extends Pick<Context, "guide" | "clock"> {
+export interface Desk extends Pick<Context, "guide" | "clock" | "settings"> {
   read: Queries;
   write<T extends Touched>(work: (tx: Queries, now: number) => Promise<T>): Promise<T>;
 }
@@ -29,6 +29,7 @@ export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewActio
   return {
     guide: ctx.guide,
     clock: ctx.clock,
+    settings: ctx.settings,
     read: ctx.db.read,
     write: (work) =>
       ctx.db.write(async (tx) => {

@@ -66,18 +66,21 @@ export async function listFlags(desk: Desk, query: FlagsQuery): Promise<Page<Fla
   return { ...page, items };
 }
 
+export const flagGroups = (db: Queries, status: FlagStatus) =>
+  allFlags(db)
+    .select((eb) => [
+      "install_id",
+      eb.fn.min("key").as("key"),
+      eb.fn.countAll<number>().as("flag_count"),
+      eb.fn.count<number>("key").distinct().as("identity_count"),
+    ])
+    .where("status", "=", status)
+    .groupBy(["install_id", sql`case when install_id is null then profiles.key end`]);
+
 export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Page<FlagGroup>> {
   const { status } = query;
   const page = await readPage(
-    allFlags(desk.read)
-      .select((eb) => [
-        "install_id",
-        eb.fn.min("key").as("key"),
-        eb.fn.countAll<number>().as("flag_count"),
-        eb.fn.count<number>("key").distinct().as("identity_count"),
-      ])
-      .where("status", "=", status)
-      .groupBy(["install_id", sql`case when install_id is null then profiles.key end`])
+    flagGroups(desk.read, status)
       .orderBy((eb) => eb.fn.max("flags.created_at"), "desc")
       .orderBy((eb) => eb.fn.min("key")),
     query

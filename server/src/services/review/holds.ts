@@ -18,12 +18,12 @@ function waiting({ read, clock }: Desk) {
     .where("blocked", "=", 0);
 }
 
+export const heldVenues = (desk: Desk) => waiting(desk).select("venue_key").groupBy("venue_key");
+
 /** The venues where most identities wait come first. */
 export async function listHolds(desk: Desk, query: PageQuery): Promise<Page<Crowd>> {
   const page = await readPage(
-    waiting(desk)
-      .select("venue_key")
-      .groupBy("venue_key")
+    heldVenues(desk)
       .orderBy((eb) => eb.fn.countAll(), "desc")
       .orderBy("venue_key"),
     query

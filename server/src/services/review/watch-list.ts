@@ -55,6 +55,10 @@ async function allEntries(desk: Desk, guide: Guide): Promise<Entry[]> {
   return [...(await burstEntries(desk, guide)), ...(await dominanceEntries(desk, guide))];
 }
 
+export async function findWatched(desk: Desk, guide: Guide): Promise<{ venue_key: number }[]> {
+  return (await allEntries(desk, guide)).map(({ venueKey }) => ({ venue_key: venueKey }));
+}
+
 /** It only points: a link that goes viral looks the same as a script, so no score changes. */
 export async function readWatchList(desk: Desk, query: PageQuery): Promise<Page<Watched>> {
   const guide = await desk.guide.current();
