@@ -1,8 +1,17 @@
-import { OFFERS_AHEAD, OFFERS_PER_VENUE, pickPairs, type Pair } from "./duels";
+import { OFFERS_AHEAD, OFFERS_PER_VENUE, pickPairs, SWIPES_PER_DUEL, type Pair } from "./duels";
+import { opinionOf, type BallotState } from "./votes";
 
-/** How well a user knows a venue. `known` is liked, skipped or checked in at. */
-export const Familiarity = { stranger: 0, seen: 1, saved: 2, known: 3 } as const;
+/** How well a user can judge a venue. `known` is skipped or checked in at. */
+export const Familiarity = { stranger: 0, seen: 1, saved: 2, known: 3, liked: 4 } as const;
 export type Familiarity = (typeof Familiarity)[keyof typeof Familiarity];
+
+/** What a user's vote alone tells. */
+export function familiarityOf(ballot: BallotState | undefined): Familiarity {
+  if (!ballot?.vote) return Familiarity.stranger;
+  const opinion = opinionOf(ballot);
+  if (!opinion) return Familiarity.saved;
+  return opinion.kind === "like" ? Familiarity.liked : Familiarity.known;
+}
 
 interface Venue {
   key: number;
@@ -30,8 +39,8 @@ export interface OfferPlan {
   spares: Pair[];
 }
 
-/** A pair that is only a guess leaves its venues room for one that the user knows. */
-const GUESSES_PER_VENUE = OFFERS_PER_VENUE - 1;
+/** A pair that may yet be bettered leaves each of its venues room for one more. */
+const LEAVING_ROOM = OFFERS_PER_VENUE - 1;
 
 function* chain<T>(...lists: Iterable<T>[]): Generator<T> {
   for (const list of lists) yield* list;
@@ -47,26 +56,42 @@ export function planOffers(request: OfferRequest): OfferPlan {
     offered.push(...pairs);
   };
   const familiarities = new Map(met.map(({ key, familiarity }) => [key, familiarity]));
-  const familiarityOf = (key: number) => familiarities.get(key) ?? Familiarity.stranger;
-  const lesserKnown = (pair: Pair) => Math.min(...pair.map(familiarityOf));
-
-  const known = met.filter(({ familiarity }) => familiarity === Familiarity.known);
-  const knownPairs = open.filter((pair) => lesserKnown(pair) === Familiarity.known);
-  add(known, OFFERS_AHEAD - knownPairs.length);
+  const levelOf = (key: number) => familiarities.get(key) ?? Familiarity.stranger;
+  const lesserKnown = (pair: Pair) => Math.min(...pair.map(levelOf));
+  const lacking = (level: Familiarity) =>
+    OFFERS_AHEAD - open.filter((pair) => lesserKnown(pair) >= level).length;
   const bestKnownFirst = [...met].sort((a, b) => b.familiarity - a.familiarity);
-  add(bestKnownFirst, OFFERS_AHEAD - open.length, GUESSES_PER_VENUE);
-  add(chain(bestKnownFirst, all()), OFFERS_AHEAD - open.length, GUESSES_PER_VENUE);
-  add(chain(bestKnownFirst, all()), OFFERS_AHEAD - open.length);
+  const atLeast = (level: Familiarity) => bestKnownFirst.filter((one) => one.familiarity >= level);
 
-  const held = new Set(inHand.map(({ key }) => key));
-  const mayBecomeKnown = (key: number) => held.has(key) || familiarityOf(key) === Familiarity.known;
-  const split = (): OfferPlan => {
-    const sorted = [...open].sort(
-      (a, b) => lesserKnown(b) - lesserKnown(a) || a[0] - b[0] || a[1] - b[1]
-    );
-    const spares = sorted.slice(OFFERS_AHEAD).filter((pair) => pair.every(mayBecomeKnown));
-    return { offers: sorted.slice(0, OFFERS_AHEAD), spares: spares.slice(0, request.spares) };
+  const { liked, known, saved, stranger } = Familiarity;
+  add(atLeast(liked), lacking(liked));
+  add(atLeast(known), lacking(known), LEAVING_ROOM);
+  // Reversed, so that a liked venue is the last to give up its room.
+  add(atLeast(known).reverse(), lacking(known));
+  add(bestKnownFirst, lacking(stranger), LEAVING_ROOM);
+  add(chain(bestKnownFirst, all()), lacking(stranger), LEAVING_ROOM);
+  add(chain(bestKnownFirst, all()), lacking(stranger));
+
+  // A device picks its duel before the last vote reaches the server, so spares look ahead.
+  const positions = new Map(inHand.map(({ key }, position) => [key, position]));
+  const mayBeVotedOn = (pair: Pair) =>
+    pair.every((key) => positions.has(key) || levelOf(key) >= saved);
+  if (request.spares > 0) {
+    if (lacking(saved) === OFFERS_AHEAD) add(atLeast(saved), 1);
+    for (const voted of atLeast(saved).slice(0, SWIPES_PER_DUEL)) {
+      const next = inHand.find((card) => card.category_key === voted.category_key);
+      if (next) add([voted, next], 1, LEAVING_ROOM);
+    }
+    add(inHand, OFFERS_AHEAD + request.spares - open.filter(mayBeVotedOn).length, LEAVING_ROOM);
+  }
+
+  const lastCard = (pair: Pair) => Math.max(...pair.map((key) => positions.get(key) ?? -1));
+  open.sort(
+    (a, b) =>
+      lesserKnown(b) - lesserKnown(a) || lastCard(a) - lastCard(b) || a[0] - b[0] || a[1] - b[1]
+  );
+  return {
+    offers: open.slice(0, OFFERS_AHEAD),
+    spares: open.slice(OFFERS_AHEAD).filter(mayBeVotedOn).slice(0, request.spares),
   };
-  add(inHand, request.spares - split().spares.length, GUESSES_PER_VENUE);
-  return split();
 }

@@ -30,6 +30,20 @@ test("pairs that the user knows displace open offers, which can still be answere
   expect((await pick(me, displaced)).status).toBe(200);
 });
 
+test("two liked venues meet before all, also after one of them has met skipped ones", async () => {
+  const { venues, me } = await withVenues(60);
+  const [first, second, ...skipped] = venues.slice(0, 5);
+  await me.vote(first);
+  await me.checkIn(first);
+  for (const venue of skipped) await me.vote(venue, "skip");
+  expect(new Set((await offersOf(me)).flatMap(pairOf))).toEqual(
+    new Set(idsOf([first, ...skipped]))
+  );
+  await me.vote(second);
+  await me.vote(second, "save");
+  expect(pairOf((await offersOf(me))[0])).toEqual(idsOf([first, second]));
+});
+
 test("without such a pair, saved venues come before seen ones, and those before any", async () => {
   const { venues, me } = await withVenues(60);
   for (const venue of venues.slice(0, 2)) await me.vote(venue, "save");
@@ -99,4 +113,15 @@ test("spares pair the cards in hand, stay the same, and leave each card an offer
   for (const venue of [spare.left, spare.right]) await me.vote(venue);
   expect((await offersOf(me))[0]).toEqual(spare);
   expect((await pick(me, spare)).status).toBe(200);
+});
+
+test("a spare pairs a voted venue with the next card of its category", async () => {
+  const { world, me } = await withVenues(60);
+  const [liked] = await world.addVenues(4, { category: "pide" });
+  const cards = await hand(me, { limit: 70, exclude: liked.id });
+  await ask(me, { spares: 20 });
+  await me.vote(liked);
+  const { offers, spares } = await ask(me, { spares: 40 });
+  const next = cards.find(({ category }) => category === "pide");
+  expect([...offers, ...spares].map(pairOf)).toContainEqual(idsOf([liked, next]));
 });

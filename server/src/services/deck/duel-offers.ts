@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { Familiarity, planOffers } from "@pulse/domain/rules/duel-offers";
+import { Familiarity, familiarityOf, planOffers } from "@pulse/domain/rules/duel-offers";
 import { REMATCH_AFTER, type Pair } from "@pulse/domain/rules/duels";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { calendarDay, isoTime } from "@pulse/domain/rules/time";
+import { EMPTY_BALLOT } from "@pulse/domain/rules/votes";
 import type { DuelOffer, OffersAnswer, OffersQuery } from "@pulse/domain/schemas/duels";
 import { sql } from "kysely";
 import { selectTuples } from "../../infrastructure/database/bulk";
@@ -16,7 +17,7 @@ import { readAllowance } from "../voting/allowances";
 import { readRecentCards } from "./deals";
 import { readPassed } from "./stored-passes";
 
-const VOTE = ["venue_key", "kind", "before_save", "acted_at"] as const;
+const VOTE = ["venue_key", "kind", "before_save", "acted_at", "standing"] as const;
 const OFFER = ["left_key", "right_key", "id", "closed", "created_at"] as const;
 
 /** How well the user knows each venue that they have met, and which cards they have yet to answer. */
@@ -25,13 +26,17 @@ async function readAcquaintance(tx: Queries, userKey: number) {
   const votes = await selectTuples(tx, "votes", VOTE, sql`${theirs} and kind is not null`);
   const checkIns = await selectTuples(tx, "check_ins", ["venue_key"], theirs);
   const familiarities = new Map<number, Familiarity>();
-  for (const [key, kind, beforeSave] of votes.sort((a, b) => b[3] - a[3] || a[0] - b[0])) {
-    const isOnlySaved = kind === "save" && beforeSave === null;
-    familiarities.set(key, isOnlySaved ? Familiarity.saved : Familiarity.known);
+  votes.sort((a, b) => b[3] - a[3] || a[0] - b[0]);
+  for (const [key, kind, beforeSave, at, standing] of votes) {
+    const vote = { kind: kind!, at, standing };
+    const ballot = { ...EMPTY_BALLOT, vote, beforeSave: beforeSave && JSON.parse(beforeSave) };
+    familiarities.set(key, familiarityOf(ballot));
   }
   const inHand = (await readRecentCards(tx, userKey)).filter((key) => !familiarities.has(key));
   for (const key of inHand) familiarities.set(key, Familiarity.seen);
-  for (const [key] of checkIns) familiarities.set(key, Familiarity.known);
+  for (const [key] of checkIns) {
+    if (familiarities.get(key) !== Familiarity.liked) familiarities.set(key, Familiarity.known);
+  }
   return { familiarities, inHand };
 }
 
