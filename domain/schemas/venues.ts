@@ -32,8 +32,10 @@ export const Venue = z.object({
   ranks: z.object({ trend: Rank, all_time: Rank }),
   /** A hidden venue shows only in lists that already held it. */
   status: z.enum(["active", "hidden"]),
-  /** Whoever shows such a venue must credit OpenStreetMap. */
+  /** Whoever shows the venue must credit these maps, whose terms `/credits` gives. */
   from_osm: z.boolean(),
+  from_overture: z.boolean(),
+  from_foursquare: z.boolean(),
 });
 export type Venue = z.infer<typeof Venue>;
 

@@ -49,6 +49,8 @@ export function aVenue(fields = {}) {
     ranks: { trend: null, all_time: null },
     status: "active",
     from_osm: false,
+    from_overture: false,
+    from_foursquare: false,
     ...fields,
   };
 }

@@ -1,3 +1,4 @@
+import { creditLine, CREDITS_PATH, type Credited } from "@pulse/domain/rules/credits";
 import Mustache from "mustache";
 import { ICONS } from "./icons";
 import { STYLE } from "./style";
@@ -11,7 +12,8 @@ export interface Page {
   /** Whether the path, followed by `PREVIEW_FILE`, gives a picture. */
   hasPreview?: boolean;
   isUnlisted?: boolean;
-  creditsOsm?: boolean;
+  /** What the page shows that may be owed a credit. */
+  credited?: readonly Credited[];
   /** The screen of the app that the page leads to, and the words on the button. */
   app?: { screen: string; action: string };
 }
@@ -50,7 +52,7 @@ const LAYOUT = `<!doctype html>
 {{>content}}
 </main>
 <footer>
-{{#creditsOsm}}<a href="https://www.openstreetmap.org/copyright">{{words.osmCredit}}</a>{{/creditsOsm}}
+{{#credit}}<a href="${CREDITS_PATH}?lang={{language}}">{{credit}}</a>{{/credit}}
 <a href="/privacy?lang={{language}}">{{words.privacy}}</a>
 </footer>
 </body>
@@ -73,5 +75,6 @@ export function fill(template: string, view: object, partials?: Record<string, s
 }
 
 export function renderPage<View extends Page>(content: string, visit: Visit, view: View): string {
-  return fill(LAYOUT, { ...view, ...visit, words: WORDS[visit.language] }, { content });
+  const credit = creditLine(view.credited ?? [], visit.language);
+  return fill(LAYOUT, { ...view, ...visit, credit, words: WORDS[visit.language] }, { content });
 }

@@ -34,7 +34,7 @@ const PICTURE = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height
 <rect y="532" width="52" height="52" rx="14" fill="#0a7ea4"/>
 <svg y="532" width="52" height="52" viewBox="12 12 76 76">${markOn("#0a7ea4")}</svg>
 <text x="66" y="569" font-size="32" font-weight="700">Pulse</text>
-<text x="${TEXT_WIDTH + 24}" y="566" font-size="16" text-anchor="end" fill="#4b5563">{{credit}}</text>
+<text x="${TEXT_WIDTH + 24}" y="566" font-size="13" text-anchor="end" fill="#4b5563">{{credit}}</text>
 </g>
 </svg>`;
 

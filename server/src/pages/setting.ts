@@ -22,7 +22,7 @@ export async function settingOf(
     categoryName: category[`name_${language}`],
     scene,
     // Outlines do not say where they came from, and but for the sample's it is OpenStreetMap.
-    creditsOsm: pinned.some((venue) => venue.from_osm) || (isMap(scene) && !ctx.isSample),
+    credited: [...pinned, { from_osm: isMap(scene) && !ctx.isSample }],
   };
 }
 

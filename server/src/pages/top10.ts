@@ -1,3 +1,4 @@
+import { creditLine } from "@pulse/domain/rules/credits";
 import type { Language } from "@pulse/domain/rules/languages";
 import { VIEWS } from "@pulse/domain/rules/pulse";
 import type { Movement } from "@pulse/domain/rules/ranking";
@@ -83,7 +84,7 @@ async function describe(ctx: Context, query: Top10Query, language: Language) {
 export async function top10Page(ctx: Context, query: Top10Query, visit: Visit): Promise<string> {
   const { language } = visit;
   const words = WORDS[language];
-  const { list, title, podium, action, scene, creditsOsm } = await describe(ctx, query, language);
+  const { list, title, podium, action, scene, credited } = await describe(ctx, query, language);
   const rowOf = (venue: Venue) => ({
     name: venue.name,
     where: shortWhereabouts(venue, language),
@@ -102,7 +103,7 @@ export async function top10Page(ctx: Context, query: Top10Query, visit: Visit): 
       ? `${words.views[query.view]}: ${podium.join(" · ")}`
       : words.top10[whyEmpty(list)],
     hasPreview: true,
-    creditsOsm: creditsOsm || list.contenders.some(({ venue }) => venue.from_osm),
+    credited: [...credited, ...list.contenders.map(({ venue }) => venue)],
     app: { screen: `top10?${new URLSearchParams(query)}`, action },
     views: VIEWS.map((view) => ({
       name: words.views[view],
@@ -125,12 +126,12 @@ export async function top10Preview(
   language: Language
 ): Promise<Preview> {
   const words = WORDS[language];
-  const { title, podium, action, scene, creditsOsm } = await describe(ctx, query, language);
+  const { title, podium, action, scene, credited } = await describe(ctx, query, language);
   return {
     kicker: words.views[query.view],
     heading: title,
     lines: podium.length > 0 ? podium : [action],
     scene,
-    credit: creditsOsm ? words.osmCredit : null,
+    credit: creditLine(credited, language),
   };
 }

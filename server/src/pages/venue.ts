@@ -1,3 +1,4 @@
+import { creditLine } from "@pulse/domain/rules/credits";
 import { hoursInWords } from "@pulse/domain/rules/hours";
 import type { Language } from "@pulse/domain/rules/languages";
 import { VIEWS } from "@pulse/domain/rules/pulse";
@@ -64,7 +65,7 @@ async function describe(ctx: Context, id: string, language: Language) {
 export async function venuePage(ctx: Context, id: string, visit: Visit): Promise<string> {
   const { language } = visit;
   const words = WORDS[language].venue;
-  const { venue, ranks, kind, fans, summary, scene, cityName, creditsOsm } = await describe(
+  const { venue, ranks, kind, fans, summary, scene, cityName, credited } = await describe(
     ctx,
     id,
     language
@@ -75,7 +76,7 @@ export async function venuePage(ctx: Context, id: string, visit: Visit): Promise
     title: venue.name,
     description: [kind, ...summary].join(" · "),
     hasPreview: true,
-    creditsOsm,
+    credited,
     app: { screen: `venue/${venue.id}`, action: words.vote },
     photo: venue.photo_urls[0],
     picture: pagePicture(scene),
@@ -93,7 +94,7 @@ export async function venuePage(ctx: Context, id: string, visit: Visit): Promise
 }
 
 export async function venuePreview(ctx: Context, id: string, language: Language): Promise<Preview> {
-  const { venue, kind, summary, scene, creditsOsm } = await describe(ctx, id, language);
-  const credit = creditsOsm ? WORDS[language].osmCredit : null;
+  const { venue, kind, summary, scene, credited } = await describe(ctx, id, language);
+  const credit = creditLine(credited, language);
   return { kicker: kind, heading: venue.name, lines: summary, scene, credit };
 }

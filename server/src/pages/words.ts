@@ -4,7 +4,6 @@ const count = (n: number, one: string, many: string) => `${n} ${n === 1 ? one : 
 
 const en = {
   otherLanguage: { code: "tr", name: "Türkçe" },
-  osmCredit: "Map data © OpenStreetMap contributors",
   privacy: "Privacy",
   openOnPhone: "I have the app on this phone",
   notForSale: "Ranked by people's votes. Rank cannot be bought.",
@@ -57,7 +56,6 @@ const en = {
 
 const tr: typeof en = {
   otherLanguage: { code: "en", name: "English" },
-  osmCredit: "Harita verileri © OpenStreetMap katkıcıları",
   privacy: "Gizlilik",
   openOnPhone: "Uygulama bu telefonda yüklü",
   notForSale: "Sıralamayı oylar belirler. Sıra satın alınamaz.",

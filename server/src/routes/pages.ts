@@ -1,8 +1,10 @@
+import { CREDITS_PATH } from "@pulse/domain/rules/credits";
 import { IdParams } from "@pulse/domain/schemas/common";
 import { TokenParams } from "@pulse/domain/schemas/lists";
 import { Top10Query } from "@pulse/domain/schemas/top10";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { ZodType } from "zod";
+import { creditsPage } from "../pages/credits";
 import { failurePage, isDeadLink } from "../pages/failure";
 import { PREVIEW_FILE } from "../pages/layout";
 import { DELETION_PATH, deletionPage, PRIVACY_PATH, privacyPage } from "../pages/legal";
@@ -60,6 +62,11 @@ export const pageRoutes: Routes = (api, ctx) => {
   page(PRIVACY_PATH, { summary: "The privacy notice" }, (_, visit) => privacyPage(ctx, visit));
   page(DELETION_PATH, { summary: "How to delete an account" }, (_, visit) =>
     deletionPage(ctx, visit)
+  );
+  page(
+    CREDITS_PATH,
+    { summary: "The maps that venues come from, and their licences" },
+    (_, visit) => creditsPage(visit)
   );
   return appLinkRoutes(api, ctx);
 };

@@ -45,6 +45,8 @@ export class Guide {
       ranks: this.ranksOf(venue),
       status: venue.status,
       from_osm: venue.from_osm === 1,
+      from_overture: venue.from_overture === 1,
+      from_foursquare: venue.from_foursquare === 1,
     };
   }
 
