@@ -6,7 +6,7 @@ import type { User } from "../accounts/users";
 import { readHolds } from "../fraud/holds";
 
 type StoredVote = VoteSignal & { weight: number };
-export type StoredDuel = DuelSignal & { weight: number };
+export type StoredDuel = DuelSignal & { id: string; weight: number };
 
 /** A user's signals, each vote and duel with the weight that is stored for it. */
 export interface StoredSignals extends UserSignals {
@@ -20,7 +20,15 @@ const VOTER_COLUMNS = ["key", "is_anonymous", "email_linked_at", "trust"] as con
 type VoterRow = Pick<User, (typeof VOTER_COLUMNS)[number]>;
 
 const VOTE = ["user_key", "venue_key", "kind", "created_at", "standing", "weight"] as const;
-const DUEL = ["user_key", "winner_key", "loser_key", "created_at", "standing", "weight"] as const;
+const DUEL = [
+  "user_key",
+  "id",
+  "winner_key",
+  "loser_key",
+  "created_at",
+  "standing",
+  "weight",
+] as const;
 const CHECK_IN = ["user_key", "venue_key", "created_at", "standing"] as const;
 
 /** In the order of `users`. */
@@ -42,8 +50,8 @@ export async function readSignals(
     if (kind) byKey.get(key)!.votes.push({ venue, kind, at, standing, weight });
   }
   const duels = await selectTuples(tx, "duels", DUEL, theirs);
-  for (const [key, winner, loser, at, standing, weight] of duels) {
-    byKey.get(key)!.duels.push({ winner, loser, at, standing, weight });
+  for (const [key, id, winner, loser, at, standing, weight] of duels) {
+    byKey.get(key)!.duels.push({ id, winner, loser, at, standing, weight });
   }
   for (const [key, venue, at, standing] of await selectTuples(tx, "check_ins", CHECK_IN, theirs)) {
     byKey.get(key)!.checkIns.push({ venue, at, standing });
