@@ -8,6 +8,7 @@ import type { FastifyInstance } from "fastify";
 import { checkpointInBackground } from "../infrastructure/database/checkpoints";
 import { embeddedFile } from "../infrastructure/database/open";
 import { senderOf } from "../infrastructure/mail";
+import { requireProxyCount } from "../infrastructure/settings";
 import { scheduleRecomputes } from "../jobs/schedule";
 import { watchGuide } from "../jobs/watch-guide";
 import { recomputeInWorker } from "../jobs/worker";
@@ -38,6 +39,7 @@ async function stopServing(app: FastifyInstance, { settings, log }: Context): Pr
 
 async function serve(ctx: Context, sayIfNew: () => void): Promise<void> {
   const { HOST, PORT, PULSE_WEB_DIR, SMTP_URL } = ctx.settings;
+  requireProxyCount(ctx.settings);
   // Better to fail now than at someone's first sign-in.
   if (SMTP_URL) senderOf(ctx.settings, SMTP_URL);
   const stopping = new AbortController();
