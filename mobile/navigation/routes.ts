@@ -42,7 +42,8 @@ export type StackParams = {
   /** The id "all" is All saved. */
   List: { id: string };
   SavedMap: { listId?: string } | undefined;
-  SharedList: { token: string };
+  /** With `report`, from the list's web page, it opens on the report sheet. */
+  SharedList: { token: string; report?: string };
   CuratorList: { id: string };
   MyCuratorLists: undefined;
   CuratorEditor: { id?: string } | undefined;

@@ -7,6 +7,7 @@ export const en: Record<Reason | Failure["kind"] | "timed_out", string> = {
   already_decided: "This has already been decided.",
   already_linked: "You are signed in with another address. Sign out first.",
   already_listed: "This venue is already in the guide.",
+  blocked: "The Pulse team has blocked you from sharing and publishing lists.",
   changed_meanwhile:
     "This was changed elsewhere in the meantime, so nothing was saved. Look at it again.",
   check_in_limit: "You have reached the most check-ins that one account can hold.",
@@ -50,6 +51,7 @@ export const en: Record<Reason | Failure["kind"] | "timed_out", string> = {
   superseded: "The account or the server changed while this was being sent. Try again.",
   swapped_center: "Latitude and longitude look swapped. Exchange them and try again.",
   timed_out: "Pulse is taking too long to answer. Try again in a moment.",
+  taken_down: "The Pulse team took this list down. To make it public again, change its words.",
   too_far: "You are {{distance}} away. Come within {{reach}} to check in.",
   too_large: "That is too large to send. A photo may be at most {{megabytes}} MB.",
   too_many_photos: "A venue has at most {{photos}} photos. Remove one first.",
@@ -74,6 +76,7 @@ export const tr: typeof en = {
   already_decided: "Bu zaten sonuçlandırılmış.",
   already_linked: "Başka bir adresle giriş yapmışsın. Önce çıkış yap.",
   already_listed: "Bu mekân zaten rehberde var.",
+  blocked: "Pulse ekibi liste paylaşmanı ve yayımlamanı engelledi.",
   changed_meanwhile:
     "Bu arada başka bir yerden değiştirildiği için hiçbir şey kaydedilmedi. Yeniden göz at.",
   check_in_limit: "Bir hesapta tutulabilecek check-in sayısına ulaştın.",
@@ -117,6 +120,7 @@ export const tr: typeof en = {
   superseded: "İşlem sürerken hesap ya da sunucu değişti. Tekrar dene.",
   swapped_center: "Enlemle boylam yer değiştirmiş görünüyor. Düzeltip tekrar dene.",
   timed_out: "Pulse zamanında yanıt vermedi. Birazdan tekrar dene.",
+  taken_down: "Pulse ekibi bu listeyi kaldırdı. Yeniden herkese açmak için yazdıklarını değiştir.",
   too_far: "Mekâna {{distance}} uzaktasın. Check-in için en fazla {{reach}} uzakta olmalısın.",
   too_large: "Gönderilemeyecek kadar büyük. Fotoğraf en fazla {{megabytes}} MB olabilir.",
   too_many_photos: "Bir mekânın en fazla {{photos}} fotoğrafı olur. Önce birini kaldır.",
