@@ -51,10 +51,7 @@ export const linking: LinkingOptions<StackParams> = {
       MyCuratorLists: "my-curator-lists",
       CuratorEditor: "curator-editor",
       Suggest: "suggest",
-      Email: {
-        path: "email/:mode",
-        parse: { mode: (mode) => (mode === "link" ? mode : "sign_in") },
-      },
+      Email: "email/:mode",
     },
   },
 };

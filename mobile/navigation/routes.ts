@@ -48,7 +48,7 @@ export type StackParams = {
   MyCuratorLists: undefined;
   CuratorEditor: { id?: string } | undefined;
   Suggest: { name?: string } | undefined;
-  Email: { mode: "link" | "sign_in" };
+  Email: { mode: "link" | "sign_in" | "delete" };
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
