@@ -47,7 +47,12 @@ export interface SignalTables {
   /** Who gave a venue a signal from one network in the last day, and when they last did. */
   address_marks: { address_hash: string; venue_key: number; user_key: number; created_at: number };
   /** In force until released, for as long as the user `canBeHeld`. A release is for good. */
-  holds: { user_key: number; venue_key: number; released: Generated<number> };
+  holds: {
+    user_key: number;
+    venue_key: number;
+    released: Generated<number>;
+    created_at: Generated<number>;
+  };
   /** Identities that a reviewer has looked at, which no longer put this venue on the watch list. */
   watch_checks: { user_key: number; venue_key: number };
 }
