@@ -8,8 +8,11 @@ export const Reason = z.enum([
   "already_linked",
   "already_listed",
   "blocked",
+  "cannot_merge",
+  "center_too_far",
   "changed_meanwhile",
   "check_in_limit",
+  "city_has_votes",
   "city_in_use",
   "city_not_live",
   "code_expired",
@@ -74,6 +77,8 @@ export const Refusal = z.object({
   retry_at: Time.optional(),
   /** With `already_listed`. */
   venue_id: Id.optional(),
+  /** With `already_listed`, for reviewers. */
+  is_hidden: z.boolean().optional(),
   /** With `changed_meanwhile` and a `field`: the value that it has now. */
   present: z.unknown().optional(),
 });

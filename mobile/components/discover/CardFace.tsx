@@ -1,3 +1,4 @@
+import { creditLine } from "@pulse/domain/rules/credits";
 import { headlineRank } from "@pulse/domain/rules/ranking";
 import { whereaboutsInDistrict } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
@@ -44,7 +45,7 @@ interface CardFaceProps {
 
 export function CardFace({ venue, words, isTop, children }: CardFaceProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const credit = creditLine([venue], useLanguage());
   const { whereabouts, summary, rank } = words;
   const isShort = useIsShortScreen();
   const isCompact = useIsCompact();
@@ -87,9 +88,9 @@ export function CardFace({ venue, words, isTop, children }: CardFaceProps) {
           {summary}
         </Text>
         {!isShort && <VenueTags tags={venue.tags.slice(0, MOST_TAGS)} style={styles.tags} />}
-        {venue.from_osm && (
+        {credit && (
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.credit}>
-            {t("common.osmCredit")}
+            {credit}
           </Text>
         )}
       </View>

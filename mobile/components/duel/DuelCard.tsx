@@ -1,3 +1,4 @@
+import { creditLine } from "@pulse/domain/rules/credits";
 import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useEffect, useState } from "react";
@@ -38,6 +39,7 @@ export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean })
   const { deck } = useUser();
   const { name } = useCategoryLook(offer.left.category);
   const language = useLanguage();
+  const credit = creditLine([offer.left, offer.right], language);
   const question = t("duel.question");
   const isShort = useIsShortScreen();
 
@@ -74,7 +76,7 @@ export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean })
           </View>
         </View>
       </View>
-      {(offer.left.from_osm || offer.right.from_osm) && (
+      {credit && (
         <Text
           variant="caption"
           tone="muted"
@@ -82,7 +84,7 @@ export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean })
           allowFontScaling={false}
           style={styles.credit}
         >
-          {t("common.osmCredit")}
+          {credit}
         </Text>
       )}
       <Button

@@ -18,7 +18,6 @@ export const en = {
   crashBody: "Your votes and lists are safe. Try again.",
   stale: "Updated {{time}} · Could not be refreshed",
   noLongerListed: "No longer listed",
-  osmCredit: "Venue data © OpenStreetMap contributors",
   rankInView: "#{{rank}} {{view}}",
   view: { trend: "Trend", all_time: "All Time" },
   /** The buttons' accessible names, and then what they read. */
@@ -56,7 +55,6 @@ export const tr: typeof en = {
   crashBody: "Oyların ve listelerin güvende. Tekrar dene.",
   stale: "Son güncelleme {{time}} · Yenilenemedi",
   noLongerListed: "Artık rehberde yok",
-  osmCredit: "Mekân verileri © OpenStreetMap katkıcıları",
   rankInView: "#{{rank}} {{view}}",
   view: { trend: "Trend", all_time: "Tüm Zamanlar" },
   vote: { like: "Beğen", skip: "Beğenmedim", save: "Kaydet", pass: "Gitmedim" },

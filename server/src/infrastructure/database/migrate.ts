@@ -8,6 +8,7 @@ import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
 import { bookmarkListedVenues } from "./migrations/saved-lists";
 import { addVenueDetails } from "./migrations/venue-details";
+import { addVenueSources } from "./migrations/venue-sources";
 
 export const MIGRATION_TABLE = "kysely_migration";
 
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0006-holds": widenHolds,
   "0007-reports": addReports,
   "0008-accounts": extendAccounts,
+  "0010-venue-sources": addVenueSources,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {
