@@ -7,6 +7,7 @@ import { widenHolds } from "./migrations/holds";
 import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
 import { bookmarkListedVenues } from "./migrations/saved-lists";
+import { countSkips } from "./migrations/skips";
 import { addVenueDetails } from "./migrations/venue-details";
 import { addVenueSources } from "./migrations/venue-sources";
 
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0007-reports": addReports,
   "0008-accounts": extendAccounts,
   "0010-venue-sources": addVenueSources,
+  "0014-skips": countSkips,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {
