@@ -10,6 +10,7 @@ import { bookmarkListedVenues } from "./migrations/saved-lists";
 import { countSkips } from "./migrations/skips";
 import { addVenueDetails } from "./migrations/venue-details";
 import { addVenueSources } from "./migrations/venue-sources";
+import { dateHoldsAndBlocks } from "./migrations/verdicts";
 
 export const MIGRATION_TABLE = "kysely_migration";
 
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0008-accounts": extendAccounts,
   "0010-venue-sources": addVenueSources,
   "0014-skips": countSkips,
+  "0013-verdicts": dateHoldsAndBlocks,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {
