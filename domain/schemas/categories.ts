@@ -17,6 +17,8 @@ export type Category = z.infer<typeof Category>;
 
 export const CityCategory = Category.extend({
   venue_count: z.number().int(),
+  /** How many of them have an All Time rank. */
+  ranked_count: z.number().int(),
   /** First in All Time. */
   leader: z.object({ id: Id, name: z.string() }).nullable(),
 });

@@ -14,6 +14,7 @@ export const Top10Entry = z.object({
   /** Those who skipped it too. */
   distinct_voters: z.number().int(),
   likes: z.number().int(),
+  skips: z.number().int(),
   saves: z.number().int(),
   venue: Venue,
 });

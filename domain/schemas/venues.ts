@@ -4,7 +4,7 @@ import { EVENT_KINDS } from "../rules/pulse";
 import { VENUE_TAGS } from "../rules/tags";
 import { VOTE_KINDS } from "../rules/votes";
 import { Id, Latitude, Longitude, PageSize, Slug, text, Time } from "./common";
-import { Near } from "./deck";
+import { DistrictNames, Near } from "./deck";
 
 const Rank = z.number().int().nullable();
 
@@ -30,6 +30,9 @@ export const Venue = z.object({
   /** Absolute, or a path on this server. */
   photo_urls: z.array(z.string()),
   ranks: z.object({ trend: Rank, all_time: Rank }),
+  /** How many people's likes and skips count in All Time. Saves are neither. */
+  likes: z.number().int(),
+  skips: z.number().int(),
   /** A hidden venue shows only in lists that already held it. */
   status: z.enum(["active", "hidden"]),
   /** Whoever shows the venue must credit these maps, whose terms `/credits` gives. */
@@ -49,19 +52,31 @@ export const ListedQuery = z.object({
     .pipe(z.array(Id).max(PAGE_SIZE.max)),
 });
 
-export const SearchQuery = z.object({
-  city: Slug,
-  q: text(TEXT_LENGTHS.search).optional(),
-  category: Slug.optional(),
-  near: Near.optional(),
-  /** Puts the best ranked first among equal matches, as a query without `near` does by itself. */
-  order: z.literal("rank").optional(),
-  limit: PageSize,
-  cursor: z
-    .string()
-    .regex(/^\d{1,9}-\d{1,9}-\d{1,12}$/, "must be a next_cursor from an earlier answer")
-    .optional(),
-});
+export const SearchQuery = z
+  .object({
+    city: Slug,
+    q: text(TEXT_LENGTHS.search).optional(),
+    category: Slug.optional(),
+    near: Near.optional(),
+    /** This or `districts` is the area. It comes first among equal matches, and without `q` it filters. */
+    within_m: z.coerce.number().positive().optional(),
+    districts: DistrictNames.optional(),
+    /** Without it, the nearest come first if there is `near`, and else equal matches go by rank. */
+    order: z.enum(["rank", "score"]).optional(),
+    limit: PageSize,
+    cursor: z
+      .string()
+      .regex(
+        /^(-?\d{1,9}(\.\d{1,20})?_){4}\d{1,12}$/,
+        "must be a next_cursor from an earlier answer"
+      )
+      .optional(),
+  })
+  .refine(({ within_m, near }) => !within_m || near, { path: ["within_m"], error: "needs near" })
+  .refine(({ within_m, districts }) => !within_m || !districts?.length, {
+    path: ["within_m"],
+    error: "cannot be given together with districts",
+  });
 export type SearchQuery = z.infer<typeof SearchQuery>;
 
 export const SearchAnswer = VenuesAnswer.extend({ next_cursor: z.string().nullable() });

@@ -47,6 +47,8 @@ export function aVenue(fields = {}) {
     lng: 27.14,
     photo_urls: [],
     ranks: { trend: null, all_time: null },
+    likes: 0,
+    skips: 0,
     status: "active",
     from_osm: false,
     from_overture: false,

@@ -85,6 +85,53 @@ test("equal matches come nearest first, or else best ranked first", async () => 
   expect(await order({})).toEqual(["Far", "Ranked", "Near"]);
 });
 
+test("the best are the ranked of any category, then by Pulse, then the nearest", async () => {
+  const world = await startWorld();
+  const wanted = [
+    { name: "Best pide", category: "pide", votes: [7] },
+    { name: "Second pide", category: "pide", votes: [6] },
+    { name: "Best café", votes: [5] },
+    { name: "Saved by four", votes: [4, "save"] },
+    { name: "Near", lat: 38.401, votes: [0] },
+    { name: "Far", lat: 38.41, votes: [0] },
+    { name: "Skipped", votes: [1, "skip"] },
+  ];
+  for (const { votes, ...venue } of wanted.toReversed()) {
+    await world.addVotes(await world.addVenue({ lat: 38.4, lng: 27, ...venue }), ...votes);
+  }
+  await world.recompute();
+  const found = await allPages([world], { near: "38.4,27", order: "score", limit: 1 });
+  expect(found.map(({ name }) => name)).toEqual(wanted.map(({ name }) => name));
+});
+
+test("an area filters without a query, and with one comes first among equals", async () => {
+  const world = await startWorld();
+  const [far] = await world.addVenues(
+    [
+      { name: "Lodos", branch: "Far", lat: 38.42 },
+      { name: "Lodos", branch: "Inside", lat: 38.417, district: "Urla" },
+      { name: "Lodos Meze", branch: "Longer", lat: 38.4, district: "Urla" },
+    ],
+    { lng: 27 }
+  );
+  await world.addVotes(far, 5);
+  await world.recompute();
+  const order = async (query) => (await search(world, query)).venues.map(({ branch }) => branch);
+  for (const area of [{ districts: "URLA" }, { within_m: 2000 }]) {
+    const query = { ...area, near: "38.4,27", order: "score" };
+    expect(await order(query)).toEqual(["Longer", "Inside"]);
+    expect(await order({ ...query, q: "lodos" })).toEqual(["Inside", "Far", "Longer"]);
+  }
+  expect(await search(world, { districts: "Moda" })).toMatchObject({ reason: "unknown_district" });
+  for (const bad of [
+    {},
+    { near: "38.4,27", districts: "Urla" },
+    { near: "38.4,27", within_m: -1 },
+  ]) {
+    expect(await search(world, { within_m: 2000, ...bad })).toMatchObject({ field: "within_m" });
+  }
+});
+
 test("follows a rename, a hiding, a move to another city and a renamed category", async () => {
   const world = await startWorld();
   const venue = await world.addVenue({ name: "Lodos" });
@@ -136,6 +183,8 @@ test("pages taken from two servers in turn are the one long answer", async () =>
   const query = fc.record({
     q: fc.subarray([...words, "li"], { maxLength: 2 }).map((typed) => typed.join(" ")),
     near: fc.constantFrom("", "38.41,27.1"),
+    districts: fc.constantFrom("", "Urla", "Konak"),
+    order: fc.constantFrom("", "rank", "score"),
     limit: fc.integer({ min: 1, max: 7 }),
   });
   await fc.assert(

@@ -41,12 +41,22 @@ test("a venue is New only beside others that are not", async () => {
   expect((await world.top10()).entries.map(({ movement }) => movement)).toEqual([0, "new"]);
 });
 
-test("a row counts its likes and saves apart from those who skipped", async () => {
+test("a row counts its view's likes, skips and saves, and its venue All Time's", async () => {
   const { world, venues } = await ranked(4);
   await world.addVotes(venues[0], 2, "save");
   await world.addVotes(venues[0], 3, "skip");
   await world.recompute();
-  expect((await world.top10()).entries).toMatchObject([{ distinct_voters: 9, likes: 4, saves: 2 }]);
+  expect((await world.top10()).entries).toMatchObject([
+    { distinct_voters: 9, likes: 4, skips: 3, saves: 2 },
+  ]);
+
+  world.clock.advance(15 * DAY);
+  await world.addVotes(venues[0], 5);
+  await world.addVotes(venues[0], 1, "skip");
+  await world.recompute();
+  expect((await world.top10("trend")).entries).toMatchObject([
+    { likes: 5, skips: 1, venue: { likes: 9, skips: 4 } },
+  ]);
 });
 
 test("an empty list tells whether it is quiet or voted down", async () => {
@@ -136,7 +146,7 @@ test("categories tell each city's venue count and leader", async () => {
       (c) => c.slug === "cafe"
     );
   const leader = { id: venues[1].id, name: "B" };
-  expect(await cafesIn("izmir")).toMatchObject({ venue_count: 2, leader });
+  expect(await cafesIn("izmir")).toMatchObject({ venue_count: 2, ranked_count: 2, leader });
   expect(await cafesIn("alacati")).toMatchObject({ venue_count: 0, leader: null });
 });
 

@@ -34,7 +34,8 @@ export const catalogueRoutes = {
       const venues = listedVenues(server, { city, category: category.slug });
       const first = venues.find(({ ranks }) => ranks.all_time === 1);
       const leader = first ? { id: first.id, name: first.name } : null;
-      return { ...category, venue_count: venues.length, leader };
+      const ranked_count = venues.filter(({ ranks }) => ranks.all_time).length;
+      return { ...category, venue_count: venues.length, ranked_count, leader };
     }),
   })),
 
@@ -68,18 +69,29 @@ export const catalogueRoutes = {
   }),
 
   "GET /venues/search": open(({ server, query }) => {
-    const { q = "", limit, cursor = "0-0-0", near, city, category } = SearchQuery.parse(query);
-    const found = listedVenues(server, { city, category }).filter((v) =>
-      foldName(v.name).includes(foldName(q))
+    const {
+      q = "",
+      limit,
+      cursor = "0",
+      near,
+      within_m,
+      districts,
+      ...filter
+    } = SearchQuery.parse(query);
+    const area = within_m ? { near, radius: within_m } : districts?.length && { districts };
+    const isOutside = (venue) => Number(!!area && !isInside(area, venue));
+    const found = listedVenues(server, filter).filter((venue) =>
+      q ? foldName(venue.name).includes(foldName(q)) : !isOutside(venue)
     );
     const rankOf = ({ ranks }) => ranks.all_time ?? Number.MAX_SAFE_INTEGER;
+    if (near) found.sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
     if (query.order) found.sort((a, b) => rankOf(a) - rankOf(b));
-    else if (near) found.sort((a, b) => distanceMetres(near, a) - distanceMetres(near, b));
-    const start = Number(cursor.split("-").at(-1));
+    found.sort((a, b) => isOutside(a) - isOutside(b));
+    const start = Number(cursor.split("_").at(-1));
     const end = start + limit;
     return {
       venues: found.slice(start, end),
-      next_cursor: end < found.length ? `0-0-${end}` : null,
+      next_cursor: end < found.length ? `0_0_0_0_${end}` : null,
     };
   }),
 
@@ -110,6 +122,7 @@ export const catalogueRoutes = {
         prev_rank: null,
         movement: 0,
         likes: MIN_VOTERS,
+        skips: 0,
         saves: 0,
         venue,
       }))

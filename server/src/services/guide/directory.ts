@@ -46,6 +46,7 @@ export async function listCategories(
     return {
       ...presentCategory(category),
       venue_count: boards.reduce((sum, board) => sum + board.venues.size, 0),
+      ranked_count: boards.reduce((sum, board) => sum + guide.ranking(board, "all_time").size, 0),
       leader: leader ? { id: leader.id, name: leader.name } : null,
     };
   });

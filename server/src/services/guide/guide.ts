@@ -26,6 +26,7 @@ export class Guide {
 
   /** A venue as the API gives it. */
   present(venue: StoredVenue): Venue {
+    const counted = this.scores.all_time.get(venue.key);
     return {
       id: venue.id,
       name: venue.name,
@@ -43,6 +44,8 @@ export class Guide {
       lng: venue.lng,
       photo_urls: venue.photo_urls,
       ranks: this.ranksOf(venue),
+      likes: counted?.likes ?? 0,
+      skips: counted?.skips ?? 0,
       status: venue.status,
       from_osm: venue.from_osm === 1,
       from_overture: venue.from_overture === 1,

@@ -68,7 +68,7 @@ function* scoreRows(venues: VenueRow[], tally: PulseTally, last: Scores, now: nu
       const rank = ranks[index]![venue.key] || null;
       const before = rankedRow(last, view, venue);
       const history = rank === null ? null : nextHistory(before && historyOf(before), rank, now);
-      const { like, save } = breakdownOf(scored.parts);
+      const { like, skip, save } = breakdownOf(scored.parts);
       yield {
         generation: last.generation + 1,
         venue_key: venue.key,
@@ -80,6 +80,7 @@ function* scoreRows(venues: VenueRow[], tally: PulseTally, last: Scores, now: nu
         prev_rank: before?.rank ?? null,
         distinct_voters: scored.distinctVoters,
         likes: like.count,
+        skips: skip.count,
         saves: save.count,
         parts: JSON.stringify(scored.parts),
         largest_share: scored.largestShare,

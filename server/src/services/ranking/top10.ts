@@ -17,13 +17,14 @@ function entriesOf(guide: Guide, board: Board, view: View): Top10Entry[] {
     .map((key) => board.venues.get(key)!);
   const rows = venues.map((venue) => rankedRow(guide.scores, view, venue)!);
   const movements = movementsOf(rows.map(historyOf), guide.scores.computedAt!);
-  return rows.map(({ prev_rank, score, distinct_voters, likes, saves }, index) => ({
+  return rows.map(({ prev_rank, score, distinct_voters, likes, skips, saves }, index) => ({
     rank: index + 1,
     prev_rank,
     movement: movements[index]!,
     score,
     distinct_voters,
     likes,
+    skips,
     saves,
     venue: guide.present(venues[index]!),
   }));

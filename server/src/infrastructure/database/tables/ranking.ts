@@ -14,6 +14,7 @@ export interface RankingTables {
     distinct_voters: number;
     /** How many of each count in this view. */
     likes: number;
+    skips: number;
     saves: number;
     /** `VenueScore.parts` as JSON. */
     parts: string;
