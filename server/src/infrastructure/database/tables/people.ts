@@ -19,6 +19,8 @@ export interface PeopleTables {
     points: Generated<number>;
     trust: Generated<number>;
     blocked: Generated<number>;
+    /** The same for all who were blocked at once. 0 if not blocked, or not known. */
+    blocked_at: Generated<number>;
     install_id: string | null;
     last_voted_at: Generated<number>;
     /** A JSON array of category keys as last counted, which spares most votes a recount. */
