@@ -8,39 +8,24 @@ import { opinionOf, stateOf, undoVote, type Ballot, type BallotState, type Vote 
 /** How long a merge token is good, and after the merge, how long its answer can be asked for again. */
 export const MERGE_TOKEN_LIFETIME = 10 * MINUTE;
 
-/** `history` is check-ins, duels, answered offers, flags, suggestions, reports and deleted lists. */
-export type Holdings = Record<"lists" | "pendingSuggestions" | "history", number>;
-
-/** The most that a merge may leave one account with. It is one transaction, so it must stay short. */
-export const MERGE_LIMITS: Holdings = {
+/** The most that a merge may leave one account with, or merging again and again would lift the limits. */
+export const MERGE_LIMITS = {
   lists: 2 * MAX_LISTS,
   pendingSuggestions: 2 * MAX_PENDING_SUGGESTIONS,
-  history: 10_000,
 };
-export const MAX_GUEST_HISTORY = 3000;
 
-/** A guest who brings nothing can always merge, so nobody is locked out of their account. */
-export function isTooMuchToMerge(account: Holdings, guest: Holdings): boolean {
-  const isOver = (kind: keyof Holdings) =>
-    guest[kind] > 0 && account[kind] + guest[kind] > MERGE_LIMITS[kind];
-  return (
-    guest.history > MAX_GUEST_HISTORY ||
-    (["lists", "pendingSuggestions", "history"] as const).some(isOver)
-  );
-}
-
-/** Something done by one side of a merge: the account, or the anonymous guest who joins it. */
-export interface Deed {
-  byGuest: boolean;
+/** Something that happened on one side of a merge: the one that stays, or the one that joins it. */
+export interface MergeEvent {
+  isJoining: boolean;
   at: number;
 }
 
-export interface PairDeed extends Deed {
+export interface PairEvent extends MergeEvent {
   pair: Pair;
 }
 
-const inOrder = <D extends Deed>(deeds: readonly D[]): D[] =>
-  [...deeds].sort((a, b) => a.at - b.at || Number(a.byGuest) - Number(b.byGuest));
+const inOrder = <E extends MergeEvent>(events: readonly E[]): E[] =>
+  [...events].sort((a, b) => a.at - b.at || Number(a.isJoining) - Number(b.isJoining));
 
 /** On equal times the second wins, as the later to arrive. */
 const newer = (a: Vote | null, b: Vote | null): Vote | null => (a && (!b || a.at > b.at) ? a : b);
@@ -68,7 +53,9 @@ export function mergeBallots(account: Ballot, guest: Ballot): Ballot {
 }
 
 /** The check-ins that fall in the cooldown of an earlier one. */
-export function surplusCheckIns<C extends Deed & { venue: number }>(checkIns: readonly C[]): C[] {
+export function surplusCheckIns<C extends MergeEvent & { venue: number }>(
+  checkIns: readonly C[]
+): C[] {
   const lastKept = new Map<number, number>();
   return inOrder(checkIns).filter(({ venue, at }) => {
     const previous = lastKept.get(venue);
@@ -79,7 +66,9 @@ export function surplusCheckIns<C extends Deed & { venue: number }>(checkIns: re
 }
 
 /** Of check-ins that each count on their own side, those past the five in 30 days. */
-export function extraCheckIns<C extends Deed & { venue: number }>(checkIns: readonly C[]): C[] {
+export function extraCheckIns<C extends MergeEvent & { venue: number }>(
+  checkIns: readonly C[]
+): C[] {
   const countedAt = new Map<number, number[]>();
   return inOrder(checkIns).filter(({ venue, at }) => {
     const earlier = countedAt.get(venue) ?? [];
@@ -94,36 +83,36 @@ export function extraCheckIns<C extends Deed & { venue: number }>(checkIns: read
  * that were answered or sent late can rightly look like one within a side.
  */
 class KeptPairs {
-  private readonly byVenue = new Map<number, PairDeed[]>();
+  private readonly byVenue = new Map<number, PairEvent[]>();
 
-  add(deed: PairDeed): void {
-    for (const venue of deed.pair) this.byVenue.set(venue, [...this.at(venue), deed]);
+  add(event: PairEvent): void {
+    for (const venue of event.pair) this.byVenue.set(venue, [...this.at(venue), event]);
   }
 
   /** Whether it repeats a pair within seven days, or is one too many for either of its venues. */
-  clashesWith(deed: PairDeed): boolean {
-    return deed.pair.some((venue) => {
-      const near = this.at(venue).filter(({ at }) => Math.abs(at - deed.at) < REMATCH_AFTER);
-      const others = near.filter(({ byGuest }) => byGuest !== deed.byGuest);
-      const isRematch = others.some(({ pair }) => pairKey(pair) === pairKey(deed.pair));
+  clashesWith(event: PairEvent): boolean {
+    return event.pair.some((venue) => {
+      const near = this.at(venue).filter(({ at }) => Math.abs(at - event.at) < REMATCH_AFTER);
+      const others = near.filter(({ isJoining }) => isJoining !== event.isJoining);
+      const isRematch = others.some(({ pair }) => pairKey(pair) === pairKey(event.pair));
       return isRematch || (others.length > 0 && near.length >= OFFERS_PER_VENUE);
     });
   }
 
-  private at(venue: number): PairDeed[] {
+  private at(venue: number): PairEvent[] {
     return this.byVenue.get(venue) ?? [];
   }
 }
 
 /** The duels that clash with earlier ones, or overfill a day on which both sides fought. */
-export function surplusDuels<D extends PairDeed>(duels: readonly D[]): D[] {
-  const sideDays = new Set(duels.map(({ byGuest, at }) => `${byGuest} ${calendarDay(at)}`));
+export function surplusDuels<E extends PairEvent>(duels: readonly E[]): E[] {
+  const sideDays = new Set(duels.map(({ isJoining, at }) => `${isJoining} ${calendarDay(at)}`));
   const keptOnDay = new Map<number, number>();
   const kept = new KeptPairs();
   return inOrder(duels).filter((duel) => {
     const day = calendarDay(duel.at);
     const count = keptOnDay.get(day) ?? 0;
-    if (count >= DUELS_PER_DAY && sideDays.has(`${!duel.byGuest} ${day}`)) return true;
+    if (count >= DUELS_PER_DAY && sideDays.has(`${!duel.isJoining} ${day}`)) return true;
     if (kept.clashesWith(duel)) return true;
     keptOnDay.set(day, count + 1);
     kept.add(duel);
@@ -132,10 +121,12 @@ export function surplusDuels<D extends PairDeed>(duels: readonly D[]): D[] {
 }
 
 /** The open offers that clash. The guest's come before the account's, since an answer may be queued. */
-export function surplusOffers<O extends PairDeed & { isOpen: boolean }>(offers: readonly O[]): O[] {
+export function surplusOffers<O extends PairEvent & { isOpen: boolean }>(
+  offers: readonly O[]
+): O[] {
   const kept = new KeptPairs();
   return offers
-    .toSorted((a, b) => +a.isOpen - +b.isOpen || +b.byGuest - +a.byGuest)
+    .toSorted((a, b) => +a.isOpen - +b.isOpen || +b.isJoining - +a.isJoining)
     .filter((offer) => {
       if (offer.isOpen && kept.clashesWith(offer)) return true;
       kept.add(offer);

@@ -6,8 +6,8 @@ import { castVote, EMPTY_BALLOT, removeBookmark, undoVote } from "../rules/votes
 import { Standing } from "../rules/weight";
 
 const MIDNIGHT = Date.parse("2027-03-10T00:00:00+03:00");
-const account = (after, fields) => ({ byGuest: false, at: MIDNIGHT + after, ...fields });
-const guest = (after, fields) => ({ ...account(after, fields), byGuest: true });
+const account = (after, fields) => ({ isJoining: false, at: MIDNIGHT + after, ...fields });
+const guest = (after, fields) => ({ ...account(after, fields), isJoining: true });
 
 it("keeps a merge token for ten minutes", () => {
   expect(MERGE_TOKEN_LIFETIME).toBe(600_000);

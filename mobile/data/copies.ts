@@ -28,6 +28,7 @@ export function createCopies() {
         refetchOnWindowFocus: false,
         gcTime: Infinity,
       },
+      mutations: { networkMode: "always", gcTime: 0 },
     },
   });
   const cache = queries.getQueryCache();

@@ -1,4 +1,4 @@
-import { setImmediate, setTimeout as sleep } from "node:timers/promises";
+import { setImmediate } from "node:timers/promises";
 import type { FastifyInstance, preValidationHookHandler } from "fastify";
 import pLimit, { type LimitFunction } from "p-limit";
 import { clientLeft } from "../services/refusal";
@@ -12,14 +12,13 @@ declare module "fastify" {
 /** How many requests to one route are worked on at once. A carrier puts many people on a network. */
 const AT_ONCE = { identity: 1, network: 16 };
 
-/** These get cheaper the more arrive together: they share a transaction, or a ready answer. */
-const UNQUEUED = ["PUT /votes", "GET /top10"];
-
-/**
- * A queue rests for this many milliseconds after a request that took longer, even if it is empty:
- * Node accepts one connection per round of its loop, so more may be waiting ahead of other people's.
- */
-const SLOW = 30;
+const UNQUEUED = [
+  // These get cheaper the more arrive together: they share a transaction, or a ready answer.
+  "PUT /votes",
+  "GET /top10",
+  // It only waits for the router. In a queue those waits would add up, past the time for an answer.
+  "GET /route",
+];
 
 type Work = () => Promise<unknown>;
 
@@ -30,10 +29,8 @@ function queuesOf(concurrency: number): (name: string, work: Work) => Promise<vo
     const queue = queues.get(name) ?? pLimit(concurrency);
     queues.set(name, queue);
     await queue(async () => {
-      const started = performance.now();
       await work();
-      if (performance.now() - started > SLOW) await sleep(SLOW);
-      else if (queue.pendingCount > 0) await setImmediate();
+      if (queue.pendingCount > 0) await setImmediate();
       if (queue.activeCount + queue.pendingCount === 1) queues.delete(name);
     });
   };

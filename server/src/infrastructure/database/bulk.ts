@@ -25,17 +25,6 @@ export function tuplesAsJson(db: Queries, columns: readonly string[]): RawBuilde
   );
 }
 
-export async function selectTuplesAsText(
-  db: Queries,
-  table: keyof Tables,
-  columns: readonly string[],
-  where: RawBuilder<unknown>
-): Promise<string> {
-  const query = sql<{ json: string }>`
-    select ${tuplesAsJson(db, columns)} as json from ${sql.table(table)} where ${where}`;
-  return (await query.execute(db)).rows[0]!.json;
-}
-
 /**
  * Rows as arrays of the named columns, in no order. They leave the database as one JSON text, since
  * the drivers take over twice as long to hand over a million rows one by one.
@@ -49,7 +38,9 @@ export async function selectTuples<
   columns: Columns,
   where: RawBuilder<unknown>
 ): Promise<Tuple<Selectable<Tables[Table]>, Columns>[]> {
-  return JSON.parse(await selectTuplesAsText(db, table, columns, where));
+  const query = sql<{ json: string }>`
+    select ${tuplesAsJson(db, columns)} as json from ${sql.table(table)} where ${where}`;
+  return JSON.parse((await query.execute(db)).rows[0]!.json);
 }
 
 /** What to do with a row whose key is taken: nothing, or set these of its columns. */

@@ -1,12 +1,7 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Database, Queries } from "./database";
 import type { Tables } from "./tables";
 
-/** Longer than the interval at which a waiting writer tries again, so that it gets in. */
-const PAUSE = 2;
-/** A busy server tries less often than that, so now and then the pause is longer. */
-const LONG_PAUSE = { length: 25, every: 150 };
 const ROWS_PER_PIECE = 1000;
 
 /** A long job as many short transactions, since SQLite has one writer and votes must not wait. */
@@ -15,16 +10,7 @@ export async function writeInPieces<Piece>(
   pieces: Iterable<Piece> | AsyncIterable<Piece>,
   write: (tx: Queries, piece: Piece) => Promise<unknown>
 ): Promise<void> {
-  let restedAt = 0;
-  let longPauseAt = performance.now() + LONG_PAUSE.every;
-  for await (const piece of pieces) {
-    // The time that went into making this piece counts as rest.
-    if (performance.now() < restedAt) await sleep(restedAt - performance.now());
-    await db.write((tx) => write(tx, piece));
-    const isLong = performance.now() > longPauseAt;
-    restedAt = performance.now() + (isLong ? LONG_PAUSE.length : PAUSE);
-    if (isLong) longPauseAt = restedAt + LONG_PAUSE.every;
-  }
+  for await (const piece of pieces) await db.write((tx) => write(tx, piece));
 }
 
 export interface Removal<Table extends keyof Tables> {

@@ -3,7 +3,6 @@ import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { Kysely } from "kysely";
 import pLimit from "p-limit";
-import { restAfter } from "../turns";
 import { DatabaseUnavailable, type Database, type Write } from "./database";
 import { beginWriting, reportingOutages, sqliteDialect, type Connection } from "./sqlite-driver";
 import type { Tables } from "./tables";
@@ -53,13 +52,10 @@ export function openSqlite(file: string, patience: number): Database {
     }
     // Counted from now, or each write in the queue would add its own wait to those behind it.
     const ownDeadline = performance.now() + patience;
-    let started = 0;
-    const result = await inOrder(() => {
-      [deadline, started] = [ownDeadline, performance.now()];
+    return inOrder(() => {
+      deadline = ownDeadline;
       return writer.transaction().execute(work);
     });
-    await restAfter(started);
-    return result;
   };
 
   return {

@@ -1,10 +1,7 @@
 import { sql } from "kysely";
-import { insertRows } from "../../infrastructure/database/bulk";
-import type { Database, Queries } from "../../infrastructure/database/database";
-import { deleteInPieces } from "../../infrastructure/database/pieces";
+import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { SideKeys } from "./merge-clashes";
-import { FEW_ROWS } from "./users";
 
 /**
  * The tables whose rows change hands as they are, each with the columns in which both sides can
@@ -27,9 +24,6 @@ const HANDED_OVER = {
   watch_checks: ["venue_key"],
 } satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] };
 
-/** Nobody sees these rows, so moving them ahead of the merge shows no half of it. */
-const BOOKKEEPING = ["actions", "address_marks", "deals"] as const;
-
 export async function handOver(tx: Queries, { account, guest }: SideKeys): Promise<void> {
   for (const [name, unique] of Object.entries(HANDED_OVER)) {
     const table = sql.table(name);
@@ -40,28 +34,5 @@ export async function handOver(tx: Queries, { account, guest }: SideKeys): Promi
     await sql`
       update ${table} set user_key = ${account}
       where user_key = ${guest} ${same.length > 0 ? unlessKept : sql``}`.execute(tx);
-  }
-}
-
-export async function handOverAhead(
-  db: Database,
-  { account, guest }: SideKeys,
-  lock: (tx: Queries) => Promise<unknown>
-): Promise<void> {
-  for (const table of BOOKKEEPING) {
-    const unlessThere = { key: ["user_key", ...HANDED_OVER[table]] as never[], update: [] };
-    await deleteInPieces(db, {
-      table,
-      where: sql`user_key = ${guest}`,
-      leaving: FEW_ROWS,
-      lock,
-      onRows: (tx, rows) =>
-        insertRows(
-          tx,
-          table,
-          rows.map((row) => ({ ...row, user_key: account })),
-          unlessThere
-        ),
-    });
   }
 }

@@ -1,19 +1,12 @@
 import { MERGE_TOKEN_LIFETIME } from "@pulse/domain/rules/merge";
 import type { SessionAnswer } from "@pulse/domain/schemas/profile";
-import type { Database, Queries } from "../../infrastructure/database/database";
-import { rehearsal, type Derive } from "../../infrastructure/database/derived";
+import type { Queries } from "../../infrastructure/database/database";
 import { hashToken, keyedHash, randomToken } from "../../infrastructure/secrets";
-import { restAfter } from "../../infrastructure/turns";
-import { perContext, type Context } from "../context";
-import { dropStaleOffers } from "../deck/stored-offers";
-import { reweigh } from "../ranking/reweigh";
+import type { Context } from "../context";
 import { Refusal, unauthorized } from "../refusal";
-import { handOverAhead } from "./handover";
-import { findClashes, type SideKeys } from "./merge-clashes";
-import { refuseIfTooMuch } from "./merge-limits";
 import { openSession, type Caller } from "./sessions";
 import { lockUsers, presentProfile, readUser, type User } from "./users";
-import { mergeUsers, type Sides } from "./merge";
+import { mergeUsers } from "./merge";
 
 export async function issueMergeToken(
   tx: Queries,
@@ -50,27 +43,7 @@ export async function wasEndedByMerge(ctx: Context, sessionHash: string): Promis
 const expired = () =>
   new Refusal(422, "merge_expired", "This merge token is old or not yours. Ask for a new code.");
 
-function sidesAmong(users: Map<number, User>, keys: SideKeys): Sides {
-  const [guest, account] = [users.get(keys.guest), users.get(keys.account)];
-  if (!guest?.isAnonymous || !account) throw expired();
-  return { account, guest };
-}
-
-/** Does what it can outside the merge's transaction, which on SQLite holds up every other write. */
-async function prepare(db: Database, keys: SideKeys, derive: Derive): Promise<void> {
-  const started = performance.now();
-  await refuseIfTooMuch(db.read, keys);
-  await handOverAhead(db, keys, async (tx) => {
-    const users = await lockUsers(tx, [keys.guest, keys.account]);
-    // A guest who has gone may have been merged by a retry, and then this request succeeds too.
-    if (users.has(keys.guest)) sidesAmong(users, keys);
-  });
-  for (const key of [keys.account, keys.guest]) await dropStaleOffers(db, key);
-  await findClashes(derive, keys);
-  await restAfter(started);
-}
-
-async function redeem(
+export function redeemMergeToken(
   ctx: Context,
   sessionHash: string,
   mergeToken: string
@@ -79,16 +52,12 @@ async function redeem(
   const token = keyedHash(ctx.secret, `session ${mergeToken}`);
   const thisToken = ["token_hash", "=", hashToken(mergeToken)] as const;
   const now = ctx.clock.now();
-  const offerIn = (db: Queries) => tokensOf(db, sessionHash, now).where(...thisToken);
-  const deriveIn = rehearsal();
 
-  const seen = await offerIn(ctx.db.read).executeTakeFirst();
-  if (seen?.guest_key) {
-    await prepare(ctx.db, { account: seen.user_key, guest: seen.guest_key }, deriveIn(ctx.db.read));
-  }
-
-  const account = await ctx.db.write(async (tx) => {
-    const offer = await offerIn(tx).forUpdate().executeTakeFirst();
+  return ctx.db.write(async (tx) => {
+    const offer = await tokensOf(tx, sessionHash, now)
+      .where(...thisToken)
+      .forUpdate()
+      .executeTakeFirst();
     if (!offer) throw expired();
 
     if (offer.guest_key === null) {
@@ -99,34 +68,17 @@ async function redeem(
         .executeTakeFirst();
       if (!session) throw unauthorized();
     } else {
-      const keys = { account: offer.user_key, guest: offer.guest_key };
-      const sides = sidesAmong(await lockUsers(tx, [keys.guest, keys.account]), keys);
-      await refuseIfTooMuch(tx, keys);
+      const users = await lockUsers(tx, [offer.guest_key, offer.user_key]);
+      const [guest, account] = [users.get(offer.guest_key), users.get(offer.user_key)];
+      if (!guest?.isAnonymous || !account) throw expired();
       await tx
         .updateTable("merge_tokens")
         .set({ guest_key: null, expires_at: now + MERGE_TOKEN_LIFETIME })
         .where(...thisToken)
         .execute();
-      await mergeUsers(tx, sides, now, deriveIn(tx));
-      await openSession(tx, sides.account, now, token);
+      await mergeUsers(tx, { account, guest }, now);
+      await openSession(tx, account, now, token);
     }
-    return readUser(tx, offer.user_key);
+    return { token, profile: presentProfile(await readUser(tx, offer.user_key)) };
   });
-  if (seen?.guest_key) await reweigh(ctx.db, [[account.key]], now);
-  return { token, profile: presentProfile(account) };
-}
-
-const underWay = perContext(() => new Map<string, Promise<SessionAnswer>>());
-
-/** A large merge can outlast its request. The retry then waits for it, and starts no second one. */
-export function redeemMergeToken(
-  ctx: Context,
-  sessionHash: string,
-  mergeToken: string
-): Promise<SessionAnswer> {
-  const [merges, name] = [underWay(ctx), `${sessionHash} ${mergeToken}`];
-  const merge =
-    merges.get(name) ?? redeem(ctx, sessionHash, mergeToken).finally(() => merges.delete(name));
-  merges.set(name, merge);
-  return merge;
 }

@@ -1,17 +1,19 @@
 import { LAST_LIST_POSITION } from "@pulse/domain/rules/limits";
+import { MERGE_LIMITS } from "@pulse/domain/rules/merge";
 import { USER_POINTS } from "@pulse/domain/rules/points";
 import { isSameSuggestion } from "@pulse/domain/rules/suggestions";
 import { Standing } from "@pulse/domain/rules/weight";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
-import type { Derive } from "../../infrastructure/database/derived";
 import { awardBadges, awardForTaste, hasTasteBadge } from "../voting/badges";
 import { mergePasses } from "../deck/stored-passes";
 import { refreshTrust } from "../fraud/flags";
 import { pendingSuggestions } from "../guide/suggestions";
+import { reweigh } from "../ranking/reweigh";
+import { Refusal } from "../refusal";
 import { handOver } from "./handover";
 import type { User } from "./users";
-import { findClashes, settleClashes } from "./merge-clashes";
+import { settleClashes } from "./merge-clashes";
 
 /** Both are locked. The guest is the anonymous identity that ends with the merge. */
 export interface Sides {
@@ -19,18 +21,18 @@ export interface Sides {
   guest: User;
 }
 
-/** Prepares the guest's rows that would clash with the account's. */
-async function makeRoom(tx: Queries, { account, guest }: Sides): Promise<void> {
-  // Both flags count, although one user gets only one per reason and occasion.
-  await sql`
-    update fraud_flags set occasion = id
-    where user_key = ${guest.key} and (reason, occasion) in
-      (select reason, occasion from fraud_flags where user_key = ${account.key})`.execute(tx);
+/** A guest who brings none can always merge, so nobody is locked out of their account. */
+function refuseIfOver(limit: number, own: unknown[], joining: unknown[], what: string): void {
+  if (joining.length === 0 || own.length + joining.length <= limit) return;
+  throw new Refusal(422, "merge_limit", `A merge may leave at most ${limit} ${what}.`);
+}
 
-  // The guest's lists come after the account's, and all are kept, even past the limit on lists.
+/** The guest's lists come after the account's, and all are kept, even past the limit on lists. */
+async function appendLists(tx: Queries, { account, guest }: Sides): Promise<void> {
   const lists = tx.selectFrom("user_lists").where("deleted", "=", 0).orderBy("position");
   const own = await lists.select("position").where("user_key", "=", account.key).execute();
   const joining = await lists.select("id").where("user_key", "=", guest.key).execute();
+  refuseIfOver(MERGE_LIMITS.lists, own, joining, "lists");
   const next = (own.at(-1)?.position ?? -1) + 1;
   for (const [index, { id }] of joining.entries()) {
     await tx
@@ -39,12 +41,24 @@ async function makeRoom(tx: Queries, { account, guest }: Sides): Promise<void> {
       .where("id", "=", id)
       .execute();
   }
+}
 
-  const pending = await pendingSuggestions(tx, account.key);
-  for (const suggestion of await pendingSuggestions(tx, guest.key)) {
-    if (!pending.some((other) => isSameSuggestion(suggestion, other))) continue;
+async function dropRepeatedSuggestions(tx: Queries, { account, guest }: Sides): Promise<void> {
+  const own = await pendingSuggestions(tx, account.key);
+  const joining = await pendingSuggestions(tx, guest.key);
+  refuseIfOver(MERGE_LIMITS.pendingSuggestions, own, joining, "pending suggestions");
+  for (const suggestion of joining) {
+    if (!own.some((other) => isSameSuggestion(suggestion, other))) continue;
     await tx.deleteFrom("suggestions").where("id", "=", suggestion.id).execute();
   }
+}
+
+/** Both flags count, although one user gets only one per reason and occasion. */
+async function keepFlagsApart(tx: Queries, { account, guest }: Sides): Promise<void> {
+  await sql`
+    update fraud_flags set occasion = id
+    where user_key = ${guest.key} and (reason, occasion) in
+      (select reason, occasion from fraud_flags where user_key = ${account.key})`.execute(tx);
 }
 
 async function addUpAllowances(tx: Queries, { account, guest }: Sides): Promise<void> {
@@ -80,20 +94,14 @@ async function recount(tx: Queries, account: User, now: number): Promise<number>
   );
 }
 
-/**
- * Gives the account all that the guest had, and deletes the guest with their sessions.
- * The stored weights are left as they were.
- */
-export async function mergeUsers(
-  tx: Queries,
-  sides: Sides,
-  now: number,
-  derive: Derive
-): Promise<void> {
+/** Gives the account all that the guest had, and deletes the guest with their sessions. */
+export async function mergeUsers(tx: Queries, sides: Sides, now: number): Promise<void> {
   const { account, guest } = sides;
   const keys = { account: account.key, guest: guest.key };
-  await settleClashes(tx, keys, await findClashes(derive, keys));
-  await makeRoom(tx, sides);
+  await appendLists(tx, sides);
+  await dropRepeatedSuggestions(tx, sides);
+  await keepFlagsApart(tx, sides);
+  await settleClashes(tx, keys);
   await handOver(tx, keys);
   await addUpAllowances(tx, sides);
   account.blocked = Math.max(account.blocked, guest.blocked);
@@ -115,4 +123,5 @@ export async function mergeUsers(
     .where("key", "=", account.key)
     .execute();
   await tx.deleteFrom("profiles").where("key", "=", guest.key).execute();
+  await reweigh(tx, [account.key], now);
 }

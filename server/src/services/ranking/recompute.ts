@@ -61,14 +61,11 @@ export function recompute(
     const now = clock.now();
     await prepare?.(now);
     const computation = await db.snapshot((tx) => computeScores(tx, now));
-    const groups = [
-      ...inChunks(computation.staleUsers, SIGNALS_PER_PIECE, ({ signals }) => signals),
-    ];
-    await reweigh(
-      db,
-      groups.map((users) => users.map(({ key }) => key)),
-      now
-    );
+    const groups = inChunks(computation.staleUsers, SIGNALS_PER_PIECE, ({ signals }) => signals);
+    for (const users of groups) {
+      const keys = users.map(({ key }) => key);
+      await db.write((tx) => reweigh(tx, keys, now));
+    }
     await publish(db, computation, now);
     return "done";
   });
