@@ -24,8 +24,10 @@ export interface AccountTables {
   /** Lets the retry of a deletion whose answer was lost read as done. */
   deletion_receipts: {
     receipt: string;
-    /** Whether the embedded database's files have been cleared since. */
+    /** Whether the embedded database has been vacuumed since. */
     wiped: Generated<number>;
+    /** The `calendarDay` on which that was last tried. */
+    vacuum_day: Generated<number>;
     expires_at: number;
   };
   /** `day` is a `calendarDay`. */
