@@ -42,6 +42,7 @@ const en = {
           `The cards and duels that you were shown, receipts for your actions, and daily counts: at most ${OFFER_DAYS} days.`,
           "A keyed hash of your network address, and of an e-mail address that asks for a code, to limit abuse: about a day.",
           "A sign-in code's hash, with the address that it went to: about 10 minutes.",
+          "In a browser, two cookies that bring your session back if the browser erases its storage, and do nothing else: 400 days from your last visit.",
         ],
       },
       {
@@ -67,6 +68,31 @@ const en = {
       },
     ] as Section[],
   },
+  terms: {
+    title: "Terms of use",
+    description: "By voting, sharing or publishing on Pulse, you accept these terms.",
+    contact: "For questions, or to object to a decision, write to",
+    sections: [
+      {
+        heading: "What is not tolerated",
+        points: [
+          "Words that are hateful, abusive, sexual or unlawful, advertising, and other people's personal details.",
+          "Buying or selling votes, voting under several identities, and faking your position.",
+        ],
+      },
+      {
+        heading: "What you share",
+        text: "Your words stay yours, and you answer for them. Pulse shows a list to others for as long as you share or publish it.",
+      },
+      {
+        heading: "If these terms are broken",
+        points: [
+          "Anyone can report a list, and a reviewer reads the report. A list that is taken down stays private until its words change.",
+          "A reviewer can block an identity. Its votes then count for nothing, and it can share and publish nothing.",
+        ],
+      },
+    ] as Section[],
+  },
   deletion: {
     title: "Delete your Pulse account",
     description: "You can do it yourself, at once, with or without the app.",
@@ -74,9 +100,9 @@ const en = {
     inBrowser: {
       heading: "Without the app",
       steps: [
-        "Open Pulse in this browser with the button below. Pick any city if it asks.",
+        "Open Pulse in this browser with the button below.",
         "Enter your linked e-mail address, then the code that is mailed to it.",
-        "Open Profile, choose “Delete my data” and confirm.",
+        "Confirm with “Delete everything”.",
       ],
       action: "Sign in to delete",
     },
@@ -95,6 +121,7 @@ const en = {
           "Venues added on your suggestion, and the reviewers' log, with no reference to you.",
           "Keyed hashes that limit abuse, for about a day.",
           `A keyed hash of the session that asked, for ${ACTION_DAYS} days, so that asking again is answered as done.`,
+          "Stray bytes in the database's files, until it clears them: about a day, or longer on a large server.",
           "Backups made earlier, until the operator discards them.",
         ],
       },
@@ -130,6 +157,7 @@ const tr: typeof en = {
           `Sana gösterilen kartlar ve düellolar, işlemlerinin alındıları ve günlük sayımlar: en çok ${OFFER_DAYS} gün.`,
           "Kötüye kullanımı sınırlamak için ağ adresinin ve kod isteyen e-posta adresinin anahtarlı özeti: yaklaşık bir gün.",
           "Giriş kodunun özeti ve gönderildiği adres: yaklaşık 10 dakika.",
+          "Tarayıcıda, site verileri silinirse oturumunu geri getiren ve başka işe yaramayan iki çerez: son ziyaretinden sonra 400 gün.",
         ],
       },
       {
@@ -155,6 +183,32 @@ const tr: typeof en = {
       },
     ],
   },
+  terms: {
+    title: "Kullanım koşulları",
+    description:
+      "Pulse'ta oy vererek, liste paylaşarak ya da yayımlayarak bu koşulları kabul etmiş olursun.",
+    contact: "Soruların ya da bir karara itirazın için şu adrese yaz:",
+    sections: [
+      {
+        heading: "Nelere izin yok",
+        points: [
+          "Nefret söylemi, hakaret, cinsel ya da yasa dışı içerik, reklam ve başkalarının kişisel bilgileri.",
+          "Oy alıp satmak, birden çok kimlikle oy vermek ve sahte konum kullanmak.",
+        ],
+      },
+      {
+        heading: "Paylaştıkların",
+        text: "Yazdıkların senindir, sorumluluğu da sana aittir. Pulse bir listeyi, sen paylaştığın ya da yayımladığın sürece başkalarına gösterir.",
+      },
+      {
+        heading: "Koşullar çiğnenirse",
+        points: [
+          "Herkes bir listeyi bildirebilir; bildirimi inceleme ekibi okur. Yayından kaldırılan liste, metni değişene kadar gizli kalır.",
+          "İnceleme ekibi bir kimliği engelleyebilir. O kimliğin verdiği oylar sayılmaz; liste de paylaşamaz, yayımlayamaz.",
+        ],
+      },
+    ],
+  },
   deletion: {
     title: "Pulse hesabını sil",
     description: "Uygulaman olsa da olmasa da bunu hemen, kendin yapabilirsin.",
@@ -162,9 +216,9 @@ const tr: typeof en = {
     inBrowser: {
       heading: "Uygulama olmadan",
       steps: [
-        "Aşağıdaki düğmeyle Pulse'ı bu tarayıcıda aç. Sorarsa herhangi bir şehir seç.",
+        "Aşağıdaki düğmeyle Pulse'ı bu tarayıcıda aç.",
         "Bağlı e-posta adresini, sonra da o adrese gelen kodu gir.",
-        "Profil'i aç, “Verilerimi sil”i seç ve onayla.",
+        "“Hepsini sil” ile onayla.",
       ],
       action: "Silmek için giriş yap",
     },
@@ -183,6 +237,7 @@ const tr: typeof en = {
           "Önerinle eklenen mekânlar ve inceleme ekibinin kayıtları; seninle bağları kalmaz.",
           "Kötüye kullanımı sınırlayan anahtarlı özetler, yaklaşık bir gün.",
           `Yinelenen isteği tanımak için, silmeyi isteyen oturumun anahtarlı özeti, ${ACTION_DAYS} gün.`,
+          "Veritabanı dosyalarındaki artıklar, temizlenene kadar: yaklaşık bir gün, büyük sunucularda daha uzun.",
           "Daha önce alınmış yedekler, işletmeci onları silene kadar.",
         ],
       },

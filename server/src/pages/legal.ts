@@ -21,19 +21,20 @@ const SECTIONS = `
 
 const HEADING = `<div><h1>{{title}}</h1><p class="muted">{{description}}</p></div>`;
 
-const PRIVACY = `${HEADING}${SECTIONS}
-<a class="plain" href="{{deletionHref}}">{{legal.deletion.title}}</a>
+const NOTICE = `${HEADING}${SECTIONS}
+<a class="plain" href="{{next.href}}">{{next.title}}</a>
 `;
 
 const DELETION = `${HEADING}
 <section class="card prose">
 <h2>{{inBrowser.heading}}</h2>
 <ol>{{#inBrowser.steps}}<li>{{.}}</li>{{/inBrowser.steps}}</ol>
-<a class="button" href="/app/email/sign_in">{{inBrowser.action}}</a>
+<a class="button" href="/app/email/delete">{{inBrowser.action}}</a>
 </section>
 ${SECTIONS}`;
 
 export const PRIVACY_PATH = "/privacy";
+export const TERMS_PATH = "/terms";
 export const DELETION_PATH = "/delete-account";
 
 function shared({ settings }: Context, { language }: Visit) {
@@ -43,8 +44,14 @@ function shared({ settings }: Context, { language }: Visit) {
 
 export function privacyPage(ctx: Context, visit: Visit): string {
   const view = shared(ctx, visit);
-  const deletionHref = visit.linkTo(DELETION_PATH);
-  return renderPage(PRIVACY, visit, { ...view, ...view.legal.privacy, deletionHref });
+  const next = { href: visit.linkTo(DELETION_PATH), title: view.legal.deletion.title };
+  return renderPage(NOTICE, visit, { ...view, ...view.legal.privacy, next });
+}
+
+export function termsPage(ctx: Context, visit: Visit): string {
+  const view = shared(ctx, visit);
+  const next = { href: visit.linkTo(PRIVACY_PATH), title: view.legal.privacy.title };
+  return renderPage(NOTICE, visit, { ...view, ...view.legal.terms, next });
 }
 
 /** The web app does the deleting, so that the page needs no sign-in of its own. */
