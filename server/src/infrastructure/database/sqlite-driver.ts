@@ -6,6 +6,7 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
   type Dialect,
+  type SelectModifierNode,
   type SqliteStatement,
 } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -48,7 +49,9 @@ export async function beginWriting(connection: Connection, deadline: number): Pr
 
 /** A writer holds the whole database, so `for update` has nothing to add and is left out. */
 class Compiler extends SqliteQueryCompiler {
-  protected override visitSelectModifier(): void {}
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier === "Distinct") super.visitSelectModifier(node);
+  }
 }
 
 class Adapter extends SqliteAdapter {
