@@ -1,7 +1,9 @@
 /** One change to a list. It names only what it changes, so it can be applied to any copy. */
 export type ListEdit =
   | { type: "rename"; title: string }
-  | { type: "add" | "remove"; venue_id: string }
+  /** At the end, or behind `index` others. A venue that the list holds stays where it is. */
+  | { type: "add"; venue_id: string; index?: number }
+  | { type: "remove"; venue_id: string }
   /** Venues that it does not name go to the end: another device may have added them. */
   | { type: "reorder"; venue_ids: string[] };
 
@@ -15,8 +17,11 @@ export function editList<List extends ListContent>(list: List, edit: ListEdit): 
   switch (edit.type) {
     case "rename":
       return { ...list, title: edit.title };
-    case "add":
-      return { ...list, venue_ids: [...new Set([...held, edit.venue_id])] };
+    case "add": {
+      const { venue_id, index = held.length } = edit;
+      if (held.includes(venue_id)) return list;
+      return { ...list, venue_ids: [...held.slice(0, index), venue_id, ...held.slice(index)] };
+    }
     case "remove":
       return { ...list, venue_ids: held.filter((id) => id !== edit.venue_id) };
     case "reorder": {
@@ -26,9 +31,14 @@ export function editList<List extends ListContent>(list: List, edit: ListEdit): 
   }
 }
 
-/** An edit beats the copy that it was made on, even when its clock is behind that copy's. */
-export function editTime(copyAt: number, actedAt: number): number {
-  return Math.max(copyAt + 1, actedAt);
+/**
+ * Adding and removing always apply. A rename or reorder loses if it was made before the list's
+ * last change, unless that is dated after `now`, from before the clock was set back.
+ */
+export function editLoses(edit: ListEdit, actedAt: number, storedAt: number, now: number): boolean {
+  return (
+    (edit.type === "rename" || edit.type === "reorder") && actedAt < storedAt && storedAt <= now
+  );
 }
 
 /**

@@ -44,7 +44,8 @@ export const ListsRequest = z.object({
 export const ListEditRequest = Queued.extend({
   edit: z.discriminatedUnion("type", [
     z.object({ type: z.literal("rename"), title: WholeList.shape.title }),
-    z.object({ type: z.enum(["add", "remove"]), venue_id: Id }),
+    z.object({ type: z.literal("add"), venue_id: Id, index: z.int().min(0).optional() }),
+    z.object({ type: z.literal("remove"), venue_id: Id }),
     z.object({ type: z.literal("reorder"), venue_ids: WholeList.shape.venue_ids }),
   ]),
 });
@@ -62,7 +63,11 @@ export const UserList = z.object({
 });
 export type UserList = z.infer<typeof UserList>;
 
-export const ListAnswer = z.object({ list: UserList });
+export const ListAnswer = z.object({
+  list: UserList,
+  /** False for a rename or reorder that lost to a later change. */
+  applied: z.boolean(),
+});
 export type ListAnswer = z.infer<typeof ListAnswer>;
 
 export const ListsAnswer = z.object({ lists: z.array(UserList) });

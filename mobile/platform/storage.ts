@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-/** Raise it when a stored shape changes, and carry the old values over in `data/upgrade.ts`. */
-export const ROOT = "pulse/v2/";
+/** Raise it when a stored shape changes, and carry the old values over in `data/upgrade/`. */
+export const ROOT = "pulse/v3/";
 
 /** Android cannot read back a value near 2 MB, so a long one is stored in parts of this length. */
 export const PART_LENGTH = 200_000;

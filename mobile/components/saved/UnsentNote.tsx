@@ -7,15 +7,15 @@ export function UnsentNote() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const unsent = useStore(useUser().outbox.waiting).filter((action) => "list" in action);
-  if (isOnline || unsent.length === 0) return null;
-  const stillLinked = unsent.flatMap((one) =>
-    one.type === "whole-list" && one.deleted && one.list.share_token ? one.list.title : []
+  // A deleted list's link lives for as long as the deletion waits, whatever it waits for.
+  const notes = unsent.flatMap(({ type, list }) =>
+    type === "list-delete" && list.share_token ? t("saved.stillLinked", { title: list.title }) : []
   );
+  if (!isOnline && unsent.length > 0) notes.unshift(t("saved.unsent"));
+  if (notes.length === 0) return null;
   return (
     <Text role="status" variant="caption" tone="warning">
-      {[t("saved.unsent"), ...stillLinked.map((title) => t("saved.stillLinked", { title }))].join(
-        " "
-      )}
+      {notes.join(" ")}
     </Text>
   );
 }

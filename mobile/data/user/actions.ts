@@ -21,8 +21,8 @@ export type Intent =
   | { type: "duel"; offerId: string; winnerId: string | null; venueIds?: string[] }
   /** Applied to the server's present copy. `venue` is the one that it adds or removes. */
   | { type: "list-edit"; list: Pick<UserList, "id" | "title">; edit: ListEdit; venue?: Venue }
-  /** A list that is new, deleted or was edited offline. Of it and the server's, the later stays. */
-  | { type: "whole-list"; list: UserList; deleted?: boolean };
+  | { type: "list-create"; list: Pick<UserList, "id" | "title" | "position"> }
+  | { type: "list-delete"; list: Pick<UserList, "id" | "title" | "share_token"> };
 
 /** Something the user did, as it waits in the outbox. */
 export type Action = Intent & { id: string; at: number };
@@ -57,19 +57,18 @@ export function sendAction(api: Client, action: Action): Promise<Result<Answer>>
       return postDuel(api, { ...stamp, offer_id: action.offerId, winner_id: action.winnerId });
     case "list-edit":
       return patchList(api, action.list.id, { ...stamp, edit: action.edit });
-    case "whole-list": {
-      const { id, title, position, venue_ids, updated_at } = action.list;
-      if (action.deleted) return putList(api, { id, updated_at, deleted: true });
-      return putList(api, { id, title, position, venue_ids, updated_at });
-    }
+    case "list-create":
+      return putList(api, { ...action.list, venue_ids: [], updated_at: stamp.acted_at });
+    case "list-delete":
+      return putList(api, { id: action.list.id, deleted: true, updated_at: stamp.acted_at });
   }
 }
 
 /** The ids of what an action is about. Actions that share one must arrive in their order. */
-export function subjectsOf(action: Action): string[] {
+export function subjectsOf(action: Intent): string[] {
   if (action.type === "duel") return [action.offerId, ...(action.venueIds ?? [])];
   if (action.type === "pass") return action.venues.map(({ id }) => id);
-  if (action.type === "whole-list") return [action.list.id, ...action.list.venue_ids];
-  if (action.type === "list-edit") return [action.list.id, action.venue?.id ?? action.list.id];
+  if (action.type === "list-edit" && action.venue) return [action.list.id, action.venue.id];
+  if ("list" in action) return [action.list.id];
   return [action.venue.id];
 }

@@ -2,6 +2,7 @@ import { levelProgress } from "@pulse/domain/rules/points";
 import { SECOND } from "@pulse/domain/rules/time";
 import type { Client } from "@/api/client";
 import { reasonOf } from "@/api/result";
+import { i18n } from "@/i18n";
 import { failureText } from "@/i18n/failureText";
 import { haptics } from "@/platform/haptics";
 import { newId } from "@/platform/ids";
@@ -9,7 +10,9 @@ import type { Copies } from "../copies";
 import type { Device } from "../device";
 import { coalesced } from "../serial";
 import type { Folder } from "../storedState";
-import { sendAction, subjectsOf, type Action, type Answer, type Intent } from "./actions";
+import { sendAction, type Action, type Intent } from "./actions";
+import { hasLost, reportLoss } from "./losses";
+import { earliestTimeOf } from "./mine";
 import { createMineStore } from "./mineStore";
 import { createOutbox } from "./outbox";
 
@@ -27,9 +30,7 @@ export interface Surroundings {
 
 /** What the parts built on the core want to hear of. */
 export interface Reactions {
-  onAccepted: (action: Action, answer: Answer) => void;
   onUnlisted: (venueId: string) => void;
-  onOffline: () => Promise<unknown>;
   beforeRead: () => void;
   afterSync: () => void;
 }
@@ -47,18 +48,14 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
     send: (action) => sendAction(api, action),
     onAccepted(action, answer) {
       hasSent = true;
-      reactions.onAccepted(action, answer);
+      if (hasLost(action, answer)) reportLoss(device, action, i18n.t("sync.changedLater"));
       return mine.accept(action, answer);
     },
     onRefused(action, failure) {
       isStale = true;
       const isUnlisted = reasonOf(failure) === "unknown_venue";
       if (action.type === "vote" && isUnlisted) reactions.onUnlisted(action.venue.id);
-      if (action.type === "pass" || (action.type === "duel" && action.winnerId === null)) return;
-      const name =
-        "list" in action ? action.list.title : "venue" in action ? action.venue.name : "";
-      const key = name ? "sync.refused" : "sync.duelRefused";
-      device.notify({ key, values: { name, why: failureText(failure) }, tone: "error" });
+      reportLoss(device, action, failureText(failure));
     },
     onNotStored: () => device.notify({ key: "sync.storageFull", tone: "error" }),
   });
@@ -80,8 +77,6 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
     clearTimeout(timer);
     if (!folder.isOpen || !canSend()) return;
     const failure = await outbox.drain();
-    // A timeout found a connection, and the server may have taken the edit.
-    if (failure?.kind === "unreachable" && !failure.hasTimedOut) await reactions.onOffline();
     // The user's own copy has followed each answer. Other reads about them, such as their picks, have not.
     if (hasSent) void copies.queries.invalidateQueries({ queryKey: [folder.prefix] });
     hasSent = false;
@@ -115,16 +110,10 @@ export function createCore(surroundings: Surroundings, reactions: Reactions) {
       const action = await outbox.add(() => {
         const intent = describe();
         if (!intent) return null;
-        const action = {
-          ...intent,
-          id: newId(),
-          at: Math.max(device.now(), outbox.waiting.getState().at(-1)?.at ?? 0),
-        };
         // A clock that was set back must not make this action look older than those it follows.
-        for (const id of subjectsOf(action)) {
-          action.at = Math.max(action.at, mine.getState().votes.ballots[id]?.actedAt ?? 0);
-        }
-        return action;
+        const lastAt = outbox.waiting.getState().at(-1)?.at ?? 0;
+        const at = Math.max(device.now(), lastAt, earliestTimeOf(mine.getState(), intent));
+        return { ...intent, id: newId(), at };
       }, onStored);
       if (action) void sync();
       return action;

@@ -18,9 +18,7 @@ export async function openUser(
   const core = createCore(
     { ...around, folder },
     {
-      onAccepted: (action, answer) => lists.checkAnswer(action, answer),
       onUnlisted: (venueId) => deck.dropVenues([venueId]),
-      onOffline: () => lists.goOffline(),
       beforeRead: () => deck.dropAnswered(),
       afterSync: () => deck.topUp(),
     }

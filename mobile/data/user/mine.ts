@@ -1,5 +1,5 @@
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
-import { afterUnsaving, editList, editTime } from "@pulse/domain/rules/lists";
+import { afterUnsaving, editList } from "@pulse/domain/rules/lists";
 import { levelProgress, USER_POINTS } from "@pulse/domain/rules/points";
 import { calendarDay, isoTime } from "@pulse/domain/rules/time";
 import {
@@ -15,7 +15,7 @@ import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Profile } from "@pulse/domain/schemas/profile";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { MyVotesAnswer } from "@pulse/domain/schemas/votes";
-import type { Action } from "./actions";
+import { subjectsOf, type Action, type Intent } from "./actions";
 
 /** What the server holds about one user. */
 export interface Mine {
@@ -40,6 +40,8 @@ export const NOTHING_YET: Mine = {
   lists: [],
 };
 
+const EMPTY_LIST = { venue_ids: [], venues: [], share_token: null };
+
 export const holds = (venues: readonly Venue[], venue: Venue): boolean =>
   venues.some(({ id }) => id === venue.id);
 
@@ -49,6 +51,13 @@ export const isAnswered = ({ votes, passes }: Mine, venueId: string): boolean =>
 /** How much of the allowance is used on the day of a moment. */
 export function usedOn({ votes: { today } }: Mine, at: number): MyVotesAnswer["today"] {
   return today.day === calendarDay(at) ? today : { day: calendarDay(at), swipes: 0, duels: 0 };
+}
+
+/** The earliest time at which an action beats the ballots and the list that it was made on. */
+export function earliestTimeOf({ votes, lists }: Mine, intent: Intent): number {
+  const list = "list" in intent && lists.find(({ id }) => id === intent.list.id);
+  const votedAt = subjectsOf(intent).map((id) => votes.ballots[id]?.actedAt ?? 0);
+  return Math.max(list ? Date.parse(list.updated_at) + 1 : 0, ...votedAt);
 }
 
 // The functions below change a draft in place, so that a long outbox copies the ballots only once.
@@ -110,19 +119,23 @@ function apply(draft: Mine, action: Action): void {
     case "list-edit":
       draft.lists = draft.lists.map((list) => {
         if (list.id !== action.list.id) return list;
-        const updated_at = isoTime(editTime(Date.parse(list.updated_at), action.at));
+        const updated_at = isoTime(Math.max(Date.parse(list.updated_at), action.at));
         return withVenues(
           { ...editList(list, action.edit), updated_at },
           action.venue && [action.venue]
         );
       });
       return;
-    case "whole-list": {
-      const held = draft.lists.find(({ id }) => id === action.list.id);
-      const lists = draft.lists.filter((list) => list !== held);
-      if (!action.deleted) lists.push({ ...action.list, share_token: held?.share_token ?? null });
-      draft.lists = lists.sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+    case "list-create": {
+      if (draft.lists.some(({ id }) => id === action.list.id)) return;
+      const list = { ...EMPTY_LIST, ...action.list, updated_at: isoTime(action.at) };
+      draft.lists = [...draft.lists, list].sort(
+        (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1)
+      );
+      return;
     }
+    case "list-delete":
+      draft.lists = draft.lists.filter(({ id }) => id !== action.list.id);
   }
 }
 

@@ -53,11 +53,11 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
   const write = (entry: Entry) => writeValue(outboxKey(folder.prefix, entry.id), entry);
   const erase = (ids: string[]) => removeValues(ids.map((id) => outboxKey(folder.prefix, id)));
 
-  /** Changes one entry so that it stands for others too. Resolves to it, or to null if it did not. */
-  const combine = (plan: (entries: Entry[]) => { kept: Entry; dropped: Entry[] } | null) =>
-    queue(async (): Promise<Entry | null> => {
-      const { kept, dropped } = (folder.isOpen && plan(waiting.getState())) || {};
-      if (!kept || !dropped || !(await write(kept))) return null;
+  /** Makes a pass stand for those behind it too. Resolves to the entry to send. */
+  const batched = (first: Entry) =>
+    queue(async (): Promise<Entry> => {
+      const { kept, dropped } = (folder.isOpen && passBatch(first, waiting.getState())) || {};
+      if (!kept || !dropped || !(await write(kept))) return first;
       const left = waiting.getState().filter((entry) => !dropped.includes(entry));
       waiting.setState(
         left.map((entry) => (entry.id === kept.id ? kept : entry)),
@@ -69,7 +69,7 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
 
   /** Resolves to the failure that the action must wait for, if any. */
   async function deliver(entry: Entry): Promise<Failure | null> {
-    const action = (await combine((entries) => passBatch(entry, entries))) ?? entry;
+    const action = await batched(entry);
     const result = await handlers.send(action);
     if (!folder.isOpen) return { kind: "superseded" };
     if (!result.ok && result.failure.kind !== "refused") return result.failure;
@@ -101,8 +101,6 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
         onStored?.(action);
         return action;
       }),
-
-    combine,
 
     /** Sends in order until an action has to wait, and resolves to why. Run one drain at a time. */
     async drain(): Promise<Failure | null> {

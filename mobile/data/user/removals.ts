@@ -2,7 +2,6 @@ import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { Core } from "./core";
 import type { createLists } from "./lists";
-import { holds } from "./mine";
 
 /** Takes a venue out of a list or out of All saved, with a notice that offers to put it back. */
 export function createRemovals(
@@ -27,10 +26,7 @@ export function createRemovals(
         // Saving is a vote, and has just replaced the one that stood.
         if (kind !== "save")
           await act(() => (kind ? { type: "vote", venue, kind } : { type: "withdraw", venue }));
-        await lists.restore(
-          venue,
-          before.lists.filter((list) => holds(list.venues, venue))
-        );
+        await lists.restore(venue, before.lists);
       }
       // A venue that is no longer listed cannot be saved again.
       if (action) announce(venue, venue.status === "active" ? undo : undefined);

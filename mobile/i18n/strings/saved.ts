@@ -20,7 +20,7 @@ export const en = {
   deleteTitle: "Delete “{{title}}”?",
   deleteBody: "Its venues stay in All saved.",
   deleteSharedBody:
-    "Its venues stay in All saved. Its link stops working as soon as this device is online.",
+    "Its venues stay in All saved. Its link stops working as soon as this reaches Pulse.",
   emptyList: "This list is empty",
   emptyListBody: "Add venues that you have saved, or search for others.",
   listGone: "This list isn't here",
@@ -42,9 +42,7 @@ export const en = {
   unsaveBody_one: "It also leaves your list “{{title}}”.",
   unsaveBody_other: "It also leaves {{count}} of your lists.",
   unsave: "Remove",
-  lostToLater:
-    "“{{title}}” was changed later on another device, so your offline change was not kept.",
-  stillLinked: "The link to “{{title}}” works until you are online again.",
+  stillLinked: "The link to “{{title}}” works until the deletion reaches Pulse.",
   share: {
     action: "Share",
     title: "Share this list",
@@ -101,7 +99,7 @@ export const tr: typeof en = {
   deleteTitle: "“{{title}}” silinsin mi?",
   deleteBody: "İçindeki mekânlar kayıtlı kalır.",
   deleteSharedBody:
-    "İçindeki mekânlar kayıtlı kalır. Bağlantısı, bu cihaz çevrimiçi olur olmaz kapanır.",
+    "İçindeki mekânlar kayıtlı kalır. Bağlantısı, isteğin Pulse'a ulaşır ulaşmaz kapanır.",
   emptyList: "Bu liste boş",
   emptyListBody: "Kaydettiğin mekânları ekle ya da yenilerini ara.",
   listGone: "Bu liste bulunamadı",
@@ -123,9 +121,7 @@ export const tr: typeof en = {
   unsaveBody_one: "“{{title}}” listenden de çıkar.",
   unsaveBody_other: "Bulunduğu {{count}} listenden de çıkar.",
   unsave: "Çıkar",
-  lostToLater:
-    "“{{title}}” sonradan başka bir cihazda değiştirildiği için çevrimdışı yaptığın değişiklik geçerli olmadı.",
-  stillLinked: "“{{title}}” bağlantısı sen yeniden çevrimiçi olana kadar çalışır.",
+  stillLinked: "“{{title}}” bağlantısı, silme isteğin Pulse'a ulaşana kadar çalışır.",
   share: {
     action: "Paylaş",
     title: "Listeyi paylaş",

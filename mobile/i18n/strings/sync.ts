@@ -9,6 +9,8 @@ export const en = {
   votesLeft_zero:
     "Today's {{limit}} votes are used\nMore won't count, and make all your votes weigh less. “Haven't been” is still free.",
   refused: "Your change to {{name}} was not recorded.\n{{why}}",
+  listNotKept: "Your change to {{titles}} was not kept.\n{{why}}",
+  changedLater: "A later change was made on another device.",
   duelRefused: "A duel was not recorded.\n{{why}}",
   storageFull: "That was not saved. Free some space on this device and try again.",
   notKept: "This device could not store your session. You may be asked to sign in next time.",
@@ -27,6 +29,8 @@ export const tr: typeof en = {
   votesLeft_zero:
     "Bugünkü {{limit}} oyunu kullandın\nFazlası sayılmaz, tüm oylarının da ağırlığını düşürür. “Gitmedim” demek serbest.",
   refused: "{{name}} için yaptığın değişiklik kaydedilemedi.\n{{why}}",
+  listNotKept: "{{titles}} için yaptığın değişiklik geçerli olmadı.\n{{why}}",
+  changedLater: "Başka bir cihazda daha yeni bir değişiklik yapılmış.",
   duelRefused: "Bir düello kaydedilemedi.\n{{why}}",
   storageFull: "Kaydedilemedi. Cihazında yer açıp tekrar dene.",
   notKept: "Oturumun bu cihaza kaydedilemedi. Bir dahaki sefere giriş yapman gerekebilir.",

@@ -39,6 +39,25 @@ it("hands the link to the phone's share sheet, and shows it too", async () => {
   });
 });
 
+it.each([
+  ["there is no connection", { fate: () => "lost" }],
+  ["the server answers 503", { handle: () => ({ status: 503, headers: {}, body: {} }) }],
+])("says that a deleted list's link still works while %s", async (_, trouble) => {
+  const server = await launch();
+  const { fate, handle } = server;
+  const { lists, sync } = currentApp().user;
+  const id = await act(() => lists.create("Tour"));
+  await act(() => lists.share(id));
+  Object.assign(server, trouble);
+  await act(() => lists.delete(id));
+  await press("Saved", "tab");
+  expect(screen.getByText(/The link to “Tour” works until/)).toBeOnTheScreen();
+  Object.assign(server, { fate, handle });
+  await act(sync);
+  expect(screen.queryByText(/The link to/)).toBeNull();
+  expect(server.user.lists[0].share_token).toBeNull();
+});
+
 it("lets a screen reader move a venue, but not past either end", async () => {
   const { user, venues } = await openList();
   for (const [name, actionName] of [

@@ -24,14 +24,14 @@ async function reconnect(server, app) {
   await app.user.refresh();
 }
 
-it("keeps offline edits through a restart, and then sends the save and the list", async () => {
-  const { server } = await withUnsentList();
+it("keeps offline edits through a restart, and then sends them as they were made", async () => {
+  const { server, id } = await withUnsentList();
   const app = await restartApp(server);
   expect(shown(app)).toEqual(TOUR);
   expect(app.mine.profile.points).toBe(2);
   await reconnect(server, app);
-  const writes = server.requests.filter(({ method }) => method === "PUT");
-  expect(writes.map(({ path }) => path)).toEqual(["/votes", "/lists"]);
+  const writes = server.requests.filter(({ method }) => ["PUT", "PATCH"].includes(method));
+  expect(writes.map(({ path }) => path)).toEqual(["/lists", "/votes", `/lists/${id}`]);
   expect([stored(server), await app.flush()]).toEqual([TOUR, 0]);
 });
 
@@ -57,7 +57,7 @@ it("edits a list that a device with a faster clock wrote", async () => {
 });
 
 it.each([
-  ["drops a refused list with a notice", 422, ["sync.refused"], [["Other"]]],
+  ["drops a refused list with a notice", 422, ["sync.listNotKept"], [["Other"]]],
   ["keeps a list that the server fails on", 500, [], [...TOUR, ["Other"]]],
 ])("%s, and sends the others", async (_, status, notices, left) => {
   const { server, app, id } = await withUnsentList();
@@ -150,12 +150,21 @@ it("takes a venue out of its list when its save is undone, offline and on the se
   expect([stored(server), app.mine.saved]).toEqual([TOUR, [server.venues[0]]]);
 });
 
-it("keeps one copy of a list that is edited offline, however often", async () => {
-  const { server, app, id } = await withUnsentList();
-  for (const venue of server.venues) await app.user.lists.add(id, venue);
-  await app.flush();
-  expect(app.user.outbox.waiting.getState().filter((action) => action.list)).toHaveLength(1);
-});
+it.each(["removeFromList", "unsave"])(
+  "leaves a later drag alone when %s is undone",
+  async (way) => {
+    const { server, app, id } = await withUnsentList();
+    const [a, b, c, d] = server.venues;
+    for (const venue of [b, c, d]) await app.user.lists.add(id, venue);
+    await (way === "unsave" ? app.user.unsave(b) : app.user.removeFromList(app.mine.lists[0], b));
+    await app.user.lists.reorder(id, [a.id, d.id, c.id]);
+    await app.device.notices.getState().at(-1).undo();
+    const expected = [["Tour", "Venue 1", "Venue 2", "Venue 4", "Venue 3"]];
+    expect(shown(app)).toEqual(expected);
+    await reconnect(server, app);
+    expect(stored(server)).toEqual(expected);
+  }
+);
 
 it("finds that sharing is off when the answer to turning it off was lost", async () => {
   const { server, app, id } = await withUnsentList();

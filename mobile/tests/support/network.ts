@@ -18,7 +18,7 @@ export function plugIn(server) {
     };
     await unlessKilled();
     const fate = await server.fate(request);
-    const answer = ["delivered", "answer_lost"].includes(fate) && server.handle(request);
+    const answer = ["delivered", "answer_lost"].includes(fate) && (await server.handle(request));
     await unlessKilled();
     if (fate !== "delivered") {
       throw new AxiosError(fate, fate === "lost" ? "ERR_NETWORK" : "ETIMEDOUT", config);

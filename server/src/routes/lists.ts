@@ -21,7 +21,7 @@ export const listRoutes: Routes = (api, ctx) => {
   api.get(
     "/lists",
     {
-      config: { access: "identity", mayBeLarge: true },
+      config: { access: "identity" },
       schema: { summary: "My lists", response: { 200: ListsAnswer } },
     },
     ({ caller }) => listLists(ctx, caller)
@@ -30,7 +30,7 @@ export const listRoutes: Routes = (api, ctx) => {
   api.put(
     "/lists",
     {
-      config: { access: "identity", mayBeLarge: true },
+      config: { access: "identity" },
       bodyLimit: LISTS_BODY_LIMIT,
       schema: {
         summary: "Send my changed lists, each whole; the later updated_at wins",

@@ -23,12 +23,44 @@ it("applies each edit to the present copy, whatever its author had seen", async 
   expect((await me.get("/saved")).body.venues).toHaveLength(3);
 });
 
+it("adds and removes however late, but lets an earlier rename or reorder lose", async () => {
+  const { venues, edit, stamp } = await startWithList(({ venues: [a, b] }) => ({
+    venue_ids: [a.id, b.id],
+  }));
+  const [a, b, c] = idsOf(venues);
+  const [earlier, later] = [{ acted_at: stamp() }, { acted_at: stamp() }];
+  await edit({ type: "rename", title: "Later" }, later);
+  const answers = [];
+  for (const change of [
+    { type: "add", venue_id: c, index: 1 },
+    { type: "remove", venue_id: a },
+    { type: "rename", title: "Earlier" },
+    { type: "reorder", venue_ids: [b, c] },
+  ]) {
+    answers.push((await edit(change, earlier)).body);
+  }
+  expect(answers.map(({ applied }) => applied)).toEqual([true, true, false, false]);
+  expect(answers[3].list).toMatchObject({
+    title: "Later",
+    venue_ids: [c, b],
+    updated_at: later.acted_at,
+  });
+  expect((await edit({ type: "rename", title: "Tied" }, later)).body.list.title).toBe("Tied");
+});
+
+it("renames a list after the clock was set back", async () => {
+  const { world, edit } = await startWithList();
+  world.clock.advance(-1);
+  expect((await edit({ type: "rename", title: "Now" })).body.list.title).toBe("Now");
+});
+
 it("makes a repeated edit once", async () => {
-  const { edit } = await startWithList();
-  const once = { action_id: randomUUID() };
+  const { edit, stamp } = await startWithList();
+  const once = { action_id: randomUUID(), acted_at: stamp() };
   await edit({ type: "rename", title: "First" }, once);
-  await edit({ type: "rename", title: "Second" });
-  expect((await edit({ type: "rename", title: "First" }, once)).body.list.title).toBe("Second");
+  await edit({ type: "rename", title: "Second" }, { acted_at: stamp() });
+  const { body } = await edit({ type: "rename", title: "First" }, once);
+  expect(body).toMatchObject({ applied: true, list: { title: "Second" } });
 });
 
 it("beats a whole copy from before it, and loses to one from after", async () => {

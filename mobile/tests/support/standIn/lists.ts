@@ -1,4 +1,4 @@
-import { editList, editTime, impliedSaves, replacesCopy } from "@pulse/domain/rules/lists";
+import { editList, editLoses, impliedSaves, replacesCopy } from "@pulse/domain/rules/lists";
 import { ReportRequest } from "@pulse/domain/schemas/reports";
 import { randomUUID } from "node:crypto";
 import { foldName } from "@pulse/domain/rules/names";
@@ -50,9 +50,11 @@ export const listRoutes = {
     const { edit, acted_at } = ListEditRequest.parse(body);
     const list = findList(server, ({ id }) => id === params.id);
     const at = timeOf(server, acted_at);
-    const updated_at = isoTime(Math.min(editTime(Date.parse(list.updated_at), at), server.now()));
-    storeList(server, { ...editList(list, edit), updated_at }, at);
-    return { list: listsAnswer(server).lists.find(({ id }) => id === list.id) };
+    const storedAt = Date.parse(list.updated_at);
+    const applied = !editLoses(edit, at, storedAt, server.now());
+    const updated_at = isoTime(Math.min(Math.max(storedAt, at), server.now()));
+    if (applied) storeList(server, { ...editList(list, edit), updated_at }, at);
+    return { list: listsAnswer(server).lists.find(({ id }) => id === list.id), applied };
   },
 
   "POST /lists/:id/share": ({ server, params }) => {

@@ -11,13 +11,14 @@ type ItemTable = "list_items" | "curator_items";
 
 export const unknownList = (): Refusal => new Refusal(404, "not_found", "There is no such list.");
 
-/** Hidden ones too. */
+/** Hidden ones too. Two ids that a merge has made one venue give it once. */
 export function venuesById(catalogue: Catalogue, ids: readonly string[]): StoredVenue[] {
-  return ids.map((id) => {
+  const venues = ids.map((id) => {
     const venue = catalogue.findVenue(id);
     if (!venue) throw unknownVenue();
     return venue;
   });
+  return [...new Set(venues)];
 }
 
 /** Devices choose the ids of lists, so two users may name the same one, even at the same moment. */

@@ -8,7 +8,6 @@ import { lockUser, type User } from "../accounts/users";
 import type { Context } from "../context";
 import type { StoredVenue } from "../guide/catalogue";
 import { Refusal } from "../refusal";
-import { thinOutReports } from "../review/reporting";
 import { saveListed, type ListWrite } from "./implied-saves";
 import { claimLists, replaceItems, venuesById } from "./list-items";
 import { listLists, listsOf } from "./lists";
@@ -91,14 +90,6 @@ export async function syncLists(
   if (changes.length === 0) return listLists(ctx, caller);
   const { catalogue } = await ctx.guide.current();
   const deleting = changes.filter(({ deleted }) => deleted).map(({ id }) => id);
-  if (deleting.length > 0) {
-    const gone = ctx.db.read
-      .selectFrom("user_lists")
-      .select("id")
-      .where("user_key", "=", caller.key)
-      .where((eb) => eb("deleted", "=", 1).or("id", "in", deleting));
-    await thinOutReports(ctx.db, gone);
-  }
   await ctx.db.write(async (tx) => {
     const user = await lockUser(tx, caller.key);
     const write = { ctx, tx, catalogue, user, network, now: ctx.clock.now() };

@@ -1,7 +1,6 @@
 import { isoTime } from "@pulse/domain/rules/time";
 import type { ListsAnswer } from "@pulse/domain/schemas/lists";
 import type { Queries } from "../../infrastructure/database/database";
-import { mapInTurns } from "../../infrastructure/turns";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
 import { keysIn, venueKeysColumn } from "./list-items";
@@ -26,22 +25,11 @@ export async function listLists(ctx: Context, caller: Caller, id?: string): Prom
     .orderBy("id")
     .execute();
   const guide = await ctx.guide.current();
-  const lists = await mapInTurns(
-    rows,
-    ({ id, title, position, updated_at, share_token, venue_keys }) => {
-      const venues = guide.presentAll(keysIn(venue_keys));
-      const venue_ids = venues.map((venue) => venue.id);
-      return {
-        id,
-        title,
-        position,
-        venue_ids,
-        updated_at: isoTime(updated_at),
-        share_token,
-        venues,
-      };
-    }
-  );
+  const lists = rows.map(({ updated_at, venue_keys, ...list }) => {
+    const venues = guide.presentAll(keysIn(venue_keys));
+    const venue_ids = venues.map((venue) => venue.id);
+    return { ...list, venue_ids, updated_at: isoTime(updated_at), venues };
+  });
   return { lists };
 }
 

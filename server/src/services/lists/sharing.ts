@@ -2,7 +2,7 @@ import type { Done } from "@pulse/domain/schemas/common";
 import type { ShareAnswer, SharedList } from "@pulse/domain/schemas/lists";
 import { randomToken } from "../../infrastructure/secrets";
 import type { Context } from "../context";
-import { unknownList } from "./list-items";
+import { keysIn, unknownList, venueKeysColumn } from "./list-items";
 import type { Caller } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
 
@@ -49,15 +49,12 @@ export async function unshareList(ctx: Context, caller: Caller, listId: string):
 export async function sharedList(ctx: Context, token: string): Promise<SharedList> {
   // PostgreSQL would answer a NUL in the token with an error.
   if (!/^[\w-]+$/.test(token)) throw unknownList();
-  const rows = await ctx.db.read
+  const list = await ctx.db.read
     .selectFrom("user_lists")
-    .leftJoin("list_items", "list_items.list_id", "user_lists.id")
-    .select(["title", "venue_key"])
+    .select(["title", venueKeysColumn("list_items", "user_lists.id")])
     .where("share_token", "=", token)
-    .orderBy("list_items.position")
-    .execute();
-  if (!rows[0]) throw unknownList();
+    .executeTakeFirst();
+  if (!list) throw unknownList();
   const guide = await ctx.guide.current();
-  const venues = guide.presentAll(rows.flatMap((row) => row.venue_key ?? []));
-  return { title: rows[0].title, venues };
+  return { title: list.title, venues: guide.presentAll(keysIn(list.venue_keys)) };
 }

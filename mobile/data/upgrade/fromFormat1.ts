@@ -1,12 +1,12 @@
-// Carries what release 0.1.0 stored (format 1) over to the present format.
+// What release 0.1.0 stored.
 import { isoTime } from "@pulse/domain/rules/time";
 import type { UserList } from "@pulse/domain/schemas/lists";
-import * as storage from "@/platform/storage";
-import { storageKeyOf } from "./copies";
+import { readValue } from "@/platform/storage";
+import { storageKeyOf } from "../copies";
+import { rootOf, withDefaults, type Convert, type Old, type Write } from "./formats";
 
-const OLD_ROOT = "pulse/v1/";
-/** Parts of long values, and what is read from the server again. */
-const NOT_CARRIED = /#|\/(cache|database$|allowance$)/;
+/** What is read from the server again, or goes into the catalogue's copy. */
+const NOT_CARRIED = /^(cache|allowance$|database$)/;
 const NO_DETAILS = {
   address: null,
   neighbourhood: null,
@@ -17,10 +17,7 @@ const NO_DETAILS = {
   tags: [],
 };
 
-/** Values of a shape that no longer has types. */
-type Old = Record<string, never>;
 type OldList = Pick<UserList, "id" | "venues"> & { updatedAt: number; isShared?: boolean };
-type Write = [key: string, value: unknown];
 
 const copy = (data: unknown, ...key: string[]): Write => [
   storageKeyOf(key),
@@ -34,18 +31,21 @@ function listFrom({ updatedAt, isShared, ...list }: OldList) {
   return { ...list, venue_ids, share_token, updated_at: isoTime(updatedAt) };
 }
 
-/** `database` is the device's record of the last one. */
-function convert(prefix: string, name: string, old: Old, database: Old | null): Write[] {
+export const fromFormat1: Convert = async (owner, name, stored) => {
+  if (NOT_CARRIED.test(name)) return [];
+  const prefix = rootOf(2) + owner;
+  const old = withDefaults(stored, (value) => (value.ranks ? NO_DETAILS : undefined));
   if (name.startsWith("outbox/")) return [[prefix + name, { ...old, order: old.place }]];
   switch (name) {
     case "catalogue": {
+      const database = await readValue<Old>(`${rootOf(1)}device/database`);
       const { id: database_id, isSample: is_sample } = database ?? {};
       const cities = { cities: old.cities, database_id, is_sample };
       const own = Object.entries(old.categories ?? {}).map(([city, categories]) =>
         copy({ categories }, prefix, "categories", city)
       );
       return prefix.includes(`${database_id}`)
-        ? [...own, copy(cities, storage.DEVICE_PREFIX, "cities")]
+        ? [...own, copy(cities, `${rootOf(2)}device/`, "cities")]
         : own;
     }
     case "profile":
@@ -69,27 +69,4 @@ function convert(prefix: string, name: string, old: Old, database: Old | null): 
     default:
       return [[prefix + name.replace("duel-turn", "round"), old]];
   }
-}
-
-/** Each value is removed once it is carried over. What the device fails on waits for the next start. */
-export async function upgradeStorage(): Promise<void> {
-  const keys = await storage.keysUnder(OLD_ROOT).catch(() => []);
-  const databaseKey = `${OLD_ROOT}device/database`;
-  try {
-    for (const key of keys.filter((one) => !NOT_CARRIED.test(one))) {
-      const [, owner, name] = /^pulse\/v1\/(device\/|[^/]+\/[^/]+\/)(.*)$/.exec(key)!;
-      const old: Old | null = JSON.parse(
-        JSON.stringify(await storage.readValue(key)),
-        (_, value) => (value?.ranks ? { ...NO_DETAILS, ...value } : value)
-      );
-      const writes = old
-        ? convert(storage.ROOT + owner, name!, old, await storage.readValue(databaseKey))
-        : [];
-      for (const write of writes) if (!(await storage.writeValue(...write))) return;
-      await storage.removeUnder(key);
-    }
-    if (keys.length > 0) await storage.removeUnder(OLD_ROOT);
-  } catch {
-    return;
-  }
-}
+};
