@@ -7,7 +7,14 @@ import type { ZodType } from "zod";
 import { creditsPage } from "../pages/credits";
 import { failurePage, isDeadLink } from "../pages/failure";
 import { PREVIEW_FILE } from "../pages/layout";
-import { DELETION_PATH, deletionPage, PRIVACY_PATH, privacyPage } from "../pages/legal";
+import {
+  DELETION_PATH,
+  deletionPage,
+  PRIVACY_PATH,
+  privacyPage,
+  TERMS_PATH,
+  termsPage,
+} from "../pages/legal";
 import { drawPreview, type Preview } from "../pages/preview";
 import { sharedListPage } from "../pages/shared-list";
 import { top10Page, top10Preview } from "../pages/top10";
@@ -60,6 +67,7 @@ export const pageRoutes: Routes = (api, ctx) => {
     ({ token }, visit) => sharedListPage(ctx, token, visit)
   );
   page(PRIVACY_PATH, { summary: "The privacy notice" }, (_, visit) => privacyPage(ctx, visit));
+  page(TERMS_PATH, { summary: "The terms of use" }, (_, visit) => termsPage(ctx, visit));
   page(DELETION_PATH, { summary: "How to delete an account" }, (_, visit) =>
     deletionPage(ctx, visit)
   );
@@ -72,7 +80,7 @@ export const pageRoutes: Routes = (api, ctx) => {
 };
 
 /** Paths that people open, as against those that programs call. */
-const FOR_PEOPLE = /^\/([stv]\/|app\/|privacy|delete-account)/;
+const FOR_PEOPLE = /^\/([stv]\/|app\/|privacy|terms|delete-account)/;
 
 /** What the sentence around a link leaves stuck to it. */
 const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
