@@ -57,7 +57,9 @@ test("the privacy and deletion pages name the operator, in both languages", asyn
   for (const [link, words] of Object.entries({
     "/privacy": "90 days",
     "/privacy?lang=tr": "90 gün",
-    "/delete-account": 'href="/app/email/sign_in"',
+    "/delete-account": 'href="/app/email/delete"',
+    "/terms": "not tolerated",
+    "/terms?lang=tr": "Nelere izin yok",
     "/delete-account?lang=tr": "Verilerimi sil",
   })) {
     const { body } = await open(named, link);
