@@ -56,6 +56,32 @@ test("finds a venue as people type it", async () => {
   }
 });
 
+test("forgives a word too many, but not a telling word that matches nothing", async () => {
+  const world = await startWorld();
+  await world.addVenues(
+    [
+      { name: "Çiya Sofrası", category: "lokanta" },
+      { name: "Mado", category: "dessert" },
+      { name: "The İzmir Coffee House" },
+      { name: "Lodos", tags: JSON.stringify(["turkish_coffee", "live_music"]) },
+    ],
+    { tags: "[]" }
+  );
+  const expected = {
+    "Çiya Sofrası": ["ciya restaurant", "ciya resturant", "ciya rest", "çiya kebapçısı"],
+    Mado: ["the mado", "mado izmir", "İzmir'de mado", "mado coffee", "mado ice cream"],
+    Lodos: ["turkish coffee", "türk kahvesi", "canlı müzik konak"],
+  };
+  for (const [name, queries] of Object.entries(expected)) {
+    for (const q of queries) expect([q, await names(world, q)]).toEqual([q, [name]]);
+  }
+  expect(await names(world, "mado house")).toEqual(["Mado"]);
+  expect(await names(world, "izmir tatlı")).toEqual(["Mado"]);
+  for (const q of ["poyraz cafe", "the poyraz", "poyraz izmir", "poyraz konak", "poyraz mado"]) {
+    expect([q, await names(world, q)]).toEqual([q, []]);
+  }
+});
+
 test("the whole name comes first, then a word of it, its beginning, the district, a typo and the street", async () => {
   const world = await startWorld();
   const venues = [
@@ -63,6 +89,7 @@ test("the whole name comes first, then a word of it, its beginning, the district
     { name: "Eski Liman" },
     { name: "Limanköy Balık" },
     { name: "Turna", district: "Liman" },
+    { name: "Lima" },
     { name: "Taze Limon" },
     { name: "Lodos", address: "Limanlar Caddesi" },
   ];

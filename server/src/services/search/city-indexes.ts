@@ -2,24 +2,25 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { batched } from "../../infrastructure/batching";
 import { inChunks } from "../../infrastructure/collections";
 import type { Catalogue, CityRow, StoredVenue } from "../guide/catalogue";
+import { vaguenessIn } from "./vagueness";
 import { VenueIndex } from "./venue-index";
 
 const VENUES_AT_A_TIME = 100;
 
 /** Keeps a city's index up with the catalogue, a little at a time, so that other requests go on. */
 function follow(catalogue: Catalogue, city: CityRow): () => Promise<VenueIndex> {
-  let index = new VenueIndex();
-  let indexed = { edition: -1, categories: "" };
+  const emptyIndex = () =>
+    new VenueIndex(vaguenessIn(catalogue.cityAt(city.key), catalogue.categories));
+  let index = emptyIndex();
+  let indexed = { edition: -1, words: "" };
 
   const catchUp = batched(async (callers: readonly true[]) => {
     const { edition } = catalogue;
     if (edition === indexed.edition) return callers.map(() => index);
-    const categories = catalogue.categories
-      .flatMap(({ slug, name_tr, name_en }) => [slug, name_tr, name_en])
-      .join();
+    const words = JSON.stringify([catalogue.cityAt(city.key).name, catalogue.categories]);
     const isCurrent = (venue: StoredVenue) => catalogue.venueAt(venue.key) === venue;
     index.keepOnly(isCurrent);
-    if (index.isMostlyEmpty || categories !== indexed.categories) index = new VenueIndex();
+    if (index.isMostlyEmpty || words !== indexed.words) index = emptyIndex();
 
     const missing = catalogue
       .venuesIn(city)
@@ -28,7 +29,7 @@ function follow(catalogue: Catalogue, city: CityRow): () => Promise<VenueIndex> 
       for (const venue of venues) index.add(venue, catalogue.categoryAt(venue.category_key));
       await letOthersRun();
     }
-    indexed = { edition, categories };
+    indexed = { edition, words };
     return callers.map(() => index);
   });
   return async () => (catalogue.edition === indexed.edition ? index : catchUp(true));

@@ -2,7 +2,7 @@ import { foldWords } from "@pulse/domain/rules/names";
 import SearchableMap from "minisearch/SearchableMap";
 
 /** People leave these out, or type one for the other, as often as they get them right. */
-export const isAnd = (word: string): boolean => word === "ve" || word === "and";
+const isAnd = (word: string): boolean => word === "ve" || word === "and";
 
 export const wordsOf = (text: string): readonly string[] => foldWords(text.replaceAll("&", " ve "));
 
@@ -15,7 +15,7 @@ export function runsOf(text: string): string[] {
 }
 
 /** How nearly a term is what was typed, out of ten. */
-const CLOSENESS = { same: 10, beginning: 8, typo: 5, stem: 4 };
+export const CLOSENESS = { same: 10, beginning: 8, typo: 5, stem: 4 };
 
 /** Shorter words are a typo away from too many others. */
 const SHORTEST_MISTYPED = 4;
@@ -47,6 +47,10 @@ export class TermIndex {
       if (entries) entries.push(entry);
       else this.terms.set(term, [entry]);
     }
+  }
+
+  has(term: string): boolean {
+    return this.terms.has(term);
   }
 
   /** Terms that are the text, begin with it, or are one typo away. A number has no typos. */

@@ -1,8 +1,11 @@
+import { TAG_NAMES } from "@pulse/domain/rules/tags";
 import { LRUCache } from "lru-cache";
 import type { CategoryRow, StoredVenue } from "../guide/catalogue";
-import { isAnd, runsOf, TermIndex, wordsOf, type Hit } from "./terms";
+import { CLOSENESS, runsOf, TermIndex, wordsOf, type Hit } from "./terms";
+import { Vagueness, type VaguenessOf } from "./vagueness";
 
 interface Field {
+  about: "name" | "place" | "kind" | "street";
   weight: number;
   termsOf(venue: StoredVenue, category: CategoryRow): readonly string[];
   shortestBeginning?: number;
@@ -18,27 +21,41 @@ const sharedTerms = new LRUCache<string, string[]>({
   memoMethod: (text) => [...wordsOf(text), ...runsOf(text)],
 });
 
+const shared = (...texts: (string | null)[]) =>
+  known(...texts).flatMap((text) => sharedTerms.memo(text));
+
 /** Where a word may be found, and what it is worth there. */
 const FIELDS: Field[] = [
-  { weight: NAME_WEIGHT, termsOf: ({ name }) => wordsOf(name) },
+  { about: "name", weight: NAME_WEIGHT, termsOf: ({ name }) => wordsOf(name) },
   // These are most of the terms, and a short beginning has already found their first word.
-  { weight: NAME_WEIGHT, termsOf: ({ name }) => runsOf(name), shortestBeginning: 6 },
+  { about: "name", weight: NAME_WEIGHT, termsOf: ({ name }) => runsOf(name), shortestBeginning: 6 },
   {
+    about: "place",
     weight: 7,
-    termsOf: ({ district, neighbourhood, branch }, { slug, name_tr, name_en }) =>
-      known(district, neighbourhood, branch, slug, name_tr, name_en).flatMap((text) =>
-        sharedTerms.memo(text)
+    termsOf: ({ district, neighbourhood, branch }) => shared(district, neighbourhood, branch),
+  },
+  {
+    about: "kind",
+    weight: 7,
+    termsOf: ({ tags }, { slug, name_tr, name_en }) =>
+      shared(
+        slug,
+        name_tr,
+        name_en,
+        ...tags.flatMap((tag) => [TAG_NAMES.en[tag], TAG_NAMES.tr[tag]])
       ),
   },
   {
+    about: "street",
     weight: 5,
     termsOf: ({ address, near_neighbourhood }) =>
       known(address, near_neighbourhood).flatMap(wordsOf),
   },
 ];
 
-/** For a venue whose whole name was typed. More than a typo loses, and no more than a word earns. */
-const WHOLE_NAME_POINTS = 60;
+/** For a venue whose whole name was typed. With a slip, it stays behind those that have the very word. */
+const WHOLE_NAME_POINTS = { exact: 60, nearly: 19 };
+const EXACT_IN_NAME = NAME_WEIGHT * CLOSENESS.same;
 
 /** Further words only cost time: they count as part of the whole text alone. */
 const MOST_WORDS = 8;
@@ -46,6 +63,9 @@ const MOST_WORDS = 8;
 /** One typed word, and what it earned at each slot. */
 interface Typed {
   word: string;
+  vagueness: number;
+  /** What it is a word of, somewhere in the city. */
+  usedFor: Set<Field["about"]>;
   points: Uint8Array;
   isInName: Uint8Array;
 }
@@ -59,6 +79,9 @@ function spellingsOf(words: readonly string[], typed: Typed[]): Map<string, Type
   for (const run of runs) add(run.map(({ word }) => word).join(""), run);
   return spellings.set(words.join(""), typed);
 }
+
+/** Beside a whole name, a word that other names have may be one too many. A place narrows the search. */
+const mayBeTooMany = ({ usedFor }: Typed): boolean => usedFor.has("name") && !usedFor.has("place");
 
 /**
  * Finds one city's venues by the words of their names, whereabouts and categories. It uses
@@ -75,6 +98,8 @@ export class VenueIndex {
   /** By slot, so that scoring need not visit each venue. */
   private readonly nameLengths: number[] = [];
   private readonly slotOf = new Map<StoredVenue, number>();
+
+  constructor(private readonly vaguenessOf: VaguenessOf) {}
 
   has(venue: StoredVenue): boolean {
     return this.slotOf.has(venue);
@@ -99,51 +124,82 @@ export class VenueIndex {
     return this.slots.length > 2 * this.slotOf.size;
   }
 
-  /** Tells `found` of each venue that matches every word, and how well. */
+  /**
+   * Tells `found` of each venue that has the query's telling words, and how well it matches. Of a
+   * query with none, one of its least vague words is enough.
+   */
   match(query: string, found: (venue: StoredVenue, points: number) => void): void {
     const typed = this.score(wordsOf(query));
-    if (typed.length === 0) return;
-    const first = (typed.find(({ word }) => !isAnd(word)) ?? typed[0]!).points;
-    for (let slot = 0; slot < first.length; slot++) {
-      const venue = first[slot] ? this.slots[slot] : undefined;
-      if (!venue) continue;
-      let total = 0;
-      let lettersInName = 0;
-      let hasAll = true;
-      for (const { word, points, isInName } of typed) {
-        hasAll &&= points[slot]! > 0 || isAnd(word);
-        total += points[slot]!;
-        if (isInName[slot]) lettersInName += word.length;
-      }
-      if (!hasAll) continue;
-      // A typo may have dropped one letter.
-      const lacking = Math.max(0, this.nameLengths[slot]! - lettersInName);
-      found(venue, lacking <= 1 ? total + WHOLE_NAME_POINTS - lacking : total);
+    const least = Math.min(...typed.map(({ vagueness }) => vagueness));
+    const needed = typed.filter(({ vagueness }) => vagueness === least);
+    const kinds = typed.filter(
+      ({ vagueness }) => vagueness > least && vagueness < Vagueness.filler
+    );
+    const isTelling = least === Vagueness.telling;
+
+    const pointsAt = (slot: number): number => {
+      const has = ({ points }: Typed) => points[slot]! > 0;
+      const forName = this.wholeNamePoints(typed, slot);
+      const total = typed.reduce((sum, { points }) => sum + points[slot]!, forName);
+      if (!isTelling) return total;
+      // "Çiya restaurant" means Çiya, whatever it is, but "Kadıköy restaurant" means restaurants.
+      const isMeant = needed.some(({ isInName }) => isInName[slot])
+        ? needed.every((one) => has(one) || (forName > 0 && mayBeTooMany(one)))
+        : needed.every(has) && (kinds.length === 0 || kinds.some(has));
+      return isMeant ? total : 0;
+    };
+
+    const counts = new Uint8Array(this.slots.length);
+    for (const { points } of needed) {
+      for (let slot = 0; slot < counts.length; slot++) if (points[slot]) counts[slot]!++;
+    }
+    const fewest = isTelling ? Math.max(1, needed.length - 1) : 1;
+    for (let slot = 0; slot < counts.length; slot++) {
+      const points = counts[slot]! >= fewest && this.slots[slot] && pointsAt(slot);
+      if (points) found(this.slots[slot]!, points);
     }
   }
 
+  private wholeNamePoints(typed: readonly Typed[], slot: number): number {
+    let letters = 0;
+    let exactLetters = 0;
+    for (const { word, points, isInName } of typed) {
+      if (isInName[slot]) letters += word.length;
+      if (points[slot] === EXACT_IN_NAME) exactLetters += word.length;
+    }
+    const length = this.nameLengths[slot]!;
+    if (exactLetters >= length) return WHOLE_NAME_POINTS.exact;
+    // A typo may have dropped one letter.
+    return letters >= length - 1 ? WHOLE_NAME_POINTS.nearly : 0;
+  }
+
   private score(words: readonly string[]): Typed[] {
-    const perSlot = () => new Uint8Array(this.slots.length);
-    const typed = words
-      .slice(0, MOST_WORDS)
-      .map((word) => ({ word, points: perSlot(), isInName: perSlot() }));
+    const typed = words.slice(0, MOST_WORDS).map((word, at): Typed => ({
+      word,
+      vagueness: this.vaguenessOf(word, at === words.length - 1),
+      usedFor: new Set(),
+      points: new Uint8Array(this.slots.length),
+      isInName: new Uint8Array(this.slots.length),
+    }));
     if (typed.length === 0) return typed;
 
-    for (const field of this.fields) {
-      const isName = field.weight === NAME_WEIGHT;
+    for (const { about, weight, index } of this.fields) {
       const credit = (run: Typed[], hits: Iterable<Hit>) => {
         for (const [slots, closeness] of hits) {
-          const earned = field.weight * closeness;
+          const earned = weight * closeness;
           for (const { points, isInName } of run) {
             for (const slot of slots) {
               if (earned > points[slot]!) points[slot] = earned;
-              if (isName) isInName[slot] = 1;
+              if (about === "name") isInName[slot] = 1;
             }
           }
         }
       };
-      for (const [text, run] of spellingsOf(words, typed)) credit(run, field.index.like(text));
-      for (const one of typed) credit([one], field.index.stemsOf(one.word));
+      for (const [text, run] of spellingsOf(words, typed)) credit(run, index.like(text));
+      for (const one of typed) {
+        credit([one], index.stemsOf(one.word));
+        if (index.has(one.word)) one.usedFor.add(about);
+      }
     }
     return typed;
   }
