@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import type { FastifyInstance, preValidationHookHandler } from "fastify";
 import pLimit, { type LimitFunction } from "p-limit";
+import { PREVIEW_FILE } from "../pages/layout";
 import { clientLeft } from "../services/refusal";
 
 declare module "fastify" {
@@ -11,6 +12,8 @@ declare module "fastify" {
 
 /** How many requests to one route are worked on at once. A carrier puts many people on a network. */
 const AT_ONCE = { identity: 1, network: 16 };
+/** The server draws one picture at a time, so networks take turns at it. */
+const PICTURES_AT_ONCE = 1;
 
 const UNQUEUED = [
   // These get cheaper the more arrive together: they share a transaction, or a ready answer.
@@ -36,8 +39,9 @@ function queuesOf(concurrency: number): (name: string, work: Work) => Promise<vo
   };
 }
 
-function queueForRoute(): preValidationHookHandler {
-  const [ofIdentity, ofNetwork] = [queuesOf(AT_ONCE.identity), queuesOf(AT_ONCE.network)];
+function queueForRoute(url: string): preValidationHookHandler {
+  const perNetwork = url.endsWith(PREVIEW_FILE) ? PICTURES_AT_ONCE : AT_ONCE.network;
+  const [ofIdentity, ofNetwork] = [queuesOf(AT_ONCE.identity), queuesOf(perNetwork)];
   return (request, reply, done) => {
     const handle = async () => {
       if (reply.sent) return;
@@ -60,7 +64,7 @@ export function queueByClient(app: FastifyInstance): void {
   app.decorateRequest("leaveQueue");
   app.addHook("onRoute", (route) => {
     if (UNQUEUED.includes(`${route.method} ${route.url}`)) return;
-    route.preValidation = [route.preValidation ?? [], queueForRoute()].flat();
+    route.preValidation = [route.preValidation ?? [], queueForRoute(route.url)].flat();
   });
   app.addHook("onSend", (request, _reply, _payload, done) => {
     request.leaveQueue?.();

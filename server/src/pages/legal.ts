@@ -29,7 +29,7 @@ const DELETION = `${HEADING}
 <section class="card prose">
 <h2>{{inBrowser.heading}}</h2>
 <ol>{{#inBrowser.steps}}<li>{{.}}</li>{{/inBrowser.steps}}</ol>
-<a class="button" href="/app/email/delete">{{inBrowser.action}}</a>
+<a class="button" href="/app/email/delete?lang={{language}}">{{inBrowser.action}}</a>
 </section>
 ${SECTIONS}`;
 
