@@ -7,7 +7,12 @@ function presentCity({ key: _key, ...city }: CityRow): City {
   return city;
 }
 
-export function presentCategory({ key: _key, retired: _retired, ...row }: CategoryRow): Category {
+export function presentCategory({
+  key: _key,
+  retired: _retired,
+  heir_key: _heir,
+  ...row
+}: CategoryRow): Category {
   return { ...row, words: JSON.parse(row.words) };
 }
 
