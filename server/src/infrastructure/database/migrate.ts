@@ -4,6 +4,7 @@ import { extendAccounts } from "./migrations/accounts";
 import { addDeckTables } from "./migrations/deck";
 import { createFirstRelease } from "./migrations/first-release";
 import { widenHolds } from "./migrations/holds";
+import { reviseAccounts } from "./migrations/mailboxes";
 import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
 import { bookmarkListedVenues } from "./migrations/saved-lists";
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0007-reports": addReports,
   "0008-accounts": extendAccounts,
   "0010-venue-sources": addVenueSources,
+  "0011-mailboxes": reviseAccounts,
   "0014-skips": countSkips,
   "0013-verdicts": dateHoldsAndBlocks,
 };
