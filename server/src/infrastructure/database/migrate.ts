@@ -9,6 +9,7 @@ import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
 import { bookmarkListedVenues } from "./migrations/saved-lists";
 import { countSkips } from "./migrations/skips";
+import { rememberTakeDowns } from "./migrations/take-downs";
 import { addVenueDetails } from "./migrations/venue-details";
 import { addVenueSources } from "./migrations/venue-sources";
 import { dateHoldsAndBlocks } from "./migrations/verdicts";
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0010-venue-sources": addVenueSources,
   "0011-mailboxes": reviseAccounts,
   "0014-skips": countSkips,
+  "0012-take-downs": rememberTakeDowns,
   "0013-verdicts": dateHoldsAndBlocks,
 };
 
