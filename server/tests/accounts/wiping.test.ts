@@ -1,17 +1,20 @@
 import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { seededDice } from "../../src/catalogue/sample/dice";
 import { chunked } from "../../src/infrastructure/collections";
+import { vacuum } from "../../src/infrastructure/database/wipe";
+import { wipeDeletedUsers } from "../../src/jobs/wipe";
 import { linkedTo } from "../../src/services/accounts/accounts";
 import { startWorld } from "../support";
-import { runPulse, startPulse } from "../support/cli";
+import { runPulse } from "../support/cli";
 import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 import { addBusyUser } from "./busy-user";
 import { startMailWorld } from "./support";
+
+vi.mock("../../src/infrastructure/database/wipe", { spy: true });
 
 /** Read by another process: closing a file would drop this one's locks on it. */
 function textsFoundIn({ PULSE_DATA_DIR }, texts) {
@@ -39,62 +42,49 @@ test.skipIf(POSTGRES_URL)("after the next recompute, no file holds a deleted use
 });
 
 /** Profiles that keep changing size, which makes rows move between pages. A quarter have left. */
-async function churnedWorld(setUp = "") {
+async function churnedWorld() {
   const world = await startWorld();
-  const file = new Sqlite(join(world.env.PULSE_DATA_DIR, "pulse.db"));
-  onTestFinished(() => file.close());
-  file.exec(setUp);
   const dice = seededDice(1);
   const emails = Array.from({ length: 3000 }, () => `${dice.roll()}@example.com`);
   const leavers = emails.filter((_, n) => n % 4 === 0);
-  const names = new Map(emails.map((email) => [email, null]));
-  const churn = (count) =>
-    world.db.write(async (tx) => {
-      for (let n = 0; n < count; n++) {
-        // Now and then longer than a page, and of bytes that would pass for a page's header.
-        const display_name = "\r".repeat(dice.roll() * (n % 100 === 0 ? 20_000 : 400));
-        const email = dice.pick(emails);
-        if (names.has(email)) names.set(email, display_name);
-        await tx
-          .updateTable("profiles")
-          .set({ display_name })
-          .where("mailbox", "=", email)
-          .execute();
-      }
-    });
   await world.db.write(async (tx) => {
     for (const chunk of chunked(emails, 500)) {
       const rows = chunk.map((email) => ({ ...linkedTo(email, 0), user_id: email, created_at: 0 }));
       await tx.insertInto("profiles").values(rows).execute();
     }
+    for (let n = 0; n < 6000; n++) {
+      const change = tx
+        .updateTable("profiles")
+        .set({ display_name: "a".repeat(dice.roll() * 400) });
+      await change.where("mailbox", "=", dice.pick(emails)).execute();
+    }
+    await tx.deleteFrom("profiles").where("mailbox", "in", leavers).execute();
   });
-  await churn(6000);
-  await world.db.write((tx) => tx.deleteFrom("profiles").where("mailbox", "in", leavers).execute());
-  for (const email of leavers) names.delete(email);
   await (await world.visitor()).delete("/me");
-  file.pragma("wal_checkpoint(TRUNCATE)");
-  return { world, file, leavers, names, churn };
+  async function straysAt(time) {
+    world.clock.set(Date.parse(`2027-03-${time}+03:00`));
+    await wipeDeletedUsers(world.ctx);
+    return textsFoundIn(world.env, leavers).length;
+  }
+  return { world, straysAt };
 }
 
-test.skipIf(POSTGRES_URL).each([
-  ["as Pulse makes it", ""],
-  ["that an operator has set to shrink by itself", "pragma auto_vacuum = FULL; vacuum"],
-])(
-  "nor does the spare room of a file %s, while writes go on and lose nothing",
-  async (_, setUp) => {
-    const { world, file, leavers, names, churn } = await churnedWorld(setUp);
-    expect(textsFoundIn(world.env, leavers)).not.toEqual([]);
+test.skipIf(POSTGRES_URL)(
+  "stray copies go before dawn, or after a failure, the next day",
+  async () => {
+    const { world, straysAt } = await churnedWorld();
+    for (const time of ["01T12:00", "02T04:59"]) expect(await straysAt(time)).toBeGreaterThan(0);
+    vacuum.mockImplementationOnce(() => {
+      throw new Error("disk is full");
+    });
+    await expect(straysAt("02T05:00")).rejects.toThrow("disk is full");
+    for (const time of ["02T05:15", "03T06:00"]) expect(await straysAt(time)).toBeGreaterThan(0);
 
-    const wipe = startPulse(["recompute"], world.env);
-    while (wipe.child.exitCode === null) await Promise.all([churn(5), sleep(5)]);
-    expect(await wipe.ended).toMatchObject({ status: 0 });
-    // The server must not write back the pages that it held.
-    await world.db.write((tx) => tx.updateTable("profiles").set({ points: 1 }).execute());
-
-    expect(textsFoundIn(world.env, leavers)).toEqual([]);
-    expect(file.pragma("integrity_check", { simple: true })).toBe("ok");
-    const stored = file.prepare("select mailbox, display_name from profiles").raw().all();
-    expect(new Map(stored)).toEqual(names);
+    const before = await world.rows("profiles");
+    for (const time of ["04T05:59", "05T05:00"]) expect(await straysAt(time)).toBe(0);
+    expect(vacuum).toHaveBeenCalledTimes(2);
+    expect(await world.rows("profiles")).toEqual(before);
+    expect((await (await world.visitor()).vote(await world.addVenue())).status).toBe(200);
   }
 );
 
