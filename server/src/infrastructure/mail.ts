@@ -20,6 +20,22 @@ class MailNotSent extends Error {
   override name = "MailNotSent";
 }
 
+export class AddressRejected extends MailNotSent {}
+
+interface SmtpError {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** A server also turns a recipient down when it will not relay for us, which no user can mend. */
+function blamesAddress({ command, response = "" }: SmtpError, address: string): boolean {
+  const words = response.replaceAll(address, "");
+  const isAboutUs = /\b5\.7\.\d|relaying|relay (access|not)|auth|sender/i.test(words);
+  return command === "RCPT TO" && /^(501|55[0136]|450 4\.1\.[12])\b/.test(words) && !isAboutUs;
+}
+
 const isLocal = (host: string): boolean => /(^|\.)localhost$/.test(host) || isPrivateAddress(host);
 
 /**
@@ -50,8 +66,9 @@ export async function sendMail(url: string, mail: Mail): Promise<void> {
     await Promise.race([createTransport({ url, socket }).sendMail(mail), deadline]);
   } catch (error) {
     socket.destroy();
-    const { code, responseCode } = error as { code?: string; responseCode?: number };
-    throw new MailNotSent([code, responseCode].filter(Boolean).join(" "));
+    const { code, responseCode } = error as SmtpError;
+    const Failure = blamesAddress(error as SmtpError, mail.to) ? AddressRejected : MailNotSent;
+    throw new Failure([code, responseCode].filter(Boolean).join(" "));
   } finally {
     clearTimeout(timer);
   }

@@ -174,6 +174,10 @@ describe("limits", () => {
       await times(4, () => enter(visitor, otherThan(code)));
     }
     expect(outcome(await enter(visitor, code))).toBe("429 rate_limited");
+    expect((await ask()).body).toMatchObject({
+      field: "code",
+      retry_at: "2027-03-02T09:00:00.000Z",
+    });
     world.clock.advance(DAY - 1);
     expect(outcome(await ask())).toBe("429 rate_limited");
     world.clock.advance(1);
@@ -197,6 +201,17 @@ describe("without working mail", () => {
       expect(world.logs.join()).not.toContain(EMAIL);
     }
   );
+
+  test.each([
+    [550, "5.1.1 User unknown", "422 email_rejected"],
+    [450, "4.1.2 Domain not found", "422 email_rejected"],
+    [550, "relay not permitted", "503 mail_unavailable"],
+    [553, "5.7.1 Not owned by this login", "503 mail_unavailable"],
+  ])("a recipient turned down with %i %s gives %s", async (code, words, expected) => {
+    const { mail, ask } = await startMailWorld();
+    Object.assign(mail, { mood: "refusing", refusal: [code, words] });
+    expect(outcome(await ask("author@example.com"))).toBe(expected);
+  });
 
   test("a network address still has its limit, which bounds the rows left behind", async () => {
     const { world, mail, ask } = await startMailWorld({ CODES_PER_ADDRESS_HOUR: "3" });

@@ -28,9 +28,29 @@ describe("one mailbox is one account", () => {
     [" Deniz@Example.COM ", "deniz@example.com"],
     ["De.niz+pulse@googlemail.com", "deniz@gmail.com"],
     ["deniz+a@outlook.com", "deniz@outlook.com"],
-    ["de.niz+a@example.com", "de.niz+a@example.com"],
+    ["de.niz+a@example.com", "de.niz@example.com"],
+    ["deniz+1+2@yandex.com.tr", "deniz@yandex.ru"],
+    ["d.e-n_iz+a@pm.me", "deniz@proton.me"],
+    ["deniz@me.com", "deniz@icloud.com"],
     ["+a@gmail.com", "+a@gmail.com"],
   ])("%j compares as %j", (typed, mailbox) => expect(mailboxOf(typed)).toBe(mailbox));
+
+  test.each([
+    ["mailinator.com", "422 throwaway_email"],
+    ["any.YOPmail.com", "422 throwaway_email"],
+    ["privaterelay.appleid.com", "200 linked"],
+    ["duck.com", "200 linked"],
+    ["mozmail.com", "200 linked"],
+  ])("linking an address at %s gives %s", async (domain, expected) => {
+    const { world, prove } = await startMailWorld();
+    expect(outcome(await prove(await world.visitor(), `deniz@${domain}`))).toBe(expected);
+  });
+
+  test("a throwaway address that has an account still signs in", async () => {
+    const { world, prove } = await startMailWorld();
+    const { email } = await world.linked({ email: "deniz@mailinator.com" });
+    expect(outcome(await prove(world.nobody, email))).toBe("200 signed_in");
+  });
 
   test("an alias finds the account, whose code goes to the stored address", async () => {
     const { world, mail, prove } = await startMailWorld();

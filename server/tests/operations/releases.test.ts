@@ -1,10 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
-import { everyTable } from "../accounts/support";
+import { everyTable, outcome, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
 import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 
@@ -42,11 +43,11 @@ const POSTGRES = {
 
 const engine = POSTGRES_URL ? POSTGRES : SQLITE;
 
-async function openDump(dump) {
+async function openDump(dump, options) {
   const { env, remove } = await emptyDatabase();
   onTestFinished(remove);
   await engine.restore(env, dump);
-  return startWorld({ beside: { env } });
+  return startWorld({ ...options, beside: { env } });
 }
 
 const schemaOf = async ({ db }) => (await engine.schema.execute(db.read)).rows;
@@ -83,3 +84,24 @@ test.each(RELEASES)(
     expect(await schemaOf(world)).toEqual(await schemaOf(await startWorld()));
   }
 );
+
+test("accounts of 0.2.0 that are now one mailbox each sign in, and it gives no more", async () => {
+  const emails = ["a+1@own.example", "a+2@own.example", "b+1@own.example", "b@own.example"];
+  emails.push("c.c@pm.me", "cc@protonmail.com");
+  const accounts = emails.map(
+    (email) => `insert into ${POSTGRES_URL ? "public." : ""}profiles
+      (user_id, is_anonymous, email, mailbox, email_linked_at, created_at)
+      values ('${randomUUID()}', 0, '${email}', '${email}', 0, 0);`
+  );
+  const dump = [read(`0.2.0.${engine.ending}`), ...accounts].join("\n");
+  const { world, mail, prove } = await startMailWorld({}, (options) => openDump(dump, options));
+  const sessions = [];
+  for (const email of emails) sessions.push((await prove(world.nobody, email)).body);
+  expect(sessions.map(({ profile }) => profile.email)).toEqual(emails);
+  expect(mail.messages.map(({ to }) => to)).toEqual(emails);
+
+  expect(outcome(await prove(world.as(sessions[1].token), emails[0]))).toBe("409 already_linked");
+  for (const alias of ["a+3@own.example", "c_c@proton.me"]) {
+    expect(outcome(await prove(await world.visitor(), alias))).toBe("200 existing_account");
+  }
+});

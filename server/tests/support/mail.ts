@@ -4,10 +4,11 @@ import { SMTPServer } from "smtp-server";
 
 /**
  * A real SMTP server on loopback. Give `env` to the server under test, and `close` it afterwards.
- * Set `mood` to "refusing" to have recipients turned down, or to "silent" to have no greeting sent.
+ * Set `mood` to "refusing" to have recipients turned down with `refusal`, or to "silent" to have no
+ * greeting sent.
  */
 export async function startMailServer({ secure = false } = {}) {
-  const mail = { messages: [], mood: "working" };
+  const mail = { messages: [], mood: "working", refusal: [451, "4.3.0 Try again later"] };
   const server = new SMTPServer({
     secure,
     authOptional: true,
@@ -15,8 +16,11 @@ export async function startMailServer({ secure = false } = {}) {
     disableReverseLookup: true,
     closeTimeout: 10,
     onConnect: (_, greet) => mail.mood !== "silent" && greet(),
-    onRcptTo: ({ address }, _, answer) =>
-      answer(mail.mood === "refusing" ? new Error(`<${address}> is unknown here`) : null),
+    onRcptTo({ address }, _, answer) {
+      const [responseCode, words] = mail.refusal;
+      const error = Object.assign(new Error(`${words} <${address}>`), { responseCode });
+      answer(mail.mood === "refusing" ? error : null);
+    },
     async onData(stream, { envelope }, accept) {
       const { from, subject, text } = await simpleParser(stream);
       const to = envelope.rcptTo.map(({ address }) => address).join();

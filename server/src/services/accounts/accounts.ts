@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import { setRole } from "./roles";
 import type { Caller } from "./sessions";
 import { lockUser, type User } from "./users";
-import { mailboxOf } from "./mailbox";
+import { mailboxOf, normalizedAddress, refuseIfThrowaway } from "./mailbox";
 
 /** The columns of a profile that make it an account. */
 export const linkedTo = (email: string, now: number) => ({
@@ -15,12 +15,17 @@ export const linkedTo = (email: string, now: number) => ({
   email_linked_at: now,
 });
 
-/** The account of an address, locked. */
+/**
+ * The account of an address, locked. Accounts that were made before their addresses counted as one
+ * mailbox are stored apart, and each is found by its own address.
+ */
 export async function findAccount(tx: Queries, email: string): Promise<User | undefined> {
   const row = await tx
     .selectFrom("profiles")
     .select("key")
-    .where("mailbox", "=", mailboxOf(email))
+    .where("mailbox", "in", [normalizedAddress(email), mailboxOf(email)])
+    .orderBy((eb) => eb("mailbox", "=", normalizedAddress(email)), "desc")
+    .limit(1)
     .forUpdate()
     .executeTakeFirst();
   return row && lockUser(tx, row.key);
@@ -28,6 +33,9 @@ export async function findAccount(tx: Queries, email: string): Promise<User | un
 
 /** The account of an address, locked. A new one has no session until its owner signs in. */
 export async function findOrCreateAccount(tx: Queries, email: string, now: number): Promise<User> {
+  const existing = await findAccount(tx, email);
+  if (existing) return existing;
+  refuseIfThrowaway(email);
   await tx
     .insertInto("profiles")
     .values({ ...linkedTo(email, now), user_id: randomUUID(), created_at: now })

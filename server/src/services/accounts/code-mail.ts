@@ -1,6 +1,6 @@
 import { CODE } from "@pulse/domain/rules/codes";
 import { MINUTE } from "@pulse/domain/rules/time";
-import { senderOf, sendMail } from "../../infrastructure/mail";
+import { AddressRejected, senderOf, sendMail } from "../../infrastructure/mail";
 import type { Context } from "../context";
 import type { Language } from "../language";
 import { Refusal } from "../refusal";
@@ -44,6 +44,8 @@ export async function mailCode(
     await sendMail(SMTP_URL, { from, to, ...WORDING[language](code) });
   } catch (error) {
     ctx.log.error({ cause: (error as Error).message }, "mail not sent");
-    throw mailUnavailable();
+    if (!(error instanceof AddressRejected)) throw mailUnavailable();
+    const message = "The mail server rejected this address. Check it.";
+    throw new Refusal(422, "email_rejected", message, { field: "email" });
   }
 }

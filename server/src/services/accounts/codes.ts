@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { CODE } from "@pulse/domain/rules/codes";
-import { DAY, HOUR } from "@pulse/domain/rules/time";
+import { DAY, HOUR, isoTime } from "@pulse/domain/rules/time";
 import type { EmailVerifyRequest } from "@pulse/domain/schemas/accounts";
 import type { Done } from "@pulse/domain/schemas/common";
 import type { Queries } from "../../infrastructure/database/database";
@@ -8,7 +8,7 @@ import type { Network } from "../../infrastructure/network";
 import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import type { Language } from "../language";
-import { refundHit, refuseIfSpent, spendRate, type Rate } from "../fraud/rate-limits";
+import { readHits, refundHit, spendRate, type Rate } from "../fraud/rate-limits";
 import { Refusal } from "../refusal";
 import { findAccount } from "./accounts";
 import { mailCode } from "./code-mail";
@@ -23,6 +23,15 @@ const wrongTries = (ctx: Context, mailbox: string): Rate => ({
   limit: ctx.settings.WRONG_CODES_PER_MAILBOX_DAY,
   window: DAY,
 });
+
+/** Its `field` tells it from the limits on asking, under which a code already sent still works. */
+async function refuseIfLockedOut(ctx: Context, tx: Queries, mailbox: string): Promise<void> {
+  const { name, limit } = wrongTries(ctx, mailbox);
+  const { hits, easesAt } = await readHits(ctx, tx, name);
+  if (hits < limit) return;
+  const details = { field: "code", retry_at: isoTime(easesAt) };
+  throw new Refusal(429, "rate_limited", "Too many wrong codes. Try again later.", details);
+}
 
 export const codeExpired = (): Refusal =>
   new Refusal(422, "code_expired", "This code is old, used or tried too often. Ask for a new one.");
@@ -48,9 +57,9 @@ export async function sendCode(
 
   // The allowances are taken before the mail goes, so that requests at once cannot overdraw them.
   const { recipient, hitEnds } = await ctx.db.write(async (tx) => {
+    await refuseIfLockedOut(ctx, tx, mailbox);
     await spendRate(ctx, tx, ofNetwork);
     const hitEnds = await spendRate(ctx, tx, ofMailbox);
-    await refuseIfSpent(ctx, tx, wrongTries(ctx, mailbox));
     return { hitEnds, recipient: (await findAccount(tx, email))?.email ?? email };
   });
 
@@ -83,7 +92,7 @@ export async function checkCode(
   { email, code }: EmailVerifyRequest
 ): Promise<string | Refusal> {
   const mailbox = mailboxOf(email);
-  await refuseIfSpent(ctx, tx, wrongTries(ctx, mailbox));
+  await refuseIfLockedOut(ctx, tx, mailbox);
   const good = await tx
     .selectFrom("email_codes")
     .select(["recipient", "code_hash"])

@@ -5,6 +5,7 @@ import { keyedHash } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import { askForRecompute } from "../ranking/recompute";
 import { unauthorized } from "../refusal";
+import { endCodes } from "./codes";
 import type { Caller } from "./sessions";
 import { lockUsers } from "./users";
 
@@ -35,7 +36,7 @@ export function deleteUser(ctx: Context, { key, tokenHash }: Caller): Promise<Do
       if (await wasEndedByDeletion(ctx, tokenHash, tx)) return { ok: true };
       throw unauthorized();
     }
-    await tx.deleteFrom("email_codes").where("mailbox", "=", user.mailbox).execute();
+    if (user.email) await endCodes(tx, user.email);
     await tx.deleteFrom("profiles").where("key", "=", key).execute();
     await tx
       .insertInto("deletion_receipts")

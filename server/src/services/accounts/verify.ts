@@ -6,8 +6,11 @@ import { openSession, type Caller } from "./sessions";
 import { lockUser, presentProfile, readUser } from "./users";
 import { findAccount, linkedTo } from "./accounts";
 import { checkCode, codeExpired, endCodes } from "./codes";
-import { mailboxOf } from "./mailbox";
+import { mailboxOf, refuseIfThrowaway } from "./mailbox";
 import { issueMergeToken } from "./merge-tokens";
+
+const alreadyLinked = (): Refusal =>
+  new Refusal(409, "already_linked", "This account has another address. Sign out first.");
 
 async function verify(
   ctx: Context,
@@ -16,9 +19,8 @@ async function verify(
   request: EmailVerifyRequest
 ): Promise<EmailVerifyAnswer | Refusal> {
   const user = caller && (await lockUser(tx, caller.key));
-  if (user && !user.isAnonymous && user.mailbox !== mailboxOf(request.email)) {
-    return new Refusal(409, "already_linked", "This account has another address. Sign out first.");
-  }
+  const isLinked = user && !user.isAnonymous;
+  if (isLinked && mailboxOf(user.email!) !== mailboxOf(request.email)) return alreadyLinked();
   const proven = await checkCode(ctx, tx, request);
   if (proven instanceof Refusal) return proven;
 
@@ -26,12 +28,14 @@ async function verify(
   const account = await findAccount(tx, proven);
   // The account was made after the code went out, and what passes for an alias may be a stranger's.
   if (account && account.email!.toLowerCase() !== proven.toLowerCase()) return codeExpired();
+  if (isLinked && account?.key !== user.key) return alreadyLinked();
   if (!account && (!caller || request.link === false)) {
     return new Refusal(404, "no_account", "No account has this address.");
   }
   await endCodes(tx, proven);
   if (!caller) return { status: "signed_in", ...(await openSession(tx, account!, now)) };
   if (!account) {
+    refuseIfThrowaway(proven);
     await tx
       .updateTable("profiles")
       .set(linkedTo(proven, now))
