@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import { backUp } from "../infrastructure/database/backup";
+import { refuseIfMoved } from "../infrastructure/database/moved";
 import { embeddedFile } from "../infrastructure/database/open";
 import { readSettings } from "../infrastructure/settings";
 import { databaseCommand, withContext, type DatabaseOptions } from "./command";
@@ -14,6 +15,7 @@ export const backupCommand = databaseCommand("backup")
     }
     if (sample) await withContext({ sample }, async () => {});
     const source = embeddedFile(settings, sample);
+    refuseIfMoved(source);
     const { venues, users } = await backUp(source, resolve(file));
     console.log(`Wrote ${file}, a copy of ${source} (venues: ${venues}, users: ${users}).`);
   });

@@ -2,6 +2,8 @@ import { existsSync } from "node:fs";
 import { Command } from "commander";
 import { ensureSample } from "../catalogue/sample";
 import { systemClock } from "../infrastructure/clock";
+import { refuseIfLeftBehind } from "../infrastructure/database/move";
+import { refuseIfMoved } from "../infrastructure/database/moved";
 import { embeddedFile, openDatabase, whereIsDatabase } from "../infrastructure/database/open";
 import { createLog } from "../infrastructure/log";
 import { readSettings } from "../infrastructure/settings";
@@ -26,7 +28,9 @@ export async function withContext<T>(
 ): Promise<T> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
-  let isNew = isSample && !existsSync(embeddedFile(settings, true));
+  const file = embeddedFile(settings, isSample);
+  if (!settings.DATABASE_URL) refuseIfMoved(file);
+  let isNew = isSample && !existsSync(file);
   if (isSample) await ensureSample(settings, log, systemClock.now());
   const db = await openDatabase(settings, isSample, () => (isNew = true));
   const news = `Made a new database at ${whereIsDatabase(settings, isSample)}.`;
@@ -35,6 +39,7 @@ export async function withContext<T>(
     isNew = false;
   };
   try {
+    if (db.engine === "postgres") await refuseIfLeftBehind(file, db);
     const ctx = await createContext({ db, clock: systemClock, settings, log, isSample });
     const result = await work(ctx, sayIfNew);
     sayIfNew();

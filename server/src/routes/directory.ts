@@ -1,7 +1,8 @@
 import { CategoriesAnswer, CategoriesQuery } from "@pulse/domain/schemas/categories";
 import { CitiesAnswer } from "@pulse/domain/schemas/cities";
-import { CityQuery, Done } from "@pulse/domain/schemas/common";
+import { CityQuery } from "@pulse/domain/schemas/common";
 import { DistrictsAnswer } from "@pulse/domain/schemas/districts";
+import { HealthAnswer } from "@pulse/domain/schemas/health";
 import { listCategories, listCities } from "../services/guide/directory";
 import { districtsOf } from "../services/guide/districts";
 import { checkHealth } from "../services/operations/health";
@@ -13,8 +14,8 @@ export const directoryRoutes: Routes = (api, ctx) => {
     {
       config: { access: "public" },
       schema: {
-        summary: "Whether the server can reach its database",
-        response: { 200: Done },
+        summary: "Whether the server can reach its database, and the time of its ranking",
+        response: { 200: HealthAnswer },
       },
     },
     () => checkHealth(ctx)

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+import { createServer } from "node:http";
 import { connect } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { gunzipSync } from "node:zlib";
@@ -120,4 +121,17 @@ test("SIGTERM ends a server whose clients are silent or stop in mid-request", as
   await clientAt(server.origin).get("/cities");
   server.child.kill("SIGTERM");
   expect((await server.ended).status).toBe(0);
+});
+
+test("a user's walks wait for a slow router side by side", async () => {
+  const asked = [];
+  const router = createServer(
+    (_, answer) => asked.push(answer) === 3 && asked.map((one) => one.end())
+  );
+  await once(router.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => router.close());
+  const env = { ROUTER_URL: `http://127.0.0.1:${router.address().port}`, ANSWER_SECONDS: "9" };
+  const me = await (await startWorld({ env })).visitor();
+  const walks = await times(3, (n) => me.get("/route", { stops: `38.4,27.1;38.41,27.1${n}` }));
+  expect(walks.map(({ status }) => status)).toEqual([200, 200, 200]);
 });

@@ -1,12 +1,21 @@
-import { copyFileSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { DAY } from "@pulse/domain/rules/time";
+import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { fillEveryTable } from "../accounts/busy-user";
 import { everyTable, startMailWorld } from "../accounts/support";
 import { startWorld } from "../support";
-import { runPulse, servePulse } from "../support/cli";
+import { runPulse, servePulse, startPulse } from "../support/cli";
 import { emptyDatabase, POSTGRES_URL } from "../support/databases";
 import { clientAt } from "../support/http";
 import { createWorld, testClock } from "../support/world";
@@ -134,7 +143,60 @@ test("a backup taken beside a live server restores whole, and replaces no file",
     expect(statSync(file).mode & 0o077).toBe(0);
 });
 
+test("a backup clears what a killed one left, and leaves a running one alone", async () => {
+  const [env, { PULSE_DATA_DIR: folder }] = [await embedded(), await embedded()];
+  await runPulse(["reviewer", "add", "a@example.com"], env);
+  for (const name of [".pulse-backup-killed", ".pulse-backup-running"]) {
+    mkdirSync(join(folder, name));
+    writeFileSync(join(folder, name, "pulse.db"), "a@example.com");
+  }
+  const running = new Sqlite(join(folder, ".pulse-backup-running/lock")).exec("begin immediate");
+  await runPulse(["backup", join(folder, "copy.db")], env);
+  running.close();
+  expect(readdirSync(folder)).toEqual([".pulse-backup-running", "copy.db"]);
+});
+
+test("/health tells how old the ranking is", async () => {
+  const world = await startWorld();
+  const health = async () => (await world.nobody.get("/health")).body;
+  expect(await health()).toEqual({ ok: true, computed_at: null });
+  await world.recompute();
+  world.clock.advance(20 * DAY);
+  expect(await health()).toEqual({ ok: true, computed_at: "2027-03-01T09:00:00.000Z" });
+});
+
 describe.runIf(POSTGRES_URL)("move-to-postgres", () => {
+  test.each([
+    ["fails", "raise exception 'cut off'"],
+    ["goes through", "return null"],
+  ])("can be repeated when it is killed at a commit that then %s", async (_, ending) => {
+    const [from, to] = [await embedded(), await startWorld()];
+    const both = { ...from, DATABASE_URL: to.env.DATABASE_URL };
+    await runPulse(["reviewer", "add", "a@example.com"], from);
+    for (const command of [["serve"], ["reviewer", "add", "b@example.com"]]) {
+      expectOneLine(await runPulse(command, both), /is empty.*Run move-to-postgres/);
+    }
+    const run = (statements) => sql.raw(statements).execute(to.db.read);
+    await run(`
+      create function stall() returns trigger language plpgsql as $$
+        begin perform pg_advisory_xact_lock(hashtextextended('commit', 1)); ${ending}; end $$;
+      create constraint trigger stall after insert on profiles initially deferred
+        for each row execute function stall()`);
+    await to.db.exclusively("commit", async () => {
+      const move = startPulse(["move-to-postgres"], both);
+      const stalled =
+        "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+      await vi.waitUntil(async () => (await run(stalled)).rows.length > 0, 60_000);
+      move.child.kill("SIGKILL");
+      await move.ended;
+    });
+    await run("drop trigger stall on profiles");
+
+    expectOneLine(await runPulse(["serve"], from), /did not end: run move-to-postgres again/);
+    expect(await runPulse(["move-to-postgres"], both)).toMatchObject({ status: 0 });
+    expect(await to.rows("profiles")).toMatchObject([{ email: "a@example.com" }]);
+  });
+
   test("moves every row once the server is stopped, into an unused database only", async () => {
     const [from, to] = [await embedded(), await emptyDatabase()];
     onTestFinished(to.remove);

@@ -1,18 +1,23 @@
-import { existsSync, writeFileSync } from "node:fs";
+// The marks are files of their own, so that they still hold once the old database is deleted.
+import { existsSync, renameSync, writeFileSync } from "node:fs";
 
-/** A file of its own, so that it still holds once the old database is deleted. */
-const markOf = (file: string): string => `${file}.moved`;
+const moving = (file: string): string => `${file}.moving`;
+const moved = (file: string): string => `${file}.moved`;
 
-export function markAsMoved(file: string): void {
-  const note =
-    "This database now lives in PostgreSQL. Pulse will not open it while this file exists.\n";
-  writeFileSync(markOf(file), note, { flush: true });
+export const isMarked = (file: string): boolean => [moving(file), moved(file)].some(existsSync);
+
+export function markAsMoving(file: string): void {
+  const note = "Left by pulse move-to-postgres. Pulse will not open the database beside it.\n";
+  writeFileSync(moving(file), note, { flush: true });
 }
+
+export const markAsMoved = (file: string): void => renameSync(moving(file), moved(file));
 
 /** Whatever was written to the old file would never reach the servers that use PostgreSQL. */
 export function refuseIfMoved(file: string): void {
-  if (!existsSync(markOf(file))) return;
-  throw new Error(
-    `${file} was moved to PostgreSQL: set DATABASE_URL. To go back to it as it was then, delete ${markOf(file)}.`
-  );
+  if (!isMarked(file)) return;
+  const [state, mark] = existsSync(moving(file))
+    ? ["is in a move to PostgreSQL that did not end: run move-to-postgres again", moving(file)]
+    : ["was moved to PostgreSQL: set DATABASE_URL", moved(file)];
+  throw new Error(`${file} ${state}. To go back to it as it was then, delete ${mark}.`);
 }

@@ -3,7 +3,6 @@ import { SECOND } from "@pulse/domain/rules/time";
 import type { Settings } from "../settings";
 import type { Database } from "./database";
 import { migrate } from "./migrate";
-import { refuseIfMoved } from "./moved";
 import { openPostgres } from "./postgres";
 import { openSqlite } from "./sqlite";
 
@@ -39,10 +38,9 @@ export async function openDatabase(
   isSample: boolean,
   onNew?: () => void
 ): Promise<Database> {
-  if (settings.DATABASE_URL && !isSample) {
-    return bringUpToDate(openPostgres(settings.DATABASE_URL, patienceOf(settings)), onNew);
-  }
-  const file = embeddedFile(settings, isSample);
-  refuseIfMoved(file);
-  return bringUpToDate(openSqlite(file, patienceOf(settings)), onNew);
+  const db =
+    settings.DATABASE_URL && !isSample
+      ? openPostgres(settings.DATABASE_URL, patienceOf(settings))
+      : openSqlite(embeddedFile(settings, isSample), patienceOf(settings));
+  return bringUpToDate(db, onNew);
 }
