@@ -9,7 +9,9 @@ import { Kind } from "./votes";
 
 const Owned = z.object({ id: Id, user_id: Id });
 const Dated = Owned.extend({ created_at: Time });
-const Mark = z.object({ venue_id: Id, created_at: Time });
+const AT_VENUE = { venue_id: Id, venue_name: z.string() };
+const OF_VENUES = { venue_ids: z.array(Id), venue_names: z.array(z.string()) };
+const Mark = z.object({ ...AT_VENUE, created_at: Time });
 
 export const ExportAnswer = z.object({
   profile: Profile.extend({
@@ -18,10 +20,18 @@ export const ExportAnswer = z.object({
     install_id: z.string().nullable(),
     created_at: Time,
   }),
-  votes: z.array(Dated.extend({ venue_id: Id, kind: Kind, weight: z.number() })),
+  votes: z.array(Dated.extend({ ...AT_VENUE, kind: Kind, weight: z.number() })),
   passes: z.array(Mark),
-  duels: z.array(Dated.extend({ winner_id: Id, loser_id: Id, weight: z.number() })),
-  checkins: z.array(CheckIn),
+  duels: z.array(
+    Dated.extend({
+      winner_id: Id,
+      winner_name: z.string(),
+      loser_id: Id,
+      loser_name: z.string(),
+      weight: z.number(),
+    })
+  ),
+  checkins: z.array(CheckIn.extend(AT_VENUE)),
   saved: z.array(Mark),
   lists: z.array(
     Owned.extend({
@@ -29,7 +39,7 @@ export const ExportAnswer = z.object({
       share_token: z.string().nullable(),
       position: z.number().int(),
       updated_at: Time,
-      venue_ids: z.array(Id),
+      ...OF_VENUES,
     })
   ),
   curator_lists: z.array(
@@ -39,7 +49,7 @@ export const ExportAnswer = z.object({
       title: z.string(),
       intro: z.string(),
       status: CuratorList.shape.status,
-      venue_ids: z.array(Id),
+      ...OF_VENUES,
     })
   ),
   suggestions: z.array(
@@ -51,7 +61,8 @@ export const ExportAnswer = z.object({
       venue_id: Id.nullable(),
     })
   ),
-  reports: z.array(Report),
+  reports: z.array(Report.extend({ venue_name: z.string().nullable() })),
+  holds: z.array(z.object({ ...AT_VENUE, in_force: z.boolean() })),
   flags: z.array(Dated.extend({ reason: z.string(), resolved: z.boolean(), status: z.string() })),
 });
 export type ExportAnswer = z.infer<typeof ExportAnswer>;

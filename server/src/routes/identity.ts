@@ -34,7 +34,7 @@ export const identityRoutes: Routes = (api, ctx) => {
   api.get(
     "/me/export",
     {
-      config: { access: "identity", mayBeLarge: true },
+      config: { access: "identity" },
       schema: {
         summary: "All that is stored about me",
         response: { 200: ExportAnswer },

@@ -78,8 +78,14 @@ test("a repeated deletion reads as done for 30 days, and its token opens nothing
   expect(outcome(await signedOut.delete("/me"))).toBe("401 unauthorized");
 });
 
-test("the export has something in each of its parts", async () => {
-  const parts = Object.entries(await (await busyUser()).user.export());
+test("the export has something in each of its parts, and names the venues", async () => {
+  const exported = await (await busyUser()).user.export();
+  expect(exported).toMatchObject({
+    votes: [{ venue_name: "Venue 1" }],
+    lists: [{ venue_names: ["Venue 1"] }],
+    holds: [{ venue_name: "Venue 3", in_force: true }],
+  });
+  const parts = Object.entries(exported);
   expect(parts.map(([name]) => name)).toEqual(expect.arrayContaining(["passes", "reports"]));
   expect(parts.filter(([, rows]) => rows.length === 0)).toEqual([]);
 });

@@ -1,10 +1,9 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { isoTime } from "@pulse/domain/rules/time";
+import { canBeHeld } from "@pulse/domain/rules/weight";
 import type { ExportAnswer } from "@pulse/domain/schemas/export";
 import { sql, type Selectable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
-import { mapInTurns } from "../../infrastructure/turns";
 import { presentCheckIn } from "../voting/check-ins";
 import type { Context } from "../context";
 import { passesInForce } from "../deck/stored-passes";
@@ -18,7 +17,6 @@ type Dated = "votes" | "duels" | "check_ins" | "fraud_flags" | "suggestions";
 
 async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: number) {
   const oldestFirst = async <Table extends Dated>(table: Table) => {
-    await letOthersRun();
     const { rows } = await sql<Selectable<Tables[Table]>>`
       select * from ${sql.table(table)} where user_key = ${key} order by created_at`.execute(tx);
     return rows;
@@ -31,6 +29,7 @@ async function readRows(tx: Queries, catalogue: Catalogue, key: number, now: num
     checkIns: await oldestFirst("check_ins"),
     flags: await oldestFirst("fraud_flags"),
     suggestions: await oldestFirst("suggestions"),
+    holds: await tx.selectFrom("holds").selectAll().where("user_key", "=", key).execute(),
     reports: await reportsOf(tx, catalogue, key),
     lists: await tx
       .selectFrom("user_lists as list")
@@ -54,8 +53,13 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
   const { user, ...rows } = await ctx.db.snapshot((tx) =>
     readRows(tx, catalogue, caller.key, ctx.clock.now())
   );
-  const venueId = (key: number) => catalogue.venueAt(key)!.id;
-  const venueIds = (keys: string | null) => keysIn(keys).map(venueId);
+  const idOf = (key: number) => catalogue.venueAt(key)!.id;
+  const nameOf = (key: number) => catalogue.venueAt(key)!.name;
+  const venue = (key: number) => ({ venue_id: idOf(key), venue_name: nameOf(key) });
+  const venues = (keys: string | null) => ({
+    venue_ids: keysIn(keys).map(idOf),
+    venue_names: keysIn(keys).map(nameOf),
+  });
   const stamp = (row: { id: string; created_at: number }) => ({
     id: row.id,
     user_id: user.user_id,
@@ -70,51 +74,49 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       install_id: user.install_id,
       created_at: isoTime(user.created_at),
     },
-    votes: await mapInTurns(
-      rows.votes.filter(({ kind }) => kind !== null),
-      (row) => ({
+    votes: rows.votes
+      .filter(({ kind }) => kind !== null)
+      .map((row) => ({
         ...stamp(row),
-        venue_id: venueId(row.venue_key),
+        ...venue(row.venue_key),
         kind: row.kind!,
         weight: row.weight,
-      })
-    ),
-    passes: await mapInTurns(rows.passes, (row) => ({
-      venue_id: venueId(row.venue_key),
+      })),
+    passes: rows.passes.map((row) => ({
+      ...venue(row.venue_key),
       created_at: isoTime(row.created_at),
     })),
-    duels: await mapInTurns(rows.duels, (row) => ({
+    duels: rows.duels.map((row) => ({
       ...stamp(row),
-      winner_id: venueId(row.winner_key),
-      loser_id: venueId(row.loser_key),
+      winner_id: idOf(row.winner_key),
+      winner_name: nameOf(row.winner_key),
+      loser_id: idOf(row.loser_key),
+      loser_name: nameOf(row.loser_key),
       weight: row.weight,
     })),
-    checkins: await mapInTurns(rows.checkIns, (row) =>
-      presentCheckIn(row, user, venueId(row.venue_key))
-    ),
-    saved: await mapInTurns(
-      rows.votes.filter(({ saved_at }) => saved_at !== null),
-      (row) => ({ venue_id: venueId(row.venue_key), created_at: isoTime(row.saved_at!) })
-    ),
-    lists: await mapInTurns(
-      rows.lists,
-      ({ id, title, share_token, position, updated_at, venue_keys }) => ({
-        id,
-        user_id: user.user_id,
-        title,
-        share_token,
-        position,
-        updated_at: isoTime(updated_at),
-        venue_ids: venueIds(venue_keys),
-      })
-    ),
+    checkins: rows.checkIns.map((row) => ({
+      ...presentCheckIn(row, user, idOf(row.venue_key)),
+      venue_name: nameOf(row.venue_key),
+    })),
+    saved: rows.votes
+      .filter(({ saved_at }) => saved_at !== null)
+      .map((row) => ({ ...venue(row.venue_key), created_at: isoTime(row.saved_at!) })),
+    lists: rows.lists.map(({ id, title, share_token, position, updated_at, venue_keys }) => ({
+      id,
+      user_id: user.user_id,
+      title,
+      share_token,
+      position,
+      updated_at: isoTime(updated_at),
+      ...venues(venue_keys),
+    })),
     curator_lists: rows.curatorLists.map(({ id, city_key, title, intro, status, venue_keys }) => ({
       id,
       city: catalogue.cityAt(city_key).slug,
       title,
       intro,
       status,
-      venue_ids: venueIds(venue_keys),
+      ...venues(venue_keys),
     })),
     suggestions: rows.suggestions.map((row) => ({
       ...stamp(row),
@@ -122,10 +124,17 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       city_id: catalogue.cityAt(row.city_key).id,
       category_id: catalogue.categoryAt(row.category_key).id,
       status: row.status,
-      venue_id: row.venue_key === null ? null : venueId(row.venue_key),
+      venue_id: row.venue_key === null ? null : idOf(row.venue_key),
     })),
-    reports: rows.reports,
-    flags: await mapInTurns(rows.flags, ({ reason, status, ...row }) => ({
+    reports: rows.reports.map((report) => ({
+      ...report,
+      venue_name: report.venue_id && catalogue.findVenue(report.venue_id)!.name,
+    })),
+    holds: rows.holds.map((row) => ({
+      ...venue(row.venue_key),
+      in_force: row.released === 0 && canBeHeld(user.email_linked_at, ctx.clock.now()),
+    })),
+    flags: rows.flags.map(({ reason, status, ...row }) => ({
       ...stamp(row),
       reason,
       resolved: status !== "open",
