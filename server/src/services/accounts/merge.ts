@@ -115,6 +115,7 @@ export async function mergeUsers(tx: Queries, sides: Sides, now: number): Promis
       points,
       liked_categories: account.liked_categories,
       blocked: account.blocked,
+      blocked_at: Math.max(account.blocked_at, guest.blocked_at),
       install_id: account.install_id ?? guest.install_id,
       last_voted_at: Math.max(account.last_voted_at, guest.last_voted_at),
       // Queued actions are never dated before this.
