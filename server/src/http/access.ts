@@ -41,7 +41,8 @@ declare module "fastify" {
     caller: Caller;
     /** The caller under the other rules, if there is one. */
     maybeCaller: Caller | undefined;
-    /** Set under every rule that requires a token. */
+    /** These two are set under every rule that requires a token. */
+    token: string;
     tokenHash: string;
     network: Network;
   }
@@ -53,6 +54,7 @@ async function admit(ctx: Context, request: FastifyRequest, rule: Rule): Promise
 
   const token = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
   if (!token) throw unauthorized();
+  request.token = token;
   request.tokenHash = hashToken(token);
   const caller = await findCaller(ctx, request.tokenHash);
   if (!caller) {
@@ -71,6 +73,7 @@ async function admit(ctx: Context, request: FastifyRequest, rule: Rule): Promise
 export function guardRoutes(app: FastifyInstance, ctx: Context): void {
   app.decorateRequest("caller");
   app.decorateRequest("maybeCaller");
+  app.decorateRequest("token");
   app.decorateRequest("tokenHash");
   app.decorateRequest("network");
 

@@ -35,7 +35,7 @@ export async function addHeaders(app: FastifyInstance, ctx: Context): Promise<vo
     reply.headers(DATA_GUARDS);
     done();
   });
-  // Any origin may call: tokens travel in a header, so a foreign page has nothing to ride on.
+  // Any origin may call, but never with cookies, so a foreign page has nothing to ride on.
   await app.register(cors, {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     exposedHeaders: ["date", "retry-after", DATABASE_HEADER],

@@ -11,6 +11,7 @@ import { listRoutes } from "./lists";
 import { pageRoutes } from "./pages";
 import { photoRoutes } from "./photos";
 import { reportRoutes } from "./reports";
+import { resumeRoutes } from "./resume";
 import { reviewRoutes } from "./review";
 import { savedRoutes } from "./saved";
 import { suggestionRoutes } from "./suggestions";
@@ -22,6 +23,7 @@ import { walkRoutes } from "./walks";
 export const ROUTES: readonly Routes[] = [
   directoryRoutes,
   identityRoutes,
+  resumeRoutes,
   venuesRoutes,
   deckRoutes,
   votesRoutes,

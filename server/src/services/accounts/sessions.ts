@@ -7,7 +7,8 @@ import { hashToken, randomToken } from "../../infrastructure/secrets";
 import { perContext, type Context } from "../context";
 import { makeRoomOnInstall } from "../fraud/install-crowds";
 import { spendRate } from "../fraud/rate-limits";
-import { createUser, presentProfile, type User } from "./users";
+import { unauthorized } from "../refusal";
+import { createUser, presentProfile, profileOf, type User } from "./users";
 
 /** Who sent a request. */
 export interface Caller {
@@ -57,6 +58,13 @@ export async function openSession(
     .values({ token_hash: hashToken(token), user_key: user.key, created_at: now })
     .execute();
   return { token, profile: presentProfile(user) };
+}
+
+/** It is the same session, and so keeps its time of sign-in. */
+export async function resumeSession(ctx: Context, token: string): Promise<SessionAnswer> {
+  const caller = await findCaller(ctx, hashToken(token));
+  if (!caller) throw unauthorized();
+  return { token, profile: await profileOf(ctx, caller) };
 }
 
 export function startAnonymously(
