@@ -7,9 +7,8 @@ export const SCREENS = [
   "Profile",
   "Categories",
   "Venue",
-  "Search",
+  "Browse",
   "PlacesYouKnow",
-  "AllVenues",
   "MyPicks",
   "HowPulseWorks",
   "List",
@@ -21,6 +20,9 @@ export const SCREENS = [
   "CuratorEditor",
   "Suggest",
   "Email",
+  // Apps of 0.2.0 send these for Browse, and stored counts hold them.
+  "Search",
+  "AllVenues",
 ] as const;
 
 export type ScreenName = (typeof SCREENS)[number];

@@ -10,6 +10,7 @@ import * as how from "./strings/how";
 import * as known from "./strings/known";
 import * as picks from "./strings/picks";
 import * as profile from "./strings/profile";
+import * as questions from "./strings/questions";
 import * as refusals from "./strings/refusals";
 import * as report from "./strings/report";
 import * as saved from "./strings/saved";
@@ -34,6 +35,7 @@ export const features = {
   known,
   picks,
   profile,
+  questions,
   refusals,
   report,
   saved,

@@ -1,4 +1,3 @@
-import type { Venue } from "@pulse/domain/schemas/venues";
 import type { RouteProp } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
 import { useCity } from "@/components/city/useCity";
@@ -15,24 +14,25 @@ type Layout = { route: Route; children: ReactNode };
 /** What the server's pages link to. Someone who comes for one of these is not asked for a city. */
 const LINKED: readonly Route["name"][] = ["Venue", "SharedList", "Top10Link", "Email"];
 
-function useCityOf(venue?: Venue | null): null {
+function useChooseCity(city?: string): null {
   const { preferences } = useDevice();
-  const city = venue?.city;
   useEffect(() => {
     if (city) preferences.setState({ city });
   }, [city, preferences]);
   return null;
 }
 
-const CityOfVenue = ({ id }: { id: string }) => useCityOf(useVenue(id).data);
+const CityOfVenue = ({ id }: { id: string }) => useChooseCity(useVenue(id).data?.city);
 
 const CityOfList = ({ token }: { token: string }) =>
-  useCityOf(useSharedList(token).data?.venues.find(({ status }) => status === "active"));
+  useChooseCity(useSharedList(token).data?.venues.find(({ status }) => status === "active")?.city);
 
 /** Until there is a city, a linked screen takes its own, and any other asks for one. */
 function CityGate({ route, children }: Layout) {
   const isNewcomer = !useCity();
-  if (isNewcomer && !LINKED.includes(route.name)) return <FirstLaunchScreen />;
+  const named = useCity(route.name === "PlacesYouKnow" ? route.params?.city : undefined);
+  useChooseCity(isNewcomer ? named?.slug : undefined);
+  if (isNewcomer && !named && !LINKED.includes(route.name)) return <FirstLaunchScreen />;
   return (
     <>
       {isNewcomer && route.name === "Venue" && <CityOfVenue id={route.params.id} />}

@@ -4,17 +4,17 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
 import { sendScreenView } from "@/api/events";
 import { useResumeCode } from "@/components/account/useResumeCode";
+import { useAreaUpkeep } from "@/components/city/useArea";
 import { useCity } from "@/components/city/useCity";
 import { useApp } from "@/data/hooks";
 import { useLiveCategories } from "@/data/reads/categories";
 import { newId } from "@/platform/ids";
-import { AllVenuesScreen } from "@/screens/AllVenuesScreen";
+import { BrowseScreen } from "@/screens/BrowseScreen";
 import { CuratorListScreen } from "@/screens/CuratorListScreen";
 import { HowPulseWorksScreen } from "@/screens/HowPulseWorksScreen";
 import { MyCuratorListsScreen } from "@/screens/MyCuratorListsScreen";
 import { MyPicksScreen } from "@/screens/MyPicksScreen";
 import { PlacesYouKnowScreen } from "@/screens/PlacesYouKnowScreen";
-import { SearchScreen } from "@/screens/SearchScreen";
 import { SharedListScreen } from "@/screens/SharedListScreen";
 import { Top10LinkScreen } from "@/screens/Top10LinkScreen";
 import { VenueScreen } from "@/screens/VenueScreen";
@@ -34,8 +34,9 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-function LiveCategories() {
+function CityUpkeep() {
   useLiveCategories();
+  useAreaUpkeep();
   return null;
 }
 
@@ -70,14 +71,13 @@ export function RootNavigator({ isFirstUser }: { isFirstUser: boolean }) {
       onReady={reportCurrentScreen}
       onStateChange={reportCurrentScreen}
     >
-      {city && <LiveCategories />}
+      {city && <CityUpkeep />}
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={gateScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Venue" component={VenueScreen} />
         <Stack.Screen name="Top10Link" component={Top10LinkScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Browse" component={BrowseScreen} />
         <Stack.Screen name="PlacesYouKnow" component={PlacesYouKnowScreen} />
-        <Stack.Screen name="AllVenues" component={AllVenuesScreen} />
         <Stack.Screen name="MyPicks" component={MyPicksScreen} />
         <Stack.Screen name="HowPulseWorks" component={HowPulseWorksScreen} />
         <Stack.Screen name="List" component={ListScreen} />

@@ -5,7 +5,7 @@ import { Icon } from "@/components/common/Icon";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { disabledLook, pressedLook } from "@/theme/tokens";
-import { browseTab } from "./routes";
+import { categoryTab } from "./routes";
 import { useStyles } from "./TabBar.styles";
 
 const TABS = [
@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const route = state.routes[state.index];
-  const current = route?.name === "Categories" ? browseTab(route.params) : route?.name;
+  const current = route?.name === "Categories" ? categoryTab(route.params) : route?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {

@@ -39,9 +39,8 @@ export const linking: LinkingOptions<StackParams> = {
       // The one-letter paths are the server's pages, which a phone opens here.
       Venue: { path: "venue/:id", alias: ["v/:id"] },
       Top10Link: { path: "t/:city/:category?/:view?", alias: ["t"] },
-      Search: "search",
+      Browse: { path: "browse", alias: ["search", "all/:category"] },
       PlacesYouKnow: "places-you-know",
-      AllVenues: "all/:category",
       MyPicks: "my-picks",
       HowPulseWorks: "how-pulse-works",
       List: "list/:id",

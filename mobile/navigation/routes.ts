@@ -3,12 +3,10 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-
-/** The tabs that are filtered by category. */
-export type BrowseTab = "Discover" | "Top10";
+import type { CategoryTab } from "@/data/device";
 
 /** Where a route's `from` leads. A link can put anything there. */
-export function browseTab(params?: { from?: string }): BrowseTab {
+export function categoryTab(params?: { from?: string }): CategoryTab {
   return params?.from === "Top10" ? "Top10" : "Discover";
 }
 
@@ -24,7 +22,7 @@ export type TabParams = {
   Saved: undefined;
   Profile: undefined;
   /** Has no button of its own: it shows in the place of the tab that it came from. */
-  Categories: { from: BrowseTab };
+  Categories: { from: CategoryTab };
 };
 
 export type StackParams = {
@@ -33,10 +31,10 @@ export type StackParams = {
   Venue: { id: Venue["id"] };
   /** Only links lead here. */
   Top10Link: { city?: string; category?: string; view?: View };
-  Search: { from?: BrowseTab } | undefined;
-  PlacesYouKnow: { category?: string } | undefined;
-  /** A whole category of the chosen city. */
-  AllVenues: { category: string };
+  /** `search` opens with the keyboard up and the user's area, and `near` around their position. */
+  Browse: { category?: string; search?: boolean; near?: boolean } | undefined;
+  /** Without a city, the chosen one. */
+  PlacesYouKnow: { city?: string; category?: string } | undefined;
   MyPicks: undefined;
   HowPulseWorks: undefined;
   /** The id "all" is All saved. */

@@ -11,14 +11,14 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { usePullToRefresh } from "@/components/layout/usePullToRefresh";
 import { usePreferences, useVotedCounts } from "@/data/hooks";
 import { useCategories } from "@/data/reads/categories";
-import { browseTab, type TabScreenProps } from "@/navigation/routes";
+import { categoryTab, type TabScreenProps } from "@/navigation/routes";
 import { styles } from "./CategoriesScreen.styles";
 
 const THREE_COLUMNS_FROM = 360;
 
 export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
   const { t } = useTranslation();
-  const from = browseTab(route.params);
+  const from = categoryTab(route.params);
   const read = useCategories();
   const pull = usePullToRefresh(read.refetch);
   const categories = useShownCategories();
@@ -27,7 +27,7 @@ export function CategoriesScreen({ route }: TabScreenProps<"Categories">) {
   const columns = width / fontScale >= THREE_COLUMNS_FROM ? 3 : 2;
   const openCategory = useOpenCategory();
   return (
-    <Screen {...pull} header={<TabHeader title={t("categories.title")} searchFrom={from} />}>
+    <Screen {...pull} header={<TabHeader title={t("categories.title")} withSearch />}>
       <CategoriesGate read={read}>
         <StaleNote read={read} />
         <View style={styles.grid}>

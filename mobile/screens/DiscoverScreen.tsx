@@ -1,9 +1,9 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CategoryChips } from "@/components/categories/CategoryChips";
-import { useArea, useAreaUpkeep } from "@/components/city/useArea";
+import { useArea } from "@/components/city/useArea";
 import { Deck } from "@/components/discover/Deck";
-import { StatusLine } from "@/components/discover/StatusLine";
+import { NewsLine } from "@/components/discover/NewsLine";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { handKey, type Filter } from "@/data/deck/hands";
@@ -26,21 +26,22 @@ export function DiscoverScreen() {
   const { t } = useTranslation();
   const { setCategory } = useDevice();
   const filter = useFilter();
-  useAreaUpkeep();
-  return (
-    <Screen
-      scroll={false}
-      padded={false}
-      header={<TabHeader title={t("common.tabs.Discover")} searchFrom="Discover" withArea />}
-    >
+  const [isTyping, setIsTyping] = useState(false);
+  const header = (
+    <>
+      <TabHeader title={t("common.tabs.Discover")} withSearch withArea />
       <CategoryChips
         withAll
         from="Discover"
         selected={filter.category}
         onSelect={(slug) => setCategory(filter.city, slug)}
       />
-      <Deck key={handKey(filter)} filter={filter} />
-      <StatusLine category={filter.category} />
+      <NewsLine city={filter.city} />
+    </>
+  );
+  return (
+    <Screen scroll={false} padded={false} header={!isTyping && header}>
+      <Deck key={handKey(filter)} filter={filter} isTyping={isTyping} onTyping={setIsTyping} />
     </Screen>
   );
 }

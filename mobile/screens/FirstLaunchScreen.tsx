@@ -30,7 +30,7 @@ export function FirstLaunchScreen() {
   const hasBeenHere = usePreferences(({ city }) => city !== null);
   // The first cards travel while Discover is being built.
   const dealAhead = (city: string) =>
-    void session.state.getState().user?.deck.prepare({ city, category: null });
+    void session.state.getState().user?.deck.supply({ city, category: null });
 
   if (status === "offline") {
     return (

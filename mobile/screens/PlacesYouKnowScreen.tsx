@@ -1,59 +1,40 @@
-import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
-import { useMemo, useState } from "react";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { CategoriesGate } from "@/components/categories/CategoriesGate";
-import { CategoryChips } from "@/components/categories/CategoryChips";
-import { useShownCategories } from "@/components/categories/useCategoryLook";
-import { useArea } from "@/components/city/useArea";
-import { TextField } from "@/components/common/TextField";
-import { styles } from "@/components/known/Known.styles";
-import { KnownPage } from "@/components/known/KnownPage";
+import { useCategoryLook } from "@/components/categories/useCategoryLook";
+import { useCity } from "@/components/city/useCity";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Favourites } from "@/components/known/Favourites";
+import { useStillLiked } from "@/components/known/NamedPlaces";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { handKey } from "@/data/deck/hands";
-import { useChosenCity } from "@/data/hooks";
-import { useCategories } from "@/data/reads/categories";
+import { detailLine } from "@/components/venue/VenueRow";
+import { useIsUnknownCategory } from "@/data/reads/categories";
 import type { StackScreenProps } from "@/navigation/routes";
 
-/** The category asked for, or else the largest, where the user is likeliest to know a place. */
-function useCategory(wanted?: string): string {
-  const categories = useShownCategories().sort((a, b) => b.venue_count - a.venue_count);
-  return (categories.find(({ slug }) => slug === wanted) ?? categories[0])?.slug ?? "";
-}
-
-export function PlacesYouKnowScreen({ navigation, route }: StackScreenProps<"PlacesYouKnow">) {
+export function PlacesYouKnowScreen({ route: { params } }: StackScreenProps<"PlacesYouKnow">) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState("");
-  const city = useChosenCity();
-  const area = useArea();
-  const category = useCategory(route.params?.category);
-  const filter = useMemo(
-    () => ({ city, category, area, order: "known" as const }),
-    [city, category, area]
+  const city = useCity(params?.city);
+  const category = useCategoryLook(params?.category ?? "");
+  const isUnknown = useIsUnknownCategory(params?.category);
+  const [named, setNamed] = useState<Venue[]>([]);
+  const stillLiked = useStillLiked(named);
+  const header = (
+    <BackHeader title={t("known.title")} subtitle={detailLine(category.name, city?.name)} />
   );
   return (
-    <Screen scroll={false} padded={false} header={<BackHeader title={t("known.title")} />}>
-      <CategoriesGate read={useCategories()}>
-        <CategoryChips
-          selected={category}
-          onSelect={(slug) => navigation.setParams({ category: slug ?? undefined })}
+    <Screen scroll={false} padded={false} header={header}>
+      {city && !isUnknown ? (
+        <Favourites
+          size="screen"
+          city={city}
+          category={params?.category}
+          named={stillLiked}
+          onNamed={setNamed}
         />
-        <View style={styles.search}>
-          <TextField
-            hideLabel
-            label={t("known.search")}
-            placeholder={t("known.search")}
-            inputMode="search"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            maxLength={TEXT_LENGTHS.search.max}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </View>
-        <KnownPage key={handKey(filter)} filter={filter} query={typed.trim()} />
-      </CategoriesGate>
+      ) : (
+        <EmptyState icon="link-outline" title={t("top10.noSuchList")} />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { IconButton } from "@/components/common/IconButton";
-import type { BrowseTab } from "@/navigation/routes";
+import type { CategoryTab } from "@/data/device";
 import { useTheme } from "@/theme/useTheme";
 import { CategoryArt } from "./CategoryArt";
 import { styles } from "./CategoryChips.styles";
@@ -16,7 +16,7 @@ const LEAD_IN = 84;
 
 interface CategoryChipsProps {
   /** The tab that the overview returns to. Without it there is no button for the overview. */
-  from?: BrowseTab;
+  from?: CategoryTab;
   /** A slug, or null for "All". */
   selected: string | null;
   onSelect: (slug: string | null) => void;

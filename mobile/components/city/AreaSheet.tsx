@@ -1,4 +1,4 @@
-import { MAX_AREA_DISTRICTS, NEAR_RADIUS_M } from "@pulse/domain/rules/area";
+import { NEAR_RADIUS_M } from "@pulse/domain/rules/area";
 import type { City } from "@pulse/domain/schemas/cities";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,92 +6,59 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { toggleState } from "@/components/common/toggleState";
 import { AreaMap } from "@/components/map/AreaMap";
-import { useDevice } from "@/data/hooks";
-import { styles } from "./AreaSheet.styles";
+import { AreaChoices, AreaProblem } from "./AreaChoices";
+import { styles } from "./AreaChoices.styles";
 import { CityList } from "./CityList";
-import { DistrictList } from "./DistrictList";
 import { Pill } from "./Pill";
-import { useAreaDraft } from "./useAreaDraft";
-import { useCity } from "./useCity";
+import { positionOf } from "./useArea";
+import type { AreaDraft } from "./useAreaDraft";
 
-function SheetFor({ city, onClose }: { city: City; onClose: () => void }) {
+interface AreaSheetProps {
+  city: City;
+  draft: AreaDraft;
+  /** Discover's sheet says what an area does to the deck, and also leads to another city. */
+  isForDeck?: boolean;
+  onClose: () => void;
+}
+
+/** Mount it to show it. */
+export function AreaSheet({ city, draft, isForDeck, onClose }: AreaSheetProps) {
   const { t } = useTranslation();
-  const { setArea } = useDevice();
-  const draft = useAreaDraft(city);
   const [showsCities, setShowsCities] = useState(false);
   const { name, slug } = city;
-  const { area, problem } = draft;
-  const near = area && "near" in area ? area.near : null;
-
-  // However the sheet is closed, what was ticked is kept.
-  const finish = () => {
-    setArea(slug, area);
-    onClose();
-  };
-  const choice = (isOn: boolean) =>
-    ({
-      variant: "outline",
-      tone: isOn ? "primary" : undefined,
-      style: styles.choice,
-      ...toggleState(isOn),
-    }) as const;
+  const near = positionOf(draft.area);
 
   if (showsCities) {
     return (
-      <Sheet visible title={t("city.choose")} onClose={finish}>
-        <CityList onChosen={finish} />
+      <Sheet visible title={t("city.choose")} onClose={onClose}>
+        <CityList onChosen={onClose} />
       </Sheet>
     );
   }
+  const cities = (
+    <Pill text={name} label={t("city.change", { name })} onPress={() => setShowsCities(true)} />
+  );
   return (
     <Sheet
       visible
-      title={t("city.area.title")}
-      onClose={finish}
-      action={
-        <Pill text={name} label={t("city.change", { name })} onPress={() => setShowsCities(true)} />
-      }
+      title={t(isForDeck ? "city.area.title" : "search.areaTitle")}
+      onClose={onClose}
+      action={isForDeck ? cities : undefined}
       footer={
         <View style={styles.footer}>
-          {problem && (
-            <Text role="alert" variant="label" tone="warning" centered>
-              {t(`city.area.${problem}`, { name, most: MAX_AREA_DISTRICTS })}
-            </Text>
-          )}
-          <Button label={t("common.done")} onPress={finish} />
+          <AreaProblem city={city} draft={draft} />
+          <Button label={t("common.done")} onPress={onClose} />
         </View>
       }
     >
-      <Text tone="muted">{t("city.area.intro")}</Text>
+      {isForDeck && <Text tone="muted">{t("city.area.intro")}</Text>}
       <AreaMap
         city={slug}
         chosen={draft.chosen}
-        around={near && { ...near, radiusM: NEAR_RADIUS_M }}
+        around={near ? { ...near, radiusM: NEAR_RADIUS_M } : null}
       />
-      <View style={styles.choices}>
-        <Button
-          {...choice(near !== null)}
-          icon={near ? "checkmark-circle" : "navigate-outline"}
-          label={t("city.area.near")}
-          loading={draft.isLocating}
-          onPress={() => void draft.chooseNear()}
-        />
-        <Button
-          {...choice(!area)}
-          icon={area ? "map-outline" : "checkmark-circle"}
-          label={t("city.area.whole")}
-          onPress={draft.clear}
-        />
-      </View>
-      <DistrictList city={slug} chosen={draft.chosen} onToggle={draft.toggle} />
+      <AreaChoices city={city} draft={draft} withWholeCity />
     </Sheet>
   );
-}
-
-/** Chooses what Discover deals first, or another city. Mount it to show it. */
-export function AreaSheet({ onClose }: { onClose: () => void }) {
-  const city = useCity();
-  return city && <SheetFor city={city} onClose={onClose} />;
 }

@@ -14,5 +14,6 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  lit: { borderColor: colors.primary, backgroundColor: colors.primary },
   name: { flexShrink: 1 },
 }));

@@ -11,29 +11,37 @@ interface PillProps {
   /** The accessible name. */
   label: string;
   icon?: IconName;
+  isLit?: boolean;
   onPress: () => void;
 }
 
 /** Names a city or an area, and opens the choice of another. */
-export function Pill({ text, suffix, label, icon, onPress }: PillProps) {
+export function Pill({ text, suffix, label, icon, isLit, onPress }: PillProps) {
   const styles = useStyles();
+  const tone = isLit ? "onFill" : "neutral";
   return (
     <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.pill, pressed && pressedLook]}
+      style={({ pressed }) => [styles.pill, isLit && styles.lit, pressed && pressedLook]}
     >
-      {icon && <Icon name={icon} size={16} />}
-      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text
+        variant="strong"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {text}
       </Text>
       {suffix ? (
-        <Text variant="strong" maxFontSizeMultiplier={1.3}>
+        <Text variant="strong" tone={tone} maxFontSizeMultiplier={1.3}>
           {suffix}
         </Text>
       ) : null}
-      <Icon name="chevron-down" size={14} />
+      <Icon name="chevron-down" size={14} tone={tone} />
     </Tappable>
   );
 }

@@ -1,9 +1,9 @@
 import { MAX_AREA_DISTRICTS, roundedPosition, type Area } from "@pulse/domain/rules/area";
 import { isWithinReach } from "@pulse/domain/rules/cities";
 import type { City } from "@pulse/domain/schemas/cities";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useAskPosition } from "@/data/position";
-import { areaOf, districtsOf, useArea } from "./useArea";
+import { areaOf, districtsOf } from "./useArea";
 
 interface Draft {
   area: Area | undefined;
@@ -12,17 +12,23 @@ interface Draft {
   problem?: "full" | "denied" | "unavailable" | "elsewhere";
 }
 
-/** The area as it is being chosen. */
-export function useAreaDraft(city: City) {
+/** An area as it is being chosen. */
+export function useAreaDraft(city: City, first?: Area) {
   const askPosition = useAskPosition();
-  const [draft, setDraft] = useState<Draft>({ area: useArea() });
+  const [draft, setDraft] = useState<Draft>({ area: first });
+  const outcome = useRef<Draft | Promise<Draft>>(draft);
   const { area } = draft;
   const chosen = districtsOf(area);
 
+  function change(to: Draft): void {
+    outcome.current = to;
+    setDraft(to);
+  }
+
   function toggle(name: string): void {
-    if (chosen.includes(name)) setDraft({ area: areaOf(chosen.filter((one) => one !== name)) });
-    else if (chosen.length < MAX_AREA_DISTRICTS) setDraft({ area: areaOf([...chosen, name]) });
-    else setDraft({ area, problem: "full" });
+    if (chosen.includes(name)) change({ area: areaOf(chosen.filter((one) => one !== name)) });
+    else if (chosen.length < MAX_AREA_DISTRICTS) change({ area: areaOf([...chosen, name]) });
+    else change({ area, problem: "full" });
   }
 
   async function findNear(): Promise<Draft> {
@@ -33,13 +39,26 @@ export function useAreaDraft(city: City) {
     return { area: { near: roundedPosition(fix.position) } };
   }
 
-  async function chooseNear(): Promise<void> {
-    const waiting = { area, isLocating: true };
-    setDraft(waiting);
-    const found = await findNear();
-    // A district that was ticked during the wait stays.
-    setDraft((now) => (now === waiting ? found : now));
+  /** Resolves to the area around the user, unless there is none or they chose another meanwhile. */
+  async function chooseNear(): Promise<Area | undefined> {
+    const finding = findNear();
+    outcome.current = finding;
+    setDraft({ area, isLocating: true });
+    const found = await finding;
+    if (outcome.current !== finding) return undefined;
+    change(found);
+    return found.problem ? undefined : found.area;
   }
 
-  return { ...draft, chosen, toggle, chooseNear, clear: () => setDraft({ area: undefined }) };
+  return {
+    ...draft,
+    chosen,
+    toggle,
+    chooseNear,
+    choose: (to: Area | undefined) => change({ area: to }),
+    /** The draft, once a position that is on its way has come. */
+    settled: async (): Promise<Draft> => outcome.current,
+  };
 }
+
+export type AreaDraft = ReturnType<typeof useAreaDraft>;

@@ -8,15 +8,17 @@ interface AwaitingProps {
     refetch: () => unknown;
   };
   rows?: number;
+  isTerse?: boolean;
 }
 
 /** Stands where a list will be, until the device or the server gives it. */
-export function Awaiting({ read, rows = 4 }: AwaitingProps) {
+export function Awaiting({ read, rows = 4, isTerse }: AwaitingProps) {
   // A read without data forgets its error while it is tried again.
   if (read.errorUpdateCount === 0) return <SkeletonRows count={rows} />;
   const failure = read.error instanceof RequestFailed ? read.error.failure : undefined;
   return (
     <OfflineState
+      isTerse={isTerse}
       failure={failure}
       onRetry={() => void read.refetch()}
       retrying={read.isFetching}

@@ -51,15 +51,17 @@ interface OfflineStateProps {
   retrying?: boolean;
   /** Without it, the cause is taken to be the connection. */
   failure?: Failure;
+  /** Leaves the picture out, so that Retry shows above a keyboard. */
+  isTerse?: boolean;
 }
 
 /** For content that could not be fetched and has no cached copy. */
-export function OfflineState({ onRetry, retrying, failure }: OfflineStateProps) {
+export function OfflineState({ onRetry, retrying, failure, isTerse }: OfflineStateProps) {
   const { t } = useTranslation();
   const isServers = failure && (failure.kind !== "unreachable" || failure.hasTimedOut);
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon={isTerse ? undefined : "cloud-offline-outline"}
       title={t(isServers ? "common.notAnswering" : "common.offlineTitle")}
       message={isServers ? failureText(failure) : t("common.offlineBody")}
       action={{ label: t("common.retry"), onPress: () => onRetry(), loading: retrying }}

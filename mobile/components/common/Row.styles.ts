@@ -12,6 +12,7 @@ export const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
     paddingHorizontal: space.md,
   },
+  dense: { gap: 10, paddingVertical: 6, paddingRight: space.xs },
   pressed: { backgroundColor: colors.well },
   texts: { flex: 1 },
   actions: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingRight: space.sm },

@@ -20,18 +20,23 @@ export interface RowProps {
   /** The accessible name, where the row's text does not say it all. */
   label?: string;
   testID?: string;
+  /** For long lists, and those that share the screen with a keyboard. */
+  isDense?: boolean;
+  /** Further lines under the title. */
+  children?: ReactNode;
 }
 
 export function Row(props: RowProps) {
   const { title, subtitle, tone, icon, leading, trailing, actions, onPress, label, testID } = props;
   const styles = useStyles();
+  const body = [styles.body, props.isDense && styles.dense];
   const hasChevron = onPress && trailing === undefined && !actions;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone ?? "muted"} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="strong" tone={tone} numberOfLines={3}>
+        <Text variant="strong" tone={tone} numberOfLines={props.isDense ? 2 : 3}>
           {title}
         </Text>
         {subtitle ? (
@@ -39,6 +44,7 @@ export function Row(props: RowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {props.children}
       </View>
       {hasChevron ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
     </>
@@ -50,12 +56,12 @@ export function Row(props: RowProps) {
           role="button"
           aria-label={label}
           onPress={onPress}
-          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+          style={({ pressed }) => [body, pressed && styles.pressed]}
         >
           {content}
         </Tappable>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <View style={body}>{content}</View>
       )}
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>

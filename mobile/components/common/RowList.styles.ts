@@ -15,4 +15,8 @@ export const useStyles = themedStyles((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  plainHeader: { paddingTop: space.xs, paddingHorizontal: space.lg },
+  plainFooter: { gap: space.sm, paddingHorizontal: space.lg },
+  plainRow: { paddingHorizontal: space.xs },
+  divided: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -9,17 +9,19 @@ export interface RowGroup<T> {
   data: readonly T[];
 }
 
-interface RowListProps<T> {
+export interface RowListProps<T> {
   groups: readonly RowGroup<T>[];
   renderRow: (item: T) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** For a list that is inside a card already. */
+  isPlain?: boolean;
 }
 
 /** Looks like `Card rows`, for lists too long to draw at once. It scrolls by itself. */
 export function RowList<T extends { id: string }>(props: RowListProps<T>) {
-  const { groups, renderRow, header, footer, onEndReached } = props;
+  const { groups, renderRow, header, footer, onEndReached, isPlain } = props;
   const styles = useStyles();
   return (
     <SectionList<T, RowGroup<T>>
@@ -30,9 +32,14 @@ export function RowList<T extends { id: string }>(props: RowListProps<T>) {
       windowSize={7}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={!isPlain && styles.content}
+      ListHeaderComponent={
+        header ? <View style={isPlain ? styles.plainHeader : styles.header}>{header}</View> : null
+      }
+      ListFooterComponent={
+        <View style={[styles.footer, isPlain && styles.plainFooter]}>{footer}</View>
+      }
       renderSectionHeader={({ section: { title } }) =>
         title ? (
           <View style={styles.title}>
@@ -42,11 +49,11 @@ export function RowList<T extends { id: string }>(props: RowListProps<T>) {
       }
       renderItem={({ item, index, section: { data } }) => (
         <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === data.length - 1 && styles.last,
-          ]}
+          style={
+            isPlain
+              ? [styles.plainRow, index > 0 && styles.divided]
+              : [styles.row, index === 0 && styles.first, index === data.length - 1 && styles.last]
+          }
         >
           {renderRow(item)}
         </View>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
+import { useIsLandscape } from "@/components/common/useIsLandscape";
 import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
 import type { SwipeKind } from "@/data/deck/deck";
 import { styles } from "./DeckButtons.styles";
@@ -40,11 +41,17 @@ export function DeckButtons({ isHidden, ...props }: DeckButtonsProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isNarrow = useIsNarrowScreen();
+  const isLandscape = useIsLandscape();
   const size = isCompact || isNarrow ? 48 : 60;
   return (
     <View
       aria-hidden={isHidden}
-      style={[styles.buttons, isCompact && styles.tight, isHidden && styles.hidden]}
+      style={[
+        styles.buttons,
+        isCompact && styles.tight,
+        isLandscape && styles.beside,
+        isHidden && styles.hidden,
+      ]}
     >
       <View style={styles.row}>
         <View style={[styles.side, { height: size }]}>

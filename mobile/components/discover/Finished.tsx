@@ -28,12 +28,10 @@ export function Finished({ filter }: { filter: Filter }) {
   const navigation = useNavigation();
   const isShort = useIsShortScreen();
   const next = useNextCategory(filter);
-  const [first] = useShownCategories();
-  const category = filter.category ?? first?.slug ?? "";
 
   const seeAll = {
     label: t("discover.seeAll"),
-    onPress: () => navigation.navigate("AllVenues", { category }),
+    onPress: () => navigation.navigate("Browse", { category: filter.category ?? undefined }),
   };
   const onward = next && {
     label: t("discover.next", { category: next.name }),

@@ -102,10 +102,11 @@ function Reward({ children }: { children: ReactNode }) {
 }
 
 /** How the votes are doing, and the way to Places you know. It keeps its height, so nothing jumps. */
-export function StatusLine({ category }: { category: string | null }) {
+export function StatusLine({ category, isHidden }: { category: string | null; isHidden: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (isHidden) return <View style={styles.line} />;
   return (
     <View style={styles.line}>
       <View style={styles.status}>

@@ -1,4 +1,4 @@
-type Key = "ArrowLeft" | "ArrowRight" | "ArrowUp" | "ArrowDown" | "Backspace";
+type Key = "ArrowLeft" | "ArrowRight" | "ArrowUp" | "ArrowDown" | "Backspace" | "Escape";
 export type KeyHandlers = Partial<Record<Key, () => void>>;
 
 /** Phones have no such keys. */

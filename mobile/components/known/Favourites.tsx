@@ -1,41 +1,86 @@
-import { useNavigation } from "@react-navigation/native";
+import type { City } from "@pulse/domain/schemas/cities";
+import type { Venue } from "@pulse/domain/schemas/venues";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Awaiting } from "@/components/common/Awaiting";
-import { EmptyState } from "@/components/common/EmptyState";
-import { MoreVenues } from "@/components/search/MoreVenues";
-import { useVenueSearch } from "@/data/reads/search";
-import { KnownRows } from "./KnownRows";
+import { AccessibilityInfo, View, type TextInput } from "react-native";
+import { queryOf, SearchField } from "@/components/browse/SearchField";
+import { VenueList } from "@/components/browse/VenueList";
+import { VoteRow } from "@/components/browse/VoteRow";
+import { Text } from "@/components/common/Text";
+import { usePreferences } from "@/data/hooks";
+import { useKnownVenues, useVenueSearch } from "@/data/reads/search";
+import { useStyles } from "./Favourites.styles";
+import { NamedPlaces } from "./NamedPlaces";
+
+const ROWS_AT_ONCE = { card: 5, screen: 20 } as const;
 
 interface FavouritesProps {
-  city: string;
-  category: string;
-  query: string;
+  city: City;
+  /** Of the rows. The search covers every category, since the guide may file a place elsewhere. */
+  category?: string;
+  size: keyof typeof ROWS_AT_ONCE;
+  /** The places liked here so far. */
+  named: Venue[];
+  onNamed: (named: Venue[]) => void;
+  onFocus?: () => void;
 }
 
-/** Searches the category, and then the others: the guide may file a favourite elsewhere. */
-export function Favourites({ city, category, query: q }: FavouritesProps) {
+/** A search for places that the user loves, over the rows that they are likeliest to know. */
+export function Favourites({ city, category, size, named, onNamed, onFocus }: FavouritesProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const here = useVenueSearch({ city, category, q });
-  const isNotHere = here.data?.length === 0;
-  const elsewhere = useVenueSearch(isNotHere ? { city, q } : null);
-  const search = isNotHere ? elsewhere : here;
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState("");
+  const query = queryOf(typed);
+  const area = usePreferences(({ areaByCity }) => areaByCity[city.slug]);
+  const known = useKnownVenues({ city: city.slug, category, limit: ROWS_AT_ONCE[size] }, area);
+  const found = useVenueSearch(query ? { city: city.slug, q: query } : null, area);
+  // A row's own heart shows its like, and a chip for it would push the rows from under the finger.
+  const outOfView = named.filter(({ id }) => !known.data?.some((row) => row.id === id));
 
-  if (!search.data) return <Awaiting read={search} rows={3} />;
-  if (search.data.length === 0) {
-    const suggest = () => navigation.navigate("Suggest", { name: q });
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t("known.nothing")}
-        action={{ label: t("categories.suggest"), onPress: suggest }}
-      />
-    );
+  function name(venue: Venue): void {
+    onNamed([...named.filter(({ id }) => id !== venue.id), venue]);
+    if (!query) return;
+    AccessibilityInfo.announceForAccessibility(t("known.liked", { name: venue.name }));
+    setTyped("");
+    field.current?.focus();
   }
+
+  const heading = (
+    <View>
+      <NamedPlaces venues={outOfView} />
+      {known.data?.length !== 0 && (
+        <Text variant="strong" role="heading" aria-level={size === "card" ? 3 : 2}>
+          {t("known.intro")}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <>
-      <KnownRows venues={search.data} />
-      <MoreVenues search={search} />
+      <View style={styles.search}>
+        <SearchField
+          ref={field}
+          cityName={city.name}
+          value={typed}
+          onChangeText={setTyped}
+          onFocus={onFocus}
+        />
+      </View>
+      <VenueList
+        key={query ? "found" : "known"}
+        pages={query ? found : known}
+        query={query}
+        isPlain={size === "card"}
+        scrollsOn={size === "screen" && !query}
+        header={query ? undefined : heading}
+        renderRow={(venue) => <VoteRow venue={venue} onLike={name} likesOnPress={query !== ""} />}
+        empty={
+          <Text tone="muted" centered>
+            {t("known.finished")}
+          </Text>
+        }
+      />
     </>
   );
 }

@@ -10,4 +10,6 @@ export const useStyles = themedStyles((colors) => ({
     overflow: "hidden",
     backgroundColor: colors.page,
   },
+  // Room for the card beside its buttons, and still clear of a notch.
+  sideways: { maxWidth: 720 },
 }));

@@ -15,11 +15,12 @@ export function BackButton() {
 
 interface BackHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Icon buttons on the right. */
   actions?: ReactNode;
 }
 
-export function BackHeader({ title, actions }: BackHeaderProps) {
+export function BackHeader({ title, subtitle, actions }: BackHeaderProps) {
   return (
     <View style={styles.header}>
       <BackButton />
@@ -27,6 +28,11 @@ export function BackHeader({ title, actions }: BackHeaderProps) {
         {title ? (
           <Text variant="title" role="heading" numberOfLines={2}>
             {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {subtitle}
           </Text>
         ) : null}
       </View>

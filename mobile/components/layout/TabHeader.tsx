@@ -8,13 +8,11 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
 import { useCities } from "@/data/hooks";
-import type { BrowseTab } from "@/navigation/routes";
 import { styles } from "./Header.styles";
 
 interface TabHeaderProps {
   title: string;
-  /** Adds the search button. A category that is found there opens in this tab. */
-  searchFrom?: BrowseTab;
+  withSearch?: boolean;
   showCity?: boolean;
   /** The city button also chooses the area. */
   withArea?: boolean;
@@ -23,7 +21,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader(props: TabHeaderProps) {
-  const { title, searchFrom, showCity = true, withArea, actions } = props;
+  const { title, withSearch, showCity = true, withArea, actions } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSample = useCities()?.is_sample;
@@ -47,11 +45,11 @@ export function TabHeader(props: TabHeaderProps) {
         )}
       </View>
       {showCity && (withArea ? <AreaPill compact={isNarrow} /> : <CityPill compact={isNarrow} />)}
-      {searchFrom && (
+      {withSearch && (
         <IconButton
           icon="search-outline"
           label={t("common.search")}
-          onPress={() => navigation.navigate("Search", { from: searchFrom })}
+          onPress={() => navigation.navigate("Browse", { search: true })}
         />
       )}
       {actions}

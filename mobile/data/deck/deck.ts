@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from "@pulse/domain/rules/limits";
 import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
+import { afterCard, afterUndo } from "@pulse/domain/rules/questions";
 import { VOTE_KINDS } from "@pulse/domain/rules/votes";
 import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
@@ -10,7 +11,9 @@ import type { Core } from "../user/core";
 import { isAnswered, type Mine } from "../user/mine";
 import { watchAllowance } from "./allowance";
 import { createDuels } from "./duels";
-import { CARDS_IN_VIEW, createHands, HAND_SIZE, handKey, unanswered, type Filter } from "./hands";
+import { CARDS_IN_VIEW, createHands, handKey, unanswered, type Filter } from "./hands";
+import { createNews } from "./news";
+import { createQuestions } from "./questions";
 
 /** A card has four answers. "Haven't been" is the one that is no vote. */
 export const SWIPE_KINDS = [...VOTE_KINDS, "pass"] as const;
@@ -27,20 +30,19 @@ export const isStanding = ({ votes, passes }: Mine, { venue, kind, actionId }: S
 
 const UNDO_DEPTH = 20;
 
-/** The cards and duels of Discover, and the run of swipes that Undo steps back through. */
-export function createDeck(core: Core) {
+/** The cards, duels and questions of Discover, and the run of swipes that Undo steps back through. */
+export function createDeck(core: Core, publicPrefix = "") {
   const { device, api, mine, act } = core;
   const hands = createHands(core);
   const duels = createDuels(core);
+  const questions = createQuestions(core, publicPrefix);
+  const news = createNews(core);
   const run = createStore<Swipe[]>(() => []);
   const dealtAt = new Map<string, number>();
-  let onScreen: Filter | null = null;
-  let hasNewVotes = false;
+  let lastFilter: Filter | undefined;
   watchAllowance(core);
 
   const endRun = () => run.setState([], true);
-  const stateOf = (filter: Filter) => hands.dealing.getState()[handKey(filter)];
-  const isLow = (filter: Filter) => hands.cardsOf(filter).length < HAND_SIZE.low;
 
   function dropVenues(ids: string[]): void {
     hands.revise((cards) => cards.filter(({ id }) => !ids.includes(id)));
@@ -48,7 +50,7 @@ export function createDeck(core: Core) {
   }
 
   /** What stays through a fresh deal gets its present rank, or goes if it is no longer listed. */
-  async function recheck(filter: Filter): Promise<void> {
+  async function renewStaying(filter: Filter): Promise<void> {
     const staying = [...hands.cardsOf(filter).slice(0, CARDS_IN_VIEW), ...duels.venues()];
     const ids = [...new Set(staying.map(({ id }) => id))].slice(0, PAGE_SIZE.max);
     const result = ids.length > 0 && (await fetchListed(api, ids));
@@ -58,53 +60,39 @@ export function createDeck(core: Core) {
     dropVenues(ids.filter((id) => !listed.has(id)));
   }
 
-  async function restock(filter: Filter): Promise<void> {
-    if (!filter.order && stateOf(filter) !== "failed") await duels.restock(filter);
-  }
-
-  async function refill(filter: Filter): Promise<void> {
-    if (!isLow(filter) || hands.handOf(filter)?.isLast || stateOf(filter) === "underway") return;
-    await hands.deal(filter, false);
-    await restock(filter);
-  }
-
-  /** Gets a filter's cards and duel offers ready. Cards already on the device show meanwhile. */
-  async function prepare(filter: Filter): Promise<void> {
+  /** Fetches whatever cards and duel offers a filter lacks. It costs nothing if it lacks none. */
+  async function supply(filter = lastFilter): Promise<void> {
+    lastFilter = filter;
+    if (!filter || hands.isDealing(filter)) return;
     const isOld = Date.now() - (dealtAt.get(handKey(filter)) ?? 0) > RECOMPUTE_INTERVAL;
-    if (stateOf(filter) === "underway" || !(isOld || isLow(filter) || stateOf(filter) === "failed"))
-      return;
-    await Promise.all([hands.deal(filter, isOld), isOld && recheck(filter)]);
-    if (isOld && stateOf(filter) !== "failed") dealtAt.set(handKey(filter), Date.now());
-    await restock(filter);
+    const lacksCards = isOld || hands.isLow(filter);
+    if (lacksCards) {
+      const [isDealt] = await Promise.all([
+        hands.deal(filter, isOld),
+        isOld && renewStaying(filter),
+      ]);
+      if (!isDealt) return;
+      if (isOld) dealtAt.set(handKey(filter), Date.now());
+    }
+    if (lacksCards || duels.lacksOffers(filter)) await duels.fetchOffers(filter);
   }
 
   return {
     hands,
     duels,
+    questions,
+    news,
     run,
     endRun,
-    prepare,
-    refill,
+    supply,
+    prepare: supply,
+    wake: supply,
+    topUp: supply,
     dropVenues,
-    load: () => Promise.all([hands.held.load(), duels.load()]),
+    load: () => Promise.all([hands.held, duels, questions.stored, news].map(({ load }) => load())),
 
     /** A ballot leaves the user's copy when its venue is hidden, and must not uncover the card. */
     dropAnswered: () => hands.revise((cards) => unanswered(cards, mine.getState())),
-
-    /** Keeps a filter supplied, until the function that it returns is called. */
-    supply(filter: Filter): () => void {
-      void prepare((onScreen = filter));
-      return () => void (onScreen === filter && (onScreen = null));
-    },
-    wake: () => onScreen && prepare(onScreen),
-
-    /** After each sync: tries again where there is nothing to show, and else tops up. */
-    topUp(): void {
-      if (!onScreen) return;
-      if (stateOf(onScreen) === "failed" || !hands.cardsOf(onScreen)[0]) void prepare(onScreen);
-      else if (hasNewVotes && duels.wantsOffers(onScreen)) void restock(onScreen);
-      hasNewVotes = false;
-    },
 
     /**
      * Votes on the card that the user saw, never on "whichever is on top". Resolves to null if that
@@ -120,11 +108,13 @@ export function createDeck(core: Core) {
         ({ id: actionId }) => {
           run.setState((swipes) => [...swipes, { venue, kind, actionId }].slice(-UNDO_DEPTH), true);
           if (kind !== "pass") duels.countSwipe(filter);
-          hasNewVotes ||= kind !== "pass";
+          questions.record(filter.city, (history) => afterCard(history, kind === "pass"));
+          if (duels.round.getState().due?.left.city !== filter.city)
+            questions.askIfDue(filter.city);
           if (!device.preferences.getState().hintSeen)
             device.preferences.setState({ hintSeen: true });
           onLeaving?.();
-          void refill(filter);
+          void supply(filter);
         }
       ),
 
@@ -140,13 +130,15 @@ export function createDeck(core: Core) {
           hands.putOnTop(filter, last.venue);
           run.setState((swipes) => swipes.filter((other) => other !== last), true);
           if (last.kind !== "pass") duels.uncountSwipe();
+          questions.record(filter.city, (history) => afterUndo(history, last.kind === "pass"));
         }
       ),
 
-    async answerDuel(offer: DuelOffer, winner: Venue | null) {
-      const action = await duels.answer(offer, winner);
-      if (action) endRun();
-      return action;
-    },
+    answerDuel: (offer: DuelOffer, winner: Venue | null) =>
+      duels.answer(offer, winner, () => {
+        endRun();
+        questions.record(offer.left.city, (history) => ({ ...history, hasDuelled: true }));
+        questions.askIfDue(offer.left.city);
+      }),
   };
 }

@@ -1,7 +1,6 @@
-import { Familiarity } from "@pulse/domain/rules/duel-offers";
+import { Familiarity, familiarityOf } from "@pulse/domain/rules/duel-offers";
 import { SWIPES_PER_DUEL } from "@pulse/domain/rules/duels";
 import { DUELS_PER_DAY } from "@pulse/domain/rules/limits";
-import { opinionOf } from "@pulse/domain/rules/votes";
 import type { DuelOffer } from "@pulse/domain/schemas/duels";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { fetchOffers } from "@/api/duels";
@@ -23,6 +22,10 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core) {
   const round = storedState(folder, "round", { swipes: 0, due: null as DuelOffer | null });
   /** Keeps an answer that was already on its way from bringing a settled offer back. */
   const closed = new Set<string>();
+  /** The round as it stood when offers were last asked for with every vote sent. */
+  let askedIn: object | undefined;
+
+  const hasUnsentVotes = () => outbox.waiting.getState().some(({ type }) => type === "vote");
 
   const isOpen = ({ id, expires_at }: DuelOffer) =>
     !closed.has(id) && Date.parse(expires_at) > device.now();
@@ -47,11 +50,7 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core) {
     closeOffersOf(({ id }) => id in mine.getState().passes);
   }
 
-  function familiarity({ id }: Venue): Familiarity {
-    const ballot = mine.getState().votes.ballots[id];
-    if (!ballot?.vote) return Familiarity.stranger;
-    return opinionOf(ballot) ? Familiarity.known : Familiarity.saved;
-  }
+  const familiarity = ({ id }: Venue) => familiarityOf(mine.getState().votes.ballots[id]);
   const lesserKnown = (o: DuelOffer) => Math.min(familiarity(o.left), familiarity(o.right));
   const betterKnown = (o: DuelOffer) => Math.max(familiarity(o.left), familiarity(o.right));
 
@@ -99,23 +98,31 @@ export function createDuels({ device, api, folder, mine, outbox, act }: Core) {
     /** Lets the cards go on without an answer. The offer stays in stock. */
     giveWay: () => round.setState({ due: null }),
 
-    /** True when a duel is near and no offer pairs two venues here that the user knows. */
-    wantsOffers(filter: Filter): boolean {
-      if (round.getState().swipes < SWIPES_PER_DUEL - OFFERS_LEAD) return false;
+    /** True when a duel is near, and votes that the server has just got may give a better pair. */
+    lacksOffers(filter: Filter): boolean {
+      const isNear = round.getState().swipes >= SWIPES_PER_DUEL - OFFERS_LEAD;
+      if (!isNear || askedIn === round.getState() || hasUnsentVotes()) return false;
       const best = bestOffer(filter);
-      return !best || !fits(best.left, filter) || lesserKnown(best) < Familiarity.known;
+      return !best || !fits(best.left, filter) || lesserKnown(best) < Familiarity.liked;
     },
 
     /** A null winner is "Can't decide". Resolves to null if the duel had been answered already. */
-    answer: ({ id, left, right }: DuelOffer, winner: Venue | null) =>
-      act(() => {
-        if (closed.has(id)) return null;
-        const winnerId = winner?.id ?? null;
-        return { type: "duel", offerId: id, winnerId, venueIds: [left.id, right.id] };
-      }, closeSettled),
+    answer: ({ id, left, right }: DuelOffer, winner: Venue | null, onAnswered: () => void) =>
+      act(
+        () => {
+          if (closed.has(id)) return null;
+          const winnerId = winner?.id ?? null;
+          return { type: "duel", offerId: id, winnerId, venueIds: [left.id, right.id] };
+        },
+        () => {
+          closeSettled();
+          onAnswered();
+        }
+      ),
 
     /** Call after a deal, since the spares are drawn from the cards that were dealt last. */
-    async restock(filter: Filter): Promise<void> {
+    async fetchOffers(filter: Filter): Promise<void> {
+      if (!hasUnsentVotes()) askedIn = round.getState();
       const query = { city: filter.city, category: filter.category ?? undefined };
       const result = await fetchOffers(api, { ...query, spares: SPARE_OFFERS });
       if (!result.ok) return;

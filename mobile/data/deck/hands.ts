@@ -1,9 +1,8 @@
 import { isInside, type Area } from "@pulse/domain/rules/area";
 import { MAX_EXCLUDED_CARDS } from "@pulse/domain/rules/limits";
-import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { createStore } from "zustand";
-import { reasonOf } from "@/api/result";
+import { reasonOf, type Failure } from "@/api/result";
 import { fetchDeck } from "@/api/venues";
 import { storedState } from "../storedState";
 import type { VenueRef } from "../user/actions";
@@ -16,8 +15,6 @@ export interface Filter {
   category: string | null;
   /** Dealt first. Each area has hands of its own, so a change shows on the very next card. */
   area?: Area;
-  /** Set for the rows of Places you know. */
-  order?: DeckQuery["order"];
 }
 
 /** The cards dealt for one filter. Those answered are hidden until they are dropped. */
@@ -29,12 +26,12 @@ export interface Hand {
 }
 
 /** A hand is refilled well before it runs out, so that a long ride without signal has cards. */
-export const HAND_SIZE = { full: 70, low: 50 } as const;
+const HAND_SIZE = { full: 70, low: 50 } as const;
 export const CARDS_IN_VIEW = 3;
 const HANDS_KEPT = 8;
 
-export const handKey = ({ city, category, area, order }: Filter): string =>
-  `${city}/${category ?? ""}${area || order ? JSON.stringify({ area, order }) : ""}`;
+export const handKey = ({ city, category, area }: Filter): string =>
+  `${city}/${category ?? ""}${area ? JSON.stringify({ area }) : ""}`;
 
 export const fits = (venue: VenueRef, { city, category }: Filter): boolean =>
   venue.city === city && (category === null || venue.category === category);
@@ -47,8 +44,10 @@ export const unanswered = (cards: Venue[], mine: Mine): Venue[] =>
 export function createHands({ api, copies, folder, mine, outbox }: Core) {
   /** The most recently dealt first. */
   const held = storedState(folder, "hands", { hands: [] as Hand[] });
-  /** The latest request for each hand, by its key. */
-  const dealing = createStore<Record<string, "underway" | "failed" | "done">>(() => ({}));
+  /** By a hand's key: whether a request is under way, and why the last one failed. */
+  const dealing = createStore<Record<string, { isUnderway?: boolean; failure?: Failure }>>(
+    () => ({})
+  );
   const handOf = (filter: Filter) =>
     held.getState().hands.find(({ key }) => key === handKey(filter));
   const cardsOf = (filter: Filter) => unanswered(handOf(filter)?.cards ?? [], mine.getState());
@@ -77,12 +76,13 @@ export function createHands({ api, copies, folder, mine, outbox }: Core) {
   }
 
   /** A district that is gone costs the area its say, until the districts have been read again. */
-  async function request({ area, category, ...rest }: Filter, limit: number, exclude: string[]) {
-    const query = { ...rest, category: category ?? undefined, limit, exclude };
-    const result = await fetchDeck(api, query, area);
+  async function request(filter: Filter, limit: number, exclude: string[]) {
+    const client = cardsOf(filter).length > 0 ? api : api.impatient();
+    const query = { city: filter.city, category: filter.category ?? undefined, limit, exclude };
+    const result = await fetchDeck(client, query, filter.area);
     if (result.ok || reasonOf(result.failure) !== "unknown_district") return result;
     void copies.queries.invalidateQueries({ predicate: (q) => q.queryKey[1] === "districts" });
-    return fetchDeck(api, query);
+    return fetchDeck(client, query);
   }
 
   return {
@@ -90,6 +90,10 @@ export function createHands({ api, copies, folder, mine, outbox }: Core) {
     dealing,
     handOf,
     cardsOf,
+    isDealing: (filter: Filter) => dealing.getState()[handKey(filter)]?.isUnderway,
+    /** A hand that the server could not fill is asked for again only once it is empty. */
+    isLow: (filter: Filter) =>
+      cardsOf(filter).length < (handOf(filter)?.isLast ? 1 : HAND_SIZE.low),
     putOnTop: (filter: Filter, venue: Venue) => setHand(filter, [venue, ...cardsOf(filter)]),
 
     /** Replaces or drops cards in every hand. */
@@ -99,11 +103,10 @@ export function createHands({ api, copies, folder, mine, outbox }: Core) {
       })),
 
     /** Adds cards behind those in hand, or `afresh`, behind those in view. Neither reorders these. */
-    async deal(filter: Filter, afresh: boolean): Promise<void> {
+    async deal(filter: Filter, afresh: boolean): Promise<boolean> {
       const key = handKey(filter);
-      if (dealing.getState()[key] === "underway") return;
-      dealing.setState({ [key]: "underway" });
-      if (!filter.order && cardsOf(filter).length === 0) begin(filter);
+      dealing.setState((all) => ({ [key]: { ...all[key], isUnderway: true } }));
+      if (cardsOf(filter).length === 0) begin(filter);
 
       const kept = () => cardsOf(filter).slice(0, afresh ? CARDS_IN_VIEW : undefined);
       const unsent = outbox.waiting
@@ -118,9 +121,8 @@ export function createHands({ api, copies, folder, mine, outbox }: Core) {
       if (result.ok)
         setHand(filter, [...kept(), ...result.data.venues], result.data.venues.length < limit);
       else if (cardsOf(filter).length <= CARDS_IN_VIEW) borrow(filter);
-      dealing.setState({ [key]: result.ok ? "done" : "failed" });
+      dealing.setState({ [key]: result.ok ? {} : { failure: result.failure } });
+      return result.ok;
     },
   };
 }
-
-export type Hands = ReturnType<typeof createHands>;

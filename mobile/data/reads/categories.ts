@@ -10,6 +10,12 @@ function useCategoriesQuery() {
 
 export const useCategories = () => useRead(...useCategoriesQuery());
 
+/** Whether a category that a link names turns out not to exist. */
+export function useIsUnknownCategory(wanted: string | undefined): boolean {
+  const categories = useCategories().data?.categories;
+  return wanted !== undefined && categories?.some(({ slug }) => slug === wanted) === false;
+}
+
 /** Every screen names categories, and a link may open any of them first. */
 export const useLiveCategories = () => useCopy(...useCategoriesQuery(), { isLive: true }).data;
 

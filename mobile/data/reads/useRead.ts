@@ -27,8 +27,9 @@ export function useCopy<T>(name: unknown[], load: Load<T>, options: Options): Re
   return useQuery({
     ...rest,
     queryKey: [isPrivate ? prefixes.identity : prefixes.public, ...name],
-    async queryFn() {
-      const result = await load(api);
+    async queryFn({ client, queryKey }) {
+      const hasCopy = client.getQueryData(queryKey) !== undefined;
+      const result = await load(hasCopy ? api : api.impatient());
       return !result.ok && result.failure.kind === "refused" ? null : dataOf(result);
     },
     refetchInterval: ({ state }) => (isLive || state.error ? RETRY_INTERVAL : false),

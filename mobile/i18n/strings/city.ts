@@ -11,12 +11,12 @@ export const en = {
     intro: "These districts are dealt first. The Top 10 stays the whole city's.",
     near: "Near me",
     whole: "Whole city",
-    full: "Up to {{most}} districts. Untick one to add another.",
+    full: "Up to {{most}} districts. Turn one off to add another.",
     denied: "Location is off for Pulse. Choose your districts instead.",
     unavailable: "Your location could not be found. Choose your districts instead.",
     elsewhere: "You are not in {{name}} now. Choose your districts instead.",
-    district_one: "{{name}}, {{count}} venue",
-    district_other: "{{name}}, {{count}} venues",
+    left: "You are far from {{name}} now, so cards come from the whole city.",
+    all: "All {{total}}, A to Z",
   },
 };
 
@@ -37,7 +37,7 @@ export const tr: typeof en = {
     denied: "Pulse'un konum izni yok. İlçelerini listeden seç.",
     unavailable: "Konumun bulunamadı. İlçelerini listeden seç.",
     elsewhere: "Şu an {{name}} dışındasın. İlçelerini listeden seç.",
-    district_one: "{{name}}, {{count}} mekân",
-    district_other: "{{name}}, {{count}} mekân",
+    left: "Şu an {{name}} dışındasın. Kartlar tüm şehirden gelecek.",
+    all: "{{total}} ilçenin tümü, A'dan Z'ye",
   },
 };

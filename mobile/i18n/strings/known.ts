@@ -1,23 +1,15 @@
 export const en = {
   title: "Places you know",
-  search: "Search for your favourites",
-  intro: "Vote only on those you have been to.",
-  passAll: "Haven't been to any of these",
-  passRest_one: "Haven't been to the other one",
-  passRest_other: "Haven't been to the other {{count}}",
-  next: "Show more",
-  finished: "That is every venue in this category",
-  nothing: "No venue by that name here",
+  intro: "Been to any of these?",
+  liked: "You liked {{name}}",
+  takeBack: "{{name}}, take back your like",
+  finished: "You have answered every venue here.",
 };
 
 export const tr: typeof en = {
   title: "Bildiğin yerler",
-  search: "Sevdiğin yerleri ara",
-  intro: "Yalnızca gittiğin yerleri oyla.",
-  passAll: "Hiçbirine gitmedim",
-  passRest_one: "Kalan {{count}} yere gitmedim",
-  passRest_other: "Kalan {{count}} yere gitmedim",
-  next: "Devamını göster",
-  finished: "Bu kategorideki mekânlar bu kadar",
-  nothing: "Bu adla bir mekân bulunamadı",
+  intro: "Bunlardan gittiğin var mı?",
+  liked: "Beğendin: {{name}}",
+  takeBack: "{{name}}, beğenini geri al",
+  finished: "Buradaki tüm mekânları gördün.",
 };

@@ -11,7 +11,7 @@ async function start(count, change = () => {}) {
   const app = await restartApp(server);
   change(server);
   await app.user.refresh();
-  await app.user.deck.prepare(ALL);
+  await app.user.deck.supply(ALL);
   await settle();
   return { server, app };
 }
@@ -51,7 +51,7 @@ describe("the hand", () => {
     await swipeTop(first, 2);
     server.fate = () => "lost";
     const app = await restartApp(server);
-    await app.user.deck.prepare(BURGERS);
+    await app.user.deck.supply(BURGERS);
     expect(app.user.deck.hands.cardsOf(ALL)[0].name).toBe("Venue 3");
     expect(namesOf(app.user.deck.hands.cardsOf(BURGERS)).slice(0, 2)).toEqual([
       "Venue 3",
@@ -65,7 +65,7 @@ describe("the hand", () => {
     server.venues[5].status = "hidden";
     server.venues.reverse();
     const app = await restartApp(server);
-    await app.user.deck.prepare(ALL);
+    await app.user.deck.supply(ALL);
     expect(namesOf(app.user.deck.hands.cardsOf(ALL))).toEqual(
       [1, 2, 3, 8, 7, 5, 4].map((n) => `Venue ${n}`)
     );
@@ -79,7 +79,7 @@ describe("the hand", () => {
     for (const venue of server.venues) if (hidden.includes(venue.id)) venue.status = "hidden";
     await settle();
     const { deck } = (await restartApp(server)).user;
-    await deck.prepare(ALL);
+    await deck.supply(ALL);
     const shown = [...deck.hands.cardsOf(ALL), ...deck.duels.venues()];
     expect(shown.length).toBeGreaterThan(0);
     expect(shown.filter(({ id }) => hidden.includes(id))).toEqual([]);
@@ -116,6 +116,16 @@ describe("duels", () => {
     await Promise.all([app.user.vote(left, "like"), app.user.vote(right, "save")]);
     for (let swipes = 0; swipes < 8; swipes++) app.user.deck.duels.countSwipe(ALL);
     expect(dueOf(app).id).toBe(id);
+  });
+
+  it("bring two liked places together before any others", async () => {
+    const { app } = await start(40);
+    for (let swipes = 1; swipes <= 8; swipes++) {
+      const [top] = app.user.deck.hands.cardsOf(ALL);
+      await app.user.deck.swipe(ALL, top, [3, 7].includes(swipes) ? "like" : "skip");
+      await settle();
+    }
+    expect(namesOf([dueOf(app).left, dueOf(app).right]).sort()).toEqual(["Venue 3", "Venue 7"]);
   });
 
   it("take one answer, however often it is given", async () => {

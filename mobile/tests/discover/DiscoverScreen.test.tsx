@@ -6,6 +6,7 @@ import { DiscoverScreen } from "@/screens/DiscoverScreen";
 import { currentApp, openApp, setOnline, settle, show } from "../support/app";
 import { device } from "../support/device";
 import { someVenues } from "../support/fixtures";
+import { Refused } from "../support/standIn";
 import { button, drag, fling, open, press, topName, votesSent } from "./support";
 
 const prefetch = jest.spyOn(Image, "prefetch").mockResolvedValue(true);
@@ -168,6 +169,22 @@ it("offers Retry when there are no cards and no connection", async () => {
   server.fate = () => "delivered";
   await press("Retry");
   expect(topName()).toBe("Venue 1");
+});
+
+it.each([
+  ["a fault", "delivered", /problem on its side/],
+  ["a hang", "timeout", /taking too long/],
+])("gives the true cause at the first try when the first cards meet %s", async (_, fate, cause) => {
+  const server = await openApp();
+  server.routes["GET /venues"] = () => {
+    throw new Refused(500, "internal_error");
+  };
+  const dealing = jest.fn(() => fate);
+  server.fate = ({ path }) => (path === "/venues" ? dealing() : "delivered");
+  await show(<DiscoverScreen />);
+  expect(screen.getByText(cause)).toBeOnTheScreen();
+  expect(button("Retry")).toBeEnabled();
+  expect(dealing).toHaveBeenCalledTimes(1);
 });
 
 it("falls back to All when the remembered category has no venues any more", async () => {

@@ -1,3 +1,4 @@
+import { launch } from "../shell/harness";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { locate, locateIfAllowed } from "@/platform/location";
 import { currentApp, setOnline, settle } from "../support/app";
@@ -19,8 +20,7 @@ const areaIn = (city) => currentApp().device.preferences.getState().areaByCity[c
 
 const openSheet = () => press(/change area or city$/);
 async function tick(...names) {
-  for (const name of names) fireEvent.press(screen.getByLabelText(new RegExp(`^${name}, \\d+ v`)));
-  await settle();
+  for (const name of names) await press(name);
 }
 async function choose(...names) {
   await openSheet();
@@ -64,7 +64,7 @@ it("takes five districts, and says why not a sixth", async () => {
 });
 
 it("still deals when a chosen district no longer exists, and forgets it", async () => {
-  const server = await open(town(100));
+  const server = await launch({ venues: town(100) });
   await choose("Urla", "Bornova");
   server.venues.find(({ district }) => district === "Urla").district = "Konak";
   fireEvent.press(screen.getByTestId("chip-meyhane"));
@@ -72,6 +72,12 @@ it("still deals when a chosen district no longer exists, and forgets it", async 
   await act(() => new Promise((resolve) => setTimeout(resolve)));
   expect(areaIn("izmir")).toEqual({ districts: ["Bornova"] });
   expect(topName()).toBe("Küçükpark");
+});
+
+it("sends a district's comma as a space, which the server ignores", async () => {
+  const server = await open([...someVenues(2), aVenue({ district: "Foça, Eski" })]);
+  await choose("Foça, Eski", "Alsancak");
+  expect(server.requests.map(({ query }) => query.districts)).toContain("Foça  Eski,Alsancak");
 });
 
 describe("Near me", () => {
@@ -115,9 +121,33 @@ describe("Near me", () => {
     expect(areaIn("izmir")).toEqual({ districts: ["Urla"] });
   });
 
+  it.each([
+    [found(BORNOVA), "Küçükpark", []],
+    [{ status: "denied" }, "Venue 1", [expect.stringMatching(/^Location is off/)]],
+  ])("still has its outcome when the sheet is closed first: %j", async (fix, top, said) => {
+    await open(town(2));
+    let answer;
+    locate.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    await openSheet();
+    await press("Near me");
+    await press("Done");
+    await act(async () => answer(fix));
+    await settle();
+    expect([topName(), currentApp().said]).toEqual([top, said]);
+  });
+
+  it("says so, and ends, when the user is in another city", async () => {
+    locateIfAllowed.mockResolvedValue(found({ lat: 41, lng: 29 }));
+    await launch({ venues: town(2) });
+    await act(async () => currentApp().device.setArea("izmir", { near: BORNOVA }));
+    await screen.findByText(/^You are far from İzmir/);
+    expect(areaIn("izmir")).toBeUndefined();
+  });
+
   it("follows the user to another part of the city", async () => {
     locateIfAllowed.mockResolvedValue(found(BORNOVA));
-    await open(town(100), () =>
+    await launch({ venues: town(100) });
+    await act(async () =>
       currentApp().device.setArea("izmir", { near: { lat: 38.43, lng: 27.14 } })
     );
     await act(() => new Promise((resolve) => setTimeout(resolve)));

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
+import { passOf } from "@/data/user/actions";
 import { currentApp, setOnline, settle } from "../support/app";
 import { someVenues } from "../support/fixtures";
-import { button, open, press, topName } from "./support";
+import { button, open, press, putOffQuestion, topName } from "./support";
 
 const dueDuel = () => currentApp().user.deck.duels.round.getState().due;
 
@@ -15,6 +16,7 @@ it("takes the cards' place after the 8th vote, and its pick ends Undo's run", as
   const { name, id } = dueDuel().right;
   await press(`${name}, Gazi Kadınlar Sokağı 4 · Alsancak`);
   expect(server.user.duels).toMatchObject([{ winner_id: id }]);
+  await press("Not now");
   expect(topName()).toBe("Venue 9");
   expect(button("Undo")).toBeDisabled();
 });
@@ -60,7 +62,10 @@ it.each([
   const voted = [];
   for (let round = 0; round < (isOnline ? 1 : 3); round++) {
     for (let votes = 0; votes < 8; votes++) {
-      await press("Haven't been", passesBetween);
+      for (let passes = 0; passes < passesBetween; passes++) {
+        await press("Haven't been");
+        await putOffQuestion();
+      }
       voted.push(topName());
       await press(votes % 2 ? "Like" : "Skip");
     }
@@ -77,7 +82,7 @@ it("goes when one of its venues is passed elsewhere", async () => {
   });
   const { left } = dueDuel();
   await setOnline(server, false);
-  await act(() => currentApp().user.pass([left]));
+  await act(() => currentApp().user.act(() => passOf([left])));
   expect(screen.queryByTestId("duel")).toBeNull();
   expect(currentApp().user.deck.duels.venues()).not.toContainEqual(left);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { DiscoverScreen } from "@/screens/DiscoverScreen";
@@ -22,6 +22,25 @@ export async function press(name, times = 1) {
     fireEvent.press(button(name));
     await settle();
   }
+}
+
+/** For tests that swipe past a question card. */
+export async function putOffQuestion() {
+  if (screen.queryByText("Not now")) await press("Not now");
+}
+
+export const rowNames = () =>
+  screen.queryAllByTestId("vote-row").map((row) => within(row).getAllByText(/./)[0].props.children);
+
+export async function type(text) {
+  fireEvent.changeText(screen.getByPlaceholderText(/^Search /), text);
+  await settle();
+}
+
+/** Types, and waits for the results, or else for some words. */
+export async function search(text, words = /^Not here\?/) {
+  await type(text);
+  await waitFor(() => screen.getByText(words), { timeout: 10_000 });
 }
 
 export function fling(gesture, translationX, translationY = 0) {

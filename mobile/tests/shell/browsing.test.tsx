@@ -1,7 +1,7 @@
-import { go, launch, press } from "./harness";
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { currentApp, settle } from "../support/app";
-import { aVenue, someVenues } from "../support/fixtures";
+import { launch, press } from "./harness";
+import { act, screen } from "@testing-library/react-native";
+import { currentApp } from "../support/app";
+import { aVenue } from "../support/fixtures";
 
 const venues = [
   ...["Kordon Meze", "İmbat", "Asma Altı", "Yakamoz"].map((name, index) =>
@@ -43,38 +43,4 @@ it("gives each category with venues its leader and the user's progress", async (
     "Breakfast, Needs votes, 0 of 1 voted",
     "Meyhane, #1 Kordon Meze, 1 of 4 voted",
   ]);
-});
-
-describe("search", () => {
-  const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(/^Venue or/), text);
-
-  it("pages through many results", async () => {
-    await launch({ venues: someVenues(25) });
-    await go("Search");
-    type("venue");
-    expect(await screen.findAllByTestId("venue-row", {}, { timeout: 10_000 })).toHaveLength(20);
-    await press("Show more");
-    await screen.findByText("Venue 25", {}, { timeout: 10_000 });
-    expect(screen.queryByText("Show more")).toBeNull();
-  });
-
-  it("drops a late answer to an earlier query", async () => {
-    const server = await launchRanked();
-    await go("Search");
-    let deliver;
-    const asked = new Promise((resolve) => {
-      server.fate = ({ query }) => {
-        if (query.q !== "kordon") return "delivered";
-        resolve();
-        return new Promise((settleFate) => (deliver = settleFate));
-      };
-    });
-    type("kordon");
-    await act(() => asked);
-    type("imbat");
-    await screen.findByTestId("venue-row", {}, { timeout: 10_000 });
-    deliver("delivered");
-    await settle();
-    expect(screen.getByTestId("venue-row")).toHaveTextContent(/İmbat/);
-  });
 });

@@ -2,7 +2,7 @@ import { afterUnsaving } from "@pulse/domain/rules/lists";
 import { presentBallot } from "@pulse/domain/schemas/my-ballot";
 import { randomUUID } from "node:crypto";
 import { CHECK_IN, checkInRefusal } from "@pulse/domain/rules/check-in";
-import { Familiarity, planOffers } from "@pulse/domain/rules/duel-offers";
+import { familiarityOf, planOffers } from "@pulse/domain/rules/duel-offers";
 import { distanceMetres } from "@pulse/domain/rules/geo";
 import { ACTION_LIFETIME, DUELS_PER_DAY } from "@pulse/domain/rules/limits";
 import { USER_POINTS } from "@pulse/domain/rules/points";
@@ -53,7 +53,9 @@ function planFor(server, { spares = 0, ...filter }) {
   const isOpenHere = ({ isOpen, left, right }) =>
     isOpen && venues.includes(left) && venues.includes(right);
   const plan = planOffers({
-    met: venues.filter(isVoted).map((one) => ({ ...refOf(one), familiarity: Familiarity.known })),
+    met: venues
+      .filter(isVoted)
+      .map((one) => ({ ...refOf(one), familiarity: familiarityOf(user.ballots.get(one.id)) })),
     all: () => venues.map(refOf),
     inHand: venues.filter((venue) => !isVoted(venue)).map(refOf),
     open: [...made.keys()].filter((pair) => isOpenHere(made.get(pair))),
