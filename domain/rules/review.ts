@@ -17,8 +17,10 @@ export const REVIEW_LENGTHS = {
 } as const satisfies Record<string, LengthRange>;
 export const MAX_CATEGORY_WORDS = 100;
 
-/** The most venues or identities that one request or answer names by id. */
+/** The most venues that one request or answer names by id. */
 export const MAX_AT_ONCE = 100;
+/** The most identities or flags that one row names, and so that one verdict covers. */
+export const MAX_JUDGED = 1000;
 /** The most venues that one request changes by naming a filter. */
 export const MAX_MATCHING_VENUES = 2000;
 
@@ -65,7 +67,9 @@ export const REVIEW_ACTIONS = [
   "dismiss_flag",
   "block",
   "lift_block",
+  "lift_blocks",
   "release_holds",
+  "release_all_holds",
   "uphold_flags",
   "dismiss_flags",
   "check_watched",

@@ -1,3 +1,4 @@
+// What a reviewer should look at. Nothing here changes a score. Tuned on bench/watch-list.ts.
 import {
   EVENT_POINTS,
   shareInView,
@@ -8,62 +9,152 @@ import {
 } from "./pulse";
 import { MIN_VOTERS, TOP_SIZE } from "./ranking";
 import { DAY } from "./time";
+import { isApproval } from "./votes";
 import { rounded, VISIT_BONUS } from "./weight";
 
-/** An identity is new for as long as its first vote can count in Trend. */
-export const NEW_IDENTITY_AGE = TREND.windowDays * DAY;
+export const WATCH_REASONS = ["unconfirmed_score", "skip_burst", "dominant_identity"] as const;
+export type WatchReason = (typeof WATCH_REASONS)[number];
 
-/** Enough identities to get a venue ranked, all made within the window. */
-const BURST = { identities: 5, window: DAY } as const;
+/**
+ * The deck is an audit: a venue that people love is also liked when it is dealt. Each such like,
+ * by an identity with `leastVotes` in all, confirms some points, and `slack` needs no confirming.
+ */
+export const AUDIT = { leastVotes: 5, pointsPerLike: 3, slack: 1 } as const;
 
-/** Those of the identities that were made in a burst, oldest first. */
-export function madeInBursts<T extends { created_at: number }>(identities: readonly T[]): T[] {
-  const sorted = identities.toSorted((a, b) => a.created_at - b.created_at);
-  const found = new Set<T>();
-  sorted.forEach((first, index) => {
-    const run = sorted.slice(index, index + BURST.identities);
-    const isBurst =
-      run.length === BURST.identities && run.at(-1)!.created_at - first.created_at <= BURST.window;
-    if (isBurst) for (const identity of run) found.add(identity);
-  });
-  return [...found];
+/** Enough identities to get a venue ranked, made within the window, while they can count in Trend. */
+export const BURST = { identities: 5, window: DAY, age: TREND.windowDays * DAY } as const;
+
+/** Two check-ins, and the save that they double. In a quiet list that is often over half a score. */
+const MOST_FROM_TWO_VISITS = 2 * EVENT_POINTS.checkin + VISIT_BONUS.factor * EVENT_POINTS.save;
+
+/** An identity, with its signals at one venue only. Held ones are judged as if released. */
+export interface Giver extends Omit<UserSignals, "heldAt"> {
+  createdAt: number;
+  wasDealt: boolean;
+  /** At all venues. It need not be counted past `AUDIT.leastVotes`. */
+  voteCount: number;
+  /** A reviewer has looked at it here. */
+  isChecked: boolean;
 }
 
-/** A check-in, and the save that it doubles. In a quiet list that is often over half of a score. */
-const MOST_FROM_ONE_VISIT = EVENT_POINTS.checkin + VISIT_BONUS.factor * EVENT_POINTS.save;
-
-export function dominatesScore(points: number, score: number): boolean {
-  return points > score / 2 && points > MOST_FROM_ONE_VISIT;
+export interface VenueRecord<G extends Giver> {
+  venue: number;
+  givers: readonly G[];
+  /** The scores of the ten best others in its list. */
+  rivals: Record<View, readonly number[]>;
 }
 
-/** A score or a part of one, and the number of users behind it. */
-export interface Share {
+/** What one identity adds to the score, in one view. */
+export interface Share<G> {
+  giver: G;
   points: number;
-  users: number;
 }
 
-/** What these users had given a venue by the given time. */
-export function pointsGiven(
-  users: readonly UserSignals[],
-  venue: number,
+export interface Finding<G> {
+  reason: WatchReason;
+  view: View;
+  score: number;
+  suspects: Share<G>[];
+  /** Null is outside the Top 10. */
+  rankWith: number | null;
+  rankWithout: number | null;
+}
+
+const total = (shares: readonly Share<Giver>[]): number =>
+  rounded(shares.reduce((sum, { points }) => sum + points, 0));
+
+/** One keen regular is no campaign, and is left to the rule for a dominant identity. */
+const totalButLargest = (shares: readonly Share<Giver>[]): number =>
+  rounded(total(shares) - shares.reduce((most, { points }) => Math.max(most, points), 0));
+
+function topRank(shares: readonly Share<Giver>[], rivals: readonly number[]): number | null {
+  const score = total(shares);
+  const rank = 1 + rivals.filter((rival) => rival > score).length;
+  return shares.length >= MIN_VOTERS && score > 0 && rank <= TOP_SIZE ? rank : null;
+}
+
+function sharesIn<G extends Giver>(
+  { venue, givers }: VenueRecord<G>,
   view: View,
-  time: number
-): Share {
-  let points = 0;
-  const givers = new Set<UserSignals>();
-  for (const user of users) {
-    weighEvents(user, time, (where, kind, weight, at) => {
-      const share = where === venue && at <= time ? shareInView(view, time - at) : 0;
-      if (share > 0) givers.add(user);
-      points += EVENT_POINTS[kind] * weight * share;
+  now: number
+): Share<G>[] {
+  return givers.flatMap((giver) => {
+    let [points, isInView] = [0, false];
+    weighEvents(giver, now, (where, kind, weight, at) => {
+      const kept = where === venue ? shareInView(view, now - at) : 0;
+      points += EVENT_POINTS[kind] * weight * kept;
+      isInView ||= kept > 0;
     });
-  }
-  return { points: rounded(points), users: givers.size };
+    return isInView ? { giver, points: rounded(points) } : [];
+  });
 }
 
-/** The rank that a score would have among the others of its list, if it is in the Top 10. */
-export function topRank({ points, users }: Share, rivalScores: readonly number[]): number | null {
-  const score = rounded(points);
-  const rank = 1 + rivalScores.filter((rival) => rival > score).length;
-  return users >= MIN_VOTERS && score > 0 && rank <= TOP_SIZE ? rank : null;
+export function pointsConfirmed(giver: Giver, view: View, now: number): number {
+  const [vote] = giver.votes;
+  const confirms =
+    vote && isApproval(vote.kind) && giver.wasDealt && giver.voteCount >= AUDIT.leastVotes;
+  return confirms ? AUDIT.pointsPerLike * shareInView(view, now - vote.at) : 0;
+}
+
+/** Gives the suspects, if there are any. */
+type Rule = <G extends Giver>(shares: Share<G>[], view: View, now: number) => Share<G>[];
+
+const unconfirmedScore: Rule = (shares, view, now) => {
+  const confirmed = shares.reduce((sum, { giver }) => sum + pointsConfirmed(giver, view, now), 0);
+  if (totalButLargest(shares) <= rounded(AUDIT.slack + confirmed)) return [];
+  const suspects = shares.filter(
+    ({ giver, points }) => !giver.isChecked && points > pointsConfirmed(giver, view, now)
+  );
+  return totalButLargest(suspects) > AUDIT.slack ? suspects : [];
+};
+
+const dominantIdentity: Rule = (shares) => {
+  const least = Math.max(total(shares) / 2, MOST_FROM_TWO_VISITS);
+  return shares.filter(({ giver, points }) => !giver.isChecked && points > least);
+};
+
+/** Honest people who look a ranked venue up mostly like it, so the skips must outnumber them. */
+const skipBurst: Rule = (shares, _view, now) => {
+  const seekers = shares.filter(
+    ({ giver }) => !giver.wasDealt && !giver.isChecked && now - giver.createdAt <= BURST.age
+  );
+  const skippers = seekers
+    .filter(({ giver, points }) => giver.votes[0]?.kind === "skip" && points < 0)
+    .sort((a, b) => a.giver.createdAt - b.giver.createdAt);
+  const inBursts = skippers.flatMap(({ giver: first }, index) => {
+    const run = skippers.slice(index, index + BURST.identities);
+    const last = run[BURST.identities - 1]?.giver;
+    return last && last.createdAt - first.createdAt <= BURST.window ? run : [];
+  });
+  const suspects = [...new Set(inBursts)];
+  const since = suspects[0]?.giver.createdAt ?? now;
+  const until = suspects.at(-1)?.giver.createdAt ?? now;
+  const backers = seekers.filter(
+    ({ giver, points }) => points > 0 && giver.createdAt >= since && giver.createdAt <= until
+  );
+  return suspects.length > backers.length ? suspects : [];
+};
+
+/** At most one finding that lifts the venue and one that sinks it, each in All Time if it holds there. */
+export function findingsOf<G extends Giver>(record: VenueRecord<G>, now: number): Finding<G>[] {
+  const views = (["all_time", "trend"] as const).map((view) => ({
+    view,
+    shares: sharesIn(record, view, now),
+  }));
+  const apply = (reason: WatchReason, rule: Rule): Finding<G>[] =>
+    views.flatMap(({ view, shares }) => {
+      const suspects = rule(shares, view, now);
+      if (suspects.length === 0) return [];
+      const named = new Set(suspects);
+      const others = shares.filter((share) => !named.has(share));
+      const rivals = record.rivals[view];
+      const ranks = { rankWith: topRank(shares, rivals), rankWithout: topRank(others, rivals) };
+      return { reason, view, score: total(shares), suspects, ...ranks };
+    });
+  const changesRank = ({ rankWith, rankWithout }: Finding<G>) => rankWith !== rankWithout;
+  return [
+    apply("unconfirmed_score", unconfirmedScore).find(({ rankWith }) => rankWith !== null) ??
+      apply("dominant_identity", dominantIdentity).find(changesRank),
+    apply("skip_burst", skipBurst).find(changesRank),
+  ].filter((finding) => finding !== undefined);
 }

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { VIEWS } from "../rules/pulse";
-import { MAX_AT_ONCE } from "../rules/review";
+import { MAX_JUDGED } from "../rules/review";
+import { VOTE_KINDS } from "../rules/votes";
+import { WATCH_REASONS } from "../rules/watch-list";
 import { Id, Time } from "./common";
 import { pageOf, PageQuery } from "./review";
 import { Venue } from "./venues";
@@ -18,10 +20,17 @@ export const Identity = z.object({
 export type Identity = z.infer<typeof Identity>;
 export const IdentityPage = pageOf(Identity);
 
-/** The identities in question, of which at most `MAX_AT_ONCE` are named. */
+/** The identities in question, of which at most `MAX_JUDGED` are named. */
 const Identities = z.object({ identity_count: Count, identities: z.array(Identity) });
 
-export const Blocking = z.object({ user_ids: z.array(Id).min(1).max(MAX_AT_ONCE) });
+const Ids = z.array(Id).min(1).max(MAX_JUDGED);
+export const UserIds = z.object({ user_ids: Ids });
+export const FlagIds = z.object({ flag_ids: Ids });
+
+/** Identities that were blocked at once, and still are. */
+export const BlockGroup = Identities.extend({ blocked_at: Time.nullable() });
+export type BlockGroup = z.infer<typeof BlockGroup>;
+export const BlockGroupPage = pageOf(BlockGroup);
 
 export const FlagStatus = z.enum(["open", "upheld", "dismissed"]);
 export type FlagStatus = z.infer<typeof FlagStatus>;
@@ -71,6 +80,8 @@ export const FlagGroup = Identities.extend({
   status: FlagStatus,
   created_at: Time,
   flag_count: Count,
+  /** The latest `MAX_JUDGED`. */
+  flag_ids: z.array(Id),
   /** Of the latest few flags. That of `install_crowd` is the same for all, and comes once. */
   evidence: z.array(Evidence),
 });
@@ -79,18 +90,41 @@ export const FlagGroupPage = pageOf(FlagGroup);
 
 export const Crowd = Identities.extend({ venue: Venue });
 export type Crowd = z.infer<typeof Crowd>;
-export const CrowdPage = pageOf(Crowd);
 
-/** A `burst` backs a venue, by likes, saves, duel wins or check-ins. A `skip_burst` sinks it. */
-export const WatchReason = z.enum(["burst", "skip_burst", "dominant_identity"]);
-export type WatchReason = z.infer<typeof WatchReason>;
+export const HoldsPage = pageOf(Crowd).extend({
+  /** On all pages. A hold is one identity's at one venue. */
+  hold_count: Count,
+  venue_count: Count,
+  latest_at: Time.nullable(),
+});
+export type HoldsPage = z.infer<typeof HoldsPage>;
 
+/** `until` is a page's `latest_at`, so that later holds stay. */
+export const ReleaseAll = z.object({ until: Time });
+
+/** An identity behind an entry of the watch list, and its signals at that venue. */
+export const Suspect = Identity.extend({
+  gave: z.object({
+    points: z.number(),
+    vote: z.enum(VOTE_KINDS).nullable(),
+    was_dealt: z.boolean(),
+    duel_wins: Count,
+    duel_losses: Count,
+    checkins: Count,
+    is_held: z.boolean(),
+  }),
+});
+export type Suspect = z.infer<typeof Suspect>;
+
+/** Its figures are of the view in `stake`, as if no signal were held. */
 export const Watched = Crowd.extend({
-  reason: WatchReason,
-  /** With a burst: how many of its identities gave each signal. A save is among the likes. */
-  signals: z.object({ like: Count, skip: Count, duel_win: Count, checkin: Count }).nullable(),
-  /** With `dominant_identity`: the score in question, and the most that one identity gave it. */
-  dominance: z.object({ view: z.enum(VIEWS), score: z.number(), points: z.number() }).nullable(),
+  reason: z.enum(WATCH_REASONS),
+  identities: z.array(Suspect),
+  score: z.number(),
+  /** The identities' part of the score. */
+  points: z.number(),
+  /** Who answered the venue's card. `left_out` voted on it, but on too little else to be counted. */
+  deck: z.object({ dealt: Count, liked: Count, left_out: Count }),
   /** The venue's rank with these identities, held ones too, and without. Null is outside the Top 10. */
   stake: z.object({
     view: z.enum(VIEWS),
@@ -101,4 +135,5 @@ export const Watched = Crowd.extend({
 export type Watched = z.infer<typeof Watched>;
 export const WatchPage = pageOf(Watched);
 
-export const WatchCheck = z.object({ reason: WatchReason });
+export const WatchCheck = z.object({ reason: z.enum(WATCH_REASONS), user_ids: Ids.optional() });
+export type WatchCheck = z.infer<typeof WatchCheck>;

@@ -69,7 +69,9 @@ export const Activity = z.object({
   action: z.enum(REVIEW_ACTIONS),
   /** Null once that reviewer has deleted their data. */
   reviewer_id: Id.nullable(),
-  /** The person acted on, if any, for as long as they exist. */
+  /** The people acted on, for as long as they exist. */
+  user_ids: z.array(Id),
+  /** The same, if there is just one. */
   user_id: Id.nullable(),
   /** That person's public name, if they have been a curator. */
   display_name: z.string().nullable(),

@@ -2,15 +2,13 @@ import type { Activity, ActivitySubject, Change } from "@pulse/domain/schemas/re
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/admin/data/directory";
 import { useAdmin, useSession } from "@/admin/data/hooks";
-import { Entry } from "@/admin/parts/Entry";
+import { Entry, firstFew } from "@/admin/parts/Entry";
 import { Page } from "@/admin/parts/Page";
 import { PagedList } from "@/admin/parts/PagedList";
 import { useValueText } from "@/admin/parts/useValueText";
 import { useLanguage } from "@/i18n";
 import { formatMoment } from "@/i18n/format";
-import { shortId } from "./fraud/identities";
-
-const NAMES_SHOWN = 5;
+import { shortId, shortIds } from "./fraud/IdentityPicker";
 
 /** What an entry is about: "Kordon Meze", or "137 venues: Zincir, Zincir Ekspres". */
 function useSubjectText({ action, subjects, subject_count, changes }: Activity): string {
@@ -25,13 +23,13 @@ function useSubjectText({ action, subjects, subject_count, changes }: Activity):
     const isList = action === "take_down_list" || action === "dismiss_reports";
     return t(isList ? "admin.activity.aList" : "admin.activity.deleted");
   }
-  const listed = names.slice(0, NAMES_SHOWN).join(", ") + (names.length > NAMES_SHOWN ? ", …" : "");
+  const listed = firstFew(names);
   const isBatch = subject_count > 1 && subjects.every(({ kind }) => kind === "venue");
   return isBatch ? `${t("admin.categories.venues", { count: subject_count })}: ${listed}` : listed;
 }
 
 function ActivityEntry({ entry }: { entry: Activity }) {
-  const { action, user_id, display_name, reviewer_id, changes, created_at } = entry;
+  const { action, user_ids, display_name, reviewer_id, changes, created_at } = entry;
   const { t } = useTranslation();
   const language = useLanguage();
   const valueText = useValueText();
@@ -49,7 +47,9 @@ function ActivityEntry({ entry }: { entry: Activity }) {
       title={t(`admin.activity.action.${action}`)}
       details={[
         subject,
-        user_id && (display_name ?? t("admin.identity.name", { id: shortId(user_id) })),
+        user_ids.length > 0 &&
+          (display_name ??
+            t("admin.activity.people", { count: user_ids.length, ids: shortIds(user_ids) })),
         ...changes.map(changeText),
         `${formatMoment(created_at, language)} · ${isMine ? t("admin.activity.you") : colleague}`,
       ]}

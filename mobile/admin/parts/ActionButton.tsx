@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useAdmin } from "@/admin/data/hooks";
 import type { Result } from "@/api/result";
@@ -13,33 +14,33 @@ interface ActionButtonProps<Answer> extends ButtonProps {
 
 /** A button that makes one write, and says how it went. */
 export function ActionButton<Answer>(props: ActionButtonProps<Answer>) {
-  const { act, describe, confirm, ...button } = props;
+  const { act: _act, describe: _describe, confirm, ...button } = props;
   const { announce } = useAdmin();
-  const [isAsking, setIsAsking] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
-  const run = async () => {
-    setIsAsking(false);
-    setIsBusy(true);
-    announce(await act(), describe);
-    setIsBusy(false);
-  };
+  // The page may be read again behind the question. The answer is about what it showed before.
+  const [asked, setAsked] = useState<ActionButtonProps<Answer>>();
+  const write = useMutation({
+    networkMode: "always",
+    mutationFn: async (shown: ActionButtonProps<Answer>) =>
+      announce(await shown.act(), shown.describe),
+    onMutate: () => setAsked(undefined),
+  });
   return (
     <>
       <Button
         variant="outline"
         size="sm"
         {...button}
-        loading={isBusy}
-        onPress={confirm ? () => setIsAsking(true) : run}
+        loading={write.isPending}
+        onPress={() => (confirm ? setAsked(props) : write.mutate(props))}
       />
       {confirm && (
         <ConfirmDialog
-          {...confirm}
-          visible={isAsking}
-          confirmLabel={button.label}
+          {...(asked?.confirm ?? confirm)}
+          visible={asked !== undefined}
+          confirmLabel={(asked ?? button).label}
           tone={button.tone}
-          onConfirm={run}
-          onCancel={() => setIsAsking(false)}
+          onConfirm={() => asked && write.mutate(asked)}
+          onCancel={() => setAsked(undefined)}
         />
       )}
     </>

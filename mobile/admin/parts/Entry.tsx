@@ -8,6 +8,11 @@ import { useStyles } from "./parts.styles";
 /** The row is no longer in its list, and only keeps its place. */
 export const HasLeft = createContext(false);
 
+const FEW = 5;
+
+export const firstFew = (names: string[]): string =>
+  names.slice(0, FEW).join(", ") + (names.length > FEW ? ", …" : "");
+
 export interface EntryProps {
   title: string;
   /** One line each. */

@@ -40,6 +40,29 @@ test("a block outlasts a dismissal, and lifting it leaves the flags that stand",
   expect((await reviewer.post("/review/blocks", { user_ids: [randomUUID()] })).status).toBe(404);
 });
 
+test("identities blocked at once are one row and one entry of the log, and are lifted as one", async () => {
+  const { world, reviewer } = await startReview();
+  const venue = await world.addVenue();
+  const [earlier, ...user_ids] = (await world.addVotes(venue, 23)).map(({ id }) => id);
+  await reviewer.post("/review/blocks", { user_ids: [earlier] });
+  for (let repeat = 0; repeat < 2; repeat++) {
+    world.clock.advance(1);
+    await reviewer.post("/review/blocks", { user_ids: [earlier, ...user_ids] });
+  }
+  const groups = await items(reviewer, "/review/block-groups");
+  expect(groups.map(({ identity_count }) => identity_count)).toEqual([22, 1]);
+
+  await reviewer.post("/review/blocks/lift", {
+    user_ids: groups[0].identities.map(({ user_id }) => user_id),
+  });
+  expect(await scoreOf(world, venue)).toBe(22);
+  expect(await items(reviewer, "/review/activity")).toMatchObject([
+    { action: "lift_blocks", user_id: null, user_ids: user_ids.sort() },
+    { action: "block", user_id: null, user_ids },
+    { action: "block", user_id: earlier, user_ids: [earlier] },
+  ]);
+});
+
 /** Twenty identities of one network have liked each venue, so that the next ones are held. */
 async function startCrowded(venueCount) {
   const { world, reviewer } = await startReview();
@@ -105,4 +128,30 @@ test("a blocked identity no longer waits for release", async () => {
   await person.vote(venues[0]);
   await reviewer.post("/review/blocks", { user_ids: [person.id] });
   expect(await items(reviewer, "/review/holds")).toEqual([]);
+});
+
+test("releasing the identities that a row showed leaves later ones held", async () => {
+  const { reviewer, venues, neighbour } = await startCrowded(1);
+  const [seen, later] = await times(2, neighbour);
+  for (const person of [seen, later]) await person.vote(venues[0]);
+  await reviewer.post(`/review/venues/${venues[0].id}/release`, { user_ids: [seen.id] });
+  expect(await items(reviewer, "/review/holds")).toMatchObject([
+    { identities: [{ user_id: later.id }] },
+  ]);
+});
+
+test("releasing all reaches every page, but no hold that came later or that a block hid", async () => {
+  const { world, reviewer, venues, neighbour } = await startCrowded(2);
+  const [seen, blocked, later] = await times(3, neighbour);
+  for (const venue of venues) for (const person of [seen, blocked]) await person.vote(venue);
+  await reviewer.post("/review/blocks", { user_ids: [blocked.id] });
+  const page = (await reviewer.get("/review/holds", { limit: 1 })).body;
+  expect(page).toMatchObject({ hold_count: 2, venue_count: 2 });
+
+  world.clock.advance(1);
+  await later.vote(venues[0]);
+  await reviewer.post("/review/holds/release", { until: page.latest_at });
+  await reviewer.delete(`/review/blocks/${blocked.id}`);
+  for (const venue of venues) expect(await scoreOf(world, venue)).toBe(8.4);
+  expect((await reviewer.get("/review/holds")).body.hold_count).toBe(3);
 });

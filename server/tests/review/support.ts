@@ -60,6 +60,12 @@ export async function flag(world, person) {
   return (await world.rows("fraud_flags")).find((row) => row.occasion === occasion);
 }
 
+export async function voteAsGuest(world, venue, { kind, from } = {}) {
+  const guest = await world.visitor({ from });
+  await guest.vote(venue, kind);
+  return guest;
+}
+
 export const refusal = ({ status, body }) => [status, body.reason];
 export const items = async (reviewer, path, query) => (await reviewer.get(path, query)).body.items;
 export const upload = (reviewer, venue, file, type = "image/jpeg") =>

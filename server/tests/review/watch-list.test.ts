@@ -1,159 +1,159 @@
-import { DAY, HOUR } from "@pulse/domain/rules/time";
+import { HOUR } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
 import { FARM, winDuels } from "../fraud/support";
 import { startWorld, times } from "../support";
-import { items, scoreOf } from "./support";
+import { items, scoreOf, voteAsGuest } from "./support";
 
 // A new reviewer each time, since these tests outlast a sign-in.
-const watchList = async (world) => items(await world.reviewer(), "/review/watch-list");
+async function watchList(world) {
+  await world.recompute();
+  return items(await world.reviewer(), "/review/watch-list");
+}
 const named = ({ identities }) => identities.map(({ user_id }) => user_id).sort();
+const idsOf = (people) => people.map(({ id }) => id).sort();
 
-const check = async (world, { venue, reason }) =>
-  (await world.reviewer()).post(`/review/watch-list/${venue.id}/check`, { reason });
+const check = async (world, entry) =>
+  (await world.reviewer()).post(`/review/watch-list/${entry.venue.id}/check`, {
+    reason: entry.reason,
+    user_ids: named(entry),
+  });
 const block = async (world, entry) =>
   (await world.reviewer()).post("/review/blocks", { user_ids: named(entry) });
 
-async function like(world, venue, before = async () => {}) {
-  const person = await world.visitor();
-  await before(person);
-  await person.vote(venue);
-  return person.id;
+const dealAll = (person) => person.get("/venues", { city: "izmir", limit: 100 });
+
+/** Cafés that the given numbers of long-standing accounts, who vote widely, like when dealt. */
+async function honestList(likes) {
+  const world = await startWorld();
+  const venues = await world.addVenues(likes.length);
+  const elsewhere = await world.addVenues(4, { category: "pide" });
+  const people = await times(likes[0], async (n) => {
+    const person = await world.linked({ created_at: 0 });
+    await dealAll(person);
+    const liked = [...elsewhere, ...venues.filter((_, index) => n < likes[index])];
+    await Promise.all(liked.map((venue) => person.vote(venue)));
+    return person;
+  });
+  return { world, venues, elsewhere, people };
 }
 
-test("a burst is named, changes no score, and leaves the list when blocked", async () => {
-  const world = await startWorld();
-  const [venue, other] = await world.addVenues(2);
-  const burst = await times(4, () => like(world, venue));
-  await like(world, venue, (person) => person.vote(other));
-  await like(world, venue, (person) => person.get("/venues", { city: "izmir" }));
+test("a score that the deck does not bear out is listed, whatever else its backers like", async () => {
+  const { world, venues, elsewhere, people } = await honestList([6, 1]);
+  const bought = venues[1];
+  await people[1].vote(bought, "skip");
+  await people[2].put("/passes", { venue_ids: [bought.id] });
   expect(await watchList(world)).toEqual([]);
 
-  burst.push(await like(world, venue, (person) => person.vote(other, "skip")));
+  const fakes = await world.addVotes(bought, 5);
+  for (const venue of elsewhere) await Promise.all(fakes.map((fake) => fake.vote(venue)));
+  world.clock.advance(1);
+  const pager = await world.visitor();
+  await dealAll(pager);
+  await pager.vote(bought, "save");
+  await pager.checkIn(bought);
+
   const [entry, ...rest] = await watchList(world);
-  expect(entry).toMatchObject({ reason: "burst", venue: { id: venue.id }, identity_count: 5 });
-  expect([named(entry), rest]).toEqual([burst.sort(), []]);
-  expect(await scoreOf(world, venue)).toBe(2.8);
+  expect(entry).toMatchObject({
+    reason: "unconfirmed_score",
+    venue: { id: bought.id },
+    score: 7.7,
+    points: 7,
+    deck: { dealt: 3, liked: 1, left_out: 1 },
+    stake: { view: "all_time", rank_with: 1, rank_without: null },
+  });
+  expect(entry.identities[0]).toMatchObject({
+    user_id: pager.id,
+    gave: { points: 2, vote: "save", was_dealt: true, checkins: 1 },
+  });
+  expect([named(entry), rest]).toEqual([idsOf([...fakes, pager]), []]);
+  expect(await scoreOf(world, bought)).toBe(7.7);
 
   await block(world, entry);
   expect(await watchList(world)).toEqual([]);
-});
-
-test.each([
-  [DAY, 1],
-  [DAY + 1, 0],
-])("a fifth identity made %i ms after the first gives %i entries", async (delay, entries) => {
-  const world = await startWorld();
-  const venue = await world.addVenue();
-  await times(4, () => like(world, venue));
-  world.clock.advance(delay);
-  await like(world, venue);
-  expect(await watchList(world)).toHaveLength(entries);
-});
-
-test("a burst is listed for 14 days", async () => {
-  const world = await startWorld();
-  const venue = await world.addVenue();
-  await times(5, () => like(world, venue));
-  world.clock.advance(14 * DAY);
-  expect(await watchList(world)).toHaveLength(1);
-  world.clock.advance(1);
-  expect(await watchList(world)).toEqual([]);
+  expect((await world.top10()).entries).toMatchObject([{ venue: { id: venues[0].id } }]);
 });
 
 test.each([
   ["blocked", block],
   ["checked", check],
 ])("one identity behind over half of a ranked score is named until %s", async (_, dismiss) => {
-  const world = await startWorld();
-  const [venue, unranked] = await world.addVenues(2);
-  const [regular, ...others] = await times(5, () => world.linked({ created_at: 0 }));
-  for (const person of [regular, ...others]) await person.vote(venue);
-  await regular.checkIn(venue);
-  await regular.vote(unranked);
-  expect(await scoreOf(world, venue)).toBe(8);
+  const { world, venues, people } = await honestList([5]);
+  const visit = () => (world.clock.advance(12 * HOUR), people[0].checkIn(venues[0]));
+  await visit();
+  await visit();
   expect(await watchList(world)).toEqual([]);
 
-  world.clock.advance(12 * HOUR);
-  await regular.checkIn(venue);
-  await world.recompute();
+  await visit();
   const entries = await watchList(world);
-  expect(entries.map(named)).toEqual([[regular.id]]);
-  expect(entries[0]).toMatchObject({
-    reason: "dominant_identity",
-    venue: { id: venue.id },
-    dominance: { view: "trend" },
-    stake: { rank_with: 1, rank_without: null },
-  });
+  expect(entries).toMatchObject([
+    {
+      reason: "dominant_identity",
+      venue: { id: venues[0].id },
+      score: 12,
+      identities: [{ user_id: people[0].id, gave: { points: 8, checkins: 3 } }],
+      stake: { rank_with: 1, rank_without: null },
+    },
+  ]);
 
   await dismiss(world, entries[0]);
   expect(await watchList(world)).toEqual([]);
 });
 
-/** A list in which the given numbers of long-standing accounts like each venue. */
-async function rankedList(likes) {
-  const world = await startWorld();
-  const venues = await world.addVenues(likes.length);
-  const people = await times(likes[0], () => world.linked({ created_at: 0 }));
-  for (const [index, venue] of venues.entries()) {
-    await Promise.all(people.slice(0, likes[index]).map((person) => person.vote(venue)));
-  }
-  await world.recompute();
-  world.clock.advance(1);
-  return { world, venues };
-}
-
-test("skips are listed once they could cost a rank, held ones too, before and after a recompute", async () => {
-  const { world, venues } = await rankedList([9, 6]);
-  const skip = async () => (await world.visitor({ from: FARM })).vote(venues[0], "skip");
+test("skips are listed once they could cost a rank, held ones too", async () => {
+  const { world, venues } = await honestList([9, 6]);
+  const skip = () => voteAsGuest(world, venues[0], { kind: "skip", from: FARM });
   await times(24, skip);
   expect(await watchList(world)).toEqual([]);
 
   await times(2, skip);
-  const entry = {
-    reason: "skip_burst",
-    venue: { id: venues[0].id },
-    signals: { like: 0, skip: 26, duel_win: 0, checkin: 0 },
-    stake: { view: "all_time", rank_with: 2, rank_without: 1 },
-  };
-  expect(await watchList(world)).toMatchObject([entry]);
-  await world.recompute();
-  expect(await watchList(world)).toMatchObject([entry]);
+  const entries = await watchList(world);
+  expect(entries).toMatchObject([
+    {
+      reason: "skip_burst",
+      venue: { id: venues[0].id },
+      identity_count: 26,
+      stake: { view: "all_time", rank_with: 2, rank_without: 1 },
+    },
+  ]);
+  expect(entries[0].identities.filter(({ gave }) => gave.is_held)).toHaveLength(6);
 });
 
-test("guests who skip a venue and then win its duels are one entry, for the venue", async () => {
-  const { world, venues } = await rankedList([6, 5]);
-  await times(6, async () => {
-    const guest = await world.visitor();
-    await guest.vote(venues[1], "skip");
-    await winDuels(guest, venues[1]);
-  });
+test("a rival that was sunk out of the ranking is listed", async () => {
+  const { world, venues } = await honestList([5]);
+  await world.addVotes(venues[0], 17, "skip");
   expect(await watchList(world)).toMatchObject([
-    {
-      reason: "burst",
-      venue: { id: venues[1].id },
-      signals: { skip: 6, duel_win: 6 },
-      stake: { rank_with: 1, rank_without: 2 },
-    },
+    { reason: "skip_burst", stake: { rank_with: null, rank_without: 1 } },
   ]);
 });
 
-test("a burst is listed only once it could reach the Top 10", async () => {
-  const { world, venues } = await rankedList([...Array(10).fill(6), 2]);
-  await times(9, () => like(world, venues[10]));
+test("guests who skip a venue and then win its duels are its backers", async () => {
+  const world = await startWorld();
+  const [venue] = await world.addVenues(2);
+  await times(7, async () => winDuels(await voteAsGuest(world, venue, { kind: "skip" }), venue));
+  const [entry, ...rest] = await watchList(world);
+  expect([entry.reason, entry.identity_count, rest]).toEqual(["unconfirmed_score", 7, []]);
+  expect(entry.identities[0].gave).toMatchObject({ points: 0.2, vote: "skip", duel_wins: 1 });
+});
+
+test("a score is listed only once it is in the Top 10", async () => {
+  const { world, venues } = await honestList([...Array(10).fill(5), 0]);
+  await times(12, () => voteAsGuest(world, venues[10]));
   expect(await watchList(world)).toEqual([]);
-  await times(2, () => like(world, venues[10]));
+  await voteAsGuest(world, venues[10]);
   expect(await watchList(world)).toMatchObject([{ stake: { rank_with: 1, rank_without: null } }]);
 });
 
-test("a checked entry stays away, and comes back for other identities only", async () => {
+test("a check covers the identities that the page showed, and no later ones", async () => {
   const world = await startWorld();
   const venue = await world.addVenue();
-  await times(5, () => like(world, venue));
+  await times(5, () => voteAsGuest(world, venue));
   const [entry] = await watchList(world);
+  const later = await times(4, () => voteAsGuest(world, venue));
   for (let repeat = 0; repeat < 2; repeat++) expect((await check(world, entry)).status).toBe(200);
-  expect(await watchList(world)).toEqual([]);
   expect(await world.rows("activity_log")).toMatchObject([{ action: "check_watched" }]);
 
-  const later = await times(5, () => like(world, venue));
-  expect((await watchList(world)).map(named)).toEqual([later.sort()]);
+  const entries = await watchList(world);
+  expect(entries.map(named)).toEqual([idsOf(later)]);
+  await check(world, entries[0]);
+  expect(await watchList(world)).toEqual([]);
 });

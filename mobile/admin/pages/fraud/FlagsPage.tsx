@@ -11,7 +11,7 @@ import { Page, StatusTabs } from "@/admin/parts/Page";
 import { PagedList } from "@/admin/parts/PagedList";
 import { useLanguage } from "@/i18n";
 import { formatDistance, formatMoment } from "@/i18n/format";
-import { SuspectsEntry } from "./identities";
+import { SuspectsEntry } from "./SuspectsEntry";
 
 const STATUSES = ["open", "upheld", "dismissed"] as const;
 const VERDICTS = [

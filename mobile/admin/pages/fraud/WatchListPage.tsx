@@ -1,39 +1,61 @@
-import type { Watched } from "@pulse/domain/schemas/review-fraud";
+import { AUDIT } from "@pulse/domain/rules/watch-list";
+import type { Suspect, Watched } from "@pulse/domain/schemas/review-fraud";
 import { useTranslation } from "react-i18next";
 import { useAdmin } from "@/admin/data/hooks";
 import { ActionButton } from "@/admin/parts/ActionButton";
 import { Page } from "@/admin/parts/Page";
 import { PagedList } from "@/admin/parts/PagedList";
 import { useLanguage } from "@/i18n";
-import { formatNumber } from "@/i18n/format";
-import { CrowdEntry } from "./identities";
+import { formatNumber, formatSigned } from "@/i18n/format";
+import { idsOf } from "./IdentityPicker";
+import { CrowdEntry } from "./SuspectsEntry";
+
+const COUNTED = ["duel_wins", "duel_losses", "checkins"] as const;
 
 function WatchedEntry({ watched }: { watched: Watched }) {
-  const { reason, signals, dominance, stake, identity_count } = watched;
+  const { venue, reason, deck, stake, identities, identity_count } = watched;
   const { t } = useTranslation();
   const language = useLanguage();
   const { api } = useAdmin();
-  const given = Object.entries(signals ?? {})
-    .filter(([, count]) => count > 0)
-    .map(([signal, count]) => t(`admin.watch.signal.${signal}`, { count }));
-  const why = dominance
-    ? t("admin.watch.dominant", {
-        points: formatNumber(dominance.points, language, 1),
-        score: formatNumber(dominance.score, language, 1),
-        view: t(`common.view.${dominance.view}`),
-      })
-    : t(`admin.watch.${reason}`, { identities: identity_count, signals: given.join(", ") });
   const rankText = (rank: number | null) => (rank ? `#${rank}` : t("admin.watch.outside"));
-  const atStake = t("admin.watch.stake", {
+  const figures = {
+    ...deck,
+    count: identity_count,
     view: t(`common.view.${stake.view}`),
+    score: formatNumber(watched.score, language, 1),
+    points: formatNumber(Math.abs(watched.points), language, 1),
     with: rankText(stake.rank_with),
     without: rankText(stake.rank_without),
-  });
+  };
+  const isUnconfirmed = reason === "unconfirmed_score";
+  const held = identities.filter(({ gave }) => gave.is_held).length;
+  const describe = ({ gave }: Suspect) =>
+    [
+      formatSigned(gave.points, language),
+      gave.vote && t(`admin.watch.${gave.was_dealt ? "dealt" : "sought"}.${gave.vote}`),
+      ...COUNTED.map((kind) => gave[kind] > 0 && t(`admin.watch.${kind}`, { count: gave[kind] })),
+      gave.is_held && t("admin.watch.isHeld"),
+    ]
+      .filter(Boolean)
+      .join(" · ");
   return (
     <CrowdEntry
-      crowd={watched}
-      why={[why, atStake]}
-      actions={<ActionButton label={t("admin.watch.check")} act={() => api.fraud.check(watched)} />}
+      suspects={watched}
+      describe={describe}
+      details={[
+        t(`admin.watch.${isUnconfirmed && deck.dealt === 0 ? "neverDealt" : reason}`, figures),
+        isUnconfirmed &&
+          deck.left_out > 0 &&
+          t("admin.watch.leftOut", { ...deck, votes: AUDIT.leastVotes }),
+        t("admin.watch.stake", figures),
+        held > 0 && t("admin.watch.held", { count: held }),
+      ]}
+      actions={
+        <ActionButton
+          label={t("admin.watch.check")}
+          act={() => api.fraud.check(venue.id, { reason, user_ids: idsOf(identities) })}
+        />
+      }
     />
   );
 }

@@ -1,24 +1,27 @@
 import { IdParams } from "@pulse/domain/schemas/common";
 import { PageQuery } from "@pulse/domain/schemas/review";
 import {
-  Blocking,
-  CrowdPage,
+  BlockGroupPage,
   FlagGroupPage,
+  FlagIds,
   FlagPage,
   FlagsQuery,
   FlagStatusQuery,
+  HoldsPage,
   IdentityPage,
+  ReleaseAll,
+  UserIds,
   WatchCheck,
   WatchPage,
 } from "@pulse/domain/schemas/review-fraud";
 import { judgeFlag, judgeFlagGroup, listFlagGroups, listFlags } from "../../services/review/flags";
-import { listHolds, releaseHolds } from "../../services/review/holds";
-import { listBlocked, setBlocked } from "../../services/review/identities";
+import { listHolds, releaseAllHolds, releaseHolds } from "../../services/review/holds";
+import { listBlocked, listBlockGroups, setBlocked } from "../../services/review/identities";
 import { checkWatched, readWatchList } from "../../services/review/watch-list";
 import { done, DONE, reading, writing, type ReviewRoutes } from "./route";
 
 const BY_ID = { params: IdParams, response: DONE };
-const BY_GROUP = { ...BY_ID, querystring: FlagStatusQuery };
+const BY_GROUP = { ...BY_ID, querystring: FlagStatusQuery, body: FlagIds.nullish() };
 
 export const fraudRoutes: ReviewRoutes = (api) => {
   api.get(
@@ -56,14 +59,15 @@ export const fraudRoutes: ReviewRoutes = (api) => {
   api.post(
     "/flag-groups/:id/uphold",
     writing("uphold_flags", { summary: "Let an install's flags stand", ...BY_GROUP }),
-    ({ desk, params, query }) => judgeFlagGroup(desk, { ...params, ...query }, "upheld").then(done)
+    ({ desk, params, query, body }) =>
+      judgeFlagGroup(desk, { ...params, ...query }, "upheld", body?.flag_ids).then(done)
   );
 
   api.post(
     "/flag-groups/:id/dismiss",
     writing("dismiss_flags", { summary: "Dismiss an install's flags", ...BY_GROUP }),
-    ({ desk, params, query }) =>
-      judgeFlagGroup(desk, { ...params, ...query }, "dismissed").then(done)
+    ({ desk, params, query, body }) =>
+      judgeFlagGroup(desk, { ...params, ...query }, "dismissed", body?.flag_ids).then(done)
   );
 
   api.get(
@@ -76,11 +80,21 @@ export const fraudRoutes: ReviewRoutes = (api) => {
     ({ desk, query }) => listBlocked(desk, query)
   );
 
+  api.get(
+    "/block-groups",
+    reading({
+      summary: "Blocked identities, with those that were blocked at once together",
+      querystring: PageQuery,
+      response: { 200: BlockGroupPage },
+    }),
+    ({ desk, query }) => listBlockGroups(desk, query)
+  );
+
   api.post(
     "/blocks",
     writing("block", {
       summary: "Block identities, which sets their trust to 0",
-      body: Blocking,
+      body: UserIds,
       response: DONE,
     }),
     ({ desk, body }) => setBlocked(desk, body.user_ids, true).then(done)
@@ -92,20 +106,40 @@ export const fraudRoutes: ReviewRoutes = (api) => {
     ({ desk, params }) => setBlocked(desk, [params.id], false).then(done)
   );
 
+  api.post(
+    "/blocks/lift",
+    writing("lift_blocks", { summary: "Lift identities' blocks", body: UserIds, response: DONE }),
+    ({ desk, body }) => setBlocked(desk, body.user_ids, false).then(done)
+  );
+
   api.get(
     "/holds",
     reading({
       summary: "Venues with signals held for coming from one network",
       querystring: PageQuery,
-      response: { 200: CrowdPage },
+      response: { 200: HoldsPage },
     }),
     ({ desk, query }) => listHolds(desk, query)
   );
 
   api.post(
     "/venues/:id/release",
-    writing("release_holds", { summary: "Let a venue's held signals count", ...BY_ID }),
-    ({ desk, params }) => releaseHolds(desk, params.id).then(done)
+    writing("release_holds", {
+      summary: "Let a venue's held signals count",
+      body: UserIds.nullish(),
+      ...BY_ID,
+    }),
+    ({ desk, params, body }) => releaseHolds(desk, params.id, body?.user_ids).then(done)
+  );
+
+  api.post(
+    "/holds/release",
+    writing("release_all_holds", {
+      summary: "Let the held signals at every venue count",
+      body: ReleaseAll,
+      response: DONE,
+    }),
+    ({ desk, body }) => releaseAllHolds(desk, body.until).then(done)
   );
 
   api.get(
@@ -125,6 +159,6 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       body: WatchCheck,
       ...BY_ID,
     }),
-    ({ desk, params, body }) => checkWatched(desk, params.id, body.reason).then(done)
+    ({ desk, params, body }) => checkWatched(desk, params.id, body).then(done)
   );
 };

@@ -83,6 +83,6 @@ export async function holdAddressCrowds(
       update: ["created_at"],
     }
   );
-  const holds = held.map(({ user_key, venue_key }) => ({ user_key, venue_key }));
+  const holds = held.map(({ user_key, venue_key }) => ({ user_key, venue_key, created_at: now }));
   await insertRows(tx, "holds", holds, { key: ["user_key", "venue_key"], update: [] });
 }

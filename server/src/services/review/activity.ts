@@ -1,6 +1,7 @@
 import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Activity, ActivitySubject, Page, PageQuery } from "@pulse/domain/schemas/review";
+import { tuplesAsJson } from "../../infrastructure/database/bulk";
 import type { Desk } from "./desk";
 import { readPage } from "./paging";
 
@@ -28,20 +29,37 @@ async function lookUp(desk: Desk, ids: readonly string[]): Promise<Map<string, A
   return new Map(found.map((subject) => [subject.id, subject]));
 }
 
+function presentPeople(people: [id: string | null, name: string | null][]) {
+  const [user_id, display_name] = people.length === 1 ? people[0]! : [null, null];
+  return { user_ids: people.flatMap(([id]) => id ?? []).sort(), user_id, display_name };
+}
+
+/** A write about several people has a row for each, alike in all of these. */
+const ENTRY = ["log.created_at", "reviewer_key", "action", "subject_ids", "changes"] as const;
+
 export async function listActivity(desk: Desk, query: PageQuery): Promise<Page<Activity>> {
   const page = await readPage(
     desk.read
       .selectFrom("activity_log as log")
-      .leftJoin("profiles as reviewer", "reviewer.key", "log.reviewer_key")
       .leftJoin("profiles as person", "person.key", "log.user_key")
-      .select(["id", "action", "subject_ids", "changes", "log.created_at"])
-      .select(["reviewer.user_id as reviewer_id", "person.user_id", "person.display_name"])
-      .orderBy("log.key", "desc"),
+      .select(["action", "subject_ids", "changes", "log.created_at"])
+      .select((eb) => [
+        eb.fn.min("id").as("id"),
+        tuplesAsJson(desk.read, ["user_id", "display_name"]).as("people"),
+        eb
+          .selectFrom("profiles")
+          .select("profiles.user_id")
+          .whereRef("profiles.key", "=", "reviewer_key")
+          .as("reviewer_id"),
+      ])
+      .groupBy(ENTRY)
+      .orderBy((eb) => eb.fn.max("log.key"), "desc"),
     query
   );
-  const entries = page.items.map(({ subject_ids, ...entry }) => {
+  const entries = page.items.map(({ subject_ids, people, ...entry }) => {
     const ids: string[] = JSON.parse(subject_ids);
-    return { ...entry, ids: ids.slice(0, MAX_AT_ONCE), subject_count: ids.length };
+    const subjects = { ids: ids.slice(0, MAX_AT_ONCE), subject_count: ids.length };
+    return { ...entry, ...presentPeople(JSON.parse(people)), ...subjects };
   });
   const known = await lookUp(desk, [...new Set(entries.flatMap(({ ids }) => ids))]);
   const items = entries.map(({ ids, changes, created_at, ...entry }) => ({

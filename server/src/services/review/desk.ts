@@ -10,7 +10,7 @@ import { forbidden } from "../refusal";
 export interface Touched {
   /** Of venues, suggestions, flags and the like. */
   ids?: string[];
-  /** Of people. Each gets an entry of their own, so that deleting one leaves no trace of them. */
+  /** Of people. Each gets a row of their own, so that deleting one leaves no trace of them. */
   userKeys?: number[];
   /** Values of the catalogue only, and never anything about a person: the log is kept for good. */
   changes?: Change[];
@@ -40,7 +40,7 @@ export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewActio
         const now = ctx.clock.now();
         const touched = await work(tx, now);
         if (touched.isRepeat) return touched;
-        const entries = (touched.userKeys ?? [null]).map((user_key) => ({
+        const rows = (touched.userKeys ?? [null]).map((user_key) => ({
           id: randomUUID(),
           action,
           reviewer_key: reviewerKey,
@@ -49,7 +49,7 @@ export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewActio
           changes: JSON.stringify(touched.changes ?? []),
           created_at: now,
         }));
-        await tx.insertInto("activity_log").values(entries).execute();
+        await tx.insertInto("activity_log").values(rows).execute();
         return touched;
       }),
   };

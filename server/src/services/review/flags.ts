@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
+import { MAX_JUDGED } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Page } from "@pulse/domain/schemas/review";
 import type {
@@ -29,8 +29,6 @@ interface Group {
 }
 
 const FLAGS_WITH_EVIDENCE = 5;
-/** Keeps one transaction short. What is left of a larger group stays listed. */
-const MOST_JUDGED = 1000;
 
 const unknownFlag = () => new Refusal(404, "not_found", "There is no such flag.");
 
@@ -89,7 +87,7 @@ export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Pag
   const items: FlagGroup[] = [];
   for (const { flag_count, identity_count, ...group } of page.items) {
     const flags = await latestFirst(flagsOf(desk.read, group, status))
-      .limit(MAX_AT_ONCE)
+      .limit(MAX_JUDGED)
       .execute();
     const [latest] = flags;
     if (!latest) continue;
@@ -101,6 +99,7 @@ export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Pag
       status,
       created_at: isoTime(latest.raised_at),
       flag_count,
+      flag_ids: flags.map(({ id }) => id),
       identity_count,
       identities: [...identities.values()],
       evidence: [...evidence].filter((one) => one !== null),
@@ -112,7 +111,7 @@ export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Pag
 
 /** Returns the keys of the flags' users. A verdict can be changed later, and trust follows it. */
 async function judge(tx: Queries, flags: Flags, status: Verdict): Promise<number[]> {
-  const rows = await flags.select(["id", "user_key"]).limit(MOST_JUDGED).execute();
+  const rows = await flags.select(["id", "user_key"]).limit(MAX_JUDGED).execute();
   if (rows.length === 0) return [];
   const keys = rows.map((row) => row.user_key);
   const users = [...(await lockUsers(tx, keys)).values()];
@@ -133,11 +132,12 @@ export async function judgeFlag(desk: Desk, id: string, verdict: Verdict): Promi
   });
 }
 
-/** Spares the flags that were raised after the named one, which the reviewer has not seen. */
+/** Of the given flags, or else of those of its install that are no later than the named one. */
 export async function judgeFlagGroup(
   desk: Desk,
   { id, status }: { id: string; status: FlagStatus },
-  verdict: Verdict
+  verdict: Verdict,
+  flagIds?: string[]
 ): Promise<void> {
   await desk.write(async (tx) => {
     const named = await allFlags(tx)
@@ -145,7 +145,9 @@ export async function judgeFlagGroup(
       .where("id", "=", id)
       .executeTakeFirst();
     if (!named) throw unknownFlag();
-    const seen = flagsOf(tx, named, status).where("flags.created_at", "<=", named.created_at);
+    const seen = flagIds
+      ? allFlags(tx).where("id", "in", flagIds).where("status", "=", status)
+      : flagsOf(tx, named, status).where("flags.created_at", "<=", named.created_at);
     const userKeys = await judge(tx, seen, verdict);
     return { userKeys, isRepeat: userKeys.length === 0 };
   });

@@ -1,6 +1,8 @@
+import { isoTime } from "@pulse/domain/rules/time";
 import { HELD_AFTER_LINKING } from "@pulse/domain/rules/weight";
-import type { Page, PageQuery } from "@pulse/domain/schemas/review";
-import type { Crowd } from "@pulse/domain/schemas/review-fraud";
+import type { PageQuery } from "@pulse/domain/schemas/review";
+import type { Crowd, HoldsPage } from "@pulse/domain/schemas/review-fraud";
+import { sql } from "kysely";
 import { askForRecompute } from "../ranking/recompute";
 import { unknownVenue } from "../refusal";
 import type { Desk } from "./desk";
@@ -8,7 +10,7 @@ import { IDENTITY_COLUMNS, presentCrowd } from "./identities";
 import { readPage } from "./paging";
 
 /** A blocked identity's signals would not count after a release, so it waits for none. */
-function waiting({ read, clock }: Desk) {
+function waiting({ read, clock }: Pick<Desk, "read" | "clock">) {
   const linkedAfter = clock.now() - HELD_AFTER_LINKING;
   return read
     .selectFrom("holds")
@@ -21,7 +23,14 @@ function waiting({ read, clock }: Desk) {
 export const heldVenues = (desk: Desk) => waiting(desk).select("venue_key").groupBy("venue_key");
 
 /** The venues where most identities wait come first. */
-export async function listHolds(desk: Desk, query: PageQuery): Promise<Page<Crowd>> {
+export async function listHolds(desk: Desk, query: PageQuery): Promise<HoldsPage> {
+  const { latest, ...counts } = await waiting(desk)
+    .select((eb) => [
+      eb.fn.countAll<number>().as("hold_count"),
+      eb.fn.count<number>("venue_key").distinct().as("venue_count"),
+      eb.fn.max<number | null>("holds.created_at").as("latest"),
+    ])
+    .executeTakeFirstOrThrow();
   const page = await readPage(
     heldVenues(desk)
       .orderBy((eb) => eb.fn.countAll(), "desc")
@@ -38,19 +47,32 @@ export async function listHolds(desk: Desk, query: PageQuery): Promise<Page<Crow
       .execute();
     items.push(presentCrowd(guide, venue_key, rows));
   }
-  return { ...page, items };
+  const latest_at = latest === null ? null : isoTime(latest);
+  return { ...page, items, ...counts, latest_at };
 }
 
-export async function releaseHolds(desk: Desk, venueId: string): Promise<void> {
+type Holds = ReturnType<typeof waiting>;
+
+async function release(desk: Desk, narrow: (holds: Holds) => Holds, ids?: string[]): Promise<void> {
+  await desk.write(async (tx) => {
+    const holds = narrow(waiting({ ...desk, read: tx })).select(["user_key", "venue_key"]);
+    const { numAffectedRows } = await sql`
+      update holds set released = 1 where (user_key, venue_key) in ${holds}`.execute(tx);
+    if (!numAffectedRows) return { isRepeat: true };
+    await askForRecompute(tx);
+    return { ids };
+  });
+}
+
+/** Of the given identities, or else of all that wait there. */
+export async function releaseHolds(desk: Desk, venueId: string, userIds?: string[]): Promise<void> {
   const venue = (await desk.guide.current()).catalogue.findVenue(venueId);
   if (!venue) throw unknownVenue();
-  await desk.write(async (tx) => {
-    await tx
-      .updateTable("holds")
-      .set({ released: 1 })
-      .where((eb) => eb.and({ venue_key: venue.key, released: 0 }))
-      .execute();
-    await askForRecompute(tx);
-    return { ids: [venueId] };
-  });
+  const narrow = (holds: Holds) =>
+    (userIds ? holds.where("user_id", "in", userIds) : holds).where("venue_key", "=", venue.key);
+  await release(desk, narrow, [venueId]);
+}
+
+export function releaseAllHolds(desk: Desk, until: string): Promise<void> {
+  return release(desk, (holds) => holds.where("holds.created_at", "<=", Date.parse(until)));
 }

@@ -1,7 +1,7 @@
-import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
+import { MAX_JUDGED } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Page, PageQuery } from "@pulse/domain/schemas/review";
-import type { Crowd, Identity } from "@pulse/domain/schemas/review-fraud";
+import type { BlockGroup, Crowd, Identity } from "@pulse/domain/schemas/review-fraud";
 import type { Queries } from "../../infrastructure/database/database";
 import { refreshTrust } from "../fraud/flags";
 import type { Guide } from "../guide/guide";
@@ -24,10 +24,6 @@ export type IdentityRow = Pick<
   "user_id" | "is_anonymous" | "trust" | "blocked" | "created_at"
 >;
 
-/** Enough to show an identity and to weigh its signals. */
-export const SUSPECT_COLUMNS = ["key", "email_linked_at", ...IDENTITY_COLUMNS] as const;
-export type Suspect = IdentityRow & Pick<User, "key" | "email_linked_at">;
-
 export function presentIdentity(row: IdentityRow): Identity {
   return {
     user_id: row.user_id,
@@ -42,7 +38,7 @@ export function presentCrowd(guide: Guide, venueKey: number, rows: readonly Iden
   return {
     venue: guide.present(guide.catalogue.venueAt(venueKey)!),
     identity_count: rows.length,
-    identities: rows.slice(0, MAX_AT_ONCE).map(presentIdentity),
+    identities: rows.slice(0, MAX_JUDGED).map(presentIdentity),
   };
 }
 
@@ -59,28 +55,48 @@ export async function lockIdentities(tx: Queries, userIds: readonly string[]): P
   return users;
 }
 
+const blockedIdentities = ({ read }: Desk) => read.selectFrom("profiles").where("blocked", "=", 1);
+const newestBlocked = (desk: Desk) =>
+  blockedIdentities(desk).select(IDENTITY_COLUMNS).orderBy("key", "desc");
+
 export async function listBlocked(desk: Desk, query: PageQuery): Promise<Page<Identity>> {
-  const page = await readPage(
-    desk.read
-      .selectFrom("profiles")
-      .select(IDENTITY_COLUMNS)
-      .where("blocked", "=", 1)
-      .orderBy("key", "desc"),
-    query
-  );
+  const page = await readPage(newestBlocked(desk), query);
   return { ...page, items: page.items.map(presentIdentity) };
 }
 
+export async function listBlockGroups(desk: Desk, query: PageQuery): Promise<Page<BlockGroup>> {
+  const page = await readPage(
+    blockedIdentities(desk)
+      .select((eb) => ["blocked_at", eb.fn.countAll<number>().as("identity_count")])
+      .groupBy("blocked_at")
+      .orderBy("blocked_at", "desc"),
+    query
+  );
+  const items: BlockGroup[] = [];
+  for (const { blocked_at, identity_count } of page.items) {
+    const rows = newestBlocked(desk).where("blocked_at", "=", blocked_at).limit(MAX_JUDGED);
+    const identities = (await rows.execute()).map(presentIdentity);
+    items.push({ blocked_at: blocked_at ? isoTime(blocked_at) : null, identity_count, identities });
+  }
+  return { ...page, items };
+}
+
+/** Whoever is blocked already stays with their earlier block. */
 export async function setBlocked(
   desk: Desk,
   userIds: readonly string[],
   isBlocked: boolean
 ): Promise<void> {
-  await desk.write(async (tx) => {
-    const users = await lockIdentities(tx, userIds);
-    const userKeys = users.map(({ key }) => key);
+  await desk.write(async (tx, now) => {
     const blocked = Number(isBlocked);
-    await tx.updateTable("profiles").set({ blocked }).where("key", "in", userKeys).execute();
+    const users = (await lockIdentities(tx, userIds)).filter((user) => user.blocked !== blocked);
+    if (users.length === 0) return { isRepeat: true };
+    const userKeys = users.map(({ key }) => key);
+    await tx
+      .updateTable("profiles")
+      .set({ blocked, blocked_at: isBlocked ? now : 0 })
+      .where("key", "in", userKeys)
+      .execute();
     await refreshTrust(
       tx,
       users.map((user) => ({ ...user, blocked }))

@@ -1,103 +1,117 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { Dealt } from "@pulse/domain/rules/deck-counts";
+import { VIEWS, type View } from "@pulse/domain/rules/pulse";
+import { TOP_SIZE } from "@pulse/domain/rules/ranking";
+import { MAX_JUDGED } from "@pulse/domain/rules/review";
+import { BURST, findingsOf } from "@pulse/domain/rules/watch-list";
 import type { Page, PageQuery } from "@pulse/domain/schemas/review";
-import type { Watched, WatchReason } from "@pulse/domain/schemas/review-fraud";
-import { chunked } from "../../infrastructure/collections";
+import type { WatchCheck, Watched } from "@pulse/domain/schemas/review-fraud";
+import type { Board, StoredVenue } from "../guide/catalogue";
 import type { Guide } from "../guide/guide";
 import { unknownVenue } from "../refusal";
-import { findBursts } from "./bursts";
 import type { Desk } from "./desk";
-import { dominatedScores, findDominant } from "./dominance";
-import { presentCrowd, type Suspect } from "./identities";
+import { readGivers } from "./givers";
 import { slicePage } from "./paging";
-import { stakeIn, stakeOf } from "./stakes";
+import { presentWatched, type VenueFinding } from "./watch-entry";
 
-type Entry = Pick<Watched, "reason" | "signals" | "dominance" | "stake"> & {
-  venueKey: number;
-  identities: Suspect[];
-};
+const topOf = (guide: Guide, board: Board, view: View, count: number): number[] =>
+  [...guide.ranking(board, view).keys()].slice(0, count);
 
-const ROWS_PER_STATEMENT = 1000;
+async function examine(desk: Desk, guide: Guide, venue: StoredVenue): Promise<VenueFinding[]> {
+  const now = desk.clock.now();
+  const rivalsIn = (view: View) =>
+    topOf(guide, guide.catalogue.boardOf(venue), view, TOP_SIZE + 1)
+      .filter((key) => key !== venue.key)
+      .map((key) => guide.scores[view].get(key)!.score);
+  const record = {
+    venue: venue.key,
+    givers: await readGivers(desk.read, venue.key, now),
+    rivals: { trend: rivalsIn("trend"), all_time: rivalsIn("all_time") },
+  };
+  return findingsOf(record, now).map((finding) => ({ ...finding, venue_key: venue.key, record }));
+}
 
-async function burstEntries({ read, clock }: Desk, guide: Guide): Promise<Entry[]> {
-  const now = clock.now();
-  const entries: Entry[] = [];
-  for (const burst of await findBursts(read, now)) {
-    const venue = guide.catalogue.venueAt(burst.venueKey);
+/** By venue key: whether it has had a finding since the last computation. */
+type Candidates = Map<number, boolean>;
+
+/** The venues that are in a Top 10, or that a burst of skips may have sunk out of one. */
+async function readCandidates({ read, clock }: Desk, guide: Guide): Promise<Candidates> {
+  const newcomers = read
+    .selectFrom("profiles")
+    .select("key")
+    .where("created_at", ">=", clock.now() - BURST.age);
+  const skipped = await read
+    .selectFrom("votes")
+    .select("venue_key")
+    .where("user_key", "in", newcomers)
+    .where((eb) => eb.and({ kind: "skip", dealt: Dealt.never }))
+    .groupBy("venue_key")
+    .having((eb) => eb.fn.countAll(), ">=", BURST.identities)
+    .execute();
+  const { catalogue } = guide;
+  const ranked = catalogue.cities
+    .flatMap(({ slug, status }) => (status === "live" ? catalogue.boardsIn(slug, undefined) : []))
+    .flatMap((board) => VIEWS.flatMap((view) => topOf(guide, board, view, TOP_SIZE)));
+  return new Map([...ranked, ...skipped.map((row) => row.venue_key)].map((key) => [key, false]));
+}
+
+/** Reading all Top 10s takes long, so a venue with no finding waits for the next computation. */
+const candidatesOf = new WeakMap<Guide, Candidates>();
+
+const bestRank = ({ rankWith, rankWithout }: VenueFinding): number =>
+  Math.min(rankWith ?? TOP_SIZE, rankWithout ?? TOP_SIZE);
+
+/** Those with the highest place at stake come first. */
+export async function findWatched(desk: Desk, guide: Guide): Promise<VenueFinding[]> {
+  const candidates = candidatesOf.get(guide) ?? (await readCandidates(desk, guide));
+  candidatesOf.set(guide, candidates);
+  const found: VenueFinding[] = [];
+  for (const [key, hadFinding] of candidates) {
+    const venue = guide.catalogue.venueAt(key);
     if (!guide.catalogue.isListed(venue)) continue;
-    const stake = await stakeOf(read, guide, { ...burst, venue }, now);
-    if (stake) entries.push({ ...burst, dominance: null, stake });
+    const findings = await examine(desk, guide, venue);
+    if (findings.length > 0) candidates.set(key, true);
+    else if (!hadFinding) candidates.delete(key);
+    found.push(...findings);
+    await letOthersRun();
   }
-  return entries;
-}
-
-/** One for each venue, of the view in which it ranks best. */
-async function dominanceEntries({ read }: Desk, guide: Guide): Promise<Entry[]> {
-  const entries = new Map<number, Entry>();
-  for (const row of dominatedScores(guide)) {
-    const { venue_key: venueKey, view, score, largest_share: points } = row;
-    const venue = guide.catalogue.venueAt(venueKey);
-    if (entries.has(venueKey) || !guide.catalogue.isListed(venue)) continue;
-    const share = { points, users: 1 };
-    const stake = stakeIn(guide, venue, view, { counted: share, whole: share });
-    const identity = stake && (await findDominant(read, row, guide.scores.computedAt!));
-    if (!identity) continue;
-    const about = { signals: null, dominance: { view, score, points }, stake };
-    entries.set(venueKey, {
-      venueKey,
-      reason: "dominant_identity",
-      identities: [identity],
-      ...about,
-    });
-  }
-  return [...entries.values()];
-}
-
-async function allEntries(desk: Desk, guide: Guide): Promise<Entry[]> {
-  return [...(await burstEntries(desk, guide)), ...(await dominanceEntries(desk, guide))];
-}
-
-export async function findWatched(desk: Desk, guide: Guide): Promise<{ venue_key: number }[]> {
-  return (await allEntries(desk, guide)).map(({ venueKey }) => ({ venue_key: venueKey }));
+  return found.sort((a, b) => bestRank(a) - bestRank(b) || a.venue_key - b.venue_key);
 }
 
 /** It only points: a link that goes viral looks the same as a script, so no score changes. */
 export async function readWatchList(desk: Desk, query: PageQuery): Promise<Page<Watched>> {
   const guide = await desk.guide.current();
-  const page = slicePage(await allEntries(desk, guide), query);
-  const items = page.items.map(({ venueKey, identities, ...entry }) => ({
-    ...entry,
-    ...presentCrowd(guide, venueKey, identities),
-  }));
+  const page = slicePage(await findWatched(desk, guide), query);
+  const items: Watched[] = [];
+  for (const finding of page.items) items.push(await presentWatched(desk, guide, finding));
   return { ...page, items };
 }
 
-/** The entry's identities no longer put this venue on the list. Others still can. */
-export async function checkWatched(
-  desk: Desk,
-  venueId: string,
-  reason: WatchReason
-): Promise<void> {
+/** The given identities, or else all of the entry's, no longer put this venue on the list. */
+export async function checkWatched(desk: Desk, venueId: string, check: WatchCheck): Promise<void> {
   const guide = await desk.guide.current();
   const venue = guide.catalogue.findVenue(venueId);
   if (!venue) throw unknownVenue();
-  const entry = (await allEntries(desk, guide)).find(
-    (one) => one.venueKey === venue.key && one.reason === reason
-  );
-  const userKeys = entry?.identities.map(({ key }) => key) ?? [];
+  const userIds =
+    check.user_ids ??
+    (await examine(desk, guide, venue))
+      .find(({ reason }) => reason === check.reason)
+      ?.suspects.map(({ giver }) => giver.identity.user_id);
+  if (!userIds) return;
   await desk.write(async (tx) => {
-    for (const keys of chunked(userKeys, ROWS_PER_STATEMENT)) {
-      const present = tx
-        .selectFrom("profiles")
-        .select((eb) => ["key", eb.lit(venue.key).as("venue_key")])
-        .where("key", "in", keys)
-        .orderBy("key")
-        .forKeyShare();
-      await tx
-        .insertInto("watch_checks")
-        .columns(["user_key", "venue_key"])
-        .expression(present)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    return { ids: [venueId], isRepeat: !entry };
+    const present = tx
+      .selectFrom("profiles")
+      .select((eb) => ["key", eb.lit(venue.key).as("venue_key")])
+      .where("user_id", "in", userIds.slice(0, MAX_JUDGED))
+      .orderBy("key")
+      .forKeyShare();
+    const added = await tx
+      .insertInto("watch_checks")
+      .columns(["user_key", "venue_key"])
+      .expression(present)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("user_key")
+      .execute();
+    return { ids: [venueId], isRepeat: added.length === 0 };
   });
 }
