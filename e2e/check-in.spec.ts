@@ -51,7 +51,8 @@ test("a lost answer counts once, even across a restart", async ({ page, context,
   };
   await page.route("**/checkins", loseAnswer, { times: 1 });
   await checkIn();
-  await expect(page.getByRole("alert")).toContainText("No connection");
+  await expect(page.getByText(/^You checked in/)).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
   await page.reload();
   await checkIn();
   await expect(page.getByText("Checked in", { exact: true })).toBeVisible();

@@ -93,10 +93,14 @@ export function undoVote(ballot: Ballot, undoes: string | undefined): Ballot {
   return ballot.vote.kind === "save" ? before : { ...before, saved: ballot.saved };
 }
 
-/** Leaves no vote. The bookmark stays, and so do the points, which a new vote does not earn again. */
+/**
+ * Takes back a like or a skip. A bookmark then counts as a save. The points stay, and a new vote
+ * does not earn them again.
+ */
 export function withdrawVote(ballot: Ballot, actedAt: number): Ballot {
-  if (!ballot.vote || isOutdated(ballot, actedAt)) return ballot;
-  return { ...ballot, ...NOTHING_TO_UNDO, vote: null, beforeSave: null, actedAt };
+  if (!opinionOf(ballot) || isOutdated(ballot, actedAt)) return ballot;
+  const vote: Vote | null = ballot.saved ? { ...ballot.vote!, kind: "save" } : null;
+  return { ...ballot, ...NOTHING_TO_UNDO, vote, beforeSave: null, actedAt };
 }
 
 export function removeBookmark(ballot: Ballot, actedAt: number): Ballot {

@@ -7,7 +7,11 @@ import { Standing } from "../rules/weight";
 type SentBallot = Omit<MyBallot, "venue_id" | "city" | "category">;
 
 function presentState({ vote, beforeSave, saved, points }: BallotState): MyBallotState {
-  return { kind: vote?.kind ?? null, before_save: beforeSave?.kind ?? null, saved, points };
+  const voided = [vote, beforeSave].flatMap((one) =>
+    one?.standing === Standing.void ? one.kind : []
+  );
+  const state = { kind: vote?.kind ?? null, before_save: beforeSave?.kind ?? null, saved, points };
+  return voided.length > 0 ? { ...state, void: voided } : state;
 }
 
 export function presentBallot(ballot: Ballot): SentBallot {
@@ -19,16 +23,24 @@ export function presentBallot(ballot: Ballot): SentBallot {
   };
 }
 
-/** A device needs neither each vote's own time nor its standing, so these are not sent. */
+/** A device does without each vote's own time, so that is not sent. */
 export function ballotFrom(sent: SentBallot): Ballot {
   const at = Date.parse(sent.acted_at);
-  const voteOf = (kind: VoteKind | null) => kind && { kind, at, standing: Standing.counted };
-  const stateFrom = ({ kind, before_save, saved, points }: MyBallotState): BallotState => ({
-    vote: voteOf(kind),
-    beforeSave: voteOf(before_save),
+  const stateFrom = ({
+    kind,
+    before_save,
+    void: voided,
     saved,
     points,
-  });
+  }: MyBallotState): BallotState => {
+    const voteOf = (cast: VoteKind | null) =>
+      cast && {
+        kind: cast,
+        at,
+        standing: voided?.includes(cast) ? Standing.void : Standing.counted,
+      };
+    return { vote: voteOf(kind), beforeSave: voteOf(before_save), saved, points };
+  };
   return {
     ...stateFrom(sent),
     actedAt: at,

@@ -24,6 +24,8 @@ export type UndoQuery = z.infer<typeof UndoQuery>;
 const MyBallotState = z.object({
   kind: Kind.nullable(),
   before_save: Kind.nullable(),
+  /** Only if there are any: which of those two came past the day's limit, and never count. */
+  void: z.array(Kind).optional(),
   saved: z.boolean(),
   points: z.number().int(),
 });

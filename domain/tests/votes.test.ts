@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { castVote, EMPTY_BALLOT, isApproval, removeBookmark } from "../rules/votes";
 import { stateOf, undoVote, VOTE_KINDS, withdrawVote } from "../rules/votes";
 import { Standing } from "../rules/weight";
+import { ballotFrom, presentBallot } from "../schemas/my-ballot";
 
 const vote = (kind, at, standing = Standing.counted) => ({ kind, at, standing });
 
@@ -19,6 +20,23 @@ it("counts likes and saves as approval", () => {
 
 it("starts with no points and no action", () => {
   expect(EMPTY_BALLOT).toMatchObject({ vote: null, saved: false, points: 0, actedAt: 0 });
+});
+
+it("tells a device which votes of a ballot never count", () => {
+  const swipe = fc.tuple(
+    fc.constantFrom(...VOTE_KINDS),
+    fc.constantFrom(Standing.counted, Standing.void)
+  );
+  fc.assert(
+    fc.property(fc.array(swipe, { maxLength: 4 }), (swipes) => {
+      const ballot = swipes.reduce(
+        (last, [kind, standing]) => castVote(last, vote(kind, 0, standing), null),
+        EMPTY_BALLOT
+      );
+      expect(ballotFrom(presentBallot(ballot))).toEqual(ballot);
+    }),
+    { seed: 23 }
+  );
 });
 
 describe("castVote", () => {
@@ -108,11 +126,21 @@ describe("undoVote", () => {
 });
 
 describe("withdrawVote", () => {
-  it("leaves the bookmark and the points, and no vote to come back", () => {
-    const withdrawn = withdrawVote(after("like", "save"), 20);
-    expect(withdrawn).toMatchObject({ vote: null, saved: true, points: 2 });
+  it.each([
+    ["like", "save"],
+    ["save", "like"],
+    ["save", "skip"],
+  ])("leaves a save of %s and %s, with the points and no vote to come back", (...kinds) => {
+    const withdrawn = withdrawVote(after(...kinds), 20);
+    expect(withdrawn).toMatchObject({ vote: vote("save", 20), saved: true, points: 2 });
+    expect(withdrawVote(withdrawn, 30)).toBe(withdrawn);
     expect(removeBookmark(withdrawn, 30).vote).toBeNull();
     expect(undoVote(withdrawn, "a20")).toBe(withdrawn);
+  });
+
+  it("turns no vote past the limit into a save that counts", () => {
+    const late = castVote(after("save"), vote("like", 20, Standing.void), "a20");
+    expect(withdrawVote(late, 30).vote.standing).toBe(Standing.void);
   });
 
   it("does not touch a later vote", () => {

@@ -1,8 +1,9 @@
+import { Standing } from "@pulse/domain/rules/weight";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { useStore } from "zustand";
 import { useMine, useUser } from "@/data/hooks";
 
-/** How many of the user's votes, on one venue or in one list, a count at the given time did not see. */
+/** How many of the user's votes, on one venue or in one list, wait for the count after the given one. */
 export function useUncountedVotes(
   on: Pick<Venue, "city" | "category"> & { id?: string },
   countedAt: string | null
@@ -11,7 +12,7 @@ export function useUncountedVotes(
   return useMine(({ votes: { ballots } }) => {
     const candidates = on.id ? [ballots[on.id]] : Object.values(ballots);
     return candidates.filter((ballot) => {
-      if (!ballot?.vote) return false;
+      if (!ballot?.vote || ballot.vote.standing === Standing.void) return false;
       if (!on.id && (ballot.city !== on.city || ballot.category !== on.category)) return false;
       const isLater = !countedAt || ballot.vote.at > Date.parse(countedAt);
       return isLater || unsent.some(({ id }) => id === ballot.actionId);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Linking, Platform, View } from "react-native";
 import { reasonOf } from "@/api/result";
 import { Button } from "@/components/common/Button";
+import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import type { CheckInProblem } from "@/data/user/checkIn";
 import { failureText } from "@/i18n/failureText";
@@ -18,7 +19,13 @@ function wordsOf(problem: CheckInProblem, t: TFunction): [title: string, body: s
   return [t([`checkIn.titles.${reasonOf(problem)}`, "checkIn.titles.other"]), failureText(problem)];
 }
 
-export function CheckInNotice({ problem }: { problem: CheckInProblem }) {
+export function CheckInNotice({
+  problem,
+  onClose,
+}: {
+  problem: CheckInProblem;
+  onClose: () => void;
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [showsSteps, setShowsSteps] = useState(false);
@@ -47,6 +54,13 @@ export function CheckInNotice({ problem }: { problem: CheckInProblem }) {
           style={styles.settings}
         />
       )}
+      <IconButton
+        icon="close"
+        label={t("common.close")}
+        variant="ghost"
+        onPress={onClose}
+        style={styles.close}
+      />
     </View>
   );
 }

@@ -4,42 +4,33 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { SaveToListSheet } from "@/components/saved/SaveToListSheet";
-import { useUser } from "@/data/hooks";
-import type { CheckInProblem } from "@/data/user/checkIn";
+import { useDevice } from "@/data/hooks";
 import { openRoute } from "@/platform/mapApp";
 import { CheckInNotice } from "./CheckInNotice";
+import type { CheckingIn } from "./useCheckIn";
 import { useStyles } from "./VenueActions.styles";
 
-export function VenueActions({ venue }: { venue: Venue }) {
+export function VenueActions({ venue, checkIn }: { venue: Venue; checkIn: CheckingIn }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { checkIn, device } = useUser();
-  const [isCheckingIn, setIsCheckingIn] = useState(false);
-  const [problem, setProblem] = useState<CheckInProblem | null>(null);
+  const device = useDevice();
   const [isSaving, setIsSaving] = useState(false);
 
-  const tryCheckIn = async () => {
-    setProblem(null);
-    setIsCheckingIn(true);
-    const outcome = await checkIn(venue.id);
-    setIsCheckingIn(false);
-    setProblem(outcome);
-  };
   const showRoute = async () => {
     if (!(await openRoute(venue))) device.notify({ key: "venue.noMapApp", tone: "error" });
   };
 
   return (
     <>
-      {problem && <CheckInNotice problem={problem} />}
+      {checkIn.problem && <CheckInNotice problem={checkIn.problem} onClose={checkIn.dismiss} />}
       <Button label={t("venue.openRoute")} icon="navigate" onPress={showRoute} />
       <View style={styles.pair}>
         <Button
           label={t("checkIn.action")}
           variant="outline"
-          loading={isCheckingIn}
+          loading={checkIn.isPending}
           style={styles.half}
-          onPress={tryCheckIn}
+          onPress={checkIn.start}
         />
         <Button
           label={t("venue.saveToList")}

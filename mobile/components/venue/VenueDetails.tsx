@@ -3,6 +3,7 @@ import type { Venue, VenueDetail } from "@pulse/domain/schemas/venues";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { reasonOf } from "@/api/result";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { IconButton } from "@/components/common/IconButton";
@@ -16,6 +17,7 @@ import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
 import { OsmCredit } from "./OsmCredit";
 import { SmallMap } from "./SmallMap";
+import { useCheckIn } from "./useCheckIn";
 import { useDistanceAway } from "./useDistance";
 import { VenueActions } from "./VenueActions";
 import { styles } from "./VenueDetails.styles";
@@ -47,11 +49,14 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
   const category = useCategoryLook(venue.category);
   const city = useCities()?.cities.find(({ slug }) => slug === venue.city);
   const isElsewhere = useChosenCity() !== venue.city;
-  const distance = useDistanceAway(venue);
+  const checkIn = useCheckIn(venue.id, detail.data?.my_check_in);
+  const away = useDistanceAway(venue);
+  // That refusal gives the exact distance.
+  const isTooFar = checkIn.problem?.kind === "refused" && reasonOf(checkIn.problem) === "too_far";
   const district = [venue.district, (isElsewhere || !venue.district) && city?.name].filter(Boolean);
   const { share, dialog } = useShareLink();
   const url = detail.data?.url;
-  const actions = <VenueActions venue={venue} />;
+  const actions = <VenueActions venue={venue} checkIn={checkIn} />;
 
   return (
     <View style={styles.fill}>
@@ -81,7 +86,9 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
             <Text variant={venue.name.length > LONG_NAME ? "title" : "heading"} role="heading">
               {venue.name}
             </Text>
-            <Text tone="muted">{detailLine(category.name, district.join(", "), distance)}</Text>
+            <Text tone="muted">
+              {detailLine(category.name, district.join(", "), !isTooFar && away)}
+            </Text>
           </View>
           <StaleNote read={detail} />
           <VenueStanding venue={venue} detail={detail.data} />

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Tag } from "@/components/common/Tag";
 import { Text } from "@/components/common/Text";
 import { useUncountedVotes } from "@/components/top10/useUncountedVotes";
-import { useMine } from "@/data/hooks";
+import { useIsSaved, useMine, useMyOpinion } from "@/data/hooks";
 import { styles } from "./VenueDetails.styles";
 import { VoteButtons } from "./VoteButtons";
 
@@ -20,9 +20,13 @@ interface VenueStandingProps {
 function useVoteWords({ venue, detail }: VenueStandingProps): string {
   const { t } = useTranslation();
   const vote = useMine(({ votes }) => votes.ballots[venue.id]?.vote);
+  const opinion = useMyOpinion(venue.id);
+  const isSaved = useIsSaved(venue.id);
   const isUncounted = useUncountedVotes(venue, detail?.computed_at ?? null) > 0;
   if (!vote) return "";
-  const cast = t(`venue.myVote.${vote.kind}`);
+  const cast = [opinion, isSaved && "save"]
+    .flatMap((kind) => (kind ? t(`venue.myVote.${kind}`) : []))
+    .join(" ");
   if (vote.standing === Standing.void) return `${cast} ${t("venue.neverCounts")}`;
   const minutes = RECOMPUTE_INTERVAL / MINUTE;
   return detail && isUncounted ? `${cast} ${t("venue.countsLater", { minutes })}` : cast;

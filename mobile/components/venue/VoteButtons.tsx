@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { toggleState } from "@/components/common/toggleState";
 import { useUnsave } from "@/components/saved/useUnsave";
-import { useIsSaved, useMyVote, useUser } from "@/data/hooks";
+import { useIsSaved, useMyOpinion, useUser } from "@/data/hooks";
 import { haptics } from "@/platform/haptics";
 import { styles } from "./VenueDetails.styles";
 
@@ -16,19 +16,19 @@ const BUTTONS = [
 
 export function VoteButtons({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
-  const { vote } = useUser();
-  const myVote = useMyVote(venue.id);
+  const { vote, withdraw } = useUser();
+  const opinion = useMyOpinion(venue.id);
   const isSaved = useIsSaved(venue.id);
   const { unsave, question } = useUnsave();
   return (
     <View style={styles.vote}>
       {BUTTONS.map(({ kind, icon, tone }) => {
-        // The bookmark outlives a later like or skip, so it can be on beside either.
-        const isOn = kind === "save" ? isSaved : kind === myVote;
+        const isOn = kind === "save" ? isSaved : kind === opinion;
         const press = () => {
           haptics.tap();
           if (!isOn) void vote(venue, kind);
           else if (kind === "save") unsave(venue);
+          else void withdraw(venue);
         };
         return (
           <IconButton

@@ -1,3 +1,4 @@
+import { CHECK_IN } from "@pulse/domain/rules/check-in";
 import { distanceMetres, type Point } from "@pulse/domain/rules/geo";
 import { useTranslation } from "react-i18next";
 import { usePosition } from "@/data/position";
@@ -16,7 +17,9 @@ export function roughDistance(user: Position, venue: Point): number | null {
   const metres = distanceMetres(user, venue);
   const isSure = (user.accuracyM ?? 0) <= Math.max(GOOD_ACCURACY_M, metres / 2);
   if (!isSure || metres > FARTHEST_M) return null;
-  return Math.max(STEP_M, Math.round(metres / STEP_M) * STEP_M);
+  // Rounding must not bring a venue within a check-in's reach.
+  const least = STEP_M + (metres > CHECK_IN.maxDistanceM ? CHECK_IN.maxDistanceM : 0);
+  return Math.max(least, Math.round(metres / STEP_M) * STEP_M);
 }
 
 /** "650 m", once location is allowed. */

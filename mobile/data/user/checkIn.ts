@@ -37,11 +37,12 @@ export function createCheckIns({ device, api, folder, copies, mine, refresh }: C
       const { [venue_id]: _answered, ...attempts } = openAttempts();
       unanswered.setState({ attempts });
     }
-    if (result.ok) {
+    // Without an answer it may have counted, and then the venue says so.
+    if (result.ok || result.failure.kind !== "refused") {
       void refresh();
       void copies.queries.invalidateQueries({ queryKey: [folder.prefix] });
-      return null;
     }
+    if (result.ok) return null;
     return mocked && reasonOf(result.failure) === "low_accuracy"
       ? { kind: "device", cause: "mocked" }
       : result.failure;

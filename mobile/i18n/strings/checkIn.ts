@@ -40,11 +40,10 @@ export const en = {
 export const tr: typeof en = {
   action: "Check-in yap",
   done: "Check-in yapıldı\n+{{points}} puan",
-  last: "Son check-in'in: {{time}}",
+  last: "Check-in yaptın: {{time}}",
   next: "Sonraki check-in için en erken: {{time}}",
   again: "Yeniden check-in yapabilirsin.",
-  doneWithVote:
-    "Check-in yapıldı\n+{{points}} puan. Bu mekâna verdiğin oy artık daha ağır basıyor.",
+  doneWithVote: "Check-in yapıldı\n+{{points}} puan. Bu mekâna verdiğin oy artık daha etkili.",
   settings: "Ayarlar",
   browserSettings: "Adres çubuğunun yanındaki site ayarlarını aç ve Konum'a izin ver.",
   denied: {

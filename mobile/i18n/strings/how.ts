@@ -45,7 +45,7 @@ export const en = {
 
 export const tr: typeof en = {
   title: "Pulse nasıl çalışır?",
-  intro: "Her mekânın, insanların yaptıklarından doğan tek bir skoru var. Yorum da yok, ücret de.",
+  intro: "Her mekânın tek bir skoru var, onu da kullanıcılar belirler. Yorum da yok, ücret de.",
   points: "Neler sayılır?",
   event: {
     like: "Beğenme",
@@ -55,7 +55,7 @@ export const tr: typeof en = {
     duel_loss: "Kaybedilen düello",
     checkin: "Check-in",
   },
-  weight: "Oyların ne kadar sayılır?",
+  weight: "Verdiğin oy ne kadar etkili?",
   linked: "E-postan bağlıysa",
   anonymous: "Bağlı değilse",
   visited: "Son {{days}} günde check-in yaptığın mekânda",
@@ -66,7 +66,7 @@ export const tr: typeof en = {
     },
     checkIns: {
       title: "Müdavimler",
-      body: "Bir mekânda {{checkInDays}} gün içinde {{checkIns}} check-in'in sayılır. Fazlası yine puan kazandırır, oyunu da ikiye katlar.",
+      body: "Bir mekânda {{checkInDays}} günde en fazla {{checkIns}} check-in sayılır. Fazlası yine puan kazandırır, verdiğin oyu da ikiye katlar.",
     },
     views: {
       title: "Trend ve Tüm Zamanlar",

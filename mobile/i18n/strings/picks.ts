@@ -1,9 +1,9 @@
 export const en = {
   title: "My picks",
-  intro: "What you like in {{city}}, duel winners first. Tap a heart to withdraw your vote.",
+  intro: "What you like in {{city}}, duel winners first. Tap a heart to withdraw your like.",
   duelsWon_one: "Won {{count}} duel",
   duelsWon_other: "Won {{count}} duels",
-  withdrawn: "Vote withdrawn",
+  withdrawn: "Like withdrawn",
   moreOnline_one: "One more will show when you are online.",
   moreOnline_other: "{{count}} more will show when you are online.",
   moreUnlisted_one: "One more is not shown here. Search finds it.",
@@ -14,10 +14,11 @@ export const en = {
 
 export const tr: typeof en = {
   title: "Beğendiklerim",
-  intro: "{{city}} beğenilerin; düello kazananlar önde. Oyunu geri çekmek için kalbe dokun.",
+  intro:
+    "{{city}} rehberinde beğendiğin yerler; düello kazananlar önde. Beğenini geri almak için kalbe dokun.",
   duelsWon_one: "{{count}} düello kazandı",
   duelsWon_other: "{{count}} düello kazandı",
-  withdrawn: "Oyunu geri çektin",
+  withdrawn: "Beğenini geri aldın",
   moreOnline_one: "Bağlanınca bir mekân daha görünecek.",
   moreOnline_other: "Bağlanınca {{count}} mekân daha görünecek.",
   moreUnlisted_one: "Burada görünmeyen bir mekân daha var. Aramadan bulabilirsin.",

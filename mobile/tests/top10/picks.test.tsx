@@ -37,7 +37,7 @@ it("changes and withdraws votes, and keeps their rows until it is left", async (
   await press("Like: Venue 1");
   await press("Not for me: Venue 2");
   expect([opinionAt(server, burger), opinionAt(server, meyhane)]).toEqual([undefined, "skip"]);
-  expect(rows()[0]).toHaveTextContent(/Vote withdrawn/);
+  expect(rows()[0]).toHaveTextContent(/Like withdrawn/);
   expect(rows()[1]).toHaveTextContent(/Not for me/);
   await press("Back");
   await go("MyPicks");

@@ -1,4 +1,5 @@
 import { go, launch, press } from "../shell/harness";
+import { Standing } from "@pulse/domain/rules/weight";
 import { act, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { Linking, Platform, Share } from "react-native";
@@ -103,6 +104,25 @@ describe("the venue screen", () => {
     expect(user.ballots.get(venue.id)).toMatchObject({ saved: false, vote: { kind: "like" } });
   });
 
+  it("keeps the heart lit under a save, and withdraws only the like", async () => {
+    const { user } = await openVenue();
+    await press("Like");
+    await press("Save");
+    expect(screen.getByRole("button", { name: "Like" })).toBeSelected();
+    expect(screen.getByText(/^You liked this. You saved this./)).toBeOnTheScreen();
+    await press("Like");
+    expect(screen.getByRole("button", { name: "Like" })).not.toBeSelected();
+    expect(user.ballots.get(venue.id)).toMatchObject({ vote: { kind: "save" }, beforeSave: null });
+  });
+
+  it("says that a vote past the day's limit doesn't count, when it is read from the server", async () => {
+    const { user } = await openVenue();
+    await press("Like");
+    user.ballots.get(venue.id).vote.standing = Standing.void;
+    await act(() => currentApp().user.refresh());
+    expect(screen.getByText(/so it doesn't count/)).toBeOnTheScreen();
+  });
+
   it("says so when a link names no listed venue", async () => {
     await launch();
     await go("Venue", { id: venue.id });
@@ -150,6 +170,25 @@ describe("checking in", () => {
     expect(screen.getByText(toast)).toBeOnTheScreen();
     expect(screen.getByText(/^You checked in: \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.getByText(/^Next check-in from .*\d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  it("gives one distance from just too far, in a refusal that can be closed", async () => {
+    await openVenue();
+    standAt({ north: 161 });
+    await press("Check in");
+    expect(screen.getByText(/m away/)).toHaveTextContent(/161 m/);
+    await press("Close");
+    expect(screen.getByText(/m away/)).toHaveTextContent(/200\sm/);
+  });
+
+  it("stops saying that it failed once the venue shows the check-in", async () => {
+    const server = await openVenue();
+    standAt();
+    server.fate = ({ path }) => (path === "/checkins" ? "answer_lost" : "delivered");
+    await press("Check in");
+    expect(await screen.findByText(/^You checked in/)).toBeOnTheScreen();
+    expect(screen.queryByText("No connection")).toBeNull();
+    expect(currentApp().mine.profile.points).toBe(10);
   });
 
   it("leads to Settings when the permission is denied", async () => {

@@ -71,7 +71,7 @@ export const votesRoutes: Routes = (api, ctx) => {
     {
       config: { access: "identity" },
       schema: {
-        summary: "Withdraw my vote, and keep the bookmark and the points",
+        summary: "Withdraw my like or skip, and keep a save and the points",
         params: VenueParams,
         querystring: Queued,
         response: { 200: ProfileAnswer },

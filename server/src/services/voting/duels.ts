@@ -64,8 +64,9 @@ export async function answerDuel(
     if (request.winner_id !== null) {
       const [left, right] = [catalogue.venueAt(offer.left_key), catalogue.venueAt(offer.right_key)];
       if (!catalogue.isListed(left) || !catalogue.isListed(right)) throw unknownOffer();
-      const [winner, loser] = left.id === request.winner_id ? [left, right] : [right, left];
-      if (winner.id !== request.winner_id) {
+      const winnerKey = catalogue.findVenue(request.winner_id)?.key;
+      const [winner, loser] = left.key === winnerKey ? [left, right] : [right, left];
+      if (winner.key !== winnerKey) {
         throw new Refusal(
           400,
           "invalid_request",
