@@ -61,6 +61,25 @@ export function project(frame: MapFrame, { lat, lng }: Point): Pixel {
   };
 }
 
+/** Moves each pixel along a spiral until it is in the picture, and `gap` from all before it. */
+export function spreadOut(pixels: readonly Pixel[], gap: number, { width, height }: Size): Pixel[] {
+  const placed: Pixel[] = [];
+  const isFree = ({ x, y }: Pixel) =>
+    Math.min(x, y, width - x, height - y) >= gap / 2 &&
+    placed.every((other) => Math.hypot(other.x - x, other.y - y) >= gap);
+  for (const { x, y } of pixels) {
+    let spot = { x, y };
+    for (let reach = 1; !isFree(spot) && reach < width; reach += 0.5) {
+      spot = {
+        x: Math.round(x + reach * Math.cos(reach)),
+        y: Math.round(y + reach * Math.sin(reach)),
+      };
+    }
+    placed.push(spot);
+  }
+  return placed;
+}
+
 /** A run of points beyond one edge shows nothing, so its two ends stand for it. */
 function withinEdges(ring: Pixel[], { width, height }: Size): Pixel[] {
   const margin = SMALLEST_STEP;

@@ -1,4 +1,4 @@
-import type { View } from "./pulse";
+import { RECOMPUTE_INTERVAL, type View } from "./pulse";
 import { DAY } from "./time";
 
 export const MIN_VOTERS = 5;
@@ -32,18 +32,39 @@ export function rankVenues<T extends Candidate>(candidates: readonly T[]): T[] {
 export const isVotedDown = (venue: Candidate): boolean =>
   venue.distinctVoters >= MIN_VOTERS && venue.score <= 0;
 
-/** The venues that lack only voters, nearest to a rank first, to fill a list that is short of ten. */
+/** The venues that have some voters but too few, nearest to a rank first, to fill a list that is short of ten. */
 export function pickContenders<T extends Candidate>(candidates: readonly T[], ranked: number): T[] {
   if (ranked >= TOP_SIZE) return [];
   const isDisliked = (venue: T): number => Number(venue.score < 0);
   return candidates
-    .filter((venue) => venue.distinctVoters < MIN_VOTERS)
+    .filter(({ distinctVoters }) => distinctVoters > 0 && distinctVoters < MIN_VOTERS)
     .sort(
       (a, b) =>
         isDisliked(a) - isDisliked(b) || b.distinctVoters - a.distinctVoters || byMerit(a, b)
     )
     .slice(0, TOP_SIZE - ranked);
 }
+
+type RankedCounts = Record<View, number>;
+
+/** Why a Top 10 has no ranked venue. Only Trend can be quiet. */
+export function whyEmpty(list: {
+  venue_count: number;
+  ranked_counts: RankedCounts;
+  voted_down_count: number;
+}): "noVenues" | "quiet" | "votedDown" | "unranked" {
+  if (list.venue_count === 0) return "noVenues";
+  if (list.ranked_counts.all_time > 0) return "quiet";
+  return list.voted_down_count > 0 ? "votedDown" : "unranked";
+}
+
+/** The view that a Top 10 opens in until the user chooses one. */
+export const openingView = ({ trend, all_time }: RankedCounts): View =>
+  all_time > trend ? "all_time" : "trend";
+
+/** Whether recomputes must have been failing, so that readers are told the ranking's age. */
+export const isRankingLate = (computedAt: number, now: number): boolean =>
+  now - computedAt > 2 * RECOMPUTE_INTERVAL;
 
 export interface RankHistory {
   rank: number;

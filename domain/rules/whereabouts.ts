@@ -1,3 +1,4 @@
+import type { Point } from "./geo";
 import type { Language } from "./languages";
 import { foldName } from "./names";
 
@@ -40,3 +41,7 @@ export function whereaboutsInDistrict(venue: Whereabouts, language: Language): s
 export function longWhereabouts(venue: Whereabouts, language: Language): string {
   return [...landmarksOf(venue, language), venue.district].filter(Boolean).join(", ");
 }
+
+/** For a browser. The phone app hands the place to the device's own map app. */
+export const directionsUrl = ({ lat, lng }: Point): string =>
+  `https://www.openstreetmap.org/directions?to=${lat},${lng}`;

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { distanceMetres } from "../rules/geo";
-import { frameAround, frameWith, outlinePath, project } from "../rules/map-frame";
+import { frameAround, frameWith, outlinePath, project, spreadOut } from "../rules/map-frame";
 
 const SIZE = { width: 400, height: 200 };
 const MODA = { lat: 40.98, lng: 29.03 };
@@ -63,4 +63,23 @@ test("an outline in view is drawn where it lies", () => {
   const corners = [MODA, { ...MODA, lng: 29.04 }, { ...MODA, lat: 40.985 }];
   const ring = corners.map(({ lat, lng }) => [lng, lat]);
   expect(outlinePath(frame, [[ring]])).toBe("M200 100l84 0 -84 -56z");
+});
+
+test("ten pins, however close, end apart and in the picture, with the first where it was", () => {
+  const pixel = fc.record({
+    x: fc.integer({ min: 56, max: 120 }),
+    y: fc.integer({ min: 28, max: 60 }),
+  });
+  fc.assert(
+    fc.property(fc.array(pixel, { minLength: 10, maxLength: 10 }), (pixels) => {
+      const spots = spreadOut(pixels, 38, SIZE);
+      expect(spots[0]).toEqual(pixels[0]);
+      for (const [index, { x, y }] of spots.entries()) {
+        const gaps = spots.slice(0, index).map((other) => Math.hypot(other.x - x, other.y - y));
+        expect(Math.min(...gaps)).toBeGreaterThanOrEqual(38);
+        expect(Math.min(x, y, SIZE.width - x, SIZE.height - y)).toBeGreaterThanOrEqual(19);
+      }
+    }),
+    { seed: 23, numRuns: 50 }
+  );
 });

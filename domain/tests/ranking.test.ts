@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { headlineRank, movementsOf, nextHistory } from "../rules/ranking";
 import { pickContenders, rankVenues } from "../rules/ranking";
 import { DAY } from "../rules/time";
+import { top10Title } from "../rules/top10-title";
 
 const venue = (id, change) => ({ id, createdAt: 100, score: 3, distinctVoters: 5, ...change });
 const ids = (venues) => venues.map(({ id }) => id);
@@ -42,6 +43,7 @@ describe("pickContenders", () => {
       venue("ranked"),
       venue("skipped", { score: -1 }),
       venue("near", { distinctVoters: 4 }),
+      venue("unvoted", { distinctVoters: 0, score: 0 }),
     ];
     expect(ids(pickContenders(venues, 1))).toEqual(["near"]);
   });
@@ -51,7 +53,7 @@ describe("pickContenders", () => {
       venue("d", { distinctVoters: 4, score: 0 }),
       venue("c", { distinctVoters: 3, score: 3 }),
       venue("b", { distinctVoters: 3, score: 2 }),
-      venue("e", { distinctVoters: 0, score: 0 }),
+      venue("e", { distinctVoters: 1, score: 0 }),
       venue("a", { distinctVoters: 4, score: -0.12 }),
     ];
     expect(pickContenders(expected.toReversed(), 0)).toEqual(expected);
@@ -114,3 +116,10 @@ describe("headlineRank", () => {
     expect(headlineRank({ all_time, trend })).toEqual(headline);
   });
 });
+
+it.each(["İstanbul'da", "İzmir'de", "Alaçatı'da", "Kaş'ta", "Gaziantep'te", "Iğdır'da"])(
+  "a Turkish title begins %s",
+  (start) => {
+    expect(top10Title(start.split("'")[0], "Tatlı", "tr")).toBe(`${start} tatlı: İlk\u00a010`);
+  }
+);

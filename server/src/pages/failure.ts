@@ -5,7 +5,7 @@ import { WORDS } from "./words";
 
 const FAILURE = `
 <div class="card prose"><h1>{{title}}</h1><p class="muted">{{description}}</p></div>
-<a class="button" href="/app/">{{words.explore}}</a>
+<a class="button" href="{{links.home}}">{{words.explore}}</a>
 `;
 
 export const isDeadLink = (status: number): boolean => status < 500 && status !== 429;

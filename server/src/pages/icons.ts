@@ -7,7 +7,7 @@ export const markOn = (background: string): string =>
 
 export const ICONS = {
   mark: `<svg viewBox="12 12 76 76" aria-hidden="true">${markOn("#0a7ea4")}</svg>`,
-  heart: `<svg viewBox="0 0 20 20" aria-hidden="true"><path d="M10 19L2.3 11A5.3 5.3 0 0110 3.8 5.3 5.3 0 0117.7 11z" fill="currentColor"/></svg>`,
+  route: outlined(`<path d="M17 3L3 9l6.5 1.5L11 17z" stroke-linejoin="round"/>`),
   pin: outlined(
     `<path d="M10 18S4.5 12 4.5 7.5a5.5 5.5 0 0111 0C15.5 12 10 18 10 18z"/><circle cx="10" cy="7.5" r="2"/>`
   ),

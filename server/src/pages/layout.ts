@@ -16,6 +16,8 @@ export interface Page {
   credited?: readonly Credited[];
   /** The screen of the app that the page leads to, and the words on the button. */
   app?: { screen: string; action: string };
+  /** The screen that shows what the page does, if the button leads to another. */
+  ownScreen?: string;
 }
 
 export const PREVIEW_FILE = "/preview.png";
@@ -33,7 +35,7 @@ const LAYOUT = `<!doctype html>
 <meta property="og:title" content="{{title}}">
 <meta property="og:description" content="{{description}}">
 {{#isUnlisted}}<meta name="robots" content="noindex, nofollow">{{/isUnlisted}}
-{{^isUnlisted}}<meta property="og:url" content="{{origin}}{{path}}">{{/isUnlisted}}
+{{^isUnlisted}}<meta property="og:url" content="{{origin}}{{links.self}}">{{/isUnlisted}}
 {{#hasPreview}}
 <meta property="og:image" content="{{origin}}{{path}}${PREVIEW_FILE}?lang={{language}}">
 <meta property="og:image:width" content="${PREVIEW_SIZE.width}">
@@ -45,7 +47,7 @@ const LAYOUT = `<!doctype html>
 </head>
 <body>
 <header>
-<a class="brand" href="/app/">${ICONS.mark}Pulse</a>
+<a class="brand" href="{{links.home}}">${ICONS.mark}Pulse</a>
 {{#words.otherLanguage}}<a href="?lang={{code}}" lang="{{code}}">{{name}}</a>{{/words.otherLanguage}}
 </header>
 <main>
@@ -61,8 +63,8 @@ const LAYOUT = `<!doctype html>
 
 /** The ways into the app, for a page to put where they suit it. */
 export const INTO_THE_APP = `
-<a class="button" href="/app/{{app.screen}}">{{app.action}}</a>
-<a class="plain" href="pulse://{{app.screen}}">{{words.openOnPhone}}</a>
+<a class="button" href="{{links.app}}">{{app.action}}</a>
+<a class="plain" href="{{links.phone}}">{{words.openOnPhone}}</a>
 `;
 
 /** Mustache would also escape "/" and "=", which some link previewers do not read back. */
@@ -76,5 +78,15 @@ export function fill(template: string, view: object, partials?: Record<string, s
 
 export function renderPage<View extends Page>(content: string, visit: Visit, view: View): string {
   const credit = creditLine(view.credited ?? [], visit.language);
-  return fill(LAYOUT, { ...view, ...visit, credit, words: WORDS[visit.language] }, { content });
+  const links = {
+    self: visit.linkTo(visit.path),
+    home: visit.linkTo("/app/"),
+    app: view.app && visit.linkTo(`/app/${view.app.screen}`),
+    phone: view.app && `pulse://${view.ownScreen ?? view.app.screen}`,
+  };
+  return fill(
+    LAYOUT,
+    { ...view, ...visit, links, credit, words: WORDS[visit.language] },
+    { content }
+  );
 }

@@ -1,5 +1,5 @@
-import { createHash } from "node:crypto";
 import { createRequire } from "node:module";
+import { isoTime, SECOND } from "@pulse/domain/rules/time";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { Refusal } from "../services/refusal";
@@ -42,6 +42,12 @@ const PICTURE = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height
 const NOT_IN_FONT =
   /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\u0020-\u007e\u00a0·–—‘’“”©]/gu;
 
+const inFont = (text: string): string => text.replace(NOT_IN_FONT, " ");
+
+/** False for a name that would lose all of its letters. */
+export const canDraw = (name: string): boolean =>
+  /\p{L}/u.test(inFont(name)) || inFont(name) === name;
+
 const widthOf = (text: string, size: number): number =>
   [...text].reduce(
     (sum, letter) => sum + size * LETTER_WIDTH[/\p{Lu}/u.test(letter) ? "capital" : "other"],
@@ -52,7 +58,7 @@ const widthOf = (text: string, size: number): number =>
 function wrap(text: string, size: number, count = 1): string[] {
   const fits = (line: string) => widthOf(line, size) <= TEXT_WIDTH;
   const lines: string[] = [];
-  for (const word of text.replace(NOT_IN_FONT, " ").split(" ").filter(Boolean)) {
+  for (const word of inFont(text).split(" ").filter(Boolean)) {
     const longer = `${lines.at(-1)} ${word}`;
     const staysOnLine = lines.length === count || (lines.length > 0 && fits(longer));
     if (staysOnLine) lines[lines.length - 1] = longer;
@@ -79,7 +85,7 @@ function compose({ kicker, heading, lines, scene, credit }: Preview): string {
       below,
       LINE.lineHeight
     ),
-    map: drawScene(scene, { width: MAP_WIDTH, height }),
+    map: drawScene({ ...scene, caption: inFont(scene.caption) }, { width: MAP_WIDTH, height }),
     credit,
   });
 }
@@ -96,18 +102,21 @@ async function rasterise(svg: string): Promise<Buffer> {
 /** Drawing shares Node's four worker threads with compression and name lookups. */
 const oneAtATime = pLimit(1);
 const MOST_WAITING = 20;
+const RETRY_AFTER = 5 * SECOND;
 
-const drawn = new LRUCache<string, Buffer, string>({
+const drawn = new LRUCache<string, Buffer, { preview: Preview; now: number }>({
   max: 100,
   ignoreFetchAbort: true,
-  fetchMethod: (_hash, _stale, { context: svg }) => {
-    if (oneAtATime.pendingCount < MOST_WAITING) return oneAtATime(rasterise, svg);
-    throw new Refusal(429, "rate_limited", "Too many previews are being drawn.");
+  fetchMethod: (_key, _stale, { context: { preview, now } }) => {
+    if (oneAtATime.pendingCount < MOST_WAITING)
+      return oneAtATime(() => rasterise(compose(preview)));
+    const retry_at = isoTime(now + RETRY_AFTER);
+    throw new Refusal(429, "rate_limited", "Too many previews are being drawn.", { retry_at });
   },
 });
 
 /** As PNG. */
-export function drawPreview(preview: Preview): Promise<Buffer> {
-  const svg = compose(preview);
-  return drawn.forceFetch(createHash("sha256").update(svg).digest("base64"), { context: svg });
+export function drawPreview(preview: Preview, now: number): Promise<Buffer> {
+  const { districts: _districts, ...scene } = preview.scene;
+  return drawn.forceFetch(JSON.stringify({ ...preview, scene }), { context: { preview, now } });
 }

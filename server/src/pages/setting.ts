@@ -15,8 +15,14 @@ export async function settingOf(
 ) {
   const { catalogue } = await ctx.guide.current();
   const category = catalogue.category(slugs.category);
-  const { districts } = await districtsOf(ctx, slugs.city);
-  const scene: Scene = { color: category.color, districts, pins: pinned };
+  const { districts, etag } = await districtsOf(ctx, slugs.city);
+  const scene: Scene = {
+    color: category.color,
+    districts,
+    districtsVersion: etag,
+    caption: pinned[0]?.district ?? "",
+    pins: pinned.map(({ lat, lng, district, rank }) => ({ lat, lng, district, rank })),
+  };
   return {
     cityName: catalogue.city(slugs.city).name,
     categoryName: category[`name_${language}`],

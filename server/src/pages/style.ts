@@ -40,12 +40,12 @@ main > .button { position: sticky; bottom: 12px }
 .rows > * + * { border-top: 1px solid var(--border) }
 .row { display: flex; align-items: center; gap: 12px; min-height: 48px; padding: 10px 14px;
   color: inherit; text-decoration: none }
+.row.link { color: var(--link) }
 .row > div { flex: 1 }
 .row > svg { width: 20px; flex: none; color: var(--muted) }
-.rank { min-width: 24px; flex: none; font-size: 1.0625rem; text-align: center }
-.figures { flex: none; font-size: 0.8125rem; font-weight: 700; text-align: right }
-.figures svg { width: 12px; margin-right: 4px; color: var(--up); vertical-align: -1px }
-.figures small { font-weight: 700 }
+.rank { min-width: 28px; flex: none; font-size: 1.0625rem; text-align: center }
+.rank small { font-size: 0.6875rem; white-space: nowrap }
+.figures { flex: none; max-width: 42%; text-align: right }
 .up { color: var(--up) }
 .down { color: var(--down) }
 .tags { display: flex; flex-wrap: wrap; gap: 0 8px }

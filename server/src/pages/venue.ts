@@ -2,13 +2,13 @@ import { creditLine } from "@pulse/domain/rules/credits";
 import { hoursInWords } from "@pulse/domain/rules/hours";
 import type { Language } from "@pulse/domain/rules/languages";
 import { VIEWS } from "@pulse/domain/rules/pulse";
-import { longWhereabouts, shortWhereabouts } from "@pulse/domain/rules/whereabouts";
+import { directionsUrl, longWhereabouts, shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Context } from "../services/context";
 import { top10Path } from "../services/guide/links";
 import { ICONS } from "./icons";
 import { INTO_THE_APP, renderPage } from "./layout";
 import type { Visit } from "./visit";
-import type { Preview } from "./preview";
+import { canDraw, type Preview } from "./preview";
 import { pagePicture, settingOf } from "./setting";
 import { WORDS } from "./words";
 
@@ -20,13 +20,14 @@ const VENUE = `
 <h1>{{title}}</h1>
 <p class="muted">{{kind}}</p>
 <p class="tags">{{#ranks}}<a href="{{href}}"><b>{{label}}</b></a>{{/ranks}}</p>
-{{#fans}}<small>{{fans}}</small>{{/fans}}
+{{#liked}}<small>{{liked}}</small>{{/liked}}
 </div>
 </div>
 <ul class="card rows">
-<li><a class="row" href="{{mapUrl}}">${ICONS.pin}<div>{{where}}</div></a></li>
+<li class="row">${ICONS.pin}<div>{{where}}</div></li>
+<li><a class="row link" href="{{directions}}">${ICONS.route}<div>{{words.venue.directions}}</div></a></li>
 {{#hours.length}}<li class="row">${ICONS.clock}<div>{{#hours}}<p>{{.}}</p>{{/hours}}</div></li>{{/hours.length}}
-{{#website}}<li><a class="row" href="{{href}}" rel="nofollow ugc">${ICONS.globe}<div>{{host}}</div></a></li>{{/website}}
+{{#website}}<li><a class="row link" href="{{href}}" rel="nofollow ugc">${ICONS.globe}<div>{{host}}</div></a></li>{{/website}}
 </ul>
 <p class="muted">{{words.venue.invitation}}</p>
 ${INTO_THE_APP}
@@ -41,20 +42,17 @@ function webLink(website: string | null): URL | null {
 async function describe(ctx: Context, id: string, language: Language) {
   const words = WORDS[language];
   const guide = await ctx.guide.current();
-  const stored = guide.catalogue.listedVenue(id);
-  const venue = guide.present(stored);
+  const venue = guide.present(guide.catalogue.listedVenue(id));
   const setting = await settingOf(ctx, venue, [venue], language);
   const ranks = VIEWS.filter((view) => venue.ranks[view] !== null).map((view) => ({
     view,
     label: `#${venue.ranks[view]} ${words.views[view]}`,
   }));
-  const { likes = 0, saves = 0 } = guide.scores.all_time.get(stored.key) ?? {};
   return {
     ...setting,
     venue,
     ranks,
     kind: `${setting.categoryName} · ${setting.cityName}`,
-    fans: likes + saves > 0 ? words.fans(likes + saves) : null,
     summary: [
       shortWhereabouts(venue, language),
       ranks.map(({ label }) => label).join(" · "),
@@ -65,12 +63,13 @@ async function describe(ctx: Context, id: string, language: Language) {
 export async function venuePage(ctx: Context, id: string, visit: Visit): Promise<string> {
   const { language } = visit;
   const words = WORDS[language].venue;
-  const { venue, ranks, kind, fans, summary, scene, cityName, credited } = await describe(
+  const { venue, ranks, kind, summary, scene, cityName, credited } = await describe(
     ctx,
     id,
     language
   );
   const labels = ranks.length > 0 ? ranks : [{ view: "all_time", label: words.unranked }];
+  const people = venue.likes + venue.skips;
   const website = webLink(venue.website);
   return renderPage(VENUE, visit, {
     title: venue.name,
@@ -81,20 +80,25 @@ export async function venuePage(ctx: Context, id: string, visit: Visit): Promise
     photo: venue.photo_urls[0],
     picture: pagePicture(scene),
     kind,
-    fans,
+    liked: people > 0 && WORDS[language].liked(venue.likes, people),
     ranks: labels.map(({ view, label }) => ({
       label,
       href: visit.linkTo(top10Path({ ...venue, view })),
     })),
     where: longWhereabouts(venue, language) || cityName,
-    mapUrl: `https://www.openstreetmap.org/?mlat=${venue.lat}&mlon=${venue.lng}&zoom=18`,
+    directions: directionsUrl(venue),
     hours: venue.opening_hours ? hoursInWords(venue.opening_hours, language) : [],
     website: website && { href: website.href, host: website.host.replace(/^www\./, "") },
   });
 }
 
 export async function venuePreview(ctx: Context, id: string, language: Language): Promise<Preview> {
-  const { venue, kind, summary, scene, credited } = await describe(ctx, id, language);
+  const { venue, kind, cityName, categoryName, summary, scene, credited } = await describe(
+    ctx,
+    id,
+    language
+  );
   const credit = creditLine(credited, language);
-  return { kicker: kind, heading: venue.name, lines: summary, scene, credit };
+  const [kicker, heading] = canDraw(venue.name) ? [kind, venue.name] : [cityName, categoryName];
+  return { kicker, heading, lines: summary, scene, credit };
 }

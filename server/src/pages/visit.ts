@@ -6,7 +6,7 @@ export interface Visit {
   language: Language;
   origin: string;
   path: string;
-  /** A link to another page, which keeps the language if the reader has chosen one. */
+  /** A link to another page or into the app, which keeps the language if the reader has chosen one. */
   linkTo(path: string): string;
 }
 
@@ -25,6 +25,6 @@ export function visitOf({ url, origin, headers }: Request): Visit {
     language: chosen ?? readersLanguage(headers["accept-language"]),
     origin,
     path: path!,
-    linkTo: (to) => (chosen ? `${to}?lang=${chosen}` : to),
+    linkTo: (to) => (chosen ? `${to}${to.includes("?") ? "&" : "?"}lang=${chosen}` : to),
   };
 }

@@ -5,15 +5,17 @@ const count = (n: number, one: string, many: string) => `${n} ${n === 1 ? one : 
 const en = {
   otherLanguage: { code: "tr", name: "Türkçe" },
   privacy: "Privacy",
-  openOnPhone: "I have the app on this phone",
+  openOnPhone: "Open in the app",
   notForSale: "Ranked by people's votes. Rank cannot be bought.",
   views: { trend: "Trend", all_time: "All Time" },
-  fans: (n: number) => count(n, "like or save", "likes and saves"),
+  score: (score: number) => score.toFixed(1),
+  liked: (likes: number, people: number) => `${likes} of ${people} liked it`,
 
   top10: {
-    title: (category: string, city: string) => `${city} ${category} Top\u00a010`,
     numberOne: "Number one",
     vote: "Vote on this list",
+    nearby: "Best near you",
+    late: (ago: string) => `Votes were last counted ${ago}. Newer ones are not in this list yet.`,
     new: "New",
     up: (n: number) => `Up ${count(n, "place", "places")}`,
     down: (n: number) => `Down ${count(n, "place", "places")}`,
@@ -28,6 +30,7 @@ const en = {
   venue: {
     unranked: "Not ranked yet",
     invitation: "Have you been? Your vote counts toward the Top 10.",
+    directions: "Directions",
     vote: "Vote in Pulse",
   },
 
@@ -57,15 +60,17 @@ const en = {
 const tr: typeof en = {
   otherLanguage: { code: "en", name: "English" },
   privacy: "Gizlilik",
-  openOnPhone: "Uygulama bu telefonda yüklü",
+  openOnPhone: "Uygulamada aç",
   notForSale: "Sıralamayı oylar belirler. Sıra satın alınamaz.",
   views: { trend: "Trend", all_time: "Tüm Zamanlar" },
-  fans: (n) => `${n} kişi beğendi ya da kaydetti`,
+  score: (score) => score.toFixed(1).replace(".", ","),
+  liked: (likes, people) => `${likes}/${people} kişi beğendi`,
 
   top10: {
-    title: (category, city) => `${city} ${category} İlk\u00a010`,
     numberOne: "Bir numara",
     vote: "Bu listeye oy ver",
+    nearby: "Yakındaki en iyiler",
+    late: (ago) => `Oylar en son ${ago} sayıldı. Yeni oylar henüz listeye yansımadı.`,
     new: "Yeni",
     up: (n) => `${n} sıra yükseldi`,
     down: (n) => `${n} sıra düştü`,
@@ -80,6 +85,7 @@ const tr: typeof en = {
   venue: {
     unranked: "Henüz sıralamada değil",
     invitation: "Gittin mi? Oy ver, İlk 10'u sen belirle.",
+    directions: "Yol tarifi",
     vote: "Pulse'ta oy ver",
   },
 
@@ -94,8 +100,8 @@ const tr: typeof en = {
 
   failures: {
     deadLink: {
-      title: "Bu bağlantı bir yere çıkmıyor",
-      description: "Eksik kopyalanmış ya da gösterdiği şey artık rehberde olmayabilir.",
+      title: "Bu bağlantı çalışmıyor",
+      description: "Eksik kopyalanmış olabilir ya da aradığın yer artık rehberde yok.",
     },
     unshared: {
       title: "Bu liste artık paylaşılmıyor",

@@ -1,7 +1,7 @@
 import type { Routes } from "./api";
 
 /** Shared lists, Top 10s and venues. mobile/app.config.ts names the same for Android. */
-const PAGES_THE_APP_OPENS = ["/s/", "/t/", "/v/"];
+export const SHARED_PAGES = ["/s/", "/t/", "/v/"];
 
 const FILE = { config: { access: "public" }, schema: { hide: true } } as const;
 
@@ -9,7 +9,7 @@ const FILE = { config: { access: "public" }, schema: { hide: true } } as const;
 export const appLinkRoutes: Routes = (api, { settings }) => {
   const { IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERT_SHA256 } = settings;
   if (IOS_APP_ID) {
-    const components = PAGES_THE_APP_OPENS.map((prefix) => ({ "/": `${prefix}*` }));
+    const components = SHARED_PAGES.map((prefix) => ({ "/": `${prefix}*` }));
     api.get("/.well-known/apple-app-site-association", FILE, () => ({
       applinks: { details: [{ appIDs: [IOS_APP_ID], components }] },
     }));

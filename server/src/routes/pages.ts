@@ -23,7 +23,7 @@ import { visitOf, type Visit } from "../pages/visit";
 import { top10Path, venuePath } from "../services/guide/links";
 import { SHARED_PAGE_PATH } from "../services/lists/sharing";
 import type { Routes } from "./api";
-import { appLinkRoutes } from "./app-links";
+import { appLinkRoutes, SHARED_PAGES } from "./app-links";
 
 const HTML = "text/html; charset=utf-8";
 const TOP_10_PATH = top10Path({ city: ":city", category: ":category", view: ":view" });
@@ -43,7 +43,8 @@ export const pageRoutes: Routes = (api, ctx) => {
     if (!preview) return;
     const pictured = { ...schema, summary: `${schema.summary}: its link preview, as PNG` };
     api.get(path + PREVIEW_FILE, { config, schema: pictured }, async (request, reply) => {
-      const png = await drawPreview(await preview(request.params as Params, visitOf(request)));
+      const shown = await preview(request.params as Params, visitOf(request));
+      const png = await drawPreview(shown, ctx.clock.now());
       reply.headers({ "cache-control": "public, max-age=900", vary: "accept-language" });
       return reply.type("image/png").send(png);
     });
@@ -80,7 +81,15 @@ export const pageRoutes: Routes = (api, ctx) => {
 };
 
 /** Paths that people open, as against those that programs call. */
-const FOR_PEOPLE = /^\/([stv]\/|app\/|privacy|terms|delete-account)/;
+const FOR_PEOPLE = [
+  ...SHARED_PAGES,
+  "/app/",
+  PRIVACY_PATH,
+  TERMS_PATH,
+  DELETION_PATH,
+  CREDITS_PATH,
+];
+const isForPeople = (path: string): boolean => FOR_PEOPLE.some((start) => path.startsWith(start));
 
 /** What the sentence around a link leaves stuck to it. */
 const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
@@ -93,11 +102,11 @@ export function refuseWithPage(
 ): FastifyReply | undefined {
   const isLostBrowser = request.is404 && request.headers.accept?.includes("text/html");
   const isReading = request.method === "GET" || request.method === "HEAD";
-  if (!isReading || !(isLostBrowser || FOR_PEOPLE.test(request.url))) return undefined;
+  if (!isReading || !(isLostBrowser || isForPeople(request.url))) return undefined;
 
   const visit = visitOf(request);
   const mended = visit.path.replace(STRAY_ENDING, "");
-  if (isDeadLink(status) && mended !== visit.path && FOR_PEOPLE.test(mended)) {
+  if (isDeadLink(status) && mended !== visit.path && isForPeople(mended)) {
     return reply.redirect(visit.linkTo(mended));
   }
   return reply.status(status).type(HTML).send(failurePage(status, visit));

@@ -21,7 +21,6 @@ test("a venue is a contender with four people and ranked with the fifth", async 
   expect(contenders).toEqual([
     ["A", 4],
     ["C", 2],
-    ["B", 0],
   ]);
 
   await world.addVotes(venues[0], 1);
