@@ -38,7 +38,6 @@ export function createApp() {
     wokeAt = Date.now();
     void session.connect();
     void user()?.refresh();
-    void user()?.deck.wake();
     void copies.queries.invalidateQueries();
   }
 

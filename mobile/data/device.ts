@@ -18,8 +18,6 @@ export interface Preferences {
   /** What Discover deals first in each city. A position here is already rounded. */
   areaByCity: Record<string, Area | undefined>;
   hintSeen: boolean;
-  /** Whether a run of passes has brought the offer of an area and of Places you know. */
-  shortcutsOffered: boolean;
 }
 
 export interface Notice {
@@ -45,7 +43,6 @@ export function createDevice() {
     top10CategoryByCity: {},
     areaByCity: {},
     hintSeen: false,
-    shortcutsOffered: false,
   };
   const preferences = storedState<Preferences>(folder, "preferences", unset);
   const clock = storedState(folder, "clock", { offset: 0 });
