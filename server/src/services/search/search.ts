@@ -1,5 +1,5 @@
 import { isInside, type Area, type Location } from "@pulse/domain/rules/area";
-import { distanceMetres, METRES_PER_DEGREE } from "@pulse/domain/rules/geo";
+import { distanceMetres, METRES_PER_DEGREE, type Point } from "@pulse/domain/rules/geo";
 import type { SearchAnswer, SearchQuery } from "@pulse/domain/schemas/venues";
 import TinyQueue from "tinyqueue";
 import type { Context } from "../context";
@@ -12,10 +12,30 @@ import { indexOf } from "./city-indexes";
  * Where a venue stands among the results, lowest first. It depends on no other result and on nothing
  * that only this server knows, so it serves as the cursor.
  */
-type Position = [mismatch: number, outside: number, merit: number, metres: number, key: number];
+interface Position {
+  mismatch: number;
+  outside: number;
+  merit: number;
+  metres: number;
+  key: number;
+}
 
 const byPosition = (a: Position, b: Position): number =>
-  a[0] - b[0] || a[1] - b[1] || a[2] - b[2] || a[3] - b[3] || a[4] - b[4];
+  a.mismatch - b.mismatch ||
+  a.outside - b.outside ||
+  a.merit - b.merit ||
+  a.metres - b.metres ||
+  a.key - b.key;
+
+const CURSOR_PARTS = ["mismatch", "outside", "merit", "metres", "key"] as const;
+
+const toCursor = (position: Position): string =>
+  CURSOR_PARTS.map((part) => position[part]).join("_");
+
+const fromCursor = (cursor: string) =>
+  Object.fromEntries(
+    cursor.split("_").map((value, at) => [CURSOR_PARTS[at], Number(value)])
+  ) as Position;
 
 /** Above any rank or score. */
 const UNRANKED = 100_000_000;
@@ -46,6 +66,17 @@ const ORDERS = {
   }),
 };
 
+/** Never more than the distance, at a fraction of its cost. It rules out most venues. */
+function leastMetresFrom(near: Point | undefined): (venue: Point) => number {
+  if (!near) return () => 0;
+  const narrowing = Math.cos((near.lat * Math.PI) / 180);
+  return ({ lat, lng }) => {
+    // Over more than a degree, the way along a parallel is no longer the shortest.
+    const across = Math.min(1, Math.abs(lng - near.lng)) * narrowing;
+    return Math.floor(Math.max(across, Math.abs(lat - near.lat)) * METRES_PER_DEGREE);
+  };
+}
+
 export async function searchVenues(ctx: Context, query: SearchQuery): Promise<SearchAnswer> {
   const { q, near, within_m, limit } = query;
   const area: Area | undefined =
@@ -56,19 +87,26 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
   const { catalogue } = guide;
   // A script that pages through everything gets an order that no recompute disturbs.
   const order = ORDERS[query.order ?? (q && !near ? "rank" : "none")];
-  const start = query.cursor?.split("_").map(Number) as Position | undefined;
+  const start = query.cursor && fromCursor(query.cursor);
+  const leastMetres = leastMetresFrom(near);
+  const radius = within_m ?? Infinity;
 
   // The page and the first venue after it, with the last on top.
   const kept = new TinyQueue<Position>([], (a, b) => byPosition(b, a));
   let last: Position | undefined;
   const consider = (venue: Location & { key: number }, mismatch: number, merit: number) => {
-    // Latitude alone rules out most venues, at a fraction of a true distance's cost.
-    const atLeast = near ? Math.floor(Math.abs(venue.lat - near.lat) * METRES_PER_DEGREE) : 0;
-    const isOutside = !!area && (atLeast > (within_m ?? Infinity) || !isInside(area, venue));
+    const atLeast = leastMetres(venue);
+    const isOutside = !!area && (atLeast > radius || !isInside(area, venue));
     if (isOutside && !q) return;
-    const position: Position = [mismatch, Number(isOutside), merit, atLeast, venue.key];
+    const position = {
+      mismatch,
+      outside: Number(isOutside),
+      merit,
+      metres: atLeast,
+      key: venue.key,
+    };
     if (last && byPosition(position, last) > 0) return;
-    if (near) position[3] = Math.round(distanceMetres(near, venue));
+    if (near) position.metres = Math.round(distanceMetres(near, venue));
     if (start && byPosition(position, start) < 0) return;
     kept.push(position);
     if (last) kept.pop();
@@ -80,13 +118,15 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
     const index = await indexOf(catalogue, catalogue.liveCity(query.city));
     index.match(q, (venue, points) => {
       if (category && venue.category_key !== category.key) return;
-      if (!last || -points <= last[0]) consider(venue, -points, order.meritOf(guide, venue));
+      if (!last || -points <= last.mismatch) consider(venue, -points, order.meritOf(guide, venue));
     });
   } else {
     for (const board of catalogue.boardsIn(query.city, query.category)) {
       for (const venue of order.sorted(guide, board)) {
-        if (last && venue.merit > last[2]) break;
-        consider(venue, 0, venue.merit);
+        if (last && venue.merit > last.merit) break;
+        const rival = last?.merit === venue.merit ? last : undefined;
+        if (rival && !near && venue.key > rival.key) break;
+        if (leastMetres(venue) <= (rival ? rival.metres : radius)) consider(venue, 0, venue.merit);
       }
     }
   }
@@ -94,7 +134,7 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
   const page = kept.data.toSorted(byPosition);
   const [next] = page.splice(limit);
   return {
-    venues: guide.presentAll(page.map((position) => position[4])),
-    next_cursor: next?.join("_") ?? null,
+    venues: guide.presentAll(page.map(({ key }) => key)),
+    next_cursor: next ? toCursor(next) : null,
   };
 }
