@@ -10,7 +10,7 @@ import { Ranking } from "@/components/top10/Ranking";
 import { useChosenCategory, useChosenCity, useDevice } from "@/data/hooks";
 import { useCategories } from "@/data/reads/categories";
 import { useTop10 } from "@/data/reads/top10";
-import { viewOf, type TabScreenProps } from "@/navigation/routes";
+import type { TabScreenProps } from "@/navigation/routes";
 
 export function Top10Screen({ route, navigation }: TabScreenProps<"Top10">) {
   const { t } = useTranslation();
@@ -25,19 +25,12 @@ export function Top10Screen({ route, navigation }: TabScreenProps<"Top10">) {
     categories.find(({ slug }) => slug === remembered) ??
     categories.find(({ leader }) => leader) ??
     categories[0];
-  const view = viewOf(route.params);
-  // Both views load together, so that switching is instant and works offline.
-  const lists = {
-    trend: useTop10(citySlug, category?.slug, "trend"),
-    all_time: useTop10(citySlug, category?.slug, "all_time"),
-  };
-  const pull = usePullToRefresh(() =>
-    Promise.all([read, lists.trend, lists.all_time].map((one) => one.refetch()))
-  );
+  const list = useTop10(citySlug, category?.slug, route.params?.view);
+  const pull = usePullToRefresh(() => Promise.all([read.refetch(), list.refetch()]));
 
   const header = (
     <>
-      <TabHeader title={t("common.tabs.Top10")} searchFrom="Top10" />
+      <TabHeader title={t("common.tabs.Top10")} withSearch />
       {category && (
         <CategoryChips
           from="Top10"
@@ -53,8 +46,9 @@ export function Top10Screen({ route, navigation }: TabScreenProps<"Top10">) {
       <CategoriesGate read={read}>
         {city && category && (
           <Ranking
-            {...{ city, category, view }}
-            read={lists[view]}
+            {...{ city, category }}
+            view={list.view}
+            read={list.read}
             onView={(chosen) => navigation.setParams({ view: chosen })}
           />
         )}

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { useShareLink } from "@/components/share/useShareLink";
-import { usePosition } from "@/data/position";
 import { useLanguage } from "@/i18n";
 import { formatNumber } from "@/i18n/format";
 import { space } from "@/theme/tokens";
@@ -18,13 +17,12 @@ interface ListActionsProps {
 export function ListActions({ list, title, onShowAll }: ListActionsProps) {
   const { t } = useTranslation();
   const total = formatNumber(list.venue_count, useLanguage());
-  const isLocated = usePosition() !== null;
   const { share, dialog } = useShareLink();
   return (
     <View style={{ flexDirection: "row", flexWrap: "wrap", gap: space.sm }}>
       {onShowAll && list.venue_count > 1 && (
         <Button
-          label={t(isLocated ? "top10.allNearest" : "top10.all", { total })}
+          label={t("top10.all", { total })}
           variant="outline"
           onPress={onShowAll}
           style={{ flexGrow: 3, flexShrink: 1 }}

@@ -1,12 +1,12 @@
 import { VIEWS, type View } from "@pulse/domain/rules/pulse";
 import { TOP_SIZE } from "@pulse/domain/rules/ranking";
+import { top10Title } from "@pulse/domain/rules/top10-title";
 import type { ListedCity } from "@pulse/domain/schemas/cities";
 import type { Top10Answer } from "@pulse/domain/schemas/top10";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { CategoryNote } from "@/components/categories/CategoryNote";
 import type { CategoryLook } from "@/components/categories/useCategoryLook";
-import { useOpenCategory } from "@/components/categories/useOpenCategory";
 import { Awaiting } from "@/components/common/Awaiting";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
@@ -15,11 +15,14 @@ import { StaleNote } from "@/components/common/StaleNote";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { useChosenCity } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
+import { useLanguage } from "@/i18n";
 import { Contenders } from "./Contenders";
 import { CountLine } from "./CountLine";
+import { Invitations } from "./Invitations";
 import { ListActions } from "./ListActions";
 import { NoRanking } from "./NoRanking";
-import { RankedVenues } from "./RankedVenues";
+import { NumberOne } from "./NumberOne";
+import { RankedRow } from "./RankedRow";
 
 interface RankingProps {
   read: Read<Top10Answer>;
@@ -50,29 +53,33 @@ export function Ranking(props: RankingProps) {
 function List({ list, read, city, category, view, onView }: RankingProps & { list: Top10Answer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openCategory = useOpenCategory();
+  const title = top10Title(city.name, category.name, useLanguage());
   const { entries, contenders, computed_at, ranked_counts } = list;
-  // The deck and the other lists are those of the chosen city.
+  const [first, ...rest] = entries;
+  // Browsing and voting are in the chosen city.
   const isOwnCity = useChosenCity() === city.slug;
-  const inOwnCity = (action: () => void) => (isOwnCity ? action : undefined);
-  const params = { category: category.slug };
-  const isShort = entries.length < TOP_SIZE;
-  const hasMoreInAllTime = isShort && entries.length > 0 && ranked_counts.all_time > entries.length;
+  const showAll = () => navigation.navigate("Browse", { category: category.slug });
+  const hasMoreInAllTime = first && entries.length < Math.min(TOP_SIZE, ranked_counts.all_time);
 
   return (
     <>
-      <RankedVenues entries={entries} view={view} />
-      {entries.length === 0 && (
-        <NoRanking
-          {...{ list, view, onView }}
-          onSwipe={inOwnCity(() => openCategory(category.slug, "Discover"))}
-        />
+      {first ? (
+        <NumberOne entry={first} view={view} />
+      ) : (
+        <NoRanking list={list} onAllTime={() => onView("all_time")} />
       )}
-      <ListActions
-        list={list}
-        title={t("top10.shareTitle", { city: city.name, category: category.name })}
-        onShowAll={inOwnCity(() => navigation.navigate("AllVenues", params))}
-      />
+      {isOwnCity && list.venue_count > 0 && (
+        <Invitations city={city.slug} category={category.slug} />
+      )}
+      {rest.length > 0 && (
+        <Card rows>
+          {rest.map((entry) => (
+            <RankedRow key={entry.venue.id} entry={entry} view={view} />
+          ))}
+        </Card>
+      )}
+      <Contenders contenders={contenders} countedAt={computed_at} view={view} />
+      <ListActions list={list} title={title} onShowAll={isOwnCity ? showAll : undefined} />
       <CountLine list={read} city={city.slug} category={category.slug} />
       <Card rows>
         {hasMoreInAllTime && (
@@ -83,14 +90,6 @@ function List({ list, read, city, category, view, onView }: RankingProps & { lis
             onPress={() => onView("all_time")}
           />
         )}
-        {isOwnCity && (
-          <Row
-            icon="heart-outline"
-            title={t("known.title")}
-            subtitle={t(isShort ? "top10.fillTheList" : "top10.haveYourSay")}
-            onPress={() => navigation.navigate("PlacesYouKnow", params)}
-          />
-        )}
         <Row
           icon="shield-checkmark-outline"
           title={t("top10.notForSale")}
@@ -98,7 +97,6 @@ function List({ list, read, city, category, view, onView }: RankingProps & { lis
           onPress={() => navigation.navigate("HowPulseWorks")}
         />
       </Card>
-      <Contenders contenders={contenders} countedAt={computed_at} view={view} />
       <CategoryNote category={category} />
       <OsmCredit venues={[...entries, ...contenders].map(({ venue }) => venue)} />
     </>

@@ -1,8 +1,7 @@
-import type { VoteKind } from "@pulse/domain/rules/votes";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
-import { useStyles } from "./VoteMark.styles";
+import { useIsSaved, useMyOpinion } from "@/data/hooks";
 
 const LOOKS = {
   like: { name: "heart", tone: "success" },
@@ -10,13 +9,15 @@ const LOOKS = {
   skip: { name: "close", tone: "muted" },
 } as const;
 
-/** The user's own vote, on the corner of a row's picture. */
-export function VoteMark({ kind }: { kind: VoteKind }) {
-  const styles = useStyles();
+/** The user's own like or skip, or else their bookmark. */
+export function VoteMark({ venueId, color }: { venueId: string; color?: string }) {
   const { t } = useTranslation();
+  const isSaved = useIsSaved(venueId);
+  const kind = useMyOpinion(venueId) ?? (isSaved && "save");
+  if (!kind) return null;
   return (
-    <View accessible role="img" aria-label={t(`venue.myVote.${kind}`)} style={styles.mark}>
-      <Icon {...LOOKS[kind]} size={13} />
+    <View accessible role="img" aria-label={t(`venue.myVote.${kind}`)}>
+      <Icon {...LOOKS[kind]} color={color} size={14} />
     </View>
   );
 }

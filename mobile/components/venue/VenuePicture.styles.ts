@@ -5,5 +5,4 @@ export const useStyles = themedStyles((colors) => ({
   ground: { position: "absolute", inset: 0, overflow: "hidden" },
   thumbnail: { overflow: "hidden", borderRadius: radius.control },
   badge: { position: "absolute", borderWidth: 3, borderColor: colors.onFill },
-  bannerArt: { position: "absolute", right: 0, bottom: -8, width: "38%", height: "76%" },
 }));

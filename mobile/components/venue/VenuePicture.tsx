@@ -5,7 +5,6 @@ import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { photoUrl } from "@/api/address";
 import { CategoryArt } from "@/components/categories/CategoryArt";
-import { Fade } from "@/components/categories/Fade";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { isOutlined } from "@/components/map/districtShapes";
@@ -18,9 +17,8 @@ import { useStyles } from "./VenuePicture.styles";
 
 interface VenuePictureProps {
   venue: Pick<Venue, "city" | "category" | "district" | "lat" | "lng" | "photo_urls">;
-  /** A rounded thumbnail of this width and height. Without it, size the picture through `style`. */
+  /** The side of a thumbnail, which is too small for a map. Without it, size the picture through `style`. */
   size?: number;
-  /** A banner keeps the left 60% for white text. */
   variant?: PictureVariant;
   /** Which of its photos to show. */
   index?: number;
@@ -31,21 +29,19 @@ interface VenuePictureProps {
 
 /** A venue's photo, or else a map of where it is, or else its category's drawing. */
 export function VenuePicture(props: VenuePictureProps) {
-  const { venue, size, variant = size ? "thumbnail" : "card", index = 0, user, style } = props;
+  const { venue, size, variant = "card", index = 0, user, style } = props;
   const styles = useStyles();
   const category = useCategoryLook(venue.category);
   const districts = useOutlinedDistricts(venue.city);
-  const [measured, onLayout] = useSize();
+  const [mapSize, onLayout] = useSize();
   const [brokenUrl, setBrokenUrl] = useState<string>();
 
   const url = venue.photo_urls[index];
   const hasPhoto = url !== undefined && url !== brokenUrl;
-  const hasMap = !hasPhoto && isOutlined(districts, venue);
-  const isBanner = variant === "banner";
+  const hasMap = !size && !hasPhoto && isOutlined(districts, venue);
   const colors = mapColors(category.color);
   const layout = layoutOf(variant, useIsShortScreen());
   const square = size ? { width: size, height: size } : null;
-  const mapSize = square ?? measured;
   const badge = hasMap && layout.badge;
   return (
     <View
@@ -58,15 +54,7 @@ export function VenuePicture(props: VenuePictureProps) {
         {hasMap && mapSize && (
           <VenueMap {...{ venue, districts, colors, layout, user }} size={mapSize} />
         )}
-        {isBanner && (
-          <CategoryArt
-            category={{ ...category, color: "transparent" }}
-            scale={1}
-            halo={false}
-            style={styles.bannerArt}
-          />
-        )}
-        {!isBanner && !hasMap && (
+        {!hasMap && (
           <CategoryArt
             category={{ ...category, color: colors.sea }}
             size={size}
@@ -86,7 +74,6 @@ export function VenuePicture(props: VenuePictureProps) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        {isBanner && <Fade color={colors.sea} from={0.6} to={0.74} style={styles.ground} />}
       </View>
       {badge && (
         <CategoryArt

@@ -1,9 +1,6 @@
-import type { View as RankingView } from "@pulse/domain/rules/pulse";
 import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Row, type RowProps } from "@/components/common/Row";
 import { useLanguage } from "@/i18n";
@@ -21,22 +18,18 @@ interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPr
   venue: Venue;
   /** False in a list of one category. */
   withCategory?: boolean;
-  /** The ranking that the row is part of, which the venue's screen then explains. */
-  view?: RankingView;
-  /** Laid over the picture. */
-  badge?: ReactNode;
   /** Opens the venue unless set. Null makes a row that cannot be pressed. */
   onPress?: (() => void) | null;
 }
 
 /** A venue in a `Card rows`. `leading` goes before its picture. */
 export function VenueRow(props: VenueRowProps) {
-  const { venue, withCategory = true, view, subtitle, leading, badge, onPress, ...row } = props;
+  const { venue, withCategory = true, subtitle, leading, onPress, ...row } = props;
   const { t } = useTranslation();
   const category = useCategoryLook(venue.category);
   const openVenue = useOpenVenue();
   const isHidden = venue.status === "hidden";
-  const open = isHidden ? null : () => openVenue(venue, view);
+  const open = isHidden ? null : () => openVenue(venue);
   const whereabouts = shortWhereabouts(venue, useLanguage());
   // The distance stays on the district's line.
   const where = [whereabouts, useDistance(venue)].filter(Boolean).join("\u00a0·\u00a0");
@@ -52,10 +45,7 @@ export function VenueRow(props: VenueRowProps) {
       leading={
         <>
           {leading}
-          <View>
-            <VenuePicture venue={venue} size={44} style={isHidden && disabledLook} />
-            {badge}
-          </View>
+          <VenuePicture venue={venue} size={44} style={isHidden && disabledLook} />
         </>
       }
     />

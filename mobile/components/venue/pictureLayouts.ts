@@ -51,8 +51,6 @@ const LAYOUTS = {
       ...[0, width - 20].map((x) => ({ x, y: 0, width: 20, height })),
     ],
   },
-  banner: { metresPerPixel: 48, dot: { x: 0.78, y: 0.26 }, dotRadius: 6, names: 0 },
-  thumbnail: { metresPerPixel: 170, dot: MIDDLE, dotRadius: 3.5, names: 0 },
 } satisfies Record<string, PictureLayout>;
 
 export type PictureVariant = keyof typeof LAYOUTS;

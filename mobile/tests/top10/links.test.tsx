@@ -80,9 +80,11 @@ it("follows a link that comes while the app is open", async () => {
 });
 
 it.each([
-  ["pulse://top10?city=atlantis&category=%25&view=x", null, "Choose your city"],
-  ["pulse://t/antalya/meyhane/trend", "izmir", "This list is yours to start"],
-  ["pulse://t/izmir/nonsense/nonsense", "izmir", "This list is yours to start"],
+  ["pulse://top10?city=atlantis&category=%25&view=x", null, "There is no such list"],
+  ["pulse://t/antalya/meyhane/trend", "izmir", "There is no such list"],
+  ["pulse://t/izmir/nonsense/nonsense", "izmir", "There is no such list"],
+  ["pulse://top10?category=nonsense", "izmir", "There is no such list"],
+  ["pulse://t/izmir/breakfast", "izmir", "No venue of this kind is listed yet"],
   ["pulse://t/istanbul/Non%20sense", "izmir", "There is no such list"],
   ["pulse://all/nonsense", "izmir", "There is no such list"],
   ["pulse://my-picks", null, "Choose your city"],

@@ -5,7 +5,7 @@ import { someVenues } from "../support/fixtures";
 
 const venues = someVenues(6);
 const [burger, meyhane, winner, other] = venues;
-const rows = () => screen.queryAllByTestId("pick-row");
+const rows = () => screen.queryAllByTestId("vote-row");
 const opinionAt = (server, { id }) => server.user.ballots.get(id).vote?.kind;
 
 async function vote(venue, kind = "like") {

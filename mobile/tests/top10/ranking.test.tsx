@@ -1,14 +1,13 @@
 import { launch, press } from "../shell/harness";
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { navigationRef } from "@/navigation/navigationRef";
-import { locate } from "@/platform/location";
 import { currentApp, setOnline } from "../support/app";
 import { aVenue } from "../support/fixtures";
 import { open } from "../support/standIn";
 
 jest.mock("@/platform/location", () => ({
-  locate: jest.fn(),
+  locate: async () => ({ status: "denied" }),
   locateIfAllowed: async () => ({ status: "denied" }),
 }));
 
@@ -28,7 +27,8 @@ const LIST = {
     movement: [2, -1, "new"][index],
     distinct_voters: 78,
     likes: 9 - index,
-    saves: 2,
+    skips: 2,
+    score: 8.44 - index,
     venue,
   })),
   contenders: [{ distinct_voters: 4, venue: contender }],
@@ -46,12 +46,12 @@ async function openList(changes) {
   return server;
 }
 
-it("crowns the first, counts likes and saves, and tells branches apart", async () => {
+it("crowns the first, gives Pulse and likes, and tells branches apart", async () => {
   await openList();
   const [first, second, third] = screen.getAllByTestId("top10-row");
-  expect(first).toHaveTextContent(/NUMBER ONE.*Kordon Meze.*11 likes and saves/);
-  expect(within(second).getByLabelText("10 likes and saves")).toBeOnTheScreen();
-  expect(second).toHaveTextContent(/Gül Sokak 3 · Alsancak/);
+  expect(first).toHaveTextContent(/NUMBER ONE.*Kordon Meze.*8.4 Pulse · 9 of 11 liked it/);
+  expect(within(second).getByLabelText("7.4 Pulse")).toBeOnTheScreen();
+  expect(second).toHaveTextContent(/Gül Sokak 3 · Alsancak.*8 of 10 liked it/);
   expect(third).toHaveTextContent(/near Kültür · Alsancak/);
 });
 
@@ -76,13 +76,17 @@ it("keeps its category apart from Discover's", async () => {
   expect([categoryByCity.izmir, top10CategoryByCity.izmir]).toEqual([undefined, "meyhane"]);
 });
 
-it("leads from a contender to a vote, and marks it on return", async () => {
+it("leads from a contender to a vote, and counts the user as waiting only once", async () => {
   await openList();
   await press(/4 of 5 people/);
   await press("Like");
   await press("Back");
   const row = within(screen.getByTestId("contender-row"));
   expect(row.getByLabelText("You liked this.")).toBeOnTheScreen();
+  expect(row.getByText("yours is waiting")).toBeOnTheScreen();
+
+  await act(() => currentApp().user.vote(contender, "save"));
+  expect(row.queryByText("yours is waiting")).toBeNull();
 });
 
 it("shares its page in the user's language, and shows a link that could not be sent", async () => {
@@ -99,49 +103,41 @@ it("shares its page in the user's language, and shows a link that could not be s
 describe("a short list", () => {
   it("leads to Places you know, in its category", async () => {
     await openList();
-    await press(/^Places you know/);
+    await press("Vote on this list");
     expect(screen.getByRole("heading", { name: "Places you know" })).toBeOnTheScreen();
-    expect(navigationRef.getCurrentRoute().params).toEqual({ category: "meyhane" });
+    expect(navigationRef.getCurrentRoute().params).toEqual({ city: "izmir", category: "meyhane" });
   });
 
-  it.each([[[]], [LIST.entries]])("points from a quiet Trend to All Time", async (entries) => {
-    await openList({ entries, ranked_counts: { trend: entries.length, all_time: 12 } });
-    await press(/^See All Time/);
-    expect(screen.getByRole("tab", { name: "All Time" })).toBeSelected();
-  });
+  it.each([[[]], [LIST.entries]])(
+    "opens All Time if Trend is quieter, and points back there",
+    async (entries) => {
+      await openList({ entries, ranked_counts: { trend: entries.length, all_time: 12 } });
+      expect(screen.getByRole("tab", { name: "All Time" })).toBeSelected();
+      await press("Trend", "tab");
+      await press(/^See All Time/);
+      expect(screen.getByRole("tab", { name: "All Time" })).toBeSelected();
+    }
+  );
 
   it("says that nothing is above zero", async () => {
     await openList({ ...NOTHING_RANKED, voted_down_count: 14 });
     expect(screen.getByText("No venue is above zero yet")).toBeOnTheScreen();
   });
 
-  it("leads to swiping its category while nobody has voted", async () => {
+  it("invites a vote while nobody has voted", async () => {
     await openList(NOTHING_RANKED);
     expect(screen.getByText("This list is yours to start")).toBeOnTheScreen();
-    await press("Start swiping");
-    expect(screen.getByRole("tab", { name: "Discover" })).toBeSelected();
-    expect(currentApp().device.preferences.getState().categoryByCity.izmir).toBe("meyhane");
+    expect(screen.getByRole("button", { name: "Vote on this list" })).toBeOnTheScreen();
   });
 });
 
-it("lists the whole category by rank, and nearest first once a tap has found the user", async () => {
-  const rows = () => screen.getAllByTestId("venue-row");
+it.each([
+  ["Best near you", { near: true }],
+  ["All 5 venues", { category: "meyhane" }],
+])("opens Browse from %s", async (button, params) => {
   await openList();
-  await press("All 5 venues");
-  expect(locate).not.toHaveBeenCalled();
-  expect(rows()[0]).toHaveTextContent(/Kordon Meze.*#1/);
-  expect(rows()[3]).toHaveTextContent(/Asma Altı.*#37/);
-
-  locate.mockResolvedValueOnce({ status: "denied" });
-  await press("Nearest", "tab");
-  expect(screen.getByText(/^Location is off/)).toBeOnTheScreen();
-  expect(screen.getByRole("tab", { name: "Best ranked" })).toBeSelected();
-
-  const position = { lat: 38.4, lng: 27.14, accuracyM: 10 };
-  locate.mockResolvedValueOnce({ status: "found", position });
-  await press("Nearest", "tab");
-  expect(rows()[0]).toHaveTextContent(/Yakamoz.*100\sm/);
-  expect(rows()[1]).toHaveTextContent(/İmbat.*1\.1\skm.*#3/);
+  await press(button);
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: "Browse", params });
 });
 
 it("offers Retry for a list that was never loaded", async () => {

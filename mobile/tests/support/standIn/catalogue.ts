@@ -116,6 +116,8 @@ export const catalogueRoutes = {
 
   "GET /top10": open(({ server, query }) => {
     const { view, ...filter } = Top10Query.parse(query);
+    const isKnown = server.categories.some(({ slug }) => slug === filter.category);
+    if (!isKnown) throw new Refused(404, "unknown_category");
     const entries = listedVenues(server, filter)
       .map((venue) => ({
         ...pulseOf(venue.ranks[view]),
