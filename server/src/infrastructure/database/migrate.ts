@@ -3,6 +3,7 @@ import type { Database, Engine, Queries } from "./database";
 import { extendAccounts } from "./migrations/accounts";
 import { addDeckTables } from "./migrations/deck";
 import { createFirstRelease } from "./migrations/first-release";
+import { reviseDeck } from "./migrations/guesses";
 import { widenHolds } from "./migrations/holds";
 import { reviseAccounts } from "./migrations/mailboxes";
 import { addMoreCategories } from "./migrations/more-categories";
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0006-holds": widenHolds,
   "0007-reports": addReports,
   "0008-accounts": extendAccounts,
+  "0009-guesses": reviseDeck,
   "0010-venue-sources": addVenueSources,
   "0011-mailboxes": reviseAccounts,
   "0014-skips": countSkips,
