@@ -20,13 +20,13 @@ export async function openUser(
     {
       onUnlisted: (venueId) => deck.dropVenues([venueId]),
       beforeRead: () => deck.dropAnswered(),
-      afterSync: () => deck.topUp(),
+      afterSync: () => void deck.supply(),
     }
   );
   const lists = createLists(core);
-  const deck = createDeck(core);
   const { checkIn, load } = createCheckIns(core);
   const prefixes = { public: prefixOf(databaseId), identity: folder.prefix };
+  const deck = createDeck(core, prefixes.public);
 
   await Promise.all(Object.values(prefixes).map(core.copies.open));
   await core.outbox.load();

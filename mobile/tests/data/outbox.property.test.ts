@@ -77,7 +77,7 @@ async function play(steps, luck) {
   const server = createStandIn({ venues: someVenues(30) });
   const diary = createDiary();
   let app = await restartApp(server);
-  await app.user.deck.prepare(FILTER);
+  await app.user.deck.supply(FILTER);
   let requests = 0;
   server.fate = () => luck[requests++ % luck.length];
   let last = null;
