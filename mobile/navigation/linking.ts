@@ -13,8 +13,9 @@ function mended(link: string): string {
     .split("?", 2)
     .map((part) => part.replace(STRAY_ENDING, ""));
   const params = new URLSearchParams(Object.fromEntries(new URLSearchParams(query)));
-  // The tab has no city of its own: it shows the chosen one.
-  const screen = params.has("city") ? path.replace(/\btop10$/, "t") : path;
+  // The tab has no city or category of its own: it shows the chosen ones.
+  const namesList = params.has("city") || params.has("category");
+  const screen = namesList ? path.replace(/\btop10$/, "t") : path;
   return `${screen}?${params}`;
 }
 

@@ -10,11 +10,6 @@ export function categoryTab(params?: { from?: string }): CategoryTab {
   return params?.from === "Top10" ? "Top10" : "Discover";
 }
 
-/** The ranking that a route's `view` names. A link can put anything there too. */
-export function viewOf(params?: { view?: string }): View {
-  return params?.view === "all_time" ? "all_time" : "trend";
-}
-
 export type TabParams = {
   Discover: undefined;
   Top10: { view?: View } | undefined;
