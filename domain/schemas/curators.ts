@@ -24,6 +24,8 @@ export const CuratorList = z.object({
   intro: z.string(),
   status: Status,
   published_at: Time.nullable(),
+  /** By a reviewer. It cannot be published until its title or intro changes. */
+  taken_down: z.boolean(),
   /** Changes whenever anything that the curator wrote does, the status included. */
   version: z.string(),
   /** Null only on a draft. */

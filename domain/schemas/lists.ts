@@ -58,6 +58,8 @@ export const UserList = z.object({
   venue_ids: z.array(Id),
   updated_at: Time,
   share_token: z.string().nullable(),
+  /** By a reviewer. It cannot be shared until its title changes. */
+  taken_down: z.boolean(),
   /** The venues of `venue_ids`, hidden ones too, so that a device can draw the list offline. */
   venues: z.array(Venue),
 });

@@ -46,9 +46,11 @@ export type ReportAnswer = z.infer<typeof ReportAnswer>;
 
 /** All open reports of one venue or list. */
 export const ReportedSubject = z.object({
-  /** Of one of the reports. It stands for them all when they are dismissed, or the list taken down. */
+  /** Of the newest of these reports. A verdict on it covers them all, and none that came later. */
   id: Id,
   subject: SubjectKind,
+  /** The id of the venue or list. */
+  subject_id: Id,
   venue: Venue.nullable(),
   /** Null for a venue, and for a list that is no longer public. */
   list: z.object({ title: z.string(), intro: z.string() }).nullable(),

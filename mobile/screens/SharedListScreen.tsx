@@ -15,7 +15,7 @@ import type { StackScreenProps } from "@/navigation/routes";
 
 export function SharedListScreen({ route, navigation }: StackScreenProps<"SharedList">) {
   const { t } = useTranslation();
-  const { token } = route.params;
+  const { token, report } = route.params;
   const shared = useSharedList(token);
   const list = shared.data;
   const discover = {
@@ -54,9 +54,9 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
             ))}
           </Card>
           <OsmCredit venues={list.venues} />
-          <ReportButton subject={{ share_token: token }} />
         </>
       )}
+      {list && <ReportButton subject={{ share_token: token }} startsOpen={Boolean(report)} />}
     </Screen>
   );
 }

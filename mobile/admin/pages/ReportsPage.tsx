@@ -61,7 +61,7 @@ export function ReportsPage() {
       <PagedList
         name="reports"
         list={api.reports.list}
-        keyOf={({ id, venue }) => venue?.id ?? id}
+        keyOf={({ subject_id }) => subject_id}
         isSteady
         empty={t("admin.reports.empty")}
       >

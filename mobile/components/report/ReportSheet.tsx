@@ -1,9 +1,10 @@
 import { VENUE_REPORT_REASONS, type ReportReason } from "@pulse/domain/rules/reports";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { sendReport } from "@/api/reports";
+import { dataOf, type RequestFailed } from "@/api/result";
 import { FailureNote } from "@/components/account/FailureNote";
-import { useAttempt } from "@/components/account/useAttempt";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
@@ -29,24 +30,22 @@ export function ReportSheet({ subject, onClose }: { subject: ReportSubject; onCl
   const { api, device } = useUser();
   const kind = kindOf(subject);
   const [report, setReport] = useState(() => (kind === "list" ? reportOf("offensive") : null));
-  const { isBusy, failure, attempt } = useAttempt();
-
-  async function send(chosen: ReturnType<typeof reportOf>) {
-    const result = await sendReport(api, { ...subject, ...chosen });
-    if (!result.ok) return result.failure;
-    onClose();
-    device.notify({ key: "report.thanks", tone: "success" });
-    return null;
-  }
+  const send = useMutation<unknown, RequestFailed, ReturnType<typeof reportOf>>({
+    mutationFn: (chosen) => sendReport(api, { ...subject, ...chosen }).then(dataOf),
+    onSuccess() {
+      onClose();
+      device.notify({ key: "report.thanks", tone: "success" });
+    },
+  });
 
   const footer = (
     <>
-      <FailureNote failure={failure} />
+      <FailureNote failure={send.error?.failure ?? null} />
       <Button
         label={t("report.send")}
         disabled={!report}
-        loading={isBusy}
-        onPress={() => report && attempt(() => send(report))}
+        loading={send.isPending}
+        onPress={() => report && send.mutate(report)}
       />
     </>
   );

@@ -46,6 +46,7 @@ export function OwnList({ list }: { list: UserList }) {
         </Text>
         <Text tone="muted">{listSummary(t, list)}</Text>
       </View>
+      {list.taken_down && <Text tone="warning">{t("saved.takenDownBody")}</Text>}
       <UnsentNote />
       {venues.length === 0 && (
         <EmptyState

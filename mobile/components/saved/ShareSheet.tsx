@@ -1,13 +1,17 @@
 import type { UserList } from "@pulse/domain/schemas/lists";
-import { useEffect, useState } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import type { RequestFailed } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
+import { TermsNote } from "@/components/share/TermsNote";
 import { useShareLink } from "@/components/share/useShareLink";
 import { useUser } from "@/data/hooks";
+import { failureText } from "@/i18n/failureText";
 
 /** Makes the list's link as it opens. Mount it only while it shows. */
 export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => void }) {
@@ -15,32 +19,34 @@ export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => v
   const { lists, device } = useUser();
   const { share, dialog } = useShareLink();
   const { id, title, share_token } = list;
-  const [link, setLink] = useState<{ url: string | null } | null>(null);
-  const [isStopping, setIsStopping] = useState(false);
-  const url = link?.url;
+  const {
+    mutate: makeLink,
+    data: url,
+    error,
+  } = useMutation<string | null, RequestFailed, string>({ mutationFn: lists.share });
+  useEffect(() => makeLink(id), [makeLink, id]);
+  const isAnswered = url !== undefined || error !== null;
 
-  useEffect(() => {
-    if (!link) void lists.share(id).then((made) => setLink({ url: made }));
-  }, [lists, id, link]);
-
-  const stop = async () => {
-    setIsStopping(true);
-    const hasStopped = await lists.stopSharing(id);
-    setIsStopping(false);
-    if (!hasStopped) return device.notify({ key: "saved.share.stopUnconfirmed", tone: "error" });
-    onClose();
-    device.notify({ key: "saved.share.stopped" });
-  };
+  const stop = useMutation({
+    mutationFn: lists.stopSharing,
+    onSuccess(hasStopped) {
+      if (!hasStopped) return device.notify({ key: "saved.share.stopUnconfirmed", tone: "error" });
+      onClose();
+      device.notify({ key: "saved.share.stopped" });
+    },
+  });
 
   return (
     <Sheet visible title={t("saved.share.title")} onClose={onClose}>
-      {!link && <SkeletonRows count={1} />}
-      {url === null && (
+      {!isAnswered && <SkeletonRows count={1} />}
+      {isAnswered && !url && (
         <>
           <Text role="alert" tone="warning">
-            {t("saved.share.offline")}
+            {error ? failureText(error.failure) : t("saved.share.offline")}
           </Text>
-          <Button label={t("common.retry")} onPress={() => setLink(null)} />
+          {error?.failure.kind !== "refused" && (
+            <Button label={t("common.retry")} onPress={() => makeLink(id)} />
+          )}
         </>
       )}
       {url ? (
@@ -56,15 +62,16 @@ export function ShareSheet({ list, onClose }: { list: UserList; onClose: () => v
             icon="share-outline"
             onPress={() => share(title, url)}
           />
+          <TermsNote />
         </>
       ) : null}
-      {link && share_token !== null && (
+      {isAnswered && share_token !== null && (
         <Button
           label={t("saved.share.stop")}
           variant="outline"
           tone="danger"
-          loading={isStopping}
-          onPress={stop}
+          loading={stop.isPending}
+          onPress={() => stop.mutate(id)}
         />
       )}
       {dialog}

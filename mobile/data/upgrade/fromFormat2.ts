@@ -16,6 +16,7 @@ interface WholeList {
 
 function newFieldsOf(value: Old): object | undefined {
   if (value.ranks || (value.venue && "distinct_voters" in value)) return { likes: 0, skips: 0 };
+  if (value.id && value.title && value.venues) return { taken_down: false };
   return value.name_tr ? { ranked_count: 0 } : undefined;
 }
 

@@ -3,6 +3,7 @@ import { impliedSaves, type ListEdit } from "@pulse/domain/rules/lists";
 import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { deleteShare, postShare } from "@/api/lists";
+import { dataOf } from "@/api/result";
 import { newId } from "@/platform/ids";
 import type { Action } from "./actions";
 import type { Core } from "./core";
@@ -62,13 +63,13 @@ export function createLists({ device, api, mine, outbox, act, sync, refresh }: C
         return title ? { type: "list-delete", list: { id, title, share_token } } : null;
       }),
 
-    /** The list's link, or null if the server could not be given the list as it is now. */
+    /** The list's link, or null while an edit of it waits. Rejects if the server gives none. */
     async share(id: string): Promise<string | null> {
       await sync();
       if (outbox.waiting.getState().some(isAbout(id))) return null;
       const result = await postShare(api, id);
       await refresh();
-      return result.ok ? result.data.url : null;
+      return dataOf(result).url;
     },
 
     /** Resolves to whether the link is known to be dead. Without an answer, the lists tell. */

@@ -40,7 +40,7 @@ export const NOTHING_YET: Mine = {
   lists: [],
 };
 
-const EMPTY_LIST = { venue_ids: [], venues: [], share_token: null };
+const EMPTY_LIST = { venue_ids: [], venues: [], share_token: null, taken_down: false };
 
 export const holds = (venues: readonly Venue[], venue: Venue): boolean =>
   venues.some(({ id }) => id === venue.id);

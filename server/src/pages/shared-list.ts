@@ -21,6 +21,7 @@ const LIST = `
 {{^venues}}<p class="card prose">{{words.sharedList.empty}}</p>{{/venues}}
 <p class="muted">{{words.sharedList.invitation}}</p>
 ${INTO_THE_APP}
+<a class="plain muted" href="/app/{{app.screen}}?report=1">{{words.sharedList.report}}</a>
 `;
 
 export async function sharedListPage(ctx: Context, token: string, visit: Visit): Promise<string> {

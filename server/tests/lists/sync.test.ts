@@ -24,6 +24,7 @@ describe("the last write wins", () => {
       ...second,
       title: "Kahvaltı İzmir",
       share_token: null,
+      taken_down: false,
       venues: [c, a],
     });
     expect(await myLists()).toEqual(body.lists);

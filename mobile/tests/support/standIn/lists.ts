@@ -13,7 +13,11 @@ import { cast } from "./voting";
 const venuesOf = (server, list) => list.venue_ids.map((id) => venueOf(server, id));
 const liveLists = (server) => server.user?.lists.filter(({ deleted }) => !deleted) ?? [];
 const listsAnswer = (server) => ({
-  lists: liveLists(server).map((list) => ({ ...list, venues: venuesOf(server, list) })),
+  lists: liveLists(server).map((list) => ({
+    taken_down: false,
+    ...list,
+    venues: venuesOf(server, list),
+  })),
 });
 
 function findList(server, matches) {

@@ -20,7 +20,7 @@ export const reportQueueRoutes: ReviewRoutes = (api) => {
   api.post(
     "/reports/:id/dismiss",
     writing("dismiss_reports", {
-      summary: "Close all open reports of this report's venue or list, changing nothing",
+      summary: "Close this report and the earlier ones of its venue or list, changing nothing",
       ...BY_ID,
     }),
     ({ desk, params }) => dismissReports(desk, params.id).then(done)
@@ -29,7 +29,7 @@ export const reportQueueRoutes: ReviewRoutes = (api) => {
   api.post(
     "/reports/:id/take-down",
     writing("take_down_list", {
-      summary: "End the reported list's share link, or unpublish it",
+      summary: "End the reported list's share link, or unpublish it, until its words change",
       ...BY_ID,
     }),
     ({ desk, params }) => takeDownList(desk, params.id).then(done)

@@ -8,6 +8,7 @@ import type {
   CuratorListRequest,
   CuratorListsAnswer,
 } from "@pulse/domain/schemas/curators";
+import type { Selectable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { Context } from "../context";
@@ -24,8 +25,12 @@ import {
 import { forbidden, Refusal, unknownVenue } from "../refusal";
 import type { Caller } from "../accounts/sessions";
 import { lockUser, type User } from "../accounts/users";
+import { checkMayBePublic, isTakenDown } from "./take-downs";
 
-type StoredList = Tables["curator_lists"] & { display_name: string | null; venueKeys: number[] };
+type StoredList = Selectable<Tables["curator_lists"]> & {
+  display_name: string | null;
+  venueKeys: number[];
+};
 
 const allLists = (db: Queries) =>
   db
@@ -38,6 +43,7 @@ const publishedLists = (db: Queries) =>
   allLists(db)
     .where("status", "=", "published")
     .where("role", "=", "curator")
+    .where("blocked", "=", 0)
     .where("display_name", "is not", null);
 
 async function read(query: ReturnType<typeof allLists>): Promise<StoredList[]> {
@@ -60,6 +66,7 @@ function present(guide: Guide, list: StoredList, venueKeys = list.venueKeys): Cu
     intro: list.intro,
     status: list.status,
     published_at: list.published_at === null ? null : isoTime(list.published_at),
+    taken_down: isTakenDown(list),
     version: versionOf(list),
     curator_name: list.display_name,
     venue_count: venues.length,
@@ -105,7 +112,8 @@ export async function listOwn(ctx: Context, caller: Caller): Promise<CuratorList
   return { lists: lists.map((list) => present(guide, list)) };
 }
 
-function checkPublishable(curator: User, listed: readonly StoredVenue[]): void {
+function checkPublishable(curator: User, list: StoredList, listed: readonly StoredVenue[]): void {
+  checkMayBePublic(curator, list);
   if (!curator.display_name) {
     throw new Refusal(422, "no_display_name", "A curator needs a display name to publish.");
   }
@@ -142,7 +150,13 @@ export async function storeCuratorList(
     const published_at = status === "published" ? publishedAt : null;
     const row = { id, user_key: curator.key, city_key, title, intro, status, published_at };
     const venueKeys = venues.map(({ key }) => key);
-    const after = { ...row, display_name: curator.display_name, venueKeys };
+    const after = {
+      taken_down_words: "",
+      ...before,
+      ...row,
+      display_name: curator.display_name,
+      venueKeys,
+    };
     // A repeat, whose first answer was lost, finds its own result.
     const expected = [base_version, versionOf(after)];
     if (base_version && !(before && expected.includes(versionOf(before)))) {
@@ -151,7 +165,7 @@ export async function storeCuratorList(
     const mayStay = (venue: StoredVenue) =>
       listed.includes(venue) || before?.venueKeys.includes(venue.key);
     if (!venues.every(mayStay)) throw unknownVenue();
-    if (status === "published") checkPublishable(curator, listed);
+    if (status === "published") checkPublishable(curator, after, listed);
 
     await tx
       .insertInto("curator_lists")
@@ -163,21 +177,14 @@ export async function storeCuratorList(
   });
 }
 
-/** For a list whose curator is locked. */
-export async function unpublish(tx: Queries, id: string): Promise<void> {
-  await tx
-    .updateTable("curator_lists")
-    .set({ status: "draft", published_at: null })
-    .where("id", "=", id)
-    .execute();
-}
+export const UNPUBLISHED = { status: "draft", published_at: null } as const;
 
 async function lockOwnList(tx: Queries, caller: Caller, id: string) {
   await lockUser(tx, caller.key);
   return (await ownLists(tx, caller.key)).find((list) => list.id === id);
 }
 
-/** Takes the list down as it is stored, whatever its editor holds. */
+/** Unpublishes the list as it is stored, whatever its editor holds. */
 export async function unpublishOwn(
   ctx: Context,
   caller: Caller,
@@ -187,8 +194,8 @@ export async function unpublishOwn(
   return ctx.db.write(async (tx) => {
     const list = await lockOwnList(tx, caller, id);
     if (!list) throw unknownList();
-    await unpublish(tx, id);
-    return { list: present(guide, { ...list, status: "draft", published_at: null }) };
+    await tx.updateTable("curator_lists").set(UNPUBLISHED).where("id", "=", id).execute();
+    return { list: present(guide, { ...list, ...UNPUBLISHED }) };
   });
 }
 

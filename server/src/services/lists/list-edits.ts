@@ -8,8 +8,10 @@ import type { Catalogue } from "../guide/catalogue";
 import { Refusal } from "../refusal";
 import { actedAt, performOnce } from "../voting/actions";
 import { saveListed, type ListWrite } from "./implied-saves";
-import { keysIn, replaceItems, unknownList, venueKeysColumn, venuesById } from "./list-items";
-import { listLists, listsOf } from "./lists";
+import { keysIn, replaceItems, venuesById } from "./list-items";
+import { ownList, presentList } from "./lists";
+import { endLinks } from "./sharing";
+import { isTakenDown } from "./take-downs";
 
 /** A queued edit may name a venue that has since been merged into another. */
 function withPresentIds(catalogue: Catalogue, edit: ListEdit): ListEdit {
@@ -26,11 +28,7 @@ async function storeEdit(
   at: number
 ): Promise<{ hasLost?: true }> {
   const { tx, catalogue, user, now } = write;
-  const copy = await listsOf(tx, user.key)
-    .select(["title", "updated_at", venueKeysColumn("list_items", "user_lists.id")])
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (!copy) throw unknownList();
+  const copy = await ownList(tx, user.key, id);
   if (editLoses(edit, at, copy.updated_at, now)) return { hasLost: true };
   const held = keysIn(copy.venue_keys).map((key) => catalogue.venueAt(key)!.id);
   const { title, venue_ids } = editList({ title: copy.title, venue_ids: held }, edit);
@@ -40,6 +38,7 @@ async function storeEdit(
 
   const updated_at = Math.min(Math.max(copy.updated_at, at), now);
   await tx.updateTable("user_lists").set({ title, updated_at }).where("id", "=", id).execute();
+  if (isTakenDown({ ...copy, title })) await endLinks(tx, [id]);
   const venues = venuesById(catalogue, venue_ids);
   await replaceItems(tx, "list_items", [{ id, venues }]);
   await saveListed(write, new Map(venues.map((venue) => [venue, at])));
@@ -60,7 +59,6 @@ export async function applyListEdit(
     const write = { ctx, tx, catalogue, user, network, now };
     return storeEdit(write, id, withPresentIds(catalogue, edit), actedAt(acted_at, user, now));
   });
-  const [list] = (await listLists(ctx, caller, id)).lists;
-  if (!list) throw unknownList();
-  return { list, applied: !hasLost };
+  const row = await ownList(ctx.db.read, caller.key, id);
+  return { list: presentList(await ctx.guide.current(), row), applied: !hasLost };
 }

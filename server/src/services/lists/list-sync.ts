@@ -11,6 +11,8 @@ import { Refusal } from "../refusal";
 import { saveListed, type ListWrite } from "./implied-saves";
 import { claimLists, replaceItems, venuesById } from "./list-items";
 import { listLists, listsOf } from "./lists";
+import { endLinks } from "./sharing";
+import { isTakenDown } from "./take-downs";
 
 export const DELETIONS_REMEMBERED = 1000;
 
@@ -40,16 +42,6 @@ async function findWinners(
     const venues = venuesById(catalogue, change.venue_ids);
     return { id, title, position, deleted: 0, updated_at, venues };
   });
-}
-
-/** Whether or not a deletion wins, its author believes the link to be dead. */
-async function endLinks(tx: Queries, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await tx.updateTable("user_lists").set({ share_token: null }).where("id", "in", ids).execute();
-}
-
-async function countLists(tx: Queries, user: User): Promise<number> {
-  return (await listsOf(tx, user.key).select("id").execute()).length;
 }
 
 async function storeWinners(tx: Queries, user: User, winners: readonly Winner[]): Promise<void> {
@@ -95,16 +87,23 @@ export async function syncLists(
     const write = { ctx, tx, catalogue, user, network, now: ctx.clock.now() };
     const ids = changes.map(({ id }) => id);
     await claimLists(ctx, tx, "user_lists", user, ids);
+    // Whether or not a deletion wins, its author believes the link to be dead.
     await endLinks(tx, deleting);
     const winners = await findWinners(write, changes);
     if (winners.length === 0) return;
 
+    const lists = listsOf(tx, user.key).selectAll();
     // Merging two accounts can leave a user over the limit. They only cannot add to it.
-    const allowed = Math.max(MAX_LISTS, await countLists(tx, user));
+    const allowed = Math.max(MAX_LISTS, (await lists.execute()).length);
     await storeWinners(tx, user, winners);
-    if ((await countLists(tx, user)) > allowed) {
+    const kept = await lists.execute();
+    if (kept.length > allowed) {
       throw new Refusal(422, "list_limit", `One person can keep up to ${MAX_LISTS} lists.`);
     }
+    await endLinks(
+      tx,
+      kept.filter(isTakenDown).map(({ id }) => id)
+    );
     if (winners.some(({ deleted }) => deleted)) await forgetOldDeletions(tx, user);
 
     const times = winners

@@ -1,36 +1,43 @@
 import { isoTime } from "@pulse/domain/rules/time";
-import type { ListsAnswer } from "@pulse/domain/schemas/lists";
+import type { ListsAnswer, UserList } from "@pulse/domain/schemas/lists";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
-import { keysIn, venueKeysColumn } from "./list-items";
+import type { Guide } from "../guide/guide";
+import { keysIn, unknownList, venueKeysColumn } from "./list-items";
+import { isTakenDown } from "./take-downs";
 
 export const listsOf = (db: Queries, userKey: number, deleted: 0 | 1 = 0) =>
   db.selectFrom("user_lists").where("user_key", "=", userKey).where("deleted", "=", deleted);
 
-/** All of the caller's lists, or the one named. */
-export async function listLists(ctx: Context, caller: Caller, id?: string): Promise<ListsAnswer> {
-  // One statement, so that a list's time and its venues never come from different writes.
-  const rows = await listsOf(ctx.db.read, caller.key)
-    .$if(id !== undefined, (query) => query.where("id", "=", id!))
-    .select([
-      "id",
-      "title",
-      "position",
-      "updated_at",
-      "share_token",
-      venueKeysColumn("list_items", "user_lists.id"),
-    ])
+/** One statement, so that a list's time and its venues never come from different writes. */
+const listsWithVenues = (db: Queries, userKey: number) =>
+  listsOf(db, userKey).selectAll().select(venueKeysColumn("list_items", "user_lists.id"));
+
+export const ownList = (db: Queries, userKey: number, id: string) =>
+  listsWithVenues(db, userKey).where("id", "=", id).executeTakeFirstOrThrow(unknownList);
+
+export function presentList(guide: Guide, row: Awaited<ReturnType<typeof ownList>>): UserList {
+  const venues = guide.presentAll(keysIn(row.venue_keys));
+  return {
+    id: row.id,
+    title: row.title,
+    position: row.position,
+    venue_ids: venues.map(({ id }) => id),
+    updated_at: isoTime(row.updated_at),
+    share_token: row.share_token,
+    taken_down: isTakenDown(row),
+    venues,
+  };
+}
+
+export async function listLists(ctx: Context, caller: Caller): Promise<ListsAnswer> {
+  const rows = await listsWithVenues(ctx.db.read, caller.key)
     .orderBy("position")
     .orderBy("id")
     .execute();
   const guide = await ctx.guide.current();
-  const lists = rows.map(({ updated_at, venue_keys, ...list }) => {
-    const venues = guide.presentAll(keysIn(venue_keys));
-    const venue_ids = venues.map((venue) => venue.id);
-    return { ...list, venue_ids, updated_at: isoTime(updated_at), venues };
-  });
-  return { lists };
+  return { lists: rows.map((row) => presentList(guide, row)) };
 }
 
 /** Call when a locked user's bookmark goes. The lists keep their times: no device has edited them. */

@@ -1,49 +1,45 @@
 import type { Done } from "@pulse/domain/schemas/common";
 import type { ShareAnswer, SharedList } from "@pulse/domain/schemas/lists";
+import type { Queries } from "../../infrastructure/database/database";
 import { randomToken } from "../../infrastructure/secrets";
-import type { Context } from "../context";
-import { keysIn, unknownList, venueKeysColumn } from "./list-items";
 import type { Caller } from "../accounts/sessions";
 import { lockUser } from "../accounts/users";
+import type { Context } from "../context";
+import { keysIn, unknownList, venueKeysColumn } from "./list-items";
+import { ownList } from "./lists";
+import { checkMayBePublic } from "./take-downs";
 
 export const SHARED_PAGE_PATH = "/s/";
 
-function changeToken<Token extends string | null>(
+/** A list that is already shared keeps its link. */
+export function shareList(
   ctx: Context,
   caller: Caller,
-  listId: string,
-  change: (token: string | null) => Token
-): Promise<Token> {
+  id: string,
+  origin: string
+): Promise<ShareAnswer> {
   return ctx.db.write(async (tx) => {
-    await lockUser(tx, caller.key);
-    const list = await tx
-      .selectFrom("user_lists")
-      .select("share_token")
-      .where("id", "=", listId)
-      .where("user_key", "=", caller.key)
-      .where("deleted", "=", 0)
-      .executeTakeFirst();
-    if (!list) throw unknownList();
-    const share_token = change(list.share_token);
-    await tx.updateTable("user_lists").set({ share_token }).where("id", "=", listId).execute();
-    return share_token;
+    const owner = await lockUser(tx, caller.key);
+    const list = await ownList(tx, owner.key, id);
+    checkMayBePublic(owner, list);
+    const token = list.share_token ?? randomToken();
+    await tx.updateTable("user_lists").set({ share_token: token }).where("id", "=", id).execute();
+    return { token, url: origin + SHARED_PAGE_PATH + token };
   });
 }
 
-/** A list that is already shared keeps its link. */
-export async function shareList(
-  ctx: Context,
-  caller: Caller,
-  listId: string,
-  origin: string
-): Promise<ShareAnswer> {
-  const token = await changeToken(ctx, caller, listId, (present) => present ?? randomToken());
-  return { token, url: origin + SHARED_PAGE_PATH + token };
+/** For lists whose owner is locked. */
+export async function endLinks(tx: Queries, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await tx.updateTable("user_lists").set({ share_token: null }).where("id", "in", ids).execute();
 }
 
-export async function unshareList(ctx: Context, caller: Caller, listId: string): Promise<Done> {
-  await changeToken(ctx, caller, listId, () => null);
-  return { ok: true };
+export function unshareList(ctx: Context, caller: Caller, id: string): Promise<Done> {
+  return ctx.db.write(async (tx) => {
+    await lockUser(tx, caller.key);
+    await endLinks(tx, [(await ownList(tx, caller.key, id)).id]);
+    return { ok: true };
+  });
 }
 
 export async function sharedList(ctx: Context, token: string): Promise<SharedList> {
@@ -51,8 +47,10 @@ export async function sharedList(ctx: Context, token: string): Promise<SharedLis
   if (!/^[\w-]+$/.test(token)) throw unknownList();
   const list = await ctx.db.read
     .selectFrom("user_lists")
+    .innerJoin("profiles", "profiles.key", "user_key")
     .select(["title", venueKeysColumn("list_items", "user_lists.id")])
     .where("share_token", "=", token)
+    .where("blocked", "=", 0)
     .executeTakeFirst();
   if (!list) throw unknownList();
   const guide = await ctx.guide.current();

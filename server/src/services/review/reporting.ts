@@ -2,12 +2,10 @@ import { randomUUID } from "node:crypto";
 import { MAX_OPEN_REPORTS } from "@pulse/domain/rules/reports";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Report, ReportAnswer, ReportRequest } from "@pulse/domain/schemas/reports";
-import { sql, type Expression } from "kysely";
-import type { Database, Queries } from "../../infrastructure/database/database";
-import { deleteInPieces } from "../../infrastructure/database/pieces";
+import type { ExpressionBuilder } from "kysely";
+import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { Caller } from "../accounts/sessions";
-import { FEW_ROWS } from "../accounts/users";
 import type { Context } from "../context";
 import type { Catalogue } from "../guide/catalogue";
 import { unknownList } from "../lists/list-items";
@@ -22,6 +20,19 @@ export type Subject = Pick<ReportRow, (typeof SUBJECT_COLUMNS)[number]>;
 
 const isSameSubject = (a: Subject, b: Subject): boolean =>
   SUBJECT_COLUMNS.every((column) => a[column] === b[column]);
+
+export const isAbout = (subject: Subject) => (eb: ExpressionBuilder<Tables, "reports">) => {
+  const column = SUBJECT_COLUMNS.find((one) => subject[one] !== null)!;
+  return eb(column, "=", subject[column]);
+};
+
+export const newestReport = (db: Queries, subject: Subject) =>
+  db
+    .selectFrom("reports")
+    .selectAll()
+    .where(isAbout(subject))
+    .orderBy("created_at", "desc")
+    .limit(1);
 
 export function kindOf({ venue_key, list_id }: Subject): Report["subject"] {
   if (venue_key !== null) return "venue";
@@ -81,13 +92,17 @@ export async function sendReport(
   const { catalogue } = await ctx.guide.current();
   const action = { kind: "report", actionId: request.action_id } as const;
   return performOnce(ctx, caller, action, async (tx, user, now) => {
+    const subject = await findSubject(tx, catalogue, request);
+    // A verdict covers reports up to a time, so each is dated after those that came before it.
+    await ctx.db.lock(tx, [`reports ${Object.values(subject).join()}`]);
+    const newest = await newestReport(tx, subject).executeTakeFirst();
     const row: ReportRow = {
-      ...(await findSubject(tx, catalogue, request)),
+      ...subject,
       id: randomUUID(),
       user_key: user.key,
       reason: request.reason,
       status: "open",
-      created_at: now,
+      created_at: Math.max(now, (newest?.created_at ?? 0) + 1),
     };
     const open = await reportsBy(tx, user.key).where("status", "=", "open").execute();
     const earlier = open.find((other) => other.reason === row.reason && isSameSubject(other, row));
@@ -99,10 +114,4 @@ export async function sendReport(
     await tx.insertInto("reports").values(row).execute();
     return { report: presentReport(catalogue, row) };
   });
-}
-
-/** Call before deleting lists, whose reports go with them: a crowd can send any number. */
-export function thinOutReports(db: Database, listIds: Expression<{ id: string }>): Promise<void> {
-  const where = sql`list_id in ${listIds}`;
-  return deleteInPieces(db, { table: "reports", where, leaving: FEW_ROWS });
 }

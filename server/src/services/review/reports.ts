@@ -6,16 +6,23 @@ import type { ExpressionBuilder } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { lockUsers } from "../accounts/users";
-import { unpublish } from "../lists/curator-lists";
+import type { Catalogue } from "../guide/catalogue";
+import { UNPUBLISHED } from "../lists/curator-lists";
+import { withWordsTakenDown } from "../lists/take-downs";
 import { Refusal } from "../refusal";
 import type { Desk } from "./desk";
 import { readPage } from "./paging";
-import { kindOf, SUBJECT_COLUMNS, type ReportRow, type Subject } from "./reporting";
+import {
+  isAbout,
+  kindOf,
+  newestReport,
+  SUBJECT_COLUMNS,
+  type ReportRow,
+  type Subject,
+} from "./reporting";
 
-const isOpenAbout = (subject: Subject) => (eb: ExpressionBuilder<Tables, "reports">) => {
-  const column = SUBJECT_COLUMNS.find((one) => subject[one] !== null)!;
-  return eb(column, "=", subject[column]).and("status", "=", "open");
-};
+const idOf = (catalogue: Catalogue, { venue_key, list_id, curator_list_id }: Subject): string =>
+  list_id ?? curator_list_id ?? catalogue.venueAt(venue_key!)!.id;
 
 /** With its owner, and whether anyone else can read it. Nothing for a venue. */
 async function readList(db: Queries, { list_id, curator_list_id }: Subject) {
@@ -40,7 +47,7 @@ const countPeople = (eb: ExpressionBuilder<Tables, "reports">) =>
   eb.fn.count<number>("user_key").distinct().as("people");
 
 export async function listReports(desk: Desk, query: PageQuery): Promise<Page<ReportedSubject>> {
-  const reports = desk.read.selectFrom("reports");
+  const reports = desk.read.selectFrom("reports").where("status", "=", "open");
   const page = await readPage(
     reports
       .select(SUBJECT_COLUMNS)
@@ -49,7 +56,6 @@ export async function listReports(desk: Desk, query: PageQuery): Promise<Page<Re
         eb.fn.min("created_at").as("since"),
         countPeople(eb),
       ])
-      .where("status", "=", "open")
       .groupBy(SUBJECT_COLUMNS)
       .orderBy("people", "desc")
       .orderBy("since")
@@ -59,14 +65,20 @@ export async function listReports(desk: Desk, query: PageQuery): Promise<Page<Re
   const guide = await desk.guide.current();
   const items: ReportedSubject[] = [];
   for (const row of page.items) {
+    // Read before the reasons, so that they count every report that it stands for.
+    const newest = await newestReport(desk.read, row)
+      .where("status", "=", "open")
+      .executeTakeFirst();
+    if (!newest) continue;
     items.push({
-      id: row.first_id,
+      id: newest.id,
       subject: kindOf(row),
+      subject_id: idOf(guide.catalogue, row),
       venue: row.venue_key === null ? null : guide.presentAll([row.venue_key])[0]!,
       list: await presentList(desk.read, row),
       reasons: await reports
         .select((eb) => ["reason", countPeople(eb)])
-        .where(isOpenAbout(row))
+        .where(isAbout(row))
         .groupBy("reason")
         .orderBy("people", "desc")
         .orderBy("reason")
@@ -84,8 +96,16 @@ async function readReport(tx: Queries, id: string): Promise<ReportRow> {
   return report;
 }
 
-async function close(tx: Queries, subject: Subject, status: "resolved" | "dismissed") {
-  await tx.updateTable("reports").set({ status }).where(isOpenAbout(subject)).execute();
+/** Leaves open the reports that came later, which the reviewer has not seen. False if it closed none. */
+async function closeUpTo(tx: Queries, report: ReportRow, status: "resolved" | "dismissed") {
+  const { numUpdatedRows } = await tx
+    .updateTable("reports")
+    .set({ status })
+    .where(isAbout(report))
+    .where("status", "=", "open")
+    .where("created_at", "<=", report.created_at)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
 }
 
 /** Closes the open reports that a change to these venues has answered. */
@@ -104,34 +124,36 @@ export async function resolveReports(
     .execute();
 }
 
-/** A repeat leaves alone any reports that have come in since. */
 export async function dismissReports(desk: Desk, id: string): Promise<void> {
   const { catalogue } = await desk.guide.current();
   await desk.write(async (tx) => {
     const report = await readReport(tx, id);
-    if (report.status !== "open") return { isRepeat: true };
-    await close(tx, report, "dismissed");
-    const { venue_key, list_id, curator_list_id } = report;
-    return { ids: [list_id ?? curator_list_id ?? catalogue.venueAt(venue_key!)!.id] };
+    const hasClosed = await closeUpTo(tx, report, "dismissed");
+    return { ids: [idOf(catalogue, report)], isRepeat: !hasClosed };
   });
 }
 
-/** The owner keeps the list. */
+/** Takes the list down as it is now, even if the report has had its verdict. The owner keeps it. */
 export async function takeDownList(desk: Desk, id: string): Promise<void> {
   await desk.write(async (tx) => {
     const report = await readReport(tx, id);
+    const ownerKey = (await readList(tx, report))?.user_key;
+    if (ownerKey) await lockUsers(tx, [ownerKey]);
     const list = await readList(tx, report);
     if (!list) throw new Refusal(404, "not_found", "This report is of no list.");
-    if (report.status === "resolved") return { isRepeat: true };
-    await lockUsers(tx, [list.user_key]);
-    if (report.list_id === null) await unpublish(tx, list.id);
-    else
-      await tx
-        .updateTable("user_lists")
-        .set({ share_token: null })
-        .where("id", "=", list.id)
-        .execute();
-    await close(tx, report, "resolved");
+    const hasClosed = await closeUpTo(tx, report, "resolved");
+    if (!hasClosed && !list.is_public) return { isRepeat: true };
+    const taken_down_words = withWordsTakenDown(list);
+    const takeDown = report.list_id
+      ? tx
+          .updateTable("user_lists")
+          .set({ share_token: null, taken_down_words })
+          .where("id", "=", list.id)
+      : tx
+          .updateTable("curator_lists")
+          .set({ ...UNPUBLISHED, taken_down_words })
+          .where("id", "=", list.id);
+    await takeDown.execute();
     return { ids: [list.id] };
   });
 }

@@ -10,6 +10,8 @@ export interface ListTables {
     /** A deleted list stays as a marker, so that an older edit cannot bring it back. */
     deleted: Generated<number>;
     updated_at: number;
+    /** A hash of each wording that a reviewer took the list down for, with spaces between. */
+    taken_down_words: Generated<string>;
   };
   list_items: { list_id: string; venue_key: number; position: number };
   curator_lists: {
@@ -20,6 +22,7 @@ export interface ListTables {
     intro: string;
     status: "draft" | "published";
     published_at: number | null;
+    taken_down_words: Generated<string>;
   };
   curator_items: { list_id: string; venue_key: number; position: number };
 }
