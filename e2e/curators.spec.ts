@@ -92,20 +92,53 @@ test("a draft is reopened, published, unpublished and deleted", async ({ page, w
   expect(await own()).toEqual([]);
 });
 
-test("an old copy in the editor does not publish a list again", async ({ page, world }) => {
+for (const [choice, intro] of [
+  ["Keep mine", "Typed meanwhile"],
+  ["Discard mine", ""],
+]) {
+  test(`an old copy in the editor publishes nothing, and offers "${choice}"`, async ({
+    page,
+    world,
+  }) => {
+    await world.addVenues(BURGERS);
+    const me = await openEditor(page, world);
+    await addVenues(page, ["Vapur Burger"]);
+    await press(page, "Publish");
+    await expect.poll(published(world)).toHaveLength(1);
+    await me.post(`/curator-lists/${(await published(world)())[0].id}/unpublish`);
+    await page.getByLabel("Intro").fill("Typed meanwhile");
+    await press(page, "Save changes");
+    await expect(page.getByRole("alert")).toContainText("changed elsewhere");
+    expect(await published(world)()).toEqual([]);
+    await press(page, choice);
+    await press(page, "Publish");
+    await expect.poll(published(world)).toMatchObject([{ intro }]);
+  });
+}
+
+test("the editor finds out what became of a write whose answer was lost", async ({
+  page,
+  world,
+}) => {
   await world.addVenues(BURGERS);
-  const me = await openEditor(page, world);
+  await openEditor(page, world);
   await addVenues(page, ["Vapur Burger"]);
+  await expect(page.getByRole("link", { name: /Terms of use/ })).toBeVisible();
+  await page.route("/curator-lists/*", (route) => route.fetch().then(() => route.abort()));
   await press(page, "Publish");
-  await expect.poll(published(world)).toHaveLength(1);
-  await me.post(`/curator-lists/${(await published(world)())[0].id}/unpublish`);
-  await page.getByLabel("Intro").fill("Typed meanwhile");
+  await expect(page.getByText("Your list is published.")).toBeVisible();
+
+  await page.route("/me/curator-lists", (route) => route.abort());
+  await page.getByLabel("Intro").fill("First");
   await press(page, "Save changes");
-  await expect(page.getByRole("alert")).toContainText("changed elsewhere");
-  expect(await published(world)()).toEqual([]);
-  await press(page, "Discard mine and open the saved one");
-  await expect(page.getByRole("button", { name: "Save draft" })).toBeVisible();
-  await expect(page.getByLabel("List title")).toHaveValue("Burgers by the sea");
+  await expect(page.getByRole("alert")).toContainText("may or may not have been saved");
+  expect(await published(world)()).toMatchObject([{ intro: "First" }]);
+
+  await page.unrouteAll();
+  await page.getByLabel("Intro").fill("Second");
+  await press(page, "Save changes");
+  await expect.poll(published(world)).toMatchObject([{ intro: "Second" }]);
+  await expect(page.getByRole("alert")).toHaveCount(0);
 });
 
 for (const [who, email, title] of [
@@ -139,7 +172,7 @@ test("the editor loses nothing to a bad intro, a lost connection or Back", async
   await page.getByLabel("Intro").fill("ş".repeat(300));
   const reconnect = await cutOffApi(page);
   await press(page, "Save draft");
-  await expect(page.getByRole("alert")).toContainText("This was not saved");
+  await expect(page.getByRole("alert")).toContainText("Pulse can't be reached");
   await press(page, "Back");
   await press(page, "Keep editing");
   await page.goBack();

@@ -24,14 +24,7 @@ export function CuratorEditorScreen({ route }: StackScreenProps<"CuratorEditor">
   if (!opened && isFresh && (found || !id)) setOpened({ list: found });
 
   const city = cities.find(({ slug }) => slug === (opened?.list?.city ?? chosenCity));
-  const reopen = async (listId: string) => {
-    const { data, isError } = await mine.refetch();
-    if (!isError) setOpened({ list: data?.lists.find((list) => list.id === listId) });
-  };
-  if (opened && city)
-    return (
-      <CuratorForm key={opened.list?.version} city={city} list={opened.list} onReopen={reopen} />
-    );
+  if (opened && city) return <CuratorForm city={city} opened={opened.list} />;
   return (
     <Screen header={<BackHeader title={t("curators.editor.title")} />}>
       {isFresh ? (

@@ -44,16 +44,16 @@ export function MyCuratorListsScreen({ navigation }: StackScreenProps<"MyCurator
         />
       ) : (
         <Card rows>
-          {lists.map(({ id, title, city, venue_count, status }) => (
+          {lists.map((list) => (
             <Row
-              key={id}
-              title={title}
+              key={list.id}
+              title={list.title}
               subtitle={detailLine(
-                cities.find(({ slug }) => slug === city)?.name,
-                t("saved.venues", { count: venue_count })
+                cities.find(({ slug }) => slug === list.city)?.name,
+                t("saved.venues", { count: list.venue_count })
               )}
-              trailing={<StatusTag status={status} />}
-              onPress={() => navigation.navigate("CuratorEditor", { id })}
+              trailing={<StatusTag list={list} />}
+              onPress={() => navigation.navigate("CuratorEditor", { id: list.id })}
             />
           ))}
         </Card>

@@ -6,7 +6,6 @@ import type { Venue } from "@pulse/domain/schemas/venues";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { reasonOf } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { FormField } from "@/components/common/FormField";
@@ -18,75 +17,80 @@ import { Screen } from "@/components/layout/Screen";
 import { ButtonPair } from "@/components/saved/ButtonPair";
 import { SortableVenues } from "@/components/saved/SortableVenues";
 import { VenuePicker } from "@/components/saved/VenuePicker";
+import { TermsNote } from "@/components/share/TermsNote";
 import { useDevice, useMine } from "@/data/hooks";
 import { failureText } from "@/i18n/failureText";
 import { StatusTag } from "./StatusTag";
 import { useCuratorForm } from "./useCuratorForm";
+import { fingerprint, useStoredList } from "./useStoredList";
 
 const max = MAX_CURATOR_LIST_VENUES;
 
-interface CuratorFormProps {
-  city: City;
-  list?: CuratorList;
-  /** Starts again from the server's copy. */
-  onReopen: (id: string) => void;
-}
-
-export function CuratorForm({ city, list, onReopen }: CuratorFormProps) {
+export function CuratorForm({ city, opened }: { city: City; opened?: CuratorList }) {
   const { t } = useTranslation();
   const { notify } = useDevice();
   const saved = useMine((mine) => mine.saved);
   const [isPicking, setIsPicking] = useState(false);
-  const form = useCuratorForm(city.slug, list);
-  const { control, venues, setVenues, sending, failure } = form;
+  const stored = useStoredList(city.slug, opened);
+  const { list, write, sending, failure, isDeleted } = stored;
+  const { control, handleSubmit, reset, setVenues, typed } = useCuratorForm(stored.content);
+  const { intro, venues } = typed;
 
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
   // An effect, so that the guard against leaving has been lifted by then.
   useEffect(() => {
-    if (form.isDeleted) navigation.goBack();
-  }, [form.isDeleted, navigation]);
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   const add = (venue: Venue) =>
     venues.length < max
       ? setVenues([...venues, venue])
       : notify({ key: "refusals.list_full", values: { listVenues: max }, tone: "error" });
   const remove = (venue: Venue) => setVenues(venues.filter(({ id }) => id !== venue.id));
-  const button = (status: CuratorList["status"], label: string) => ({
+  const button = (type: CuratorList["status"] | "unpublish", label: string) => ({
     label: t(`curators.editor.${label}`),
-    loading: sending === status,
-    disabled: sending !== null && sending !== status,
-    onPress: () => form.storeAs(status),
+    loading: sending === type,
+    disabled: sending !== null && sending !== type,
+    onPress: () =>
+      type === "unpublish"
+        ? write({ type })
+        : handleSubmit((content) => write({ type, content }))(),
   });
 
-  const isPublished = form.status === "published";
-  const footer = (
+  const isPublished = stored.status === "published";
+  const mayHaveArrived = failure?.kind === "unreachable" || failure?.kind === "server_error";
+  const footer = stored.isChangedElsewhere ? (
     <>
-      {failure ? (
+      <Text role="alert" variant="caption" tone="warning">
+        {t("curators.editor.changedElsewhere")}
+      </Text>
+      <ButtonPair
+        other={{
+          label: t("curators.editor.openStored"),
+          onPress: () => (reset(stored.content), stored.acknowledge()),
+        }}
+        main={{ label: t("curators.editor.keepMine"), onPress: stored.acknowledge }}
+      />
+    </>
+  ) : (
+    <>
+      {failure && (
         <Text role="alert" variant="caption" tone="danger">
-          {t("curators.editor.notStored", { why: failureText(failure) })}
+          {t(`curators.editor.${mayHaveArrived ? "unconfirmed" : "notStored"}`, {
+            why: failureText(failure),
+          })}
         </Text>
-      ) : null}
-      {failure && reasonOf(failure) === "changed_meanwhile" && (
-        <Button
-          label={t("curators.editor.openStored")}
-          variant="outline"
-          size="sm"
-          onPress={() => onReopen(form.id)}
-        />
       )}
       <ButtonPair
-        other={
-          isPublished
-            ? { ...button("draft", "unpublish"), onPress: form.unpublish }
-            : button("draft", "saveDraft")
-        }
+        other={isPublished ? button("unpublish", "unpublish") : button("draft", "saveDraft")}
         main={button("published", isPublished ? "saveChanges" : "publish")}
       />
     </>
   );
   const fields = (
     <>
+      {list?.taken_down && <Text tone="warning">{t("refusals.taken_down")}</Text>}
       <FormField control={control} name="title" label={t("saved.listTitle")} />
       <FormField
         control={control}
@@ -94,7 +98,7 @@ export function CuratorForm({ city, list, onReopen }: CuratorFormProps) {
         label={t("curators.editor.intro")}
         multiline
         hint={t("curators.editor.introHint", {
-          length: Array.from(tidyText(form.intro)).length,
+          length: Array.from(tidyText(intro)).length,
           max: TEXT_LENGTHS.curatorIntro.max,
         })}
       />
@@ -108,12 +112,7 @@ export function CuratorForm({ city, list, onReopen }: CuratorFormProps) {
       testID="curator-editor"
       scroll={false}
       padded={false}
-      header={
-        <BackHeader
-          title={t("curators.editor.title")}
-          actions={<StatusTag status={form.status} />}
-        />
-      }
+      header={<BackHeader title={t("curators.editor.title")} actions={<StatusTag list={list} />} />}
       footer={footer}
     >
       <SortableVenues
@@ -123,19 +122,19 @@ export function CuratorForm({ city, list, onReopen }: CuratorFormProps) {
         above={fields}
         below={
           <>
-            {" "}
             <Button
               label={t("saved.addVenues")}
               icon="add"
               variant="outline"
               onPress={() => setIsPicking(true)}
             />
-            {form.isStored && !isPublished && (
+            {!isPublished && <TermsNote />}
+            {list && !isPublished && (
               <Button
                 label={t("curators.editor.delete")}
                 variant="ghost"
                 tone="danger"
-                loading={sending === "deleted"}
+                loading={sending === "delete"}
                 onPress={() => setIsDeleting(true)}
               />
             )}
@@ -159,10 +158,10 @@ export function CuratorForm({ city, list, onReopen }: CuratorFormProps) {
         message={t("curators.editor.deleteBody")}
         confirmLabel={t("curators.editor.delete")}
         tone="danger"
-        onConfirm={() => (setIsDeleting(false), void form.remove())}
+        onConfirm={() => (setIsDeleting(false), write({ type: "delete" }))}
         onCancel={() => setIsDeleting(false)}
       />
-      <LeaveGuard hasChanges={form.hasChanges} />
+      <LeaveGuard hasChanges={!isDeleted && fingerprint(typed) !== fingerprint(stored.content)} />
     </Screen>
   );
 }

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Tag } from "@/components/common/Tag";
 
-export function StatusTag({ status }: Pick<CuratorList, "status">) {
+const TONES = { draft: "neutral", published: "success", takenDown: "warning" } as const;
+
+export function StatusTag({ list }: { list?: CuratorList }) {
   const { t } = useTranslation();
-  const tone = status === "published" ? "success" : "neutral";
+  const status = list?.taken_down ? "takenDown" : (list?.status ?? "draft");
   return (
     <View>
-      <Tag label={t(`curators.status.${status}`)} tone={tone} />
+      <Tag label={t(`curators.status.${status}`)} tone={TONES[status]} />
     </View>
   );
 }
