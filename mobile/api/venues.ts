@@ -1,6 +1,6 @@
 import { NEAR_RADIUS_M, type Area } from "@pulse/domain/rules/area";
 import type { Point } from "@pulse/domain/rules/geo";
-import type { DeckAnswer, DeckQuery } from "@pulse/domain/schemas/deck";
+import type { DeckQuery } from "@pulse/domain/schemas/deck";
 import type * as Venues from "@pulse/domain/schemas/venues";
 import type { Client } from "./client";
 
@@ -17,7 +17,7 @@ type HandQuery = Omit<DeckQuery, "districts" | "near">;
 export type Search = Omit<Venues.SearchQuery, "limit" | "districts" | "within_m">;
 
 export const fetchDeck = (api: Client, { exclude, ...query }: HandQuery, area?: Area) =>
-  api.get<DeckAnswer>("/venues", {
+  api.get<Venues.SearchAnswer>("/venues", {
     ...query,
     ...paramsOf(area),
     exclude: exclude?.join(",") || undefined,

@@ -31,7 +31,7 @@ export const isStanding = ({ votes, passes }: Mine, { venue, kind, actionId }: S
 const UNDO_DEPTH = 20;
 
 /** The cards, duels and questions of Discover, and the run of swipes that Undo steps back through. */
-export function createDeck(core: Core, publicPrefix = "") {
+export function createDeck(core: Core, publicPrefix: string) {
   const { device, api, mine, act } = core;
   const hands = createHands(core);
   const duels = createDuels(core);
@@ -85,9 +85,6 @@ export function createDeck(core: Core, publicPrefix = "") {
     run,
     endRun,
     supply,
-    prepare: supply,
-    wake: supply,
-    topUp: supply,
     dropVenues,
     load: () => Promise.all([hands.held, duels, questions.stored, news].map(({ load }) => load())),
 
