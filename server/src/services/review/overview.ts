@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { RECOMPUTE_INTERVAL } from "@pulse/domain/rules/pulse";
+import { isRankingLate } from "@pulse/domain/rules/ranking";
 import { calendarDay, DAY, isoTime } from "@pulse/domain/rules/time";
 import type { ScreenCounts } from "@pulse/domain/schemas/review";
 import type { Connection, Overview } from "@pulse/domain/schemas/review-overview";
@@ -9,7 +9,6 @@ import type { Desk } from "./desk";
 import { countWaiting } from "./waiting";
 
 const USERS_PER_PAGE = 500;
-const LATE_AFTER = 2 * RECOMPUTE_INTERVAL;
 
 /** A page of users at a time, since SQLite would hold up everybody for a count of all votes. */
 async function countVotes(db: Queries, cityKey: number, now: number) {
@@ -56,7 +55,7 @@ export async function readOverview(
       return { category: slug, venue_count: board.venues.size, ranked };
     }),
     computed_at: computedAt === null ? null : isoTime(computedAt),
-    is_ranking_late: computedAt === null || now - computedAt > LATE_AFTER,
+    is_ranking_late: computedAt === null || isRankingLate(computedAt, now),
     ...(await countWaiting(desk, guide, city_key)),
     connection,
     is_mail_set_up: desk.settings.SMTP_URL !== undefined,
