@@ -17,8 +17,8 @@ test("acceptance 3: Changing a vote", { tag: "@smoke" }, async ({ page, world })
   await expect(page.getByTestId("top-card-name")).toHaveText("Telve");
   await button(page, "Like").click();
   await button(page, "Search").click();
-  await page.getByPlaceholder("Venue or category").fill("TELVE");
-  await page.getByTestId("venue-row").click();
+  await page.getByRole("searchbox").fill("TELVE");
+  await page.getByTestId("vote-row").getByText("Telve").click();
   await expect(button(page, "Like")).toHaveAttribute("aria-pressed", "true");
 
   await button(page, "Skip").click();

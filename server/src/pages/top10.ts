@@ -115,7 +115,7 @@ export async function top10Page(ctx: Context, query: Top10Query, visit: Visit): 
       action,
     },
     ownScreen: `top10?${new URLSearchParams(query)}`,
-    nearby: visit.linkTo(`/app/browse?${new URLSearchParams({ city, near: "true" })}`),
+    nearby: visit.linkTo("/app/browse?near=true"),
     age: ageIfLate(list.computed_at, ctx.clock.now(), language),
     views: VIEWS.map((view) => ({
       name: words.views[view],
