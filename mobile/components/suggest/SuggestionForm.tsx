@@ -13,6 +13,7 @@ import { useCities } from "@/data/hooks";
 import { useKnownCategories } from "@/data/reads/categories";
 import { useLanguage } from "@/i18n";
 import { ChipField } from "./ChipField";
+import { Lookalikes } from "./Lookalikes";
 import { SuggestionFailure } from "./SuggestionFailure";
 import { useSuggestionForm } from "./useSuggestionForm";
 
@@ -61,6 +62,7 @@ export function SuggestionForm({ searched, onSent }: SuggestionFormProps) {
         onChangeText={onChange}
         onBlur={onBlur}
       />
+      <Lookalikes name={value} city={city.field.value} />
       <ChipField
         label={t("suggest.city")}
         options={cities.filter(({ status }) => status === "live")}
