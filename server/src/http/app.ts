@@ -10,7 +10,6 @@ import { limitValues } from "./body-size";
 import { answerInTime } from "./deadline";
 import { answerError } from "./errors";
 import { addHeaders } from "./headers";
-import { writeJsonInTurns } from "./json-in-turns";
 import { sendLargeAnswers } from "./large-answers";
 import { describeRoutes } from "./openapi";
 import { addOrigin, trustProxies } from "./proxies";
@@ -55,7 +54,6 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   answerInTime(app, patience);
   guardRoutes(app, ctx);
   queueByClient(app);
-  writeJsonInTurns(app);
   sendLargeAnswers(app);
   ignoreBlanks(app);
   limitValues(app);
