@@ -1,5 +1,5 @@
 import { json } from "node:stream/consumers";
-import { expect, launch, openTab } from "./support";
+import { cutOffApi, expect, launch, openTab } from "./support";
 import { askForCode, enterCode, proveAddress, test } from "./support/account";
 import { button } from "./support/controls";
 import { voteBy, votesOf } from "./support/deck";
@@ -133,7 +133,7 @@ test("a merge past its limit says what to do, and offers no new code", async ({
   await guest.post("/suggestions", { name: "Boyozcu", city: "izmir", category: "cafe" });
   await reachMergeQuestion(page, mail);
   await button(page, "Sign in and merge").click();
-  await expect(page.getByText("hold too much to merge")).toBeVisible();
+  await expect(page.getByText("too many lists or waiting suggestions")).toBeVisible();
   await expect(button(page, "Send a new code")).toHaveCount(0);
   expect((await guest.me()).is_anonymous).toBe(true);
 });
@@ -196,7 +196,7 @@ test("after a 401 a new identity is made only when the user says so", async ({ p
   await expect.poll(() => world.rows("profiles")).toMatchObject([{ points: 1 }]);
 });
 
-test("signing out warns of unsent votes, then leaves a new visitor in the same city", async ({
+test("signing out warns of votes that hang, then leaves a new visitor in the same city", async ({
   page,
   world,
   mail,
@@ -204,7 +204,7 @@ test("signing out warns of unsent votes, then leaves a new visitor in the same c
   await world.addVenues(6);
   const user = await launch(page, world);
   const { user_id } = await user.me();
-  await holdVotes(page);
+  await page.route("**/votes", (route) => route.request().method() === "PUT" || route.fallback());
   await voteBy(page, "Like");
   await link(page, mail);
   await button(page, "Sign out").click();
@@ -220,6 +220,57 @@ test("signing out warns of unsent votes, then leaves a new visitor in the same c
   expect((await user.get("/me")).status).toBe(401);
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
   expect([user_id, EMAIL, user.token].filter((trace) => stored.includes(trace))).toEqual([]);
+});
+
+test("a browser that erased its storage gets its session back, but not after a sign-out", async ({
+  page,
+  world,
+  mail,
+}) => {
+  async function comeBack() {
+    await page.goto("/health");
+    await page.evaluate(() => localStorage.clear());
+    await page.goto("/app/");
+  }
+  await world.addVenues(3);
+  const user = await launch(page, world);
+  await link(page, mail);
+  await page.route("**/auth/resume", (route) => route.fulfill({ status: 503 }));
+  await comeBack();
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.unroute("**/auth/resume");
+  await button(page, "Retry").click();
+  await button(page, "İzmir").click();
+  await openTab(page, "Profile");
+  await expect(text(page, EMAIL)).toBeVisible();
+  expect(await world.rows("profiles")).toHaveLength(1);
+
+  const reconnect = await cutOffApi(page);
+  await button(page, "Sign out").click();
+  await button(page.getByRole("dialog"), "Sign out").click();
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.goto("about:blank");
+  await reconnect();
+  await comeBack();
+  await expect.poll(() => world.rows("profiles")).toHaveLength(2);
+  expect((await user.get("/me")).status).toBe(200);
+});
+
+test("the deletion page leads to deleting an account, and leaves the browser's guest alone", async ({
+  page,
+  world,
+  mail,
+}) => {
+  await world.linked({ email: EMAIL });
+  await page.goto("/delete-account");
+  await page.getByRole("link", { name: "Sign in to delete" }).click();
+  await proveAddress(page, mail, "nobody@example.com");
+  await expect(page.getByText("No account has this address")).toBeVisible();
+  await button(page, "Use another address").click();
+  await proveAddress(page, mail, EMAIL);
+  await button(page, "Delete everything").click();
+  await expect(text(page, "Your data was deleted.")).toBeVisible();
+  expect(await world.rows("profiles")).toMatchObject([{ is_anonymous: 1 }]);
 });
 
 test("my data is exported; deleting it asks first, says when it fails, and then leaves nothing", async ({

@@ -7,6 +7,11 @@ import type { Client } from "./client";
 export const createIdentity = (api: Client, install_id: string) =>
   api.postOpenly<SessionAnswer>("/auth/anonymous", { install_id });
 
+/** Has the server keep this session in the browser's cookies. */
+export const keepSession = (api: Client) => api.put<Done>("/auth/resume");
+
+export const resumeSession = (api: Client) => api.postOpenly<SessionAnswer>("/auth/resume");
+
 export const fetchProfile = (api: Client) => api.get<Profile>("/me");
 
 export const fetchExport = (api: Client) => api.get<ExportAnswer>("/me/export");

@@ -26,8 +26,7 @@ export function createApp() {
       if (failure?.kind === "unauthorized" && token) void session.end(token);
     },
   };
-  const clientOf = (credentials: Credentials, isImpatient = false) =>
-    createClient(credentials, { ...listener, isImpatient });
+  const clientOf = (credentials: Credentials) => createClient(credentials, listener);
   const session = createSession(device, copies, clientOf);
   const user = () => session.state.getState().user;
   let stops: (() => void)[] = [];

@@ -1,7 +1,7 @@
 import { CODE } from "@pulse/domain/rules/codes";
 import { storedState, type Folder } from "./storedState";
 
-export type CodePurpose = "link" | "sign_in" | "admin";
+export type CodePurpose = "link" | "sign_in" | "delete" | "admin";
 
 interface Asked {
   email: string;

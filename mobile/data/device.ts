@@ -2,7 +2,8 @@ import type { Area } from "@pulse/domain/rules/area";
 import { SECOND } from "@pulse/domain/rules/time";
 import { createStore } from "zustand";
 import type { Language } from "@/i18n";
-import { DEVICE_PREFIX } from "@/platform/storage";
+import { removeSavedFile } from "@/platform/saveFile";
+import { DEVICE_PREFIX, keysUnder, removeUnder } from "@/platform/storage";
 import { createAwaitedCode } from "./awaitedCode";
 import { storedState } from "./storedState";
 import { upgradeStorage } from "./upgrade";
@@ -29,11 +30,16 @@ export interface Notice {
   undo?: () => unknown;
 }
 
+export const EXPORT_FILE = "pulse-data.json";
+
+/** What outlives an identity. The only copy is the server's cities, and the admin has its own sign-out. */
+const OUTLIVING = ["preferences", "clock", "copies/", "admin-session"];
+
 const NOTICES_AT_ONCE = 3;
 const CATEGORY_KEYS = { Discover: "categoryByCity", Top10: "top10CategoryByCity" } as const;
 export type CategoryTab = keyof typeof CATEGORY_KEYS;
 
-/** What belongs to the device, whoever uses it and whichever database it talks to. */
+/** What the device holds apart from any database, and so can use before it has an identity. */
 export function createDevice() {
   const folder = { prefix: DEVICE_PREFIX, isOpen: true };
   const unset = {
@@ -59,6 +65,17 @@ export function createDevice() {
     async load(): Promise<void> {
       await upgradeStorage();
       await Promise.all([preferences.load(), clock.load(), awaitedCode.load()]);
+    },
+
+    /** Keeps the city and the language. Rejects when the device would not let go of the rest. */
+    async forgetUser(): Promise<void> {
+      preferences.setState(({ city, language }) => ({ ...unset, city, language }), true);
+      awaitedCode.forget();
+      for (const key of await keysUnder(DEVICE_PREFIX)) {
+        if (!OUTLIVING.some((name) => key.startsWith(DEVICE_PREFIX + name))) await removeUnder(key);
+      }
+      removeSavedFile(EXPORT_FILE);
+      if (!(await preferences.save())) throw new Error("The device kept the old preferences.");
     },
 
     setCategory(city: string, slug: string | null, tab: CategoryTab = "Discover"): void {

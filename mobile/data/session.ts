@@ -1,11 +1,19 @@
 import type { CitiesAnswer } from "@pulse/domain/schemas/cities";
 import type { Profile, SessionAnswer } from "@pulse/domain/schemas/profile";
 import { createStore } from "zustand";
-import { createIdentity, deleteMe, fetchProfile, revokeSession } from "@/api/accounts";
+import {
+  createIdentity,
+  deleteMe,
+  fetchProfile,
+  keepSession,
+  resumeSession,
+  revokeSession,
+} from "@/api/accounts";
 import type { Client, Credentials } from "@/api/client";
 import { fetchCities } from "@/api/directory";
 import type { Failure, Result } from "@/api/result";
 import { readInstall, readSession, writeSession, type StoredSession } from "@/platform/keyring";
+import { sessionCookie } from "@/platform/sessionCookie";
 import {
   DEVICE_PREFIX,
   prefixOf,
@@ -34,7 +42,7 @@ export interface SessionState {
 export function createSession(
   device: Device,
   copies: Copies,
-  clientOf: (as: Credentials, isImpatient?: boolean) => Client
+  clientOf: (as: Credentials) => Client
 ) {
   const state = createStore<SessionState>(() => ({ status: "loading", user: null }));
   const queue = createQueue();
@@ -48,17 +56,27 @@ export function createSession(
     if (!previous) return;
     const from = prefixOf(databaseId, previous.userId);
     const heir = previous.keepsQueue && rest.identity;
-    if (heir) await handOverOutbox(from, prefixOf(databaseId, heir.userId));
-    await removeUnder(from);
+    if (heir) {
+      await handOverOutbox(from, prefixOf(databaseId, heir.userId));
+      await removeUnder(from);
+    } else {
+      // Even copies of public answers tell what somebody looked at.
+      copies.close(prefixOf(databaseId));
+      await Promise.all([
+        removeUnder(from),
+        removeUnder(prefixOf(databaseId)),
+        device.forgetUser(),
+      ]);
+    }
     await writeSession(databaseId, (stored = rest));
   }
 
   async function open(session: StoredSession, profile?: Profile): Promise<void> {
     state.getState().user?.close();
     await clearPrevious((stored = session)).catch(() => undefined);
-    const { userId = null, token } = session.identity ?? {};
-    await writeValue(lastUserKey(), userId);
+    const { userId, token } = session.identity ?? {};
     if (!userId) return state.setState({ status: "loading", user: null });
+    await writeValue(lastUserKey(), userId);
     const canSend = () => state.getState().status === "ready";
     const api = clientOf({ databaseId, token });
     const user = await openUser(databaseId, userId, { device, copies, api, canSend });
@@ -101,12 +119,13 @@ export function createSession(
   async function giveUp(): Promise<void> {
     if (!stored.identity) return;
     const { userId, token } = stored.identity;
+    sessionCookie?.forget();
     const toRevoke = [...(stored.toRevoke ?? []), token].filter(Boolean);
     await replace({ identity: null, previous: { userId, keepsQueue: false }, toRevoke });
   }
 
   async function revoke(token: string): Promise<void> {
-    const result = await revokeSession(clientOf({ databaseId, token }, true));
+    const result = await revokeSession(clientOf({ databaseId, token }).impatient());
     if (!result.ok && result.failure.kind !== "unauthorized") return;
     await queue(() => amend({ toRevoke: stored.toRevoke?.filter((other) => other !== token) }));
   }
@@ -114,7 +133,7 @@ export function createSession(
   /** The server answers a repeat with success, which tells a lost answer from an ended session. */
   async function tryDeleting(): Promise<Failure | null> {
     await amend({ isDeleting: true });
-    const result = await deleteMe(state.getState().user!.api);
+    const result = await deleteMe(state.getState().user!.api.impatient());
     if (!result.ok) {
       if (result.failure.kind === "unauthorized") await amend({ isDeleting: false });
       return result.failure;
@@ -125,13 +144,34 @@ export function createSession(
     return null;
   }
 
+  /** A browser that has erased its storage may still have the session's cookie. */
+  async function obtainIdentity(
+    as: Credentials,
+    installId: string
+  ): Promise<Result<SessionAnswer>> {
+    const api = clientOf(as).impatient();
+    if (sessionCookie?.isSet()) {
+      const resumed = await resumeSession(api);
+      if (resumed.ok || resumed.failure.kind !== "unauthorized") return resumed;
+    }
+    return createIdentity(api, installId);
+  }
+
+  /** One at a time, so that an earlier identity's answer cannot overwrite a later one's cookie. */
+  const renewCookie = coalesced(async (): Promise<void> => {
+    const { user, status } = state.getState();
+    if (!sessionCookie || !user || status !== "ready") return;
+    await keepSession(user.api.impatient());
+    if (!stored.identity) sessionCookie.forget();
+  });
+
   /** Learns which database the server holds, and gets an identity there if the device has none. */
   const connect: () => Promise<void> = coalesced(async (): Promise<void> => {
     const install = databaseId ? null : await readInstall();
     // A new install cannot hold an identity anywhere, so both questions share one round trip.
     const [cities, first] = await Promise.all([
-      fetchCities(clientOf({}, true)),
-      install?.isNew ? createIdentity(clientOf({}, true), install.id) : null,
+      fetchCities(clientOf({}).impatient()),
+      install?.isNew ? obtainIdentity({}, install.id) : null,
       ...(stored.toRevoke ?? []).map(revoke),
     ]);
     await queue(async () => {
@@ -139,17 +179,16 @@ export function createSession(
       if (cities.ok && cities.data.database_id !== databaseId)
         await restore(cities.data.database_id);
       // A server that was mended, say from a backup, may know the token again.
-      if (stored.hasEnded && (await fetchProfile(state.getState().user!.api)).ok) {
+      if (stored.hasEnded && (await fetchProfile(state.getState().user!.api.impatient())).ok) {
         await replace({ ...stored, hasEnded: false });
       }
       if (stored.identity) return;
       const { id } = install ?? (await readInstall());
-      const issued = cities.ok
-        ? (first ?? (await createIdentity(clientOf({ databaseId }, true), id)))
-        : cities;
+      const issued = cities.ok ? (first ?? (await obtainIdentity({ databaseId }, id))) : cities;
       if (issued.ok) await adopt(issued.data);
       else state.setState({ status: "offline", failure: issued.failure });
     });
+    void renewCookie();
   });
 
   return {
@@ -184,7 +223,7 @@ export function createSession(
     signIn: <T extends SessionAnswer>(send: () => Promise<Result<T>>) =>
       queue(async () => {
         const result = await send();
-        if (result.ok) await adopt(result.data);
+        if (result.ok) await adopt(result.data).then(() => void renewCookie());
         return result;
       }),
 

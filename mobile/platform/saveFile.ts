@@ -8,3 +8,9 @@ export async function saveJson(name: string, text: string): Promise<void> {
   file.write(text);
   await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 }
+
+/** It cannot go when the sheet closes: on Android the receiving app may read it later. */
+export function removeSavedFile(name: string): void {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+}

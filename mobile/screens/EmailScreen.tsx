@@ -10,13 +10,15 @@ import { Screen } from "@/components/layout/Screen";
 import { useApp, useSessionStatus, useUser } from "@/data/hooks";
 import type { StackScreenProps } from "@/navigation/routes";
 
+const MODES = ["link", "sign_in", "delete"] as const;
+
 export function EmailScreen({ navigation, route }: StackScreenProps<"Email">) {
   const { t } = useTranslation();
   const { account, device } = useApp();
   const { api } = useUser();
   const hasEnded = useSessionStatus() === "ended";
   // A link can put anything in the parameter.
-  const mode = route.params.mode === "sign_in" ? "sign_in" : "link";
+  const mode = MODES.find((one) => one === route.params.mode) ?? "sign_in";
   const [question, setQuestion] = useState<Question | null>(null);
 
   function finish(key: string): null {
@@ -25,21 +27,33 @@ export function EmailScreen({ navigation, route }: StackScreenProps<"Email">) {
     return null;
   }
 
-  async function verify(email: string, code: string, mayLink: boolean): Promise<Failure | null> {
-    const result = await account.enterCode(email, code, mayLink);
-    if (!result.ok) {
-      if (hasEnded || reasonOf(result.failure) !== "no_account") return result.failure;
-      setQuestion({ about: "noAccount", email, confirm: () => verify(email, code, true) });
-      return null;
-    }
-    const outcome = result.data;
-    if (outcome.status !== "existing_account") {
-      return finish(outcome.status === "linked" ? "account.linked" : "account.signedIn");
-    }
-    const confirm = async () =>
-      (await account.merge(outcome.merge_token)) ?? finish("account.signedIn");
-    setQuestion({ about: "merge", email, confirm });
+  function ask(asked: Question): null {
+    setQuestion(asked);
     return null;
+  }
+
+  async function verify(email: string, code: string, purpose = mode): Promise<Failure | null> {
+    const result = await account.enterCode(email, code, purpose);
+    if (!result.ok) {
+      const canLink = mode === "sign_in" && !hasEnded && reasonOf(result.failure) === "no_account";
+      if (!canLink) return result.failure;
+      return ask({ about: "noAccount", email, confirm: () => verify(email, code, "link") });
+    }
+    const answer = result.data;
+    if (answer.status === "linked") return finish("account.linked");
+    if (answer.status === "existing_account") {
+      const confirm = async () =>
+        (await account.merge(answer.merge_token)) ?? finish("account.signedIn");
+      return ask({ about: "merge", email, confirm });
+    }
+    if (mode === "delete") {
+      const confirm = async () =>
+        (await account.deleteAccount(answer)) ?? finish("account.erase.done");
+      return ask({ about: "deleteAccount", email: answer.profile.email!, confirm });
+    }
+    const confirm = () => account.signIn(answer).then(() => finish("account.signedIn"));
+    const count = account.lostBySignIn(answer.profile);
+    return count > 0 ? ask({ about: "dropUnsent", email, count, confirm }) : confirm();
   }
 
   return (
@@ -51,7 +65,7 @@ export function EmailScreen({ navigation, route }: StackScreenProps<"Email">) {
           purpose={mode}
           intro={t(`account.intro.${mode}`)}
           onAddress={(email) => requestCode(api, email)}
-          onCode={(email, code) => verify(email, code, mode === "link")}
+          onCode={verify}
         />
       )}
       <PrivacyLinks />

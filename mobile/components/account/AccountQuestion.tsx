@@ -1,43 +1,48 @@
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { reasonOf, type Failure } from "@/api/result";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { FailureNote } from "./FailureNote";
-import { useAttempt } from "./useAttempt";
 
 export interface Question {
-  /** Whether to join the address's account, or to give an address without one to this profile. */
-  about: "merge" | "noAccount";
+  about: "merge" | "noAccount" | "dropUnsent" | "deleteAccount";
   email: string;
+  /** With "dropUnsent". */
+  count?: number;
   confirm: () => Promise<Failure | null>;
 }
 
-/** Neither step can be taken back, so each is asked about once the code has proved the address. */
+const DESTRUCTIVE: Question["about"][] = ["dropUnsent", "deleteAccount"];
+const NO_CODE_HELPS: unknown[] = ["merge_limit", "throwaway_email"];
+
+/** None of these steps can be taken back, so each is asked about once the code has proved the address. */
 export function AccountQuestion(props: { question: Question; onStartOver: () => void }) {
-  const { about, email, confirm } = props.question;
+  const { about, confirm, ...values } = props.question;
   const { t } = useTranslation();
-  const { isBusy, failure, attempt } = useAttempt();
+  const { mutate, data: failure, isPending } = useMutation({ mutationFn: confirm });
   const isRefused = failure?.kind === "refused" || failure?.kind === "unauthorized";
-  const needsNewCode = isRefused && reasonOf(failure) !== "merge_limit";
+  const needsNewCode = isRefused && !NO_CODE_HELPS.includes(reasonOf(failure));
   return (
     <>
       <Text variant="title" role="heading" aria-level={2}>
         {t(`account.${about}.title`)}
       </Text>
-      <Text tone="muted">{t(`account.${about}.body`, { email })}</Text>
+      <Text tone="muted">{t(`account.${about}.body`, values)}</Text>
       <FailureNote failure={failure} />
       {!isRefused && (
         <Button
           label={t(`account.${about}.confirm`)}
           size="lg"
-          loading={isBusy}
-          onPress={() => attempt(confirm)}
+          tone={DESTRUCTIVE.includes(about) ? "danger" : undefined}
+          loading={isPending}
+          onPress={() => mutate()}
         />
       )}
       <Button
         label={t(needsNewCode ? "account.resend" : "account.changeEmail")}
         variant={needsNewCode ? "filled" : "ghost"}
-        disabled={isBusy}
+        disabled={isPending}
         onPress={props.onStartOver}
       />
     </>

@@ -1,5 +1,6 @@
 import { CODE, CODE_PATTERN, EMAIL_PATTERN, MAX_EMAIL_LENGTH } from "@pulse/domain/rules/codes";
 import { MINUTE } from "@pulse/domain/rules/time";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +13,6 @@ import { useDevice } from "@/data/hooks";
 import { space } from "@/theme/tokens";
 import { FailureNote } from "./FailureNote";
 import { OneFieldForm } from "./OneFieldForm";
-import { useAttempt } from "./useAttempt";
 
 const EMAIL_RULE = string()
   .defined()
@@ -24,21 +24,9 @@ const CODE_RULE = string()
   .transform((typed: string) => typed.replace(/\s/g, ""))
   .matches(CODE_PATTERN, "account.badCode");
 
-function ResendButton({ send }: { send: () => Promise<Failure | null> }) {
-  const { t } = useTranslation();
-  const { isBusy, failure, attempt } = useAttempt();
-  return (
-    <>
-      <Button
-        label={t("account.resend")}
-        variant="outline"
-        loading={isBusy}
-        onPress={() => attempt(send)}
-      />
-      <FailureNote failure={failure} />
-    </>
-  );
-}
+/** Having asked too often must not shut out someone who holds a good code. Wrong tries do. */
+const askedTooOften = (failure: Failure): boolean =>
+  failure.kind === "rate_limited" && failure.refusal.field !== "code";
 
 interface EmailCodeFormProps {
   purpose: CodePurpose;
@@ -58,20 +46,23 @@ export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFo
     const asked = awaitedCode.current();
     return asked && (asked.purpose === "admin") === (purpose === "admin") ? asked.email : "";
   });
-  const [codesSent, setCodesSent] = useState(email ? 1 : 0);
-  const [isHeld, setIsHeld] = useState(false);
+  const [hasAsked, setHasAsked] = useState(email !== "");
+  const [codesSent, setCodesSent] = useState(0);
 
-  const send = async (address: string): Promise<Failure | null> => {
-    const result = await onAddress(address);
-    // Having asked too often must not shut out someone who holds a good code.
-    if (!result.ok && (codesSent > 0 || result.failure.kind !== "rate_limited"))
-      return result.failure;
-    awaitedCode.remember(address, purpose);
-    setEmail(address);
-    setIsHeld(!result.ok);
-    setCodesSent((count) => count + 1);
-    return null;
-  };
+  const sending = useMutation({
+    networkMode: "always",
+    async mutationFn(address: string): Promise<Failure | null> {
+      const result = await onAddress(address);
+      if (result.ok || askedTooOften(result.failure)) {
+        awaitedCode.remember(address, purpose);
+        setEmail(address);
+        setHasAsked(true);
+      }
+      if (!result.ok) return result.failure;
+      setCodesSent((count) => count + 1);
+      return null;
+    },
+  });
   const verify = async (code: string): Promise<Failure | null> => {
     const failure = await onCode(email, code);
     if (!failure) awaitedCode.forget();
@@ -79,10 +70,11 @@ export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFo
   };
   const startOver = () => {
     awaitedCode.forget();
+    setHasAsked(false);
     setCodesSent(0);
   };
 
-  if (codesSent === 0) {
+  if (!hasAsked) {
     return (
       <View style={{ gap: space.md }}>
         {intro ? <Text tone="muted">{intro}</Text> : null}
@@ -93,18 +85,18 @@ export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFo
           autoComplete="email"
           rule={EMAIL_RULE}
           submitLabel={t("account.sendCode")}
-          onSubmit={send}
+          onSubmit={sending.mutateAsync}
         />
       </View>
     );
   }
+  const sent = codesSent > 1 ? "account.sentAgain" : "account.sent";
+  const unsent = sending.data ? "account.notSent" : "account.enterCode";
+  const status = sending.data === null ? sent : unsent;
   return (
     <View style={{ gap: space.md }}>
-      <Text role="status">
-        {t(isHeld ? "account.held" : codesSent > 1 ? "account.sentAgain" : "account.sent", {
-          email,
-        })}
-      </Text>
+      <Text role="status">{t(status, { email })}</Text>
+      <FailureNote failure={sending.data} />
       <OneFieldForm
         key={codesSent}
         label={t("account.code")}
@@ -115,7 +107,12 @@ export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFo
         submitLabel={t("account.verify")}
         onSubmit={verify}
       />
-      <ResendButton send={() => send(email)} />
+      <Button
+        label={t("account.resend")}
+        variant="outline"
+        loading={sending.isPending}
+        onPress={() => sending.mutate(email)}
+      />
       <Button label={t("account.changeEmail")} variant="ghost" onPress={startOver} />
     </View>
   );

@@ -1,9 +1,8 @@
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { useApp, useUser } from "@/data/hooks";
+import { useApp } from "@/data/hooks";
 import { failureText } from "@/i18n/failureText";
-import { useAttempt } from "./useAttempt";
 
 interface LeaveDialogProps {
   onClose: () => void;
@@ -13,15 +12,16 @@ interface LeaveDialogProps {
 export function SignOutDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
   const { account } = useApp();
-  const { isBusy, attempt } = useAttempt();
-  const { sync, outbox } = useUser();
-  const [unsent, setUnsent] = useState(0);
-  const leave = async () => {
-    await sync();
-    const waiting = outbox.waiting.getState().length;
-    setUnsent(waiting);
-    return waiting > unsent ? null : account.signOut();
-  };
+  const {
+    mutate: send,
+    data: unsent,
+    isPending,
+  } = useMutation({ mutationFn: account.sendWaiting });
+  // This `onSuccess` is not called once Cancel has closed the dialog.
+  const leave = () =>
+    unsent
+      ? account.signOut()
+      : send(undefined, { onSuccess: (left) => left || account.signOut() });
   const message = unsent
     ? t("account.signOut.unsent", { count: unsent })
     : t("account.signOut.body");
@@ -32,9 +32,9 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
       message={message}
       confirmLabel={t(unsent ? "account.signOut.anyway" : "account.signOut.action")}
       tone={unsent ? "danger" : undefined}
-      loading={isBusy}
-      onConfirm={() => attempt(leave)}
-      onCancel={() => isBusy || onClose()}
+      loading={isPending}
+      onConfirm={leave}
+      onCancel={onClose}
     />
   );
 }
@@ -42,7 +42,7 @@ export function SignOutDialog({ onClose }: LeaveDialogProps) {
 export function DeleteDataDialog({ onClose }: LeaveDialogProps) {
   const { t } = useTranslation();
   const { session } = useApp();
-  const { isBusy, failure, attempt } = useAttempt();
+  const { mutate, data: failure, isPending } = useMutation({ mutationFn: session.deleteUser });
   return (
     <ConfirmDialog
       visible
@@ -50,9 +50,9 @@ export function DeleteDataDialog({ onClose }: LeaveDialogProps) {
       message={failure ? failureText(failure) : t("account.erase.body")}
       confirmLabel={t("account.erase.confirm")}
       tone="danger"
-      loading={isBusy}
-      onConfirm={() => attempt(session.deleteUser)}
-      onCancel={() => isBusy || onClose()}
+      loading={isPending}
+      onConfirm={mutate}
+      onCancel={() => isPending || onClose()}
     />
   );
 }

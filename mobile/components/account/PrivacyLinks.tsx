@@ -4,9 +4,9 @@ import { API_URL } from "@/api/address";
 import { Button } from "@/components/common/Button";
 import { useLanguage } from "@/i18n";
 
-const PAGES = { privacy: "/privacy", deletion: "/delete-account" };
+const PAGES = { privacy: "/privacy", terms: "/terms", deletion: "/delete-account" };
 
-/** The server's two pages on what is stored, and how to have it deleted. */
+/** The server's legal pages. */
 export function PrivacyLinks() {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -1,15 +1,18 @@
 export const en = {
-  title: { link: "Link e-mail", sign_in: "Sign in" },
+  title: { link: "Link e-mail", sign_in: "Sign in", delete: "Delete account" },
   intro: {
     link: "Linking backs up your votes and lists, and gives your votes full weight, past ones too. We only use the address to send you codes.",
     sign_in: "Enter the address you linked before, and we'll mail you a code.",
+    delete:
+      "Enter the account's e-mail address, and we'll mail you a code to prove that it is yours.",
   },
   email: "E-mail address",
   badEmail: "Enter an address such as name@example.com.",
   sendCode: "Send code",
   sent: "We sent a code to {{email}}.",
   sentAgain: "We sent a new code to {{email}}.",
-  held: "No new code can be sent to {{email}} just now. One that you already have still works.",
+  notSent: "No new code was sent to {{email}}.",
+  enterCode: "If you have a code for {{email}}, enter it here.",
   code: "Code",
   codeHint: "{{digits}} digits, good for {{minutes}} minutes. Look in your spam folder too.",
   badCode: "Enter the six digits from the e-mail.",
@@ -28,6 +31,19 @@ export const en = {
     body: "Check {{email}} if you have linked before. Linking it instead makes a new account of what is on this device, which cannot be joined to another later.",
     confirm: "Link this address",
   },
+  dropUnsent: {
+    title: "This is another account",
+    body_one:
+      "{{count}} change made with the previous account has not been sent. It is lost if you sign in to {{email}}.",
+    body_other:
+      "{{count}} changes made with the previous account have not been sent. They are lost if you sign in to {{email}}.",
+    confirm: "Sign in anyway",
+  },
+  deleteAccount: {
+    title: "Delete this account?",
+    body: "{{email}}\n\n$t(account.erase.body)",
+    confirm: "$t(account.erase.confirm)",
+  },
   ended: {
     title: "Your session has ended",
     body: "If you linked an e-mail address, sign in to get your data back, and your unsent votes are sent. Starting afresh clears what this device holds, unsent votes included.",
@@ -43,7 +59,7 @@ export const en = {
     anyway: "Sign out anyway",
     done: "Signed out",
   },
-  page: { privacy: "Privacy notice", deletion: "Deleting an account" },
+  page: { privacy: "Privacy notice", terms: "Terms of use", deletion: "Deleting an account" },
   export: {
     action: "Export my data",
     failed: "Your data was not exported.\n{{why}}",
@@ -52,24 +68,26 @@ export const en = {
   erase: {
     action: "Delete my data",
     title: "Delete all your data?",
-    body: "Your profile, votes, duels, check-ins, lists and suggestions are removed for good, on every device. This can't be undone.",
+    body: "Your profile, votes, duels, check-ins, lists and suggestions are removed from Pulse for good. This can't be undone.",
     confirm: "Delete everything",
     done: "Your data was deleted.",
   },
 };
 
 export const tr: typeof en = {
-  title: { link: "E-posta bağla", sign_in: "Giriş yap" },
+  title: { link: "E-posta bağla", sign_in: "Giriş yap", delete: "Hesabı sil" },
   intro: {
     link: "E-postanı bağlarsan oyların ve listelerin yedeklenir, eskiler dahil tüm oyların tam ağırlıkla sayılır. Adresini yalnızca kod göndermek için kullanırız.",
     sign_in: "Daha önce bağladığın adresi yaz, sana bir kod gönderelim.",
+    delete: "Hesabın e-posta adresini yaz, senin olduğunu doğrulamak için bir kod gönderelim.",
   },
   email: "E-posta adresi",
   badEmail: "ad@example.com gibi bir adres yaz.",
   sendCode: "Kod gönder",
   sent: "{{email}} adresine bir kod gönderdik.",
   sentAgain: "{{email}} adresine yeni bir kod gönderdik.",
-  held: "{{email}} adresine şu an yeni kod gönderilemiyor. Elindeki kod hâlâ geçerli.",
+  notSent: "{{email}} adresine yeni kod gönderilmedi.",
+  enterCode: "{{email}} için bir kodun varsa buraya yaz.",
   code: "Kod",
   codeHint: "{{digits}} haneli, {{minutes}} dakika geçerli. Gereksiz klasörüne de bak.",
   badCode: "E-postadaki altı haneli kodu yaz.",
@@ -88,6 +106,19 @@ export const tr: typeof en = {
     body: "Daha önce e-posta bağladıysan {{email}} adresini kontrol et. Bu adresi bağlarsan cihazdaki verilerle yeni bir hesap açılır ve sonradan başka bir hesapla birleştirilemez.",
     confirm: "Bu adresi bağla",
   },
+  dropUnsent: {
+    title: "Bu başka bir hesap",
+    body_one:
+      "Önceki hesapla yaptığın {{count}} değişiklik henüz gönderilmedi. {{email}} hesabına girersen kaybolacak.",
+    body_other:
+      "Önceki hesapla yaptığın {{count}} değişiklik henüz gönderilmedi. {{email}} hesabına girersen kaybolacak.",
+    confirm: "Yine de giriş yap",
+  },
+  deleteAccount: {
+    title: "Bu hesap silinsin mi?",
+    body: "{{email}}\n\n$t(account.erase.body)",
+    confirm: "$t(account.erase.confirm)",
+  },
   ended: {
     title: "Oturumun sona erdi",
     body: "E-postanı bağladıysan giriş yapıp verilerine kavuşabilirsin; bekleyen oyların da gönderilir. Sıfırdan başlarsan gönderilmemiş oylar dahil bu cihazdaki her şey silinir.",
@@ -103,7 +134,7 @@ export const tr: typeof en = {
     anyway: "Yine de çık",
     done: "Çıkış yaptın",
   },
-  page: { privacy: "Gizlilik bildirimi", deletion: "Hesap silme" },
+  page: { privacy: "Gizlilik bildirimi", terms: "Kullanım koşulları", deletion: "Hesap silme" },
   export: {
     action: "Verilerimi indir",
     failed: "Verilerin indirilemedi.\n{{why}}",
@@ -112,7 +143,7 @@ export const tr: typeof en = {
   erase: {
     action: "Verilerimi sil",
     title: "Tüm verilerin silinsin mi?",
-    body: "Profilin, oyların, düelloların, check-in'lerin, listelerin ve önerilerin tüm cihazlardan kalıcı olarak silinir. Bunun geri dönüşü yok.",
+    body: "Profilin, oyların, düelloların, check-in'lerin, listelerin ve önerilerin Pulse'tan kalıcı olarak silinir. Bunun geri dönüşü yok.",
     confirm: "Hepsini sil",
     done: "Verilerin silindi.",
   },

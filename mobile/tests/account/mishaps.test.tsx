@@ -4,6 +4,7 @@ import { isoTime } from "@pulse/domain/rules/time";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
+import { DEVICE_PREFIX, ROOT } from "@/platform/storage";
 import { currentApp, setOnline, settle } from "../support/app";
 import { device } from "../support/device";
 import { open, Refused } from "../support/standIn";
@@ -19,7 +20,13 @@ jest.mock("expo-file-system", () => ({
   Paths: { cache: "cache" },
   File: function (folder, name) {
     const uri = `${folder}/${name}`;
-    return { uri, create() {}, write: (text) => mockFiles.set(uri, text) };
+    return {
+      uri,
+      create() {},
+      exists: mockFiles.has(uri),
+      write: (text) => mockFiles.set(uri, text),
+      delete: () => mockFiles.delete(uri),
+    };
   },
 }));
 
@@ -51,7 +58,7 @@ afterEach(() => jest.restoreAllMocks());
 it("opens on the code field after a restart, until the code has run out", async () => {
   const server = await askForCode("link");
   await restart(server);
-  expect(screen.getByText(`We sent a code to ${EMAIL}.`)).toBeOnTheScreen();
+  expect(screen.getByText(`If you have a code for ${EMAIL}, enter it here.`)).toBeOnTheScreen();
   expect(server.requests.filter(({ path }) => path === "/auth/email/start")).toHaveLength(1);
 
   jest.spyOn(Date, "now").mockReturnValue(Date.now() + CODE.lifetime);
@@ -63,8 +70,16 @@ it("opens on the code field after a restart, until the code has run out", async 
 it("takes a code from someone who has asked too often", async () => {
   const tooOften = refuse(429, "rate_limited", { retry_at: isoTime(Date.now()) });
   const server = await askForCode("link", { routes: { "POST /auth/email/start": tooOften } });
+  expect(screen.getByText(`No new code was sent to ${EMAIL}.`)).toBeOnTheScreen();
   await submit("Code", "000000", "Verify");
   expect(server.user.email).toBe(EMAIL);
+});
+
+it("asks for no code once wrong tries have closed the mailbox", async () => {
+  const closed = refuse(429, "rate_limited", { field: "code", retry_at: isoTime(Date.now()) });
+  await askForCode("link", { routes: { "POST /auth/email/start": closed } });
+  expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Code")).toBeNull();
 });
 
 it("asks before it links an address that was given to sign in", async () => {
@@ -76,16 +91,89 @@ it("asks before it links an address that was given to sign in", async () => {
   expect(currentApp().mine.profile.email).toBe(EMAIL);
 });
 
-it("signs out without a connection, and revokes the token later, after a restart too", async () => {
+async function linkedWithUnsentVote() {
   const server = await askForCode("link");
   await submit("Code", "000000", "Verify");
-  const account = server.user;
   await setOnline(server, false);
   await act(() => currentApp().user.vote(server.venues[0], "like"));
   await press("Profile", "tab");
+  return server;
+}
+
+async function confirmSignOut() {
   await press("Sign out");
   fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
   await settle();
+}
+
+it("lets a sign-out be cancelled while the server hangs", async () => {
+  const server = await linkedWithUnsentVote();
+  let answer;
+  const hanging = new Promise((resolve) => (answer = resolve));
+  server.fate = () => hanging;
+  await confirmSignOut();
+  await press("Cancel");
+  answer("delivered");
+  await settle();
+  expect([currentApp().mine.profile.email, server.user.ballots.size]).toEqual([EMAIL, 1]);
+});
+
+it("warns before a sign-in to another account drops unsent work", async () => {
+  const server = await linkedWithUnsentVote();
+  server.handle({ method: "POST", path: "/auth/anonymous", body: { install_id: "other" } });
+  server.user.email = "ada@example.com";
+  await setOnline(server, true);
+  await press("Sign in with e-mail");
+  await submit("E-mail address", "ada@example.com", "Send code");
+  await submit("Code", "000000", "Verify");
+  expect(screen.getByText(/^1 change made with the previous account/)).toBeOnTheScreen();
+  expect(currentApp().mine.profile.email).toBe(EMAIL);
+  await press("Sign in anyway");
+  expect(currentApp().mine.profile.email).toBe("ada@example.com");
+});
+
+it.each([
+  ["a sign-out", (app) => app.account.signOut()],
+  ["a deletion", (app) => app.session.deleteUser()],
+  ["starting afresh", (app) => app.session.startAfresh()],
+])("keeps nothing of a user after %s", async (_, leave) => {
+  const server = await askForCode("link", { routes: { "GET /me/export": () => ({}) } });
+  const app = currentApp();
+  const { token } = server.user;
+  const untouched = app.device.preferences.getState();
+  await go("Venue", { id: server.venues[0].id });
+  await act(async () => {
+    await app.account.exportMyData();
+    app.device.setArea("izmir", { near: { lat: 38.432, lng: 27.141 } });
+    app.device.preferences.setState({ language: "en", addedLater: "private" });
+    for (const prefix of [DEVICE_PREFIX, ...Object.values(app.user.prefixes)]) {
+      device.disk.set(`${prefix}added-later`, "private");
+    }
+    server.fate = ({ method }) => (method === "DELETE" ? "delivered" : "lost");
+    await app.user.vote(server.venues[0], "save");
+    await leave(app);
+  });
+  await settle();
+
+  const stored = [...device.disk].map(([key, text]) => [
+    decodeURIComponent(key.replace(ROOT, "")),
+    JSON.parse(text),
+  ]);
+  expect(Object.fromEntries(stored)).toEqual({
+    "device/preferences": { ...untouched, language: "en" },
+    'device/copies/["cities"]': expect.anything(),
+  });
+  expect([...device.keychain.values()]).toEqual([
+    server.requests.find(({ body }) => body?.install_id).body.install_id,
+    JSON.stringify({ identity: null, toRevoke: [token] }),
+  ]);
+  expect(mockFiles.size).toBe(0);
+});
+
+it("signs out without a connection, and revokes the token later, after a restart too", async () => {
+  const server = await linkedWithUnsentVote();
+  const account = server.user;
+  await confirmSignOut();
   await press("Sign out anyway");
   expect([currentApp().user, account.token]).toEqual([null, expect.any(String)]);
 

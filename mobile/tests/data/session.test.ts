@@ -220,6 +220,13 @@ describe("a merge", () => {
     expect([...statuses]).toEqual(["ready"]);
   });
 
+  it("keeps the guest's area", async () => {
+    const { app } = await withQueuedVote();
+    app.device.setArea("izmir", { districts: ["Konak"] });
+    await merge(app);
+    expect(app.device.preferences.getState().areaByCity.izmir).toEqual({ districts: ["Konak"] });
+  });
+
   it("stores the new token although the screen was locked meanwhile", async () => {
     const { server, app } = await withQueuedVote();
     device.isLocked = true;
