@@ -89,7 +89,7 @@ export const tr: typeof en = {
   notSent: "{{email}} adresine yeni kod gönderilmedi.",
   enterCode: "{{email}} için bir kodun varsa buraya yaz.",
   code: "Kod",
-  codeHint: "{{digits}} haneli, {{minutes}} dakika geçerli. Gereksiz klasörüne de bak.",
+  codeHint: "{{digits}} haneli, {{minutes}} dakika geçerli. Spam klasörüne de bak.",
   badCode: "E-postadaki altı haneli kodu yaz.",
   verify: "Doğrula",
   resend: "Yeni kod gönder",
@@ -121,7 +121,7 @@ export const tr: typeof en = {
   },
   ended: {
     title: "Oturumun sona erdi",
-    body: "E-postanı bağladıysan giriş yapıp verilerine kavuşabilirsin; bekleyen oyların da gönderilir. Sıfırdan başlarsan gönderilmemiş oylar dahil bu cihazdaki her şey silinir.",
+    body: "E-postanı bağladıysan giriş yapınca verilerin geri gelir; bekleyen oyların da gönderilir. Sıfırdan başlarsan gönderilmemiş oylar dahil bu cihazdaki her şey silinir.",
     signIn: "E-postayla giriş yap",
     afresh: "Sıfırdan başla",
   },

@@ -46,7 +46,7 @@ export const tr: typeof en = {
   topLevel: "En yüksek seviyedesin.",
   whyLink: "E-postanı bağla, verilerin yedeklensin ve oyların tam ağırlıkla sayılsın.",
   signIn: "Bu cihazda giriş yap",
-  linked: "Bağlı. Verilerin yedekleniyor.",
+  linked: "E-postan bağlı. Verilerin yedekleniyor.",
   curatorEditor: "Küratör paneli",
   badges: "Rozetler",
   earned: "Kazanıldı",
