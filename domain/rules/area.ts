@@ -1,8 +1,8 @@
-import { distanceMetres, type Point } from "./geo";
+import { distanceMetres, METRES_PER_DEGREE, type Point } from "./geo";
 
 export const MAX_AREA_DISTRICTS = 5;
 export const NEAR_RADIUS_M = 2000;
-const OUTSKIRTS = { radius: 4000, belowVenues: 100 };
+const OUTSKIRTS_M = 4000;
 /** About 100 m: enough to deal by, and too coarse to tell a front door. */
 const POSITION_DECIMALS = 3;
 
@@ -20,13 +20,14 @@ export function roundedPosition({ lat, lng }: Point): Point {
 }
 
 export function isInside(area: Area, venue: Location): boolean {
-  return "near" in area
-    ? distanceMetres(area.near, venue) <= (area.radius ?? NEAR_RADIUS_M)
-    : area.districts.includes(venue.district);
+  if ("districts" in area) return area.districts.includes(venue.district);
+  const { near, radius = NEAR_RADIUS_M } = area;
+  // The latitude alone rules out most of a city, and costs far less than the distance.
+  const isNearEnough = Math.abs(near.lat - venue.lat) * METRES_PER_DEGREE <= radius;
+  return isNearEnough && distanceMetres(near, venue) <= radius;
 }
 
-/** An area of so many venues, and then what stands in for it before the whole city does. */
-export function ringsOf(area: Area, venues: number): Area[] {
-  const isSparse = "near" in area && venues < OUTSKIRTS.belowVenues;
-  return isSparse ? [area, { ...area, radius: OUTSKIRTS.radius }] : [area];
+/** An area, and then what stands in for it before the whole city does. */
+export function ringsOf(area: Area): Area[] {
+  return "near" in area ? [area, { ...area, radius: OUTSKIRTS_M }] : [area];
 }

@@ -1,5 +1,6 @@
 // Pulse is a sum, so the deck decides who can rank. The numbers were tuned on bench/ranking.ts.
 import { PASS_LIFETIME } from "./passes";
+import { MIN_VOTERS } from "./ranking";
 
 /** How a card reached a user. It is stored with the deal, and then with the vote or the pass. */
 export const Dealt = { never: 0, withoutArea: 1, insideArea: 2, outsideArea: 3 } as const;
@@ -18,17 +19,20 @@ export const DECK_MEMORY = PASS_LIFETIME;
 const OLD_LIKE = 0.1;
 
 /** Whoever looks a venue up surely knows it, but so does a script: hence the bound. */
-const TRIAL = { worthInLikes: 5, mostLikes: 10 } as const;
+const TRIAL = { worthInLikes: 2, mostLikes: 25 } as const;
+/** Not 0, or the deck would learn nothing in a town where everybody knows every venue. */
+const GUESS_IN_LIKES = 0.25;
 /** Each venue starts with half a like, in as many showings as that usually takes. */
 const PRIOR_LIKES = 0.5;
-const USUAL_RATE = { atFirst: 0.1, least: 0.01 } as const;
-/** The benefit of the doubt, in standard deviations of the like rate. */
-const OPTIMISM = 3;
-/**
- * Renown goes by likes alone, so that passes and skips cannot bury a venue, until it has had the
- * showings that usually bring this many likes.
- */
-const GRACE = { likes: 15, mostShowings: 450 } as const;
+/** What each detail adds to that start. Maps say most about the venues that many people know. */
+const DETAIL_IN_LIKES = 0.1;
+const USUAL_RATE = { atFirst: 0.005, showings: 500, share: 0.5 } as const;
+/** The benefit of the doubt, in standard deviations of the likes. */
+const OPTIMISM = 2;
+/** In a list short of ten, a vote is worth most where it brings a venue near to a rank. */
+const CONTENDER = { atFirst: 2, perVoter: 1 } as const;
+/** Up to so many showings renown goes by likes alone, so that passes cannot bury a venue. */
+const GRACE = 450;
 
 /** What the deck knows of a venue. */
 export interface Counts {
@@ -36,52 +40,72 @@ export interface Counts {
   showings: number;
   /** On dealt cards. */
   likes: number;
+  /** Those of `likes` that came from people who never pass, and so like unknown venues too. */
+  guesses: number;
   /** Likes that came without a showing. */
   trial_likes: number;
 }
 
-export const NO_COUNTS: Counts = { showings: 0, likes: 0, trial_likes: 0 };
+export const NO_COUNTS: Counts = { showings: 0, likes: 0, guesses: 0, trial_likes: 0 };
 
-/** A user's answer to a venue. */
-export interface Lesson {
+export interface UserAnswer {
   dealt: Dealt;
   answer: "like" | "skip" | "save" | "pass";
   /** Older than `DECK_MEMORY`. */
   isOld?: boolean;
+  neverPasses?: boolean;
 }
+export type Lesson = UserAnswer;
 
 /** A save teaches nothing: people save both what they love and what they have yet to try. */
-export function learn(counts: Counts, { dealt, answer, isOld }: Lesson): void {
+export function learn(counts: Counts, { dealt, answer, isOld, neverPasses }: UserAnswer): void {
   const likes = Number(answer === "like");
   if (isOld) counts.trial_likes += likes * OLD_LIKE;
   else if (dealt === Dealt.never) counts.trial_likes += likes;
   else if (answer !== "save") {
     counts.showings += SHOWING_WEIGHT[dealt];
     counts.likes += likes;
+    if (neverPasses) counts.guesses += likes;
   }
 }
 
-/** The mean like rate of those of a category's venues that have been shown. */
+const dealtLikes = ({ likes, guesses }: Counts): number => likes - guesses * (1 - GUESS_IN_LIKES);
+
+/** The likes per showing to expect of a category's untried venue. Those dealt most do better. */
 export function usualRate(category: readonly Counts[]): number {
-  const shown = category.filter(({ showings }) => showings > 0);
-  if (shown.length === 0) return USUAL_RATE.atFirst;
-  const total = shown.reduce((sum, { likes, showings }) => sum + likes / showings, 0);
-  return Math.max(USUAL_RATE.least, total / shown.length);
+  let [likes, showings]: [number, number] = [
+    USUAL_RATE.atFirst * USUAL_RATE.showings,
+    USUAL_RATE.showings,
+  ];
+  for (const counts of category) {
+    likes += USUAL_RATE.share * dealtLikes(counts);
+    showings += counts.showings;
+  }
+  return likes / showings;
 }
 
-/** The three reasons to deal a venue. Each orders a category, highest first. */
-export const MERITS = ["promise", "renown", "neglect"] as const;
-export type Merit = (typeof MERITS)[number];
+/** The two reasons to deal a venue. Each compares across categories, highest first. */
+export type Merit = "promise" | "renown";
 
-export function meritsOf(counts: Counts, usual: number): Record<Merit, number> {
-  const likes = counts.likes + TRIAL.worthInLikes * Math.min(counts.trial_likes, TRIAL.mostLikes);
-  const evidence = counts.showings + PRIOR_LIKES / usual;
-  const rate = Math.min(0.99, (likes + PRIOR_LIKES) / evidence);
-  const grace = Math.min(GRACE.likes / usual, GRACE.mostShowings);
+export interface Circumstances {
+  usualRate: number;
+  /** How many of a website and opening hours the venue has. */
+  details: number;
+  /** Distinct users, in All Time. */
+  voters: number;
+  isListShort: boolean;
+}
+
+export function meritsOf(counts: Counts, venue: Circumstances): Record<Merit, number> {
+  const trial = TRIAL.worthInLikes * Math.min(counts.trial_likes, TRIAL.mostLikes);
+  const likes = dealtLikes(counts) + trial;
+  const start = PRIOR_LIKES + DETAIL_IN_LIKES * venue.details;
+  const hopedFor = likes + start + OPTIMISM * Math.sqrt(likes + start);
+  const isContender = venue.isListShort && venue.voters < MIN_VOTERS;
+  const need = isContender ? CONTENDER.atFirst + CONTENDER.perVoter * venue.voters : 1;
   return {
-    promise: rate + OPTIMISM * Math.sqrt((rate * (1 - rate)) / (evidence + 1)),
-    // The rate, being under 1, only orders venues with equal likes.
-    renown: (likes + rate) / Math.max(counts.showings, grace),
-    neglect: -counts.showings,
+    promise: (need * hopedFor) / (counts.showings + PRIOR_LIKES / venue.usualRate),
+    // What is left of the start, being under 1, only orders venues with equal likes.
+    renown: (likes + start / (1 + counts.showings / 30)) / Math.max(counts.showings, GRACE),
   };
 }

@@ -9,3 +9,6 @@ export function seeded(seed: number): Random {
   generator.jump();
   return () => (generator.next() >>> 0) / 2 ** 32;
 }
+
+/** Steps of this size around a circle of length 1 stay evenly spread however few are taken. */
+export const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;

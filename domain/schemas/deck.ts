@@ -31,10 +31,18 @@ export const DeckQuery = z
     districts: DistrictNames.optional(),
     near: Near.optional(),
     order: z.enum(DECK_ORDERS).optional(),
+    cursor: z
+      .string()
+      .regex(/^\d{1,4}$/, "must be a next_cursor from an earlier answer")
+      .optional(),
   })
   .refine(({ districts, near }) => !districts?.length || !near, {
     path: ["near"],
     error: "cannot be given together with districts",
+  })
+  .refine(({ cursor, order }) => !cursor || order === "known", {
+    path: ["cursor"],
+    error: "needs order=known",
   });
 export type DeckQuery = z.infer<typeof DeckQuery>;
 

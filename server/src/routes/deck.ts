@@ -1,7 +1,7 @@
 import { DeckQuery, MyPassesAnswer, PassRequest } from "@pulse/domain/schemas/deck";
 import { OffersAnswer, OffersQuery } from "@pulse/domain/schemas/duels";
 import { ProfileAnswer } from "@pulse/domain/schemas/profile";
-import { VenuesAnswer } from "@pulse/domain/schemas/venues";
+import { SearchAnswer } from "@pulse/domain/schemas/venues";
 import { UndoQuery, VenueParams } from "@pulse/domain/schemas/votes";
 import { dealCards } from "../services/deck/deck";
 import { offerDuels } from "../services/deck/duel-offers";
@@ -14,9 +14,9 @@ export const deckRoutes: Routes = (api, ctx) => {
     {
       config: { access: "identity" },
       schema: {
-        summary: "Deal me cards that I have not voted on or passed",
+        summary: "Cards that I have not voted on or passed; with order=known, rows that I may know",
         querystring: DeckQuery,
-        response: { 200: VenuesAnswer },
+        response: { 200: SearchAnswer.partial({ next_cursor: true }) },
       },
     },
     ({ caller, query }) => dealCards(ctx, caller, query)

@@ -67,6 +67,8 @@ test("refuses a bad area with a reason, and deals nothing", async () => {
     { districts: "a,b,c,d,e,f" },
     { districts: "Konak", near: "38.4,27.1" },
     { order: "best" },
+    { cursor: "1" },
+    ...["-1", "1.5", "10000", "x"].map((cursor) => ({ order: "known", cursor })),
     ...["91,27", "38,-180.1", "38", "38,", "NaN,27", "38,27,1"].map((near) => ({ near })),
   ]) {
     expect(await reasonFor(query)).toBe("invalid_request");
@@ -101,3 +103,18 @@ test.each(["held", "answered"])(
     expect(Math.min(...gaps)).toBeGreaterThanOrEqual(20);
   }
 );
+
+test("rows of known places page past 100, on any server, while the user votes", async () => {
+  const { world, venues, me } = await withVenues(130);
+  const servers = [me, (await startWorld({ beside: world })).as(me.token)];
+  await pass(me, venues[0]);
+  const rows = [];
+  for (let cursor = "0"; cursor !== null; servers.reverse()) {
+    const query = { city: "izmir", order: "known", limit: 30, cursor };
+    const { body } = await servers[0].get("/venues", query);
+    await me.vote(body.venues.at(-1));
+    rows.push(...body.venues);
+    cursor = body.next_cursor;
+  }
+  expect(idsOf(rows)).toEqual(idsOf(venues.slice(1)));
+});

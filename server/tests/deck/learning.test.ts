@@ -27,6 +27,18 @@ test("a dealt card counts once for its user, by where it was dealt", async () =>
   expect(await countsAfterRecompute(world)).toEqual([[0.7 + 1 + 3, 1, 2]]);
 });
 
+test("a like on a row is no showing, and one by somebody who never passes is a guess", async () => {
+  const { world, venues, me } = await withVenues(2);
+  const [reader, guesser] = await times(2, () => world.visitor());
+  await Promise.all([hand(reader, { order: "known" }), hand(guesser), hand(me)]);
+  for (const person of [reader, guesser, me]) await person.vote(venues[0]);
+  await pass(me, venues[1]);
+  await world.recompute();
+  expect(await world.rows("deck_counts")).toContainEqual(
+    expect.objectContaining({ showings: 2, likes: 2, guesses: 1, trial_likes: 1 })
+  );
+});
+
 test("what is undone, weighs nothing or comes from a blocked identity teaches nothing", async () => {
   const { world, venues, me } = await withVenues(1);
   const [passer, voter] = await times(2, () => world.visitor());
@@ -92,4 +104,18 @@ test("a liked venue is dealt early at once here, and after a recompute on anothe
   expect(await handsHolding(me, gem)).toBeGreaterThan(14);
   await world.recompute();
   expect(await handsHolding(elsewhere, gem, { order: "known" })).toBeGreaterThan(14);
+});
+
+test("a short list's venues that lack one voter come before those that have their five", async () => {
+  const { world, venues, me } = await withVenues(9);
+  const lacking = await world.addVenues(30);
+  const voters = await times(5, () => world.visitor());
+  await Promise.all(
+    voters.flatMap((voter, at) =>
+      [...venues, ...(at < 4 ? lacking : [])].map((one) => voter.vote(one))
+    )
+  );
+  await world.recompute();
+  const cards = (await times(20, () => hand(me, { limit: 8 }))).flat();
+  expect(cards.filter(({ ranks }) => ranks.all_time).length).toBeLessThanOrEqual(cards.length / 4);
 });

@@ -3,7 +3,7 @@ import {
   learn,
   NO_COUNTS,
   type Counts,
-  type Lesson,
+  type UserAnswer,
 } from "@pulse/domain/rules/deck-counts";
 import type { Vote } from "@pulse/domain/rules/votes";
 import { rounded } from "@pulse/domain/rules/weight";
@@ -16,22 +16,25 @@ import { writeInPieces } from "../../infrastructure/database/pieces";
 /** By venue key. */
 export type DeckCounts = Map<number, Counts>;
 
-const COUNTS = ["venue_key", "showings", "likes", "trial_likes"] as const;
-const VOTE = ["venue_key", "dealt", "kind", "before_save", "created_at"] as const;
-const PASS = ["venue_key", "dealt"] as const;
+const COUNTS = ["venue_key", "showings", "likes", "guesses", "trial_likes"] as const;
+const VOTE = ["user_key", "venue_key", "dealt", "kind", "before_save", "created_at"] as const;
+const PASS = ["user_key", "venue_key", "dealt"] as const;
 const USERS_PER_PAGE = 100;
 const ROWS_PER_PIECE = 500;
 
-export function addLesson(counts: DeckCounts, venue: number, lesson: Lesson): void {
+export function addAnswer(counts: DeckCounts, venue: number, answer: UserAnswer): void {
   let known = counts.get(venue);
   if (!known) counts.set(venue, (known = { ...NO_COUNTS }));
-  learn(known, lesson);
+  learn(known, answer);
 }
 
 export async function readDeckCounts(db: Queries): Promise<DeckCounts> {
   const rows = await selectTuples(db, "deck_counts", COUNTS, sql`true`);
   return new Map(
-    rows.map(([venue, showings, likes, trial_likes]) => [venue, { showings, likes, trial_likes }])
+    rows.map(([venue, showings, likes, guesses, trial_likes]) => [
+      venue,
+      { showings, likes, guesses, trial_likes },
+    ])
   );
 }
 
@@ -56,14 +59,16 @@ async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
   const counts: DeckCounts = new Map();
   for await (const users of trustedUsers(db)) {
     const theirs = sql`user_key in (${sql.join(users)})`;
+    const passes = await selectTuples(db, "passes", PASS, sql`${theirs} and undone = 0`);
+    for (const [, venue, dealt] of passes) addAnswer(counts, venue, { dealt, answer: "pass" });
+    const passers = new Set(passes.map(([user]) => user));
     const votes = await selectTuples(db, "votes", VOTE, sql`${theirs} and weight > 0`);
-    for (const [venue, dealt, kind, beforeSave, at] of votes) {
+    for (const [user, venue, dealt, kind, beforeSave, at] of votes) {
       // Saving a venue does not take back the opinion that came before.
       const answer = beforeSave ? (JSON.parse(beforeSave) as Vote).kind : kind!;
-      addLesson(counts, venue, { dealt, answer, isOld: now - at >= DECK_MEMORY });
+      const isOld = now - at >= DECK_MEMORY;
+      addAnswer(counts, venue, { dealt, answer, isOld, neverPasses: !passers.has(user) });
     }
-    const passes = await selectTuples(db, "passes", PASS, sql`${theirs} and undone = 0`);
-    for (const [venue, dealt] of passes) addLesson(counts, venue, { dealt, answer: "pass" });
   }
   return counts;
 }
@@ -71,16 +76,18 @@ async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
 function* changedRows(stored: DeckCounts, fresh: DeckCounts) {
   for (const venue_key of new Set([...stored.keys(), ...fresh.keys()])) {
     const before = stored.get(venue_key) ?? NO_COUNTS;
-    const { showings, likes, trial_likes } = fresh.get(venue_key) ?? NO_COUNTS;
+    const { showings, likes, guesses, trial_likes } = fresh.get(venue_key) ?? NO_COUNTS;
     const row = {
       venue_key,
       showings: rounded(showings),
       likes,
+      guesses,
       trial_likes: rounded(trial_likes),
     };
     const isSame =
       row.showings === before.showings &&
       row.likes === before.likes &&
+      row.guesses === before.guesses &&
       row.trial_likes === before.trial_likes;
     if (!isSame) yield row;
   }

@@ -1,4 +1,4 @@
-import { NAMESAKE_GAP } from "@pulse/domain/rules/deck";
+import { NAMESAKE_GAP } from "@pulse/domain/rules/deck-hand";
 import type { Dealt } from "@pulse/domain/rules/deck-counts";
 import { MAX_EXCLUDED_CARDS } from "@pulse/domain/rules/limits";
 import { batchedWrites } from "../../infrastructure/batching";

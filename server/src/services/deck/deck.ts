@@ -1,6 +1,6 @@
-import { deal, howDealt } from "@pulse/domain/rules/deck";
+import { deal, howDealt, knownRows } from "@pulse/domain/rules/deck";
 import type { DeckQuery } from "@pulse/domain/schemas/deck";
-import type { VenuesAnswer } from "@pulse/domain/schemas/venues";
+import type { SearchAnswer, VenuesAnswer } from "@pulse/domain/schemas/venues";
 import { sql } from "kysely";
 import { selectTuples } from "../../infrastructure/database/bulk";
 import type { Caller } from "../accounts/sessions";
@@ -23,24 +23,30 @@ export async function dealCards(
   ctx: Context,
   caller: Caller,
   query: DeckQuery
-): Promise<VenuesAnswer> {
+): Promise<VenuesAnswer | SearchAnswer> {
   const guide = await ctx.guide.current();
   const { catalogue } = guide;
-  const piles = await pilesOf(ctx, catalogue.boardsIn(query.city, query.category));
+  const piles = await pilesOf(ctx, guide, catalogue.boardsIn(query.city, query.category));
   const area = query.near
     ? { near: query.near }
     : await areaOfDistricts(ctx, query.city, query.districts);
   const answered = await readAnswered(ctx, caller.key);
   const held = new Set(query.exclude?.flatMap((id) => catalogue.findVenue(id)?.key ?? []));
+  const canDeal = (key: number) => !answered.has(key) && !held.has(key);
+  const request = { count: query.limit, canDeal, area };
+  if (query.order === "known") {
+    // Rows are not recorded as dealt: people answer only those that they know.
+    const from = Number(query.cursor ?? 0);
+    const { keys, next } = knownRows(piles, { ...request, from });
+    return { venues: guide.presentAll(keys), next_cursor: next === null ? null : `${next}` };
+  }
+
   const recent = await readRecentCards(ctx.db.read, caller.key);
   const after = [...recent.filter((key) => answered.has(key) && !held.has(key)), ...held];
 
   const venues = deal(piles, {
-    count: query.limit,
-    canDeal: (key) => !answered.has(key) && !held.has(key),
+    ...request,
     random: Math.random,
-    area,
-    order: query.order,
     after: after.flatMap((key) => catalogue.venueAt(key) ?? []),
   });
   const cards = venues.map((venue) => ({ venue_key: venue.key, dealt: howDealt(venue, area) }));

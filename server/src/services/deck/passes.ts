@@ -127,7 +127,7 @@ export async function recordPasses(
     .flatMap((venue) => (catalogue.isListed(venue) ? venue.key : []));
   const action = { kind: "pass", actionId: request.action_id } as const;
 
-  let lessons: Awaited<ReturnType<typeof applyPasses>> = [];
+  let firstAnswers: Awaited<ReturnType<typeof applyPasses>> = [];
   const answer = await performOnce(ctx, caller, action, async (tx, user, now) => {
     const batch = {
       ...action,
@@ -136,10 +136,10 @@ export async function recordPasses(
       network,
       actedAt: actedAt(request.acted_at, user, now),
     };
-    lessons = await applyPasses(ctx, tx, batch, now);
+    firstAnswers = await applyPasses(ctx, tx, batch, now);
     return { profile: presentProfile(user) };
   });
-  for (const { venue_key, dealt } of lessons) {
+  for (const { venue_key, dealt } of firstAnswers) {
     teachDeck(ctx, catalogue.venueAt(venue_key)!, { dealt, answer: "pass" });
   }
   return answer;

@@ -1,20 +1,15 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
-import { NO_COUNTS, type Lesson } from "@pulse/domain/rules/deck-counts";
-import {
-  arrangingPile,
-  isStale,
-  splittingByCell,
-  type Pile,
-  type Steps,
-} from "@pulse/domain/rules/deck-pile";
+import { NO_COUNTS, type UserAnswer } from "@pulse/domain/rules/deck-counts";
+import { arrangePile, isStale, type Pile } from "@pulse/domain/rules/deck-pile";
 import { batched } from "../../infrastructure/batching";
+import { mapInTurns } from "../../infrastructure/turns";
 import { perContext, type Context } from "../context";
 import { boardName, type Board, type StoredVenue } from "../guide/catalogue";
-import { addLesson, readDeckCounts, type DeckCounts } from "./counts";
+import type { Guide } from "../guide/guide";
+import { addAnswer, readDeckCounts, type DeckCounts } from "./counts";
 
 interface Arrangement {
-  pile: Promise<Pile>;
-  board: Board;
+  pile: Pile;
+  guide: Guide;
   boardVersion: number;
   answersSince: number;
 }
@@ -44,48 +39,33 @@ const catchUp = perContext((ctx) =>
   })
 );
 
-async function betweenRequests<Result>(steps: Steps<Result>): Promise<Result> {
-  for (;;) {
-    const step = steps.next();
-    await letOthersRun();
-    if (step.done) return step.value;
-  }
+function pileOf(ctx: Context, guide: Guide, board: Board): Pile {
+  const { counts, arrangements } = memoryOf(ctx);
+  const [anyVenue] = board.venues.values();
+  const name = boardName(anyVenue!);
+  const last = arrangements.get(name);
+  const isCurrent = last?.guide === guide && last.boardVersion === board.version;
+  if (isCurrent && !isStale(board.venues.size, last.answersSince)) return last.pile;
+
+  const pile = arrangePile([...board.venues.values()], {
+    countsOf: (venue) => counts.get(venue) ?? NO_COUNTS,
+    votersOf: (venue) => guide.scores.all_time.get(venue)?.distinct_voters ?? 0,
+    ranked: guide.ranking(board, "all_time").size,
+  });
+  arrangements.set(name, { pile, guide, boardVersion: board.version, answersSince: 0 });
+  return pile;
 }
 
-async function arrange(board: Board, counts: DeckCounts): Promise<Pile> {
-  const countsOf = (venue: number) => counts.get(venue) ?? NO_COUNTS;
-  const pile = await betweenRequests(
-    arrangingPile([...board.venues.values()], countsOf, Math.random)
-  );
-  return { ...pile, cells: await betweenRequests(splittingByCell(pile)) };
-}
-
-export async function pilesOf(ctx: Context, boards: readonly Board[]): Promise<Pile[]> {
+export async function pilesOf(ctx: Context, guide: Guide, boards: Board[]): Promise<Pile[]> {
   await catchUp(ctx)(true);
-  const memory = memoryOf(ctx);
-  const piles: Pile[] = [];
-  for (const board of boards) {
-    const [anyVenue] = board.venues.values();
-    if (!anyVenue) continue;
-    let last = memory.arrangements.get(boardName(anyVenue));
-    if (
-      last?.board !== board ||
-      last.boardVersion !== board.version ||
-      isStale(board.venues.size, last.answersSince)
-    ) {
-      const pile = arrange(board, memory.counts);
-      last = { pile, board, boardVersion: board.version, answersSince: 0 };
-      memory.arrangements.set(boardName(anyVenue), last);
-    }
-    piles.push(await last.pile);
-  }
-  return piles;
+  const filled = boards.filter((board) => board.venues.size > 0);
+  return mapInTurns(filled, (board) => pileOf(ctx, guide, board));
 }
 
 /** For a user's first answer to a venue, if it weighs something, once it is stored. */
-export function teachDeck(ctx: Context, venue: StoredVenue, lesson: Lesson): void {
+export function teachDeck(ctx: Context, venue: StoredVenue, answer: UserAnswer): void {
   const { counts, arrangements } = memoryOf(ctx);
-  addLesson(counts, venue.key, lesson);
+  addAnswer(counts, venue.key, answer);
   const arrangement = arrangements.get(boardName(venue));
   if (arrangement) arrangement.answersSince++;
 }
