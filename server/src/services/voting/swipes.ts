@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Lesson } from "@pulse/domain/rules/deck-counts";
+import type { UserAnswer } from "@pulse/domain/rules/deck-counts";
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { allowanceDay } from "@pulse/domain/rules/time";
 import {
@@ -37,7 +37,7 @@ export interface SwipeOutcome {
   kind: VoteKind | null;
   weight: number;
   /** Only a first vote that weighs something teaches the deck. */
-  lesson: Lesson | null;
+  firstAnswer: UserAnswer | null;
 }
 
 /** The first value seen under a name, so that swipes of one batch build on each other. */
@@ -109,8 +109,9 @@ export async function applySwipes(
       user.points += open.ballot.points - before.points;
     }
     const weight = weightOf(open);
-    const lesson = before.actedAt === 0 && weight > 0 ? { dealt: open.dealt, answer: kind } : null;
-    outcomes.push({ kind: open.ballot.vote?.kind ?? null, weight, lesson });
+    const firstAnswer =
+      before.actedAt === 0 && weight > 0 ? { dealt: open.dealt, answer: kind } : null;
+    outcomes.push({ kind: open.ballot.vote?.kind ?? null, weight, firstAnswer });
   }
 
   await storeBallots(tx, [...ballots.values()]);

@@ -1,4 +1,4 @@
-import type { Lesson } from "@pulse/domain/rules/deck-counts";
+import type { UserAnswer } from "@pulse/domain/rules/deck-counts";
 import { calendarDay } from "@pulse/domain/rules/time";
 import { openToAction, undoVote, withdrawVote, type Ballot } from "@pulse/domain/rules/votes";
 import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
@@ -34,7 +34,7 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
     return user ? [{ incoming, user, actionId: incoming.request.action_id }] : [];
   });
 
-  const lessons: [StoredVenue, Lesson][] = [];
+  const firstAnswers: [StoredVenue, UserAnswer][] = [];
   const answers = await performEachOnce(tx, { kind: "vote", now }, actions, async (fresh) => {
     const swipes = fresh.map(({ incoming: { request, network }, user, actionId }) => {
       const venue = guide.catalogue.findVenue(request.venue_id);
@@ -46,15 +46,15 @@ async function recordBatch(ctx: Context, guide: Guide, tx: Queries, batch: reado
     const outcomes = await applySwipes(ctx, tx, valid, now);
     return swipes.map((swipe): VoteAnswer | Refusal => {
       if (!swipe) return unknownVenue();
-      const { kind, weight, lesson } = outcomes.shift()!;
-      if (lesson) lessons.push([swipe.venue, lesson]);
+      const { kind, weight, firstAnswer } = outcomes.shift()!;
+      if (firstAnswer) firstAnswers.push([swipe.venue, firstAnswer]);
       const vote = kind && { venue_id: swipe.venue.id, kind, weight };
       return { vote, profile: presentProfile(swipe.user) };
     });
   });
   return {
     answers: keys.map((key) => (users.has(key) ? answers.shift()! : unauthorized())),
-    lessons,
+    firstAnswers,
   };
 }
 
@@ -65,8 +65,8 @@ const voteQueue = perContext((ctx) =>
     ({ caller }) => caller.key,
     async (batch, write) => {
       const guide = await ctx.guide.current();
-      const { answers, lessons } = await write((tx) => recordBatch(ctx, guide, tx, batch));
-      for (const [venue, lesson] of lessons) teachDeck(ctx, venue, lesson);
+      const { answers, firstAnswers } = await write((tx) => recordBatch(ctx, guide, tx, batch));
+      for (const [venue, firstAnswer] of firstAnswers) teachDeck(ctx, venue, firstAnswer);
       return answers;
     }
   )
