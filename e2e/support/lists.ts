@@ -39,7 +39,7 @@ export async function createList(page, title) {
 export async function addVenues(page, names) {
   await press(page, "Add venues");
   for (const name of names) {
-    await page.getByLabel("Search venues in İzmir").fill(name);
+    await page.getByRole("searchbox", { name: "Search İzmir" }).fill(name);
     await page.getByRole("checkbox", { name, checked: false }).click();
     await page.getByRole("checkbox", { name, checked: true }).waitFor();
   }

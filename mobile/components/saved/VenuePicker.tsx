@@ -1,16 +1,15 @@
-import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
-import { foldName, tidyText } from "@pulse/domain/rules/names";
+import { foldName } from "@pulse/domain/rules/names";
 import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type TextInput } from "react-native";
+import { queryOf, SearchField } from "@/components/browse/SearchField";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
-import { TextField } from "@/components/common/TextField";
 import { ChipField } from "@/components/suggest/ChipField";
 import { OsmCredit } from "@/components/venue/OsmCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
@@ -45,13 +44,14 @@ export function VenuePicker(props: VenuePickerProps) {
   const [slug, setSlug] = useState(firstCity);
   const city = cities.find((one) => one.slug === slug) ?? cities[0]!;
   const [shownCount, setShownCount] = useState(OFFERED_AT_ONCE);
+  const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
   // Choosing a venue saves it, which must not move the rows under the user's finger.
   const [firstOffered] = useState(offered);
-  const folded = foldName(typed);
-  const search = useVenueSearch(folded ? { city: city.slug, q: tidyText(typed) } : null);
+  const q = queryOf(typed);
+  const search = useVenueSearch(q ? { city: city.slug, q } : null);
   const matching = firstOffered.filter(
-    ({ name, status }) => status === "active" && foldName(name).includes(folded)
+    ({ name, status }) => status === "active" && foldName(name).includes(foldName(q))
   );
   const hasMoreOffered = matching.length > shownCount;
   const found = (search.data ?? []).filter((one) => !holds(matching, one));
@@ -75,15 +75,7 @@ export function VenuePicker(props: VenuePickerProps) {
           onChange={setSlug}
         />
       )}
-      <TextField
-        label={t("saved.searchIn", { city: city.name })}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={TEXT_LENGTHS.search.max}
-        inputMode="search"
-        enterKeyHint="search"
-        autoCorrect={false}
-      />
+      <SearchField ref={field} cityName={city.name} value={typed} onChangeText={setTyped} />
       <View style={{ minHeight: height * RESULTS_HEIGHT, gap: space.md }}>
         {venues.length > 0 && (
           <Card rows>
@@ -104,7 +96,7 @@ export function VenuePicker(props: VenuePickerProps) {
         )}
         {isEmpty && search.isFetching && <SkeletonRows count={3} />}
         {isEmpty && !search.isFetching && (
-          <Text tone="muted">{t(folded ? "saved.noMatch" : "saved.typeToSearch")}</Text>
+          <Text tone="muted">{t(q ? "saved.noMatch" : "saved.typeToSearch")}</Text>
         )}
         {search.isError && <Text tone="warning">{t("saved.searchOffline")}</Text>}
         {(hasMoreOffered || search.hasNextPage || search.isError) && (

@@ -6,10 +6,7 @@ export type Write = [key: string, value: unknown];
 /** What stands for one value in the next format. `owner` is the part of its key between root and name. */
 export type Convert = (owner: string, name: string, old: Old) => Promise<Write[]>;
 
-/** Gives each object inside a value, however deep, the fields that it lacks. */
-export function withDefaults(old: Old, defaultsOf: (value: Old) => object | undefined): Old {
-  return JSON.parse(JSON.stringify(old), (_, value) => {
-    const defaults = value && defaultsOf(value);
-    return defaults ? { ...defaults, ...value } : value;
-  });
+/** Replaces each object inside a value, however deep. */
+export function mendEach(old: object, mend: (value: Old) => object): Old {
+  return JSON.parse(JSON.stringify(old), (_, value) => value && mend(value));
 }

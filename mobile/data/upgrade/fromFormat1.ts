@@ -3,7 +3,7 @@ import { isoTime } from "@pulse/domain/rules/time";
 import type { UserList } from "@pulse/domain/schemas/lists";
 import { readValue } from "@/platform/storage";
 import { storageKeyOf } from "../copies";
-import { rootOf, withDefaults, type Convert, type Old, type Write } from "./formats";
+import { mendEach, rootOf, type Convert, type Old, type Write } from "./formats";
 
 /** What is read from the server again, or goes into the catalogue's copy. */
 const NOT_CARRIED = /^(cache|allowance$|database$)/;
@@ -34,7 +34,7 @@ function listFrom({ updatedAt, isShared, ...list }: OldList) {
 export const fromFormat1: Convert = async (owner, name, stored) => {
   if (NOT_CARRIED.test(name)) return [];
   const prefix = rootOf(2) + owner;
-  const old = withDefaults(stored, (value) => (value.ranks ? NO_DETAILS : undefined));
+  const old = mendEach(stored, (value) => (value.ranks ? { ...NO_DETAILS, ...value } : value));
   if (name.startsWith("outbox/")) return [[prefix + name, { ...old, order: old.place }]];
   switch (name) {
     case "catalogue": {

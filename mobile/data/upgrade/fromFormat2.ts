@@ -4,7 +4,7 @@ import type { UserList } from "@pulse/domain/schemas/lists";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { readValue, valuesUnder } from "@/platform/storage";
 import { storageKeyOf } from "../copies";
-import { rootOf, withDefaults, type Convert, type Old } from "./formats";
+import { mendEach, rootOf, type Convert, type Old } from "./formats";
 
 /** A list that was new, deleted or edited offline, as it waited in the outbox. */
 interface WholeList {
@@ -14,10 +14,14 @@ interface WholeList {
   deleted?: boolean;
 }
 
-function newFieldsOf(value: Old): object | undefined {
-  if (value.ranks || (value.venue && "distinct_voters" in value)) return { likes: 0, skips: 0 };
-  if (value.id && value.title && value.venues) return { taken_down: false };
-  return value.name_tr ? { ranked_count: 0 } : undefined;
+/** For a venue, a Top 10 entry, a list and a category. */
+function withNewFields(value: Old): object {
+  if (value.ranks)
+    return { likes: 0, skips: 0, from_overture: false, from_foursquare: false, ...value };
+  // Likes without their skips would read as "all liked it".
+  if (value.venue && "likes" in value) return { ...value, likes: 0, skips: 0 };
+  if (value.id && value.title && value.venues) return { taken_down: false, ...value };
+  return value.name_tr ? { ranked_count: 0, ...value } : value;
 }
 
 /** The edits that made `list` out of the server's copy. `resaved` may have left it and come back. */
@@ -70,7 +74,7 @@ async function actionsFor(owner: string, { list, deleted }: WholeList): Promise<
 
 export const fromFormat2: Convert = async (owner, name, old) => {
   const prefix = rootOf(3) + owner;
-  const mended = (value: object) => withDefaults(value as Old, newFieldsOf);
+  const mended = (value: object) => mendEach(value, withNewFields);
   if (old.type === "whole-list") {
     const whole = old as unknown as WholeList;
     return (await actionsFor(owner, whole)).map((action, index) => {
@@ -85,6 +89,13 @@ export const fromFormat2: Convert = async (owner, name, old) => {
   if (name.startsWith("copies/")) {
     const [, ...query] = old.key as unknown as unknown[];
     return [[prefix + name, mended({ ...old, key: [prefix, ...query] })]];
+  }
+  if (name === "hands") {
+    // Those with an order were the rows of Places you know.
+    const hands = (old.hands as unknown as { key: string }[]).filter(
+      ({ key }) => !key.includes('"order":')
+    );
+    return [[prefix + name, mended({ hands })]];
   }
   if (name === "preferences") return [[prefix + name, { ...old, shortcutsOffered: undefined }]];
   return [[prefix + name, mended(old)]];

@@ -2,7 +2,6 @@ import type { VoteKind } from "@pulse/domain/rules/votes";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import { prefixOf } from "@/platform/storage";
 import { createDeck } from "../deck/deck";
-import { passOf } from "./actions";
 import { createCheckIns } from "./checkIn";
 import { createCore, type Surroundings } from "./core";
 import { createLists } from "./lists";
@@ -44,8 +43,6 @@ export async function openUser(
     vote: (venue: Venue, kind: VoteKind) =>
       core.act(() => ({ type: "vote", venue, kind }), deck.endRun),
     withdraw: (venue: Venue) => core.act(() => ({ type: "withdraw", venue }), deck.endRun),
-    /** Up to 100 venues, anywhere but on a card. */
-    pass: (venues: Venue[]) => core.act(() => passOf(venues)),
     ...createRemovals(core, lists, deck.endRun),
   };
 }

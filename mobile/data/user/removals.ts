@@ -24,8 +24,7 @@ export function createRemovals(
       async function undo(): Promise<void> {
         if (!(await act(() => ({ type: "vote", venue, kind: "save" })))) return;
         // Saving is a vote, and has just replaced the one that stood.
-        if (kind !== "save")
-          await act(() => (kind ? { type: "vote", venue, kind } : { type: "withdraw", venue }));
+        if (kind && kind !== "save") await act(() => ({ type: "vote", venue, kind }));
         await lists.restore(venue, before.lists);
       }
       // A venue that is no longer listed cannot be saved again.

@@ -27,9 +27,9 @@ export const tr: typeof en = {
   votesLeft_other:
     "Bugün {{count}} oy hakkın kaldı\nGünde {{limit}} oydan sonrası sayılmaz, diğer oylarının da ağırlığı düşer.",
   votesLeft_zero:
-    "Bugünkü {{limit}} oyunu kullandın\nFazlası sayılmaz, tüm oylarının da ağırlığını düşürür. “Gitmedim” demek serbest.",
+    "Bugünkü {{limit}} oy hakkını kullandın\nFazlası sayılmaz, tüm oylarının da ağırlığını düşürür. “Gitmedim” demek serbest.",
   refused: "{{name}} için yaptığın değişiklik kaydedilemedi.\n{{why}}",
-  listNotKept: "{{titles}} için yaptığın değişiklik geçerli olmadı.\n{{why}}",
+  listNotKept: "{{titles}} için yaptığın değişiklik uygulanamadı.\n{{why}}",
   changedLater: "Başka bir cihazda daha yeni bir değişiklik yapılmış.",
   duelRefused: "Bir düello kaydedilemedi.\n{{why}}",
   storageFull: "Kaydedilemedi. Cihazında yer açıp tekrar dene.",

@@ -51,7 +51,8 @@ function createDiary() {
       });
     },
     undo: (id) => venues.set(id, found),
-    withdraw: (id) => venues.set(id, { ...entryOf(id), kind: null, before: null }),
+    withdraw: (id) =>
+      venues.set(id, { ...entryOf(id), kind: entryOf(id).saved ? "save" : null, before: null }),
     unsave(id) {
       const entry = entryOf(id);
       const kind = entry.kind === "save" ? entry.before : entry.kind;

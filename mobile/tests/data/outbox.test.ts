@@ -1,5 +1,6 @@
 import { SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { DAY, HOUR, SECOND } from "@pulse/domain/rules/time";
+import { passOf } from "@/data/user/actions";
 import { announceNetwork, device } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { restartApp, settle } from "../support/restart";
@@ -216,7 +217,7 @@ describe("waiting passes", () => {
     const { server, app, venues } = await start({ venues: someVenues(140) });
     server.fate = () => "lost";
     for (const [index, venue] of venues.entries()) {
-      await (index % 70 === 0 ? app.user.vote(venue, "like") : app.user.pass([venue]));
+      await (index % 70 === 0 ? app.user.vote(venue, "like") : app.user.act(() => passOf([venue])));
     }
     server.fate = () => "delivered";
     expect(await app.flush()).toBe(0);
@@ -229,9 +230,9 @@ describe("waiting passes", () => {
   it("join no batch that has been sent, after a restart either", async () => {
     const { server, app, venues } = await start();
     server.fate = () => "answer_lost";
-    await app.user.pass([venues[0]]);
+    await app.user.act(() => passOf([venues[0]]));
     await app.flush();
-    await app.user.pass([venues[1]]);
+    await app.user.act(() => passOf([venues[1]]));
     await app.flush();
     server.fate = () => "delivered";
     await restartApp(server);

@@ -106,6 +106,6 @@ it("offers every saved venue, and searches the list's own city", async () => {
   await press("Add venues");
   await press("Show more");
   expect(screen.getAllByTestId("picker-row")).toHaveLength(56);
-  fireEvent.changeText(screen.getByLabelText("Search venues in İstanbul"), "kanaat");
+  fireEvent.changeText(screen.getByLabelText("Search İstanbul"), "kanaat");
   expect(await screen.findByText("Kanaat", {}, { timeout: 10_000 })).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ const LIST = `
 {{^venues}}<p class="card prose">{{words.sharedList.empty}}</p>{{/venues}}
 <p class="muted">{{words.sharedList.invitation}}</p>
 ${INTO_THE_APP}
-<a class="plain muted" href="/app/{{app.screen}}?report=1">{{words.sharedList.report}}</a>
+<a class="plain muted" href="{{reportLink}}">{{words.sharedList.report}}</a>
 `;
 
 export async function sharedListPage(ctx: Context, token: string, visit: Visit): Promise<string> {
@@ -43,6 +43,7 @@ export async function sharedListPage(ctx: Context, token: string, visit: Visit):
     isUnlisted: true,
     credited: list.venues,
     app: { screen: `shared/${token}`, action: words.open },
+    reportLink: visit.linkTo(`/app/shared/${token}?report=1`),
     venues,
   });
 }
