@@ -17,8 +17,13 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 import { startCrashReports } from "@/platform/crashReports";
 import { FirstLaunchScreen } from "@/screens/FirstLaunchScreen";
 
-function Content() {
+/** Outside the safe area, which mounts its children late: the outbox may have things to say by then. */
+function Language() {
   usePreferredLanguage();
+  return null;
+}
+
+function Content() {
   const user = useStore(useApp().session.state, (state) => state.user);
   const [firstUserId, setFirstUserId] = useState(user?.id);
   if (user && !firstUserId) setFirstUserId(user.id);
@@ -35,6 +40,7 @@ export function AppView({ app }: { app: AppData }) {
   return (
     <AppContext value={app}>
       <DeviceContext value={app.device}>
+        <Language />
         <QueryClientProvider client={app.queries}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
