@@ -89,11 +89,14 @@ function sharesIn<G extends Giver>(
   });
 }
 
+/** A script can ask for cards until its venue is dealt, so that alone proves nothing. */
+export const isAuditor = ({ wasDealt, voteCount }: Giver): boolean =>
+  wasDealt && voteCount >= AUDIT.leastVotes;
+
 export function pointsConfirmed(giver: Giver, view: View, now: number): number {
   const [vote] = giver.votes;
-  const confirms =
-    vote && isApproval(vote.kind) && giver.wasDealt && giver.voteCount >= AUDIT.leastVotes;
-  return confirms ? AUDIT.pointsPerLike * shareInView(view, now - vote.at) : 0;
+  if (!vote || !isApproval(vote.kind) || !isAuditor(giver)) return 0;
+  return AUDIT.pointsPerLike * shareInView(view, now - vote.at);
 }
 
 /** Gives the suspects, if there are any. */
@@ -116,7 +119,7 @@ const dominantIdentity: Rule = (shares) => {
 /** Honest people who look a ranked venue up mostly like it, so the skips must outnumber them. */
 const skipBurst: Rule = (shares, _view, now) => {
   const seekers = shares.filter(
-    ({ giver }) => !giver.wasDealt && !giver.isChecked && now - giver.createdAt <= BURST.age
+    ({ giver }) => !isAuditor(giver) && !giver.isChecked && now - giver.createdAt <= BURST.age
   );
   const skippers = seekers
     .filter(({ giver, points }) => giver.votes[0]?.kind === "skip" && points < 0)

@@ -82,6 +82,13 @@ describe("a burst of skips", () => {
     expect([14 * DAY, 14 * DAY + 1].map((age) => sinks(skips(5, age)))).toEqual([true, false]);
   });
 
+  it("leaves out skips on dealt cards by identities with five votes", () => {
+    expect([4, 5].map((voteCount) => sinks(dealt(5, { kind: "skip", voteCount })))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   it("must outnumber those who sought the venue out then and backed it", () => {
     expect([4, 5].map((backers) => sinks(skips(5), many(backers)))).toEqual([true, false]);
   });

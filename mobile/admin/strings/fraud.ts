@@ -50,7 +50,7 @@ export const en = {
     leftOut: "That leaves out {{left_out}} who cast fewer than {{votes}} votes in all.",
     dominant_identity: "One identity gave {{points}} to a score of {{score}} in {{view}}.",
     skip_burst:
-      "{{count}} new identities sought it out and turned it down, which cost it {{points}} in {{view}}.",
+      "{{count}} new identities turned it down together, which cost it {{points}} in {{view}}.",
     stake_one: "{{with}} with that identity, {{without}} without.",
     stake_other: "{{with}} with these {{count}} identities, {{without}} without.",
     held_one: "These figures count {{count}} held identity as if released.",
@@ -146,7 +146,7 @@ export const tr: typeof en = {
     leftOut: "Toplam oy sayısı {{votes}} bile olmayan {{left_out}} kimlik bu hesaba katılmadı.",
     dominant_identity: "{{view}} skoru {{score}}; tek bir kimliğin katkısı {{points}}.",
     skip_burst:
-      "{{count}} yeni kimlik mekânı arayıp “Beğenmedim” dedi; {{view}} skoru {{points}} düştü.",
+      "{{count}} yeni kimlik art arda “Beğenmedim” dedi; {{view}} skoru {{points}} düştü.",
     stake_one: "Bu kimlikle {{with}}, onsuz {{without}}.",
     stake_other: "Bu {{count}} kimlikle {{with}}, onlarsız {{without}}.",
     held_one: "Bekletilen {{count}} kimlik de bu sayılara dahil.",

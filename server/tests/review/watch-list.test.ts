@@ -73,6 +73,17 @@ test("a score that the deck does not bear out is listed, whatever else its backe
   expect((await world.top10()).entries).toMatchObject([{ venue: { id: venues[0].id } }]);
 });
 
+test("a like on a row of Places you know confirms nothing", async () => {
+  const world = await startWorld();
+  const venues = await world.addVenues(5);
+  await times(5, async () => {
+    const person = await world.linked();
+    await person.get("/venues", { city: "izmir", order: "known" });
+    await Promise.all(venues.map((venue) => person.vote(venue)));
+  });
+  expect(await watchList(world)).toHaveLength(5);
+});
+
 test.each([
   ["blocked", block],
   ["checked", check],

@@ -3,7 +3,7 @@ import { TREND } from "@pulse/domain/rules/pulse";
 import { MAX_JUDGED } from "@pulse/domain/rules/review";
 import { DAY } from "@pulse/domain/rules/time";
 import {
-  AUDIT,
+  isAuditor,
   pointsConfirmed,
   type Finding,
   type Share,
@@ -51,7 +51,7 @@ async function countCards(
     .where("created_at", ">=", since)
     .executeTakeFirstOrThrow();
   const dealt = record.givers.filter(({ wasDealt, votes }) => wasDealt && votes[0]!.at >= since);
-  const left_out = dealt.filter(({ voteCount }) => voteCount < AUDIT.leastVotes).length;
+  const left_out = dealt.filter((giver) => !isAuditor(giver)).length;
   const liked = dealt.filter((giver) => pointsConfirmed(giver, view, now) > 0).length;
   return { dealt: passes + dealt.length - left_out, liked, left_out };
 }
