@@ -75,7 +75,8 @@ test("forgives a word too many, but not a telling word that matches nothing", as
   for (const [name, queries] of Object.entries(expected)) {
     for (const q of queries) expect([q, await names(world, q)]).toEqual([q, [name]]);
   }
-  expect(await names(world, "mado house")).toEqual(["Mado"]);
+  await world.addVenue({ name: "House of Mado and Friends" });
+  expect(await names(world, "mado house")).toEqual(["House of Mado and Friends", "Mado"]);
   expect(await names(world, "izmir tatlı")).toEqual(["Mado"]);
   for (const q of ["poyraz cafe", "the poyraz", "poyraz izmir", "poyraz konak", "poyraz mado"]) {
     expect([q, await names(world, q)]).toEqual([q, []]);

@@ -1,4 +1,4 @@
-import { isInside, type Area, type Location } from "@pulse/domain/rules/area";
+import { isInside, type Area } from "@pulse/domain/rules/area";
 import { distanceMetres, METRES_PER_DEGREE, type Point } from "@pulse/domain/rules/geo";
 import type { SearchAnswer, SearchQuery } from "@pulse/domain/schemas/venues";
 import TinyQueue from "tinyqueue";
@@ -42,15 +42,18 @@ const UNRANKED = 100_000_000;
 
 /** One way to order venues, lowest merit first, with each board's venues kept in that order. */
 function orderBy(meritOf: (guide: Guide, venue: StoredVenue) => number) {
-  const sorted = perRankedBoard((guide, board) =>
-    [...board.venues.values()]
-      .map((venue) => {
-        // Going through small copies is several times faster than visiting the venues.
-        const { key, lat, lng, district } = venue;
-        return { key, lat, lng, district, merit: meritOf(guide, venue) };
-      })
-      .sort((a, b) => a.merit - b.merit || a.key - b.key)
-  );
+  const sorted = perRankedBoard((guide, board) => {
+    const rows = [...board.venues.values()]
+      .map((venue) => ({ venue, merit: meritOf(guide, venue) }))
+      .sort((a, b) => a.merit - b.merit || a.venue.key - b.venue.key);
+    // Going through flat arrays is several times faster than visiting each venue.
+    return {
+      venues: rows.map(({ venue }) => venue),
+      merits: Float64Array.from(rows, ({ merit }) => merit),
+      lats: Float64Array.from(rows, ({ venue }) => venue.lat),
+      lngs: Float64Array.from(rows, ({ venue }) => venue.lng),
+    };
+  });
   return { meritOf, sorted };
 }
 
@@ -67,10 +70,10 @@ const ORDERS = {
 };
 
 /** Never more than the distance, at a fraction of its cost. It rules out most venues. */
-function leastMetresFrom(near: Point | undefined): (venue: Point) => number {
+function leastMetresFrom(near: Point | undefined): (lat: number, lng: number) => number {
   if (!near) return () => 0;
   const narrowing = Math.cos((near.lat * Math.PI) / 180);
-  return ({ lat, lng }) => {
+  return (lat, lng) => {
     // Over more than a degree, the way along a parallel is no longer the shortest.
     const across = Math.min(1, Math.abs(lng - near.lng)) * narrowing;
     return Math.floor(Math.max(across, Math.abs(lat - near.lat)) * METRES_PER_DEGREE);
@@ -94,8 +97,8 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
   // The page and the first venue after it, with the last on top.
   const kept = new TinyQueue<Position>([], (a, b) => byPosition(b, a));
   let last: Position | undefined;
-  const consider = (venue: Location & { key: number }, mismatch: number, merit: number) => {
-    const atLeast = leastMetres(venue);
+  const consider = (venue: StoredVenue, mismatch: number, merit: number) => {
+    const atLeast = leastMetres(venue.lat, venue.lng);
     const isOutside = !!area && (atLeast > radius || !isInside(area, venue));
     if (isOutside && !q) return;
     const position = {
@@ -122,11 +125,14 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
     });
   } else {
     for (const board of catalogue.boardsIn(query.city, query.category)) {
-      for (const venue of order.sorted(guide, board)) {
-        if (last && venue.merit > last.merit) break;
-        const rival = last?.merit === venue.merit ? last : undefined;
-        if (rival && !near && venue.key > rival.key) break;
-        if (leastMetres(venue) <= (rival ? rival.metres : radius)) consider(venue, 0, venue.merit);
+      const { venues, merits, lats, lngs } = order.sorted(guide, board);
+      for (let at = 0; at < venues.length; at++) {
+        const merit = merits[at]!;
+        if (last && merit > last.merit) break;
+        const rival = last?.merit === merit ? last : undefined;
+        if (rival && !near && venues[at]!.key > rival.key) break;
+        if (leastMetres(lats[at]!, lngs[at]!) > (rival?.metres ?? radius)) continue;
+        consider(venues[at]!, 0, merit);
       }
     }
   }

@@ -80,8 +80,12 @@ function spellingsOf(words: readonly string[], typed: Typed[]): Map<string, Type
   return spellings.set(words.join(""), typed);
 }
 
+const namesKind = ({ vagueness }: Typed): boolean =>
+  vagueness === Vagueness.category || vagueness === Vagueness.premises;
+
 /** Beside a whole name, a word that other names have may be one too many. A place narrows the search. */
-const mayBeTooMany = ({ usedFor }: Typed): boolean => usedFor.has("name") && !usedFor.has("place");
+const mayBeTooMany = ({ vagueness, usedFor }: Typed): boolean =>
+  vagueness > Vagueness.telling || (usedFor.has("name") && !usedFor.has("place"));
 
 /**
  * Finds one city's venues by the words of their names, whereabouts and categories. It uses
@@ -124,36 +128,30 @@ export class VenueIndex {
     return this.slots.length > 2 * this.slotOf.size;
   }
 
-  /**
-   * Tells `found` of each venue that has the query's telling words, and how well it matches. Of a
-   * query with none, one of its least vague words is enough.
-   */
+  /** Tells `found` of each venue that has the query's least vague words, and how well it matches. */
   match(query: string, found: (venue: StoredVenue, points: number) => void): void {
     const typed = this.score(wordsOf(query));
     const least = Math.min(...typed.map(({ vagueness }) => vagueness));
     const needed = typed.filter(({ vagueness }) => vagueness === least);
-    const kinds = typed.filter(
-      ({ vagueness }) => vagueness > least && vagueness < Vagueness.filler
-    );
-    const isTelling = least === Vagueness.telling;
+    const kinds = least === Vagueness.telling ? typed.filter(namesKind) : [];
 
     const pointsAt = (slot: number): number => {
       const has = ({ points }: Typed) => points[slot]! > 0;
       const forName = this.wholeNamePoints(typed, slot);
       const total = typed.reduce((sum, { points }) => sum + points[slot]!, forName);
-      if (!isTelling) return total;
+      const isNamed = needed.some(({ isInName }) => isInName[slot]);
       // "Çiya restaurant" means Çiya, whatever it is, but "Kadıköy restaurant" means restaurants.
-      const isMeant = needed.some(({ isInName }) => isInName[slot])
-        ? needed.every((one) => has(one) || (forName > 0 && mayBeTooMany(one)))
-        : needed.every(has) && (kinds.length === 0 || kinds.some(has));
-      return isMeant ? total : 0;
+      if (needed.every(has)) return isNamed || kinds.length === 0 || kinds.some(has) ? total : 0;
+      const isForgiven =
+        isNamed && forName > 0 && needed.every((one) => has(one) || mayBeTooMany(one));
+      return isForgiven ? total / 2 : 0;
     };
 
     const counts = new Uint8Array(this.slots.length);
     for (const { points } of needed) {
       for (let slot = 0; slot < counts.length; slot++) if (points[slot]) counts[slot]!++;
     }
-    const fewest = isTelling ? Math.max(1, needed.length - 1) : 1;
+    const fewest = Math.max(1, needed.length - 1);
     for (let slot = 0; slot < counts.length; slot++) {
       const points = counts[slot]! >= fewest && this.slots[slot] && pointsAt(slot);
       if (points) found(this.slots[slot]!, points);
