@@ -1,11 +1,9 @@
-import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Icon } from "@/components/common/Icon";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
-import { useDistance } from "@/components/venue/useDistance";
 import { useOpenVenue } from "@/components/venue/useOpenVenue";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { detailLine } from "@/components/venue/VenueRow";
@@ -16,6 +14,7 @@ import { pressedLook } from "@/theme/tokens";
 import { MovementMark } from "./MovementMark";
 import { GOLD, styles } from "./NumberOne.styles";
 import { useFigures, type EntryProps } from "./RankedRow";
+import { useWhere } from "./Top10Row";
 import { VoteMark } from "./VoteMark";
 
 /** Beyond these, a name in the heading's size would fill the banner or break inside a word. */
@@ -31,7 +30,7 @@ export function NumberOne({ entry, view }: EntryProps) {
   const { venue, movement } = entry;
   const { sea, ink } = mapColors(useCategoryLook(venue.category).color);
   const openVenue = useOpenVenue();
-  const distance = useDistance(venue);
+  const where = useWhere(venue);
   const { score, people } = useFigures(entry);
   const onBanner = { color: ink, maxFontSizeMultiplier: 1.4 };
   return (
@@ -61,7 +60,7 @@ export function NumberOne({ entry, view }: EntryProps) {
             </Text>
             <VoteMark venueId={venue.id} color={ink} />
           </View>
-          <Text {...onBanner}>{detailLine(shortWhereabouts(venue, language), distance)}</Text>
+          <Text {...onBanner}>{where}</Text>
         </View>
         <VenuePicture venue={venue} size={88} />
       </View>

@@ -14,6 +14,13 @@ import { useLanguage } from "@/i18n";
 import { useStyles } from "./Top10Row.styles";
 import { VoteMark } from "./VoteMark";
 
+/** A distance tells branches apart as well as a street does, and a line has room for only one. */
+export function useWhere(venue: Venue): string {
+  const language = useLanguage();
+  const distance = useDistance(venue);
+  return distance ? detailLine(venue.district, distance) : shortWhereabouts(venue, language);
+}
+
 interface Top10RowProps {
   venue: Venue;
   view: RankingView;
@@ -28,34 +35,35 @@ export function Top10Row({ venue, view, leading, figure, people, testID }: Top10
   const [styles, row] = [useStyles(), useRowStyles()];
   const openVenue = useOpenVenue();
   const isNarrow = useIsNarrowScreen();
-  const where = detailLine(shortWhereabouts(venue, useLanguage()), useDistance(venue));
+  const where = useWhere(venue);
   const caption = (text: string) => (
     <Text variant="caption" tone="muted">
       {text}
     </Text>
   );
   return (
-    <Tappable
-      testID={testID}
-      role="button"
-      onPress={() => openVenue(venue, view)}
-      style={({ pressed }) => [row.body, pressed && row.pressed]}
-    >
-      {leading}
-      <View style={row.texts}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={3} style={styles.name}>
-            {venue.name}
-          </Text>
-          <VoteMark venueId={venue.id} />
+    <View testID={testID} style={row.row}>
+      <Tappable
+        role="button"
+        onPress={() => openVenue(venue, view)}
+        style={({ pressed }) => [row.body, pressed && row.pressed]}
+      >
+        {leading}
+        <View style={row.texts}>
+          <View style={styles.line}>
+            <Text variant="strong" numberOfLines={3} style={styles.name}>
+              {venue.name}
+            </Text>
+            <VoteMark venueId={venue.id} />
+          </View>
+          {caption(where)}
+          {isNarrow && caption(people)}
         </View>
-        {caption(where)}
-        {isNarrow && caption(people)}
-      </View>
-      <View style={styles.figures}>
-        {figure}
-        {!isNarrow && caption(people)}
-      </View>
-    </Tappable>
+        <View style={styles.figures}>
+          {figure}
+          {!isNarrow && caption(people)}
+        </View>
+      </Tappable>
+    </View>
   );
 }

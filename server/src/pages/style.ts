@@ -45,7 +45,8 @@ main > .button { position: sticky; bottom: 12px }
 .row > svg { width: 20px; flex: none; color: var(--muted) }
 .rank { min-width: 28px; flex: none; font-size: 1.0625rem; text-align: center }
 .rank small { font-size: 0.6875rem; white-space: nowrap }
-.figures { flex: none; max-width: 42%; text-align: right }
+.figures { flex: none; text-align: right }
+@media (max-width: 22em) { .figures { max-width: 30% } }
 .up { color: var(--up) }
 .down { color: var(--down) }
 .tags { display: flex; flex-wrap: wrap; gap: 0 8px }
