@@ -41,6 +41,32 @@ function readSpan(text: string): Span | null {
   return { opens, closes: closes === "00:00" ? "24:00" : closes };
 }
 
+/** As text that sorts: a closing past midnight comes after any time of the day itself. */
+const endOf = ({ opens, closes }: Span): string => (closes <= opens ? `next ${closes}` : closes);
+
+/** In order, with spans that overlap or touch as one. */
+function joinSpans(spans: readonly Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const span of [...spans].sort((a, b) => a.opens.localeCompare(b.opens))) {
+    const last = joined.at(-1);
+    if (!last || span.opens > endOf(last)) joined.push({ ...span });
+    else if (endOf(span) >= `next ${last.opens}`) return [WHOLE_DAY];
+    else if (endOf(span) > endOf(last)) last.closes = span.closes;
+  }
+  return joined;
+}
+
+/** A night that runs on into a span of the next morning takes it in, or ends where a long one begins. */
+function joinNights(week: Week): Week {
+  week.forEach((spans, day) => {
+    const [night, morning] = [week.at(day - 1)!.at(-1), spans[0]];
+    if (!night || !morning || endOf(night) <= `next ${morning.opens}`) return;
+    if (endOf(morning) >= night.opens) night.closes = morning.opens.replace("00:00", "24:00");
+    else night.closes = [night.closes, spans.shift()!.closes].sort()[1]!;
+  });
+  return week;
+}
+
 /** Reads weekdays and times in OpenStreetMap's notation. Null for seasons, open ends or prose. */
 export function readHours(text: string): Week | null {
   const tidied = text.toLowerCase().replace(/[–—]/g, "-").replace(/\s+/g, "").replace(/;$/, "");
@@ -62,7 +88,7 @@ export function readHours(text: string): Week | null {
       for (const day of new Set(days)) week[day] = adds ? [...week[day]!, ...spans] : spans;
     }
   }
-  return week.some((spans) => spans.length > 0) ? week : null;
+  return week.some((spans) => spans.length > 0) ? joinNights(week.map(joinSpans)) : null;
 }
 
 const WORDS = {
