@@ -37,9 +37,38 @@ export function foldName(name: string): string {
   return foldWords(name).join("");
 }
 
+const hasTurkishLetters = (name: string): boolean => /[çğıİöşü]/iu.test(name);
+
+/** Of one name's spellings, the commonest that has Turkish letters. Of equals, the first. */
+export function bestSpelling(uses: readonly string[]): string {
+  const turkish = uses.filter(hasTurkishLetters);
+  const counts = new Map<string, number>();
+  for (const use of turkish.length > 0 ? turkish : uses)
+    counts.set(use, (counts.get(use) ?? 0) + 1);
+  return [...counts].reduce((best, next) => (next[1] > best[1] ? next : best))[0];
+}
+
+/** The best spelling of each of these names, by its folded form. */
+export function bestSpellings(uses: readonly string[]): Map<string, string> {
+  const alike = new Map<string, string[]>();
+  for (const use of uses) {
+    const folded = foldName(use);
+    if (!alike.has(folded)) alike.set(folded, []);
+    alike.get(folded)!.push(use);
+  }
+  return new Map([...alike].map(([folded, spellings]) => [folded, bestSpelling(spellings)]));
+}
+
+/**
+ * Marks that turn the text around them back to front, and code points that are no characters. They
+ * come along unseen with what is pasted, so they are dropped and not refused.
+ */
+const NO_TEXT = /[\p{Bidi_Control}\p{Noncharacter_Code_Point}]/gu;
+
 /** The form in which people's text is stored. Text that shows nothing is empty. */
 export function tidyText(text: string): string {
-  return VISIBLE.test(text) ? normalize(text, "NFC").trim() : "";
+  const plain = text.replace(NO_TEXT, "");
+  return VISIBLE.test(plain) ? normalize(plain, "NFC").trim() : "";
 }
 
 /** Lengths count code points, so that an emoji is one character. */

@@ -92,3 +92,8 @@ describe("fitsLength", () => {
     expect(fitsLength(text, { min: 2, max: 2 })).toBe(true);
   });
 });
+
+it("text loses direction marks and non-characters, and keeps the joiners of an emoji", () => {
+  expect(tidyText("\u202EVa\u2066pur\uFFFF \u200F")).toBe("Vapur");
+  expect(tidyText("👩‍🍳 Vapur")).toBe("👩‍🍳 Vapur");
+});
