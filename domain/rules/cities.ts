@@ -36,6 +36,19 @@ const isWithin = (ring: keyof Extent, city: CentredCity, point: Point): boolean 
 export const isWithinReach = (city: CentredCity, point: Point): boolean =>
   isWithin("reach", city, point);
 
+/** Whether a new centre would leave most of the city's venues outside its core, or its reach. */
+export function leavesVenuesBehind(
+  city: CentredCity,
+  moved: CentredCity,
+  venues: readonly Point[]
+): boolean {
+  return (["core", "reach"] as const).some((ring) => {
+    const within = (one: CentredCity) =>
+      venues.filter((venue) => isWithin(ring, one, venue)).length;
+    return within(city) - within(moved) > venues.length / 2;
+  });
+}
+
 const swap = ({ lat, lng }: Point): Point => ({ lat: lng, lng: lat });
 
 const isInTurkey = ({ lat, lng }: Point): boolean =>

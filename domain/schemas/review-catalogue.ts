@@ -32,7 +32,8 @@ export const VenueFields = z.object({
   name: name(TEXT_LENGTHS.venueName),
   city: Slug,
   category: Slug,
-  district: text(TEXT_LENGTHS.district),
+  /** Needed only where the city has no outline around the position. */
+  district: text(TEXT_LENGTHS.district).nullish(),
   lat: Latitude,
   lng: Longitude,
   address: text(DETAIL_LENGTHS.address).nullish(),
@@ -66,7 +67,11 @@ export const VenueFilter = z.object({
 });
 export type VenueFilter = z.infer<typeof VenueFilter>;
 
-export const VenuesQuery = VenueFilter.extend(PageQuery.shape);
+export const VenuesQuery = VenueFilter.extend({
+  ...PageQuery.shape,
+  /** A venue's id. The others then come nearest first. */
+  around: Id.optional(),
+});
 export type VenuesQuery = z.infer<typeof VenuesQuery>;
 
 export const VenuePage = pageOf(Venue).extend({
@@ -97,6 +102,9 @@ export type VenueSelection = z.infer<typeof VenueSelection>;
 export const VenueMove = VenueSelection.safeExtend({ category: Slug });
 export type VenueMove = z.infer<typeof VenueMove>;
 
+/** `into` is the venue that stays. */
+export const VenueMerge = z.object({ into: Id });
+
 export const BatchAnswer = Done.extend({ changed: z.number().int() });
 export type BatchAnswer = z.infer<typeof BatchAnswer>;
 
@@ -107,6 +115,8 @@ export const SuggestionsQuery = PageQuery.extend({ status: SuggestionStatus.defa
 export type SuggestionsQuery = z.infer<typeof SuggestionsQuery>;
 
 export const ReviewedSuggestion = Suggestion.omit({ venue_id: true }).extend({
+  /** The venue that an added one was credited to. */
+  venue: Venue.nullable(),
   /** The city already has a venue of this name, perhaps a hidden one. */
   has_namesake: z.boolean(),
 });

@@ -46,18 +46,22 @@ export class Catalogue {
       photo_urls: JSON.parse(row.photo_urls),
       tags: JSON.parse(row.tags),
     };
-    const previous = this.byKey.get(row.key);
+    const previous = this.byId.get(row.id);
     if (previous) {
       const board = this.boardOf(previous);
-      board.venues.delete(row.key);
+      board.venues.delete(previous.key);
       board.version++;
-      this.byCity.get(previous.city_key)!.delete(row.key);
+      this.byCity.get(previous.city_key)?.delete(previous.key);
+      // A merge changes the key, and a request under way may still hold the old one.
+      this.byKey.set(previous.key, venue);
     }
+    this.byKey.set(row.key, venue);
+    this.byId.set(row.id, venue);
+    if (row.merged_into) return;
+
     const board = this.boardOf(venue);
     if (venue.status === "active") board.venues.set(row.key, venue);
     board.version++;
-    this.byKey.set(row.key, venue);
-    this.byId.set(row.id, venue);
     this.byCity.set(row.city_key, (this.byCity.get(row.city_key) ?? new Map()).set(row.key, venue));
     if (previous?.foldedName !== venue.foldedName) {
       // A former name keeps its key, and `namesakes` sees through that.
@@ -106,9 +110,10 @@ export class Catalogue {
     return this.byKey.get(key);
   }
 
-  /** Hidden ones too. */
+  /** Hidden ones too. A merged venue's id gives the venue that stayed. */
   findVenue(id: string): StoredVenue | undefined {
-    return this.byId.get(id);
+    const venue = this.byId.get(id);
+    return venue?.merged_into ? this.byKey.get(venue.merged_into) : venue;
   }
 
   isListed(venue: StoredVenue | undefined): venue is StoredVenue {

@@ -133,7 +133,7 @@ export async function retireCategory(desk: Desk, slug: string, moveTo?: string):
         "Name another category in move_to, for the venues and suggestions of this one.";
       throw new Refusal(422, "needs_destination", message, { field: "move_to" });
     }
-    await update(write, category, { retired: 1 });
+    await update(write, category, { retired: 1, heir_key: heir?.key ?? null });
     if (!heir) return { ids: [category.id] };
 
     const venues = await write.tx

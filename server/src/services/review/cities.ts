@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { isSwappedCentre } from "@pulse/domain/rules/cities";
+import { isSwappedCentre, leavesVenuesBehind } from "@pulse/domain/rules/cities";
 import { foldName } from "@pulse/domain/rules/names";
 import type { CityEdit, NewCity } from "@pulse/domain/schemas/review-catalogue";
+import type { Queries } from "../../infrastructure/database/database";
 import type { CityRow } from "../guide/catalogue";
 import { Refusal } from "../refusal";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
@@ -35,17 +36,38 @@ export async function addCity(desk: Desk, city: NewCity): Promise<void> {
   });
 }
 
+async function hasSignals(tx: Queries, { key }: CityRow): Promise<boolean> {
+  const venues = tx.selectFrom("venues").select("key").where("city_key", "=", key);
+  const signals = tx
+    .selectFrom("votes")
+    .select("user_key")
+    .where("venue_key", "in", venues)
+    .where("kind", "is not", null)
+    .unionAll(tx.selectFrom("duels").select("user_key").where("winner_key", "in", venues))
+    .unionAll(tx.selectFrom("check_ins").select("user_key").where("venue_key", "in", venues));
+  return Boolean(await signals.limit(1).executeTakeFirst());
+}
+
 export async function changeCity(
   desk: Desk,
   slug: string,
-  { base, ...edit }: CityEdit & { status?: "live" }
+  { base, ...edit }: CityEdit & Partial<Pick<CityRow, "status">>
 ): Promise<void> {
+  const { catalogue } = await desk.guide.current();
   await writeCatalogue(desk, async ({ tx, directory }) => {
     const city = directory.city(slug);
     const changes = changesOf(city, edit, base);
     if (changes.length === 0) return { isRepeat: true };
     const others = directory.cities.filter((other) => other !== city);
     checkCity(others, { ...city, ...edit });
+    if (leavesVenuesBehind(city, { ...city, ...edit }, catalogue.venuesIn(city))) {
+      const { field } = changes.find((change) => change.field.startsWith("center"))!;
+      const message = `This centre is far from the venues of ${city.name}.`;
+      throw new Refusal(422, "center_too_far", message, { field });
+    }
+    if (edit.status === "soon" && (await hasSignals(tx, city))) {
+      throw new Refusal(409, "city_has_votes", `People have voted in ${city.name}.`);
+    }
     await tx.updateTable("cities").set(edit).where("key", "=", city.key).execute();
     return { ids: [city.id], changes };
   });

@@ -41,7 +41,8 @@ export async function listSuggestions(
       .orderBy("id"),
     query
   );
-  const { catalogue } = await desk.guide.current();
+  const guide = await desk.guide.current();
+  const { catalogue } = guide;
   const items = page.items.map(({ id, name, status, ...row }) => {
     const city = catalogue.cityAt(row.city_key);
     return {
@@ -50,6 +51,7 @@ export async function listSuggestions(
       status,
       city: city.slug,
       category: catalogue.categoryAt(row.category_key).slug,
+      venue: row.venue_key === null ? null : guide.presentAll([row.venue_key])[0]!,
       has_namesake: catalogue.namesakes(city, name).length > 0,
       created_at: isoTime(row.created_at),
     };

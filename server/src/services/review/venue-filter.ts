@@ -1,3 +1,4 @@
+import { distanceMetres } from "@pulse/domain/rules/geo";
 import { foldName, foldWords } from "@pulse/domain/rules/names";
 import { tallyNames } from "@pulse/domain/rules/review";
 import type {
@@ -9,7 +10,7 @@ import type {
 } from "@pulse/domain/schemas/review-catalogue";
 import type { Catalogue, StoredVenue } from "../guide/catalogue";
 import { venuesById } from "../lists/list-items";
-import { Refusal } from "../refusal";
+import { Refusal, unknownVenue } from "../refusal";
 import type { Desk } from "./desk";
 import { slicePage } from "./paging";
 
@@ -58,9 +59,21 @@ function filterVenues(catalogue: Catalogue, filter: VenueFilter): StoredVenue[] 
   );
 }
 
+function nearestFirst(venues: StoredVenue[], centre: StoredVenue | undefined): StoredVenue[] {
+  if (!centre) throw unknownVenue();
+  return venues
+    .filter((venue) => venue !== centre)
+    .map((venue) => ({ venue, metres: distanceMetres(centre, venue) }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ venue }) => venue);
+}
+
 export async function findVenues(desk: Desk, query: VenuesQuery): Promise<VenuePage> {
   const guide = await desk.guide.current();
-  const found = filterVenues(guide.catalogue, query);
+  const byName = filterVenues(guide.catalogue, query);
+  const found = query.around
+    ? nearestFirst(byName, guide.catalogue.findVenue(query.around))
+    : byName;
   const { items, next_cursor } = slicePage(found, query);
   return {
     items: items.map((venue) => guide.present(venue)),
@@ -84,5 +97,7 @@ export async function selectedKeys(desk: Desk, selection: VenueSelection): Promi
   if (matching && venues.length !== matching.total) {
     throw new Refusal(409, "changed_meanwhile", `${venues.length} venues match now.`);
   }
+  // Hiding a twin from an old page must not hide the venue that it has been merged into.
+  if (venue_ids.some((id) => catalogue.findVenue(id)?.id !== id)) throw unknownVenue();
   return venues.map(({ key }) => key);
 }

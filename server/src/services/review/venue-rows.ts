@@ -6,6 +6,7 @@ import type { DETAIL_LENGTHS } from "@pulse/domain/rules/venue-details";
 import type { VenueAnswer, VenueFields } from "@pulse/domain/schemas/review-catalogue";
 import { groupBy, inChunks } from "../../infrastructure/collections";
 import type { VenueRow } from "../guide/catalogue";
+import { DistrictFinder, districtsInUse, readOutlines } from "../guide/district-finder";
 import { Refusal, unknownVenue } from "../refusal";
 import type { CatalogueWrite } from "./catalogue-write";
 import type { Desk } from "./desk";
@@ -22,7 +23,7 @@ const KEYS_PER_STATEMENT = 2000;
 
 export async function readVenue({ tx }: CatalogueWrite, id: string): Promise<VenueRow> {
   const venue = await tx.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirst();
-  if (!venue) throw unknownVenue();
+  if (!venue || venue.merged_into) throw unknownVenue();
   return venue;
 }
 
@@ -38,10 +39,11 @@ export function fieldsOf({ directory }: CatalogueWrite, venue: VenueRow): Requir
 
 export function contentOf(
   { directory }: CatalogueWrite,
-  { city, category, tags, ...rest }: VenueFields
+  { city, category, tags, district, ...rest }: VenueFields
 ): Content {
   return {
     ...rest,
+    district: district ?? "",
     ...(tags && { tags: JSON.stringify(tags) }),
     city_key: directory.city(city).key,
     category_key: directory.category(category).key,
@@ -64,6 +66,22 @@ export function checkPosition(
   }
 }
 
+/** By its position where the city has outlines, and else as typed, in the spelling already in use. */
+export async function districtFor(
+  { tx }: CatalogueWrite,
+  venue: Content,
+  before?: VenueRow
+): Promise<string> {
+  const finder = new DistrictFinder(
+    await readOutlines(tx, venue.city_key),
+    await districtsInUse(tx, venue.city_key, before?.key)
+  );
+  const district = finder.districtOf(venue, venue.district);
+  if (district || before?.district === "") return district;
+  const message = "The district is needed, since no outline of one holds this position.";
+  throw new Refusal(400, "invalid_request", message, { field: "district" });
+}
+
 /** At least all that lie on the spot of one of these, hidden ones too. */
 export function venuesAround({ tx }: CatalogueWrite, points: readonly Point[]) {
   const lats = points.map(({ lat }) => lat);
@@ -72,6 +90,7 @@ export function venuesAround({ tx }: CatalogueWrite, points: readonly Point[]) {
     .select(["key", "id", "name", "city_key", "lat", "lng", "status"])
     .where("lat", ">=", Math.min(...lats) - NEARBY_DEGREES)
     .where("lat", "<=", Math.max(...lats) + NEARBY_DEGREES)
+    .where("merged_into", "is", null)
     .execute();
 }
 
@@ -86,16 +105,16 @@ export async function findTwins(write: CatalogueWrite, venue: Content) {
 export const alreadyListed = (twin: Pick<VenueRow, "id" | "name" | "status">): Refusal =>
   new Refusal(409, "already_listed", `${twin.name} is already on this spot (${twin.status}).`, {
     venue_id: twin.id,
+    is_hidden: twin.status === "hidden",
     field: "name",
   });
 
-export function insertVenue(
-  { tx, now, revision }: CatalogueWrite,
-  content: Content
-): Promise<VenueRow> {
+export async function insertVenue(write: CatalogueWrite, content: Content): Promise<VenueRow> {
+  const { tx, now, revision } = write;
+  const district = await districtFor(write, content);
   return tx
     .insertInto("venues")
-    .values({ ...content, id: randomUUID(), revision, created_at: now })
+    .values({ ...content, district, id: randomUUID(), revision, created_at: now })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -11,6 +11,7 @@ import {
   answerWithVenue,
   checkPosition,
   contentOf,
+  districtFor,
   fieldsOf,
   findTwins,
   insertVenue,
@@ -59,6 +60,9 @@ export async function editVenue(
       const twin = twins.find((other) => other.id !== id && other.status === "active");
       if (twin) throw alreadyListed(twin);
     }
+    if (hasChanged("district", "city", "lat", "lng")) {
+      content.district = await districtFor(write, content, venue);
+    }
     await reviseVenues(write, [venue], content);
     if (hasChanged("neighbourhood", "city", "lat", "lng")) {
       // It was a guess from the old position. The next import makes a new one.
@@ -68,7 +72,7 @@ export async function editVenue(
     const answered = changes.flatMap(({ field }) => ANSWERS[field] ?? []);
     await resolveReports(write.tx, [venue.key], answered);
     if (hasChanged("city", "category")) await askForRecompute(write.tx);
-    return { ids: [id], changes };
+    return { ids: [id], changes: changesOf(present, { ...edit, district: content.district }) };
   });
   return answerWithVenue(desk, id);
 }
