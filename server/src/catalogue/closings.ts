@@ -1,10 +1,12 @@
+import { parsePoint } from "@pulse/domain/rules/coordinates";
 import { distanceMetres } from "@pulse/domain/rules/geo";
 import { foldName } from "@pulse/domain/rules/names";
+import type { IsSameBusiness } from "./likeness";
 import { CORRECTION_M, givenId, matchVenues, type Identified } from "./matching";
 import type { StoredVenue } from "./revise";
 import { nameBeforeClosing } from "./rows/closure";
-import { coordinateTexts, parsePoint } from "./rows/coordinates";
-import { isOsmId, sourceIdOf } from "./rows/source-ids";
+import { coordinateTexts } from "./rows/coordinates";
+import { mapOf, sourceIdOf } from "./rows/source-ids";
 import type { Skip } from "./skips";
 
 export interface Closing {
@@ -33,16 +35,20 @@ function isSurely(row: Identified, venue: StoredVenue): boolean {
   if (row.sourceId === undefined || venueId === undefined) return true;
   if (row.sourceId !== venueId) return false;
   return (
-    isOsmId(venueId) ||
+    mapOf(venueId) !== undefined ||
     foldName(row.name) === foldName(venue.name) ||
     distanceMetres(row, venue) <= CORRECTION_M
   );
 }
 
-export function findClosed(skips: readonly Skip[], venues: readonly StoredVenue[]): Closing[] {
+export function findClosed(
+  skips: readonly Skip[],
+  venues: readonly StoredVenue[],
+  isSameBusiness: IsSameBusiness
+): Closing[] {
   const rows = skips.filter(({ kind }) => kind === "closed").flatMap(identities);
   if (rows.length === 0) return [];
-  return [...matchVenues(rows, venues)]
-    .filter(([row, venue]) => isSurely(row, venue) && mayHide(venue))
-    .map(([{ skip }, venue]) => ({ skip, venue }));
+  return [...matchVenues(rows, venues, isSameBusiness)]
+    .filter(([row, { venue, kind }]) => kind !== "alike" && isSurely(row, venue) && mayHide(venue))
+    .map(([{ skip }, { venue }]) => ({ skip, venue }));
 }

@@ -2,20 +2,25 @@ import { stat } from "node:fs/promises";
 import { cityFinder } from "@pulse/domain/rules/cities";
 import type { Outline } from "@pulse/domain/schemas/districts";
 import type { Context } from "../services/context";
-import { presentCategory } from "../services/guide/directory";
 import type { CategoryRow, CityRow } from "../services/guide/catalogue";
 import { changeCatalogue } from "../services/guide/catalogue-changes";
-import { readBoundaries, type Boundaries } from "./districts/boundaries";
+import type { DistrictShapes } from "../services/guide/district-finder";
+import { districtsAround, readBoundaries } from "./districts/boundaries";
+import { districtFinder } from "./districts/finder";
 import { simplified } from "./districts/outlines";
 import { storeOutlines } from "./districts/store";
 import { ImportError } from "./import-error";
 import { rowJudge } from "./judge";
+import { sameBusinessTest } from "./likeness";
 import { fillNearNeighbourhoods } from "./near-neighbourhoods";
+import { CategoryPlacer } from "./placing/categories";
+import { withInheritedWords } from "./placing/heirs";
 import { planImport, type Plan } from "./plan";
-import { readVenueFile } from "./readers/venue-file";
+import { readVenueFile, type VenueFile } from "./readers/venue-file";
 import { writeSkipped } from "./skipped-file";
-import { quoted } from "./skips";
+import { quoted } from "./quoting";
 import { hideClosed, storedVenues, writeSteps } from "./store";
+import { knownVenues } from "./successors";
 
 export interface ImportOptions {
   city?: string;
@@ -29,7 +34,7 @@ export interface ImportOptions {
   onWritten?: (done: number, total: number) => void;
 }
 
-export interface ImportResult extends Plan {
+export interface ImportResult extends Plan, Pick<VenueFile, "otherPlaces"> {
   /** Retired ones too, in display order. */
   categories: CategoryRow[];
   outlines: CityOutlines[];
@@ -40,9 +45,9 @@ interface CityOutlines {
   byDistrict: Map<string, Outline>;
 }
 
-function outlinesOf(cities: readonly CityRow[], boundaries?: Boundaries): CityOutlines[] {
+function outlinesOf(cities: readonly CityRow[], boundaries?: DistrictShapes): CityOutlines[] {
   return cities.flatMap((city) => {
-    const shapes = boundaries?.around(city);
+    const shapes = boundaries && districtsAround(city, boundaries);
     return shapes?.size ? [{ city, byDistrict: simplified(shapes) }] : [];
   });
 }
@@ -73,7 +78,7 @@ export async function importFile(
   if (skipped) await refuseOverwriting(skipped, [path, districts ?? path]);
   const cities = await db.read.selectFrom("cities").selectAll().orderBy("key").execute();
   const defaultCity = city === undefined ? undefined : cityNamed(city, cities);
-  const { rows, usesSemicolons } = await readVenueFile(path, options.sheet);
+  const { rows, otherPlaces, usesSemicolons } = await readVenueFile(path, options.sheet);
   const boundaries = districts === undefined ? undefined : await readBoundaries(districts);
 
   return db.exclusively("import", async () => {
@@ -83,17 +88,20 @@ export async function importFile(
       .orderBy("sort")
       .orderBy("key")
       .execute();
-    const inUse = categories
-      .filter(({ retired }) => !retired)
-      .map((row) => ({ ...presentCategory(row), key: row.key }));
+    const placer = new CategoryPlacer(withInheritedWords(categories));
     const judge = rowJudge({
       cities,
-      categories: inUse,
+      placer,
       defaultCity,
-      boundaries,
+      findDistrict: await districtFinder(db.read, cities, rows, boundaries),
+      hasBoundaries: boundaries !== undefined,
       now: clock.now(),
     });
-    const plan = planImport(rows.map(judge), await storedVenues(db.read).orderBy("key").execute());
+    const plan = await planImport(rows.map(judge), {
+      venues: await storedVenues(db.read).orderBy("key").execute(),
+      isSameBusiness: sameBusinessTest(placer),
+      knownAmong: (keys) => knownVenues(db.read, keys),
+    });
     const filled = cities.filter(
       (one) => one === defaultCity || plan.steps.some(({ candidate }) => candidate.city === one)
     );
@@ -101,7 +109,7 @@ export async function importFile(
 
     if (skipped)
       await writeSkipped(skipped, plan.skips, { usesSemicolons, city: defaultCity?.slug });
-    options.onPlanned?.(rows.length);
+    options.onPlanned?.(rows.length + (otherPlaces?.count ?? 0));
     if (!options.dryRun) {
       await writeSteps(db, clock, plan.steps, options.onWritten);
       await hideClosed(db, plan.closings);
@@ -110,6 +118,6 @@ export async function importFile(
         await changeCatalogue(db, (tx) => storeOutlines(tx, one.city.key, one.byDistrict));
       }
     }
-    return { ...plan, categories, outlines };
+    return { ...plan, categories, outlines, otherPlaces };
   });
 }

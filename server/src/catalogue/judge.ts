@@ -1,26 +1,29 @@
 import { cityFinder, locate } from "@pulse/domain/rules/cities";
+import { parsePoint } from "@pulse/domain/rules/coordinates";
+import type { Credit } from "@pulse/domain/rules/credits";
 import { MAX_PHOTOS_PER_VENUE, TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
 import type { NamedPoint } from "@pulse/domain/rules/namesakes";
-import { text } from "@pulse/domain/schemas/common";
 import type { CityRow } from "../services/guide/catalogue";
-import { DistrictName, type Boundaries } from "./districts/boundaries";
-import { CategoryPlacer, type PlacingCategory, type Refused } from "./placing/categories";
-import { closure } from "./rows/closure";
-import { coordinateTexts, parsePoint } from "./rows/coordinates";
-import { readDetails, type ReadDetails } from "./rows/details";
+import { DistrictName } from "./districts/boundaries";
+import type { FindDistrict } from "./districts/finder";
+import type { CategoryPlacer, PlacingCategory, Refused } from "./placing/categories";
+import { closure, nameBeforePause } from "./rows/closure";
+import { coordinateTexts, isRoute } from "./rows/coordinates";
+import { readDetails, readText, type ReadDetails } from "./rows/details";
 import type { Fields, SourceRow } from "./rows/fields";
 import { parsePhotoUrls } from "./rows/photos";
-import { isOsmId, sourceIdOf } from "./rows/source-ids";
-import { quoted, type Skip, type SkipKind } from "./skips";
+import { creditOf, mapOf, sourceIdOf } from "./rows/source-ids";
+import { quoted } from "./quoting";
+import { type Skip, type SkipKind } from "./skips";
 
 export interface JudgeSetup {
   cities: readonly CityRow[];
-  /** Those in use: a retired category places nothing. */
-  categories: readonly PlacingCategory[];
+  placer: CategoryPlacer;
   /** For rows that name no city. */
   defaultCity?: CityRow;
-  boundaries?: Boundaries;
+  findDistrict: FindDistrict;
+  hasBoundaries: boolean;
   now: number;
 }
 
@@ -33,24 +36,25 @@ export interface Candidate extends NamedPoint, ReadDetails {
   /** A guessed category does not move a venue that is listed already. */
   isGuess: boolean;
   district: string;
+  /** Told by simplified outlines alone, which at a border know less than the first import did. */
+  isDistrictRough: boolean;
   photoUrls: string[];
   sourceId: string | undefined;
-  fromOsm: boolean;
+  credit: Credit | undefined;
 }
 
-const VenueName = text(TEXT_LENGTHS.venueName);
-const SourceId = text({ min: 1, max: 200 });
-/** What a decoder leaves for a letter that it could not read. */
-const LOST_LETTER = "\uFFFD";
+const VenueName = readText(TEXT_LENGTHS.venueName);
+const SourceId = readText({ min: 1, max: 200 });
+/** By Overture's own reckoning, a place below this more likely does not exist. */
+const LEAST_CONFIDENCE = 0.5;
 
 /** In a sheet typed by hand, "type" is the category. In an export it is the kind of object. */
 export function statedCategory({ category, type, amenity, shop, id }: Fields): string | undefined {
-  const isExport = amenity || shop || isOsmId(sourceIdOf({ id, type }));
+  const isExport = amenity || shop || mapOf(sourceIdOf({ id, type }));
   return category ?? (isExport ? undefined : type);
 }
 
 function valueProblem({ name = "", district, sourceId }: Fields): string | undefined {
-  if (name.includes(LOST_LETTER)) return "the name has lost letters, which show as \uFFFD";
   const checks = [
     ["name", VenueName, name],
     ["district", DistrictName, district],
@@ -76,8 +80,7 @@ function placingReason(kind: Refused, fields: Fields): string {
 
 /** Gives the function that turns a row into a candidate or says why it is none. */
 export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | Skip {
-  const { cities, defaultCity, boundaries, now } = setup;
-  const placer = new CategoryPlacer(setup.categories);
+  const { cities, placer, defaultCity, findDistrict, now } = setup;
   const findCity = cityFinder(cities);
 
   return (source) => {
@@ -90,6 +93,15 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
     const closed = closure(fields, now);
     if (closed) return skip("closed", `closed: ${closed}`);
     if (!fields.name || !foldName(fields.name)) return skip("no_name", "no name");
+    const credit = creditOf(fields);
+    const confidence = Number(fields.confidence?.replace(",", "."));
+    if (credit === "from_overture" && confidence < LEAST_CONFIDENCE && !fields.category) {
+      return skip(
+        "doubtful",
+        `unlikely to exist: its confidence is under ${LEAST_CONFIDENCE}; ${IF_WRONG}`
+      );
+    }
+    if (isRoute(fields)) return skip("location", "a route, not a place");
     const problem = valueProblem(fields);
     if (problem) return skip("invalid", problem);
     const photoUrls = parsePhotoUrls(fields.photos);
@@ -105,8 +117,7 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
       return skip("location", `the coordinates ${shown} are not degrees such as 41.0082`);
     }
 
-    const sourceId = sourceIdOf(fields);
-    const fromOsm = isOsmId(sourceId) || Boolean(fields.amenity ?? fields.shop);
+    const fromOsm = credit === "from_osm";
     const named = fields.city ? findCity(fields.city) : undefined;
     // Mappers put anything in a city tag, so there the coordinates have the last word.
     if (fields.city && !named && !fromOsm) {
@@ -115,29 +126,30 @@ export function rowJudge(setup: JudgeSetup): (source: SourceRow) => Candidate | 
     const located = locate(point, named ?? defaultCity, cities);
     if ("problem" in located) return skip("location", located.problem);
 
-    const placed = placer.place({ ...fields, category: statedCategory(fields) });
+    const name = nameBeforePause(fields.name);
+    const placed = placer.place({ ...fields, name, category: statedCategory(fields) });
     if (typeof placed === "string") return skip(placed, placingReason(placed, fields));
 
-    const typed = fields.district ?? "";
-    const district = boundaries?.districtAt(point) ?? boundaries?.spelling(typed) ?? typed;
+    const district = findDistrict(located.city, point, fields.district ?? "");
     const { details, leftOut } = readDetails(fields, district);
     // Mappers also use the branch tag for what a place sells.
     if (fromOsm && details.branch && placer.isCategoryWord(details.branch)) details.branch = null;
 
     return {
       source,
-      name: fields.name,
+      name,
       lat: point.lat,
       lng: point.lng,
       city: located.city,
       category: placed?.category,
       isGuess: placed?.isGuess ?? false,
       district,
+      isDistrictRough: !setup.hasBoundaries && !fields.district,
       details,
       leftOut,
       photoUrls,
-      sourceId,
-      fromOsm,
+      sourceId: sourceIdOf(fields),
+      credit,
     };
   };
 }

@@ -2,6 +2,8 @@ export const MEGABYTE = 1024 * 1024;
 
 export const IMPORT_LIMITS = {
   fileBytes: 50 * MEGABYTE,
+  /** GeoJSONSeq, of which only the places to eat are kept. */
+  sequenceBytes: 1024 * MEGABYTE,
   rows: 100_000,
   /** In characters. A building's outline fits many times over. */
   cellLength: 100_000,

@@ -1,42 +1,57 @@
-import { Namesakes, SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
+import { SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
+import { groupBy } from "../infrastructure/collections";
 import type { Candidate } from "./judge";
-import { isOsmId, parseSpotId, spotId } from "./rows/source-ids";
+import { Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
+import { mapOf, parseSpotId, spotId } from "./rows/source-ids";
 import { DUPLICATE, type Skip } from "./skips";
 
-/** How far a row without an id may be corrected between imports and still find its venue. */
+/** How far apart two files may put one venue. */
 export const CORRECTION_M = 50;
 
 export interface Matchable extends NamedPoint {
   source_id: string | null;
+  source_name: string | null;
 }
 
 export type Identified = NamedPoint & Pick<Candidate, "sourceId">;
+
+export interface Match<Venue> {
+  venue: Venue;
+  /** By id or name; by the name's words only; or by a map's id, under another business's name. */
+  kind: "same" | "alike" | "successor";
+}
 
 /** The id that a file gave the venue, as against one made from its name and place. */
 export const givenId = ({ source_id }: Matchable): string | undefined =>
   source_id === null || parseSpotId(source_id) ? undefined : source_id;
 
 /** Whoever numbers their own venues has said that two numbers are two venues. */
-const isOwnId = (id: string | undefined): boolean => id !== undefined && !isOsmId(id);
+const isOwnId = (id: string | undefined): boolean => id !== undefined && !mapOf(id);
 
-/** Keeps the first row for each venue, or the first with a category where only some have one. */
-export function withoutRepeats(candidates: readonly Candidate[]): {
-  unique: Candidate[];
-  repeats: Skip[];
-} {
+/** One source that gives a name twice, letter for letter and some way apart, means two branches. */
+const isBranch = ({ isSameName, distance }: Lookalike<unknown>): boolean =>
+  isSameName && distance > SAME_SPOT_M;
+
+/** Keeps one row for each venue: one with a category, then one whose id is stored, then the first. */
+export function withoutRepeats(
+  candidates: readonly Candidate[],
+  venues: readonly Matchable[]
+): { unique: Candidate[]; repeats: Skip[] } {
+  const stored = new Set(venues.map(({ source_id }) => source_id));
+  const turnOf = ({ category, sourceId = "" }: Candidate): number =>
+    2 * Number(!category) + Number(!stored.has(sourceId));
   const byId = new Map<string, Candidate>();
-  const ownIds = new Namesakes<Candidate>();
-  const others = new Namesakes<Candidate>();
+  const ownIds = new Lookalikes<Candidate>();
+  const others = new Lookalikes<Candidate>();
   const unique: Candidate[] = [];
   const repeats: Skip[] = [];
 
-  for (const candidate of candidates.toSorted(
-    (a, b) => Number(!a.category) - Number(!b.category)
-  )) {
+  for (const candidate of candidates.toSorted((a, b) => turnOf(a) - turnOf(b))) {
     const { sourceId, source } = candidate;
     const sameId = sourceId === undefined ? undefined : byId.get(sourceId);
     const rivals = isOwnId(sourceId) ? [others] : [others, ownIds];
-    const first = sameId ?? rivals.flatMap((kept) => kept.within(SAME_SPOT_M, candidate))[0]?.item;
+    const near = rivals.flatMap((kept) => kept.within(CORRECTION_M, candidate));
+    const first = sameId ?? near.find((found) => !isBranch(found))?.item;
     if (first) {
       const shared = sameId ? "id" : "name and place";
       const reason = `${DUPLICATE} the same ${shared} as row ${first.source.row}`;
@@ -50,42 +65,60 @@ export function withoutRepeats(candidates: readonly Candidate[]): {
   return { unique, repeats };
 }
 
-function mayBeOne(rowId: string | undefined, venueId: string | undefined, metres: number): boolean {
-  if (rowId === undefined || venueId === undefined) return true;
-  return metres <= SAME_SPOT_M && !(isOwnId(rowId) && isOwnId(venueId));
+function mayBeOne(rowId: string | undefined, found: Lookalike<Matchable>): boolean {
+  const venueId = givenId(found.item);
+  if (rowId === undefined || venueId === undefined || mapOf(rowId) !== mapOf(venueId)) return true;
+  return !isOwnId(rowId) && !isBranch(found);
 }
 
-/** Pairs rows with listed venues, one to one: by id, and then by name, the nearest pairs first. */
+function lookalikesOf<Venue extends Matchable>(venues: Iterable<Venue>): Lookalikes<Venue> {
+  const lookalikes = new Lookalikes<Venue>();
+  for (const venue of venues) {
+    lookalikes.add(venue, venue);
+    // A reviewer may have renamed or moved it since.
+    const { lat, lng, name } = parseSpotId(venue.source_id) ?? venue;
+    const asImported = { lat, lng, name: venue.source_name ?? name };
+    if (spotId(asImported) !== spotId(venue)) lookalikes.add(asImported, venue);
+  }
+  return lookalikes;
+}
+
+/** Pairs rows with venues, one to one: by id, then by name, then by its words, the nearest first. */
 export function matchVenues<Row extends Identified, Venue extends Matchable>(
-  candidates: readonly Row[],
-  venues: readonly Venue[]
-): Map<Row, Venue> {
-  const matches = new Map<Row, Venue>();
+  rows: readonly Row[],
+  venues: readonly Venue[],
+  isSameBusiness: IsSameBusiness
+): Map<Row, Match<Venue>> {
+  const matches = new Map<Row, Match<Venue>>();
   const free = new Set(venues);
-  const pair = (candidate: Row, venue: Venue | undefined): void => {
-    if (venue && !matches.has(candidate) && free.delete(venue)) matches.set(candidate, venue);
+  const pair = (row: Row, venue: Venue | undefined, kind: Match<Venue>["kind"]): void => {
+    if (venue && !matches.has(row) && free.delete(venue)) matches.set(row, { venue, kind });
   };
 
-  const byId = new Map(venues.map((venue) => [venue.source_id, venue]));
-  for (const candidate of candidates) {
-    pair(candidate, byId.get(candidate.sourceId ?? spotId(candidate)));
+  // A map's id names premises, and so all the businesses that have had them, oldest first.
+  const byId = groupBy(venues, ({ source_id }) => source_id);
+  const withIdOf = (row: Row): Venue[] => byId.get(row.sourceId ?? spotId(row)) ?? [];
+  for (const row of rows) {
+    const isSame = ({ name, source_name }: Venue): boolean =>
+      !mapOf(row.sourceId) ||
+      source_name === null ||
+      [source_name, name].some((before) => isSameBusiness(before, row.name));
+    pair(row, withIdOf(row).findLast(isSame), "same");
   }
 
-  const namesakes = new Namesakes<Venue>();
-  for (const venue of free) {
-    namesakes.add(venue, venue);
-    const asImported = parseSpotId(venue.source_id);
-    if (asImported) namesakes.add(asImported, venue);
-  }
-  const near = candidates
-    .filter((candidate) => !matches.has(candidate))
-    .flatMap((candidate) =>
-      namesakes
-        .within(CORRECTION_M, candidate)
-        .filter(({ item, distance }) => mayBeOne(candidate.sourceId, givenId(item), distance))
-        .map((found) => ({ candidate, ...found }))
+  const unmatched = rows.filter((row) => !matches.has(row));
+  const lookalikes = lookalikesOf(free);
+  const near = unmatched
+    .flatMap((row) =>
+      lookalikes
+        .within(CORRECTION_M, row)
+        .filter((found) => mayBeOne(row.sourceId, found))
+        .map((found) => ({ row, ...found }))
     )
-    .sort((a, b) => a.distance - b.distance);
-  for (const { candidate, item } of near) pair(candidate, item);
+    .sort((a, b) => Number(b.isSameName) - Number(a.isSameName) || a.distance - b.distance);
+  for (const { row, item, isSameName } of near) pair(row, item, isSameName ? "same" : "alike");
+
+  // Last, since another file may have listed the new business already.
+  for (const row of unmatched) pair(row, withIdOf(row).at(-1), "successor");
   return matches;
 }

@@ -2,7 +2,8 @@ import { groupBy } from "../infrastructure/collections";
 import type { ImportResult } from "./import";
 import type { Outcome, Step } from "./plan";
 import type { SourceRow } from "./rows/fields";
-import { quoted, SKIP_KINDS, type Skip } from "./skips";
+import { printable, quoted } from "./quoting";
+import { SKIP_KINDS, type Skip } from "./skips";
 
 interface Remark {
   row: number;
@@ -17,10 +18,11 @@ interface Move {
   examples: string[];
 }
 
-/** The last three are there only when they hold something. */
+/** The last four are there only when they hold something. */
 export interface ImportSummary extends Record<Outcome, number> {
   skipped: Remark[];
   moved?: Move[];
+  renamed?: Remark[];
   hidden?: Remark[];
   /** Rows that were imported without one of their values. */
   incomplete?: Remark[];
@@ -35,7 +37,7 @@ const count = (steps: readonly Step[], wanted: Outcome): number =>
 
 const remark = ({ row, fields }: SourceRow, reason: string, name = fields.name ?? ""): Remark => ({
   row,
-  name,
+  name: printable(name),
   reason,
 });
 const remarkOn = ({ source, reason }: Skip): Remark => remark(source, reason);
@@ -55,14 +57,28 @@ function moves({ steps, categories }: ImportResult): Move[] {
     .sort((a, b) => b.count - a.count);
 }
 
+function renameOf({ candidate, match, formerName }: Step): Remark[] {
+  if (formerName === undefined) return [];
+  const how = match?.kind === "successor" ? "replaces" : "was";
+  return [remark(candidate.source, `${how} ${quoted(formerName)}`, candidate.name)];
+}
+
+/** One remark for all of them. */
+function otherPlacesOf({ otherPlaces }: ImportResult): Remark[] {
+  if (!otherPlaces) return [];
+  const more = otherPlaces.count > 1 ? `, like ${otherPlaces.count - 1} more` : "";
+  return [remark(otherPlaces.first, `not a place to eat or drink by the map's category${more}`)];
+}
+
 export function summarise(result: ImportResult): ImportSummary {
   const { steps, skips, closings } = result;
   return {
     added: count(steps, "added"),
     updated: count(steps, "updated"),
     unchanged: count(steps, "unchanged"),
-    skipped: skips.map(remarkOn),
+    skipped: [...skips.map(remarkOn), ...otherPlacesOf(result)].sort((a, b) => a.row - b.row),
     moved: ifAny(moves(result)),
+    renamed: ifAny(steps.flatMap(renameOf)),
     hidden: ifAny(closings.map(({ skip, venue }) => remark(skip.source, skip.reason, venue.name))),
     incomplete: ifAny(
       steps.flatMap(({ candidate: { source, leftOut } }) =>
@@ -101,13 +117,17 @@ function moveList(moved: readonly Move[] = []): string[] {
   ];
 }
 
-function remarkList(title: string, remarks: readonly Remark[] = []): string[] {
+function remarkList(
+  title: string,
+  remarks: readonly Remark[] = [],
+  shown = EXAMPLES_PER_KIND
+): string[] {
   if (remarks.length === 0) return [];
-  const more = remarks.length - EXAMPLES_PER_KIND;
+  const more = remarks.length - shown;
   return [
     `${remarks.length} ${title}`,
     ...remarks
-      .slice(0, EXAMPLES_PER_KIND)
+      .slice(0, shown)
       .map(({ row, name, reason }) => `  row ${row}${name && ` ${quoted(name)}`}: ${reason}`),
     ...(more > 0 ? [`  and ${more} more; --json lists them all`] : []),
   ];
@@ -126,16 +146,19 @@ function districtLines({ steps, outlines }: ImportResult): string[] {
 
 /** The result for a person: a table by category, what changes place, and what was left out and why. */
 export function describeImport(result: ImportResult): string {
-  const { moved, hidden, incomplete } = summarise(result);
+  const { moved, renamed, hidden, incomplete } = summarise(result);
+  const others = result.otherPlaces?.count;
   return [
     categoryTable(result),
     districtLines(result),
     moveList(moved),
+    remarkList("renamed", renamed, Infinity),
     remarkList("hidden, having closed", hidden),
     remarkList("imported without one of their values", incomplete),
     ...[...groupBy(result.skips, ({ kind }) => kind)].map(([kind, group]) =>
       remarkList(`skipped: ${SKIP_KINDS[kind]}`, group.map(remarkOn))
     ),
+    others ? [`${others} left out: no place to eat or drink, by the map's category`] : [],
   ]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join("\n"))

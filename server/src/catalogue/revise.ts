@@ -1,6 +1,7 @@
+import { CREDITS } from "@pulse/domain/rules/credits";
 import type { VenueRow } from "../services/guide/catalogue";
 import type { Candidate } from "./judge";
-import { givenId } from "./matching";
+import { givenId, type Match } from "./matching";
 import { spotId } from "./rows/source-ids";
 
 const CONTENT = [
@@ -21,9 +22,15 @@ const CONTENT = [
 type ContentColumn = (typeof CONTENT)[number];
 
 /** The columns of a venue that a row of a file fills. */
-export const IMPORTED_COLUMNS = [...CONTENT, "source_id", "from_osm", "edited"] as const;
+export const IMPORTED_COLUMNS = [
+  ...CONTENT,
+  ...CREDITS,
+  "source_id",
+  "source_name",
+  "edited",
+] as const;
 export type Imported = Pick<VenueRow, (typeof IMPORTED_COLUMNS)[number]>;
-export type StoredVenue = Imported & Pick<VenueRow, "key" | "status">;
+export type StoredVenue = Imported & Pick<VenueRow, "key" | "status" | "merged_into">;
 
 /** Whoever moves a venue has also settled what follows from its position. */
 const WITH_POSITION: ContentColumn[] = [
@@ -48,7 +55,10 @@ export function asVenue(candidate: Candidate, categoryKey: number): Imported {
     photo_urls: JSON.stringify(candidate.photoUrls),
     ...candidate.details,
     source_id: candidate.sourceId ?? spotId(candidate),
-    from_osm: Number(candidate.fromOsm),
+    source_name: candidate.name,
+    from_osm: Number(candidate.credit === "from_osm"),
+    from_overture: Number(candidate.credit === "from_overture"),
+    from_foursquare: Number(candidate.credit === "from_foursquare"),
     edited: "[]",
   };
 }
@@ -61,29 +71,43 @@ function editedColumns(venue: Imported): string[] {
 }
 
 /** The venue as the row leaves it, or nothing when the row changes nothing. */
-export function revised(venue: StoredVenue, candidate: Candidate): StoredVenue | undefined {
+export function revised(
+  { venue, kind }: Match<StoredVenue>,
+  candidate: Candidate
+): StoredVenue | undefined {
+  if (venue.merged_into) return undefined;
+  if (kind === "successor") return { ...venue, ...asVenue(candidate, candidate.category!.key) };
+
   const told = candidate.isGuess ? undefined : candidate.category;
   const offered = asVenue(candidate, told?.key ?? venue.category_key);
   const edited = editedColumns(venue);
   const ownId = givenId(venue);
   // Two sources for one venue would otherwise undo each other at every import.
-  const isSecondSource = ownId !== undefined && (candidate.sourceId ?? ownId) !== ownId;
+  const isSecondSource =
+    kind === "alike" || (ownId !== undefined && (candidate.sourceId ?? ownId) !== ownId);
   const wasMoved = edited.includes("lat") || edited.includes("lng");
-  const onlyIfEmpty: readonly string[] = isSecondSource ? CONTENT : wasMoved ? WITH_POSITION : [];
-  const asFirstImported = wasMoved || edited.includes("name") ? venue.source_id : null;
+  const staysPut = offered.lat === venue.lat && offered.lng === venue.lng;
+  const isSettled = (column: ContentColumn): boolean =>
+    isSecondSource ||
+    (wasMoved && WITH_POSITION.includes(column)) ||
+    (column === "district" && candidate.isDistrictRough && staysPut);
 
   const taken = CONTENT.filter(
     (column) =>
       !edited.includes(column) &&
       !isEmpty(offered[column]) &&
-      (isEmpty(venue[column]) || !onlyIfEmpty.includes(column))
+      (isEmpty(venue[column]) || !isSettled(column))
   );
   const next: StoredVenue = {
     ...venue,
     ...Object.fromEntries(taken.map((column) => [column, offered[column]])),
-    source_id: ownId ?? candidate.sourceId ?? asFirstImported ?? offered.source_id,
-    from_osm: taken.includes("lat") ? venue.from_osm || offered.from_osm : venue.from_osm,
-    edited: venue.source_id === null ? JSON.stringify(edited) : venue.edited,
   };
+  if (candidate.credit && taken.length > 0) next[candidate.credit] = 1;
+  if (!isSecondSource) {
+    const asFirstImported = wasMoved || edited.includes("name") ? venue.source_id : null;
+    next.source_id = ownId ?? candidate.sourceId ?? asFirstImported ?? offered.source_id;
+    if (ownId === undefined || candidate.sourceId) next.source_name = candidate.name;
+    next.edited = JSON.stringify(edited);
+  }
   return IMPORTED_COLUMNS.some((column) => next[column] !== venue[column]) ? next : undefined;
 }

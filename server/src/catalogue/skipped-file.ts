@@ -6,7 +6,8 @@ import { coordinateTexts } from "./rows/coordinates";
 import { firstHeading, type Field } from "./rows/fields";
 import { NEEDS_ESCAPE } from "./rows/formulas";
 import { sourceIdOf } from "./rows/source-ids";
-import type { Skip } from "./skips";
+import { printable } from "./quoting";
+import { type Skip } from "./skips";
 
 const PLAIN_HEADER = "name,city,category,district,lat,lng,photo_urls,source_id".split(",");
 const WITH_OWN_COLUMNS: readonly Field[] = [
@@ -19,6 +20,7 @@ const WITH_OWN_COLUMNS: readonly Field[] = [
   "position",
   "photos",
   "sourceId",
+  "foursquareId",
   "id",
   "type",
   "leftOutAs",
@@ -37,7 +39,7 @@ function cellsOf(
   { source, reason }: Skip,
   others: readonly Field[],
   format: SkippedFormat
-): unknown[] {
+): string[] {
   const { fields } = source;
   const coordinates = coordinateTexts(fields).map((text) =>
     format.usesSemicolons ? text.replace(/^(\d{1,2})\.(\d+)$/, "$1,$2") : text
@@ -53,7 +55,7 @@ function cellsOf(
     ...others.map((field) => fields[field]),
     source.row,
     reason,
-  ];
+  ].map((cell) => printable(String(cell ?? "")));
 }
 
 export async function writeSkipped(

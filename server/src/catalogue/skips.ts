@@ -5,6 +5,8 @@ export const SKIP_KINDS = {
   no_name: "no name",
   no_own_name: "no name of its own",
   closed: "closed",
+  doubtful: "unlikely to exist",
+  moved_in: "another business has moved in",
   not_public: "not open to the public",
   not_food: "no place to eat or drink",
   unplaced: "no category found",
@@ -23,12 +25,4 @@ export interface Skip {
   source: SourceRow;
   kind: SkipKind;
   reason: string;
-}
-
-const SHOWN_LENGTH = 60;
-
-/** A value from the file, fit for one line of a terminal. */
-export function quoted(value: string): string {
-  const shown = value.length > SHOWN_LENGTH ? `${value.slice(0, SHOWN_LENGTH)}…` : value;
-  return `"${shown.replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, "?")}"`;
 }

@@ -10,11 +10,12 @@ import { askForRecompute } from "../services/ranking/recompute";
 import { mayHide, type Closing } from "./closings";
 import { ImportError } from "./import-error";
 import { VENUES_PER_WRITE } from "./limits";
-import type { Step } from "./plan";
+import { succeededKeys, type Step } from "./plan";
 import { asVenue, IMPORTED_COLUMNS, revised, type StoredVenue } from "./revise";
+import { vacate } from "./successors";
 
 export const storedVenues = (db: Queries) =>
-  db.selectFrom("venues").select(["key", "status", ...IMPORTED_COLUMNS]);
+  db.selectFrom("venues").select(["key", "status", "merged_into", ...IMPORTED_COLUMNS]);
 
 async function add(tx: Queries, steps: Step[], revision: number, now: number): Promise<void> {
   if (steps.length === 0) return;
@@ -41,7 +42,7 @@ async function refuseRetired(tx: Queries, steps: readonly Step[]): Promise<void>
     );
 }
 
-type Update = Omit<StoredVenue, "status">;
+type Update = Omit<StoredVenue, "status" | "merged_into">;
 
 const COLUMN_TYPES = {
   key: "bigint",
@@ -59,18 +60,25 @@ const COLUMN_TYPES = {
   website: "text",
   tags: "text",
   source_id: "text",
+  source_name: "text",
   from_osm: "bigint",
+  from_overture: "bigint",
+  from_foursquare: "bigint",
   edited: "text",
 } as const satisfies Record<keyof Update, string>;
 
 /** Reads the venues again, since a reviewer may have edited one after the plan was made. */
 async function update(tx: Queries, steps: Step[], revision: number): Promise<void> {
   if (steps.length === 0) return;
-  const candidates = new Map(steps.map(({ venueKey, candidate }) => [venueKey!, candidate]));
+  await vacate(tx, succeededKeys(steps.map(({ match }) => match)));
+  const byKey = new Map(steps.map((step) => [step.match!.venue.key, step]));
   const venues = await storedVenues(tx)
-    .where("key", "in", [...candidates.keys()])
+    .where("key", "in", [...byKey.keys()])
     .execute();
-  const rows = venues.flatMap((venue) => revised(venue, candidates.get(venue.key)!) ?? []);
+  const rows = venues.flatMap((venue) => {
+    const { match, candidate } = byKey.get(venue.key)!;
+    return revised({ venue, kind: match!.kind }, candidate) ?? [];
+  });
   if (rows.length === 0) return;
   await tx
     .updateTable("venues")

@@ -21,7 +21,10 @@ function progress(): Pick<ImportOptions, "onPlanned" | "onWritten"> {
 
 export const importCommand = databaseCommand("import")
   .description("add or update venues from a map or a spreadsheet")
-  .argument("<file>", "GeoJSON, Overpass or Google Takeout JSON, KML, KMZ, GPX, xlsx, CSV or TSV")
+  .argument(
+    "<file>",
+    "GeoJSON, GeoJSONSeq, Overpass or Google Takeout JSON, KML, KMZ, GPX, xlsx, CSV or TSV"
+  )
   .option("--city <slug>", "the city of rows that name none")
   .option(
     "--districts <file>",
@@ -36,7 +39,8 @@ export const importCommand = databaseCommand("import")
     `
 The plain format is a UTF-8 CSV headed name,city,category,district,lat,lng, with optional
 photo_urls, source_id, address, neighbourhood, opening_hours and website.
-A file may have up to ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB and ${IMPORT_LIMITS.rows} rows.`
+Exports of OpenStreetMap, Overture's places and Foursquare's open places are read as they come.
+A file may have up to ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB (GeoJSONSeq: ${IMPORT_LIMITS.sequenceBytes / MEGABYTE} MB) and ${IMPORT_LIMITS.rows} places to eat.`
   )
   .action((file: string, options: DatabaseOptions & ImportOptions & { json?: boolean }) =>
     withContext(options, async (ctx) => {

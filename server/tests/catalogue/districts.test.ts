@@ -3,11 +3,12 @@ import { describe, expect, test } from "vitest";
 import { seeded } from "@pulse/domain/rules/random";
 import { readBoundaries } from "../../src/catalogue/districts/boundaries";
 import { OUTLINES_GZIPPED_BYTES, simplified } from "../../src/catalogue/districts/outlines";
+import { DistrictFinder } from "../../src/services/guide/district-finder";
 import { emptyCatalogue } from "./catalogue";
 import { fileWith, geoJson, plainCsv, point, polygon, ring } from "./files";
 
 async function readDistricts(path) {
-  const boundaries = await readBoundaries(path);
+  const boundaries = new DistrictFinder(await readBoundaries(path));
   return (at) => boundaries.districtAt(at);
 }
 
@@ -61,10 +62,37 @@ test.each([
   await expect(readDistricts(geoJson(feature))).rejects.toThrow(message);
 });
 
-test("boundaries may be KML, with names in capitals", async () => {
+test("boundaries may be KML, with label points and names in capitals", async () => {
   const area = `<Polygon><outerBoundaryIs><LinearRing><coordinates>${konak.join(" ")}</coordinates></LinearRing></outerBoundaryIs></Polygon>`;
-  const kml = `<kml><Placemark><name>KARŞIYAKA</name>${area}</Placemark></kml>`;
+  const kml = `<kml><Placemark><name>KARŞIYAKA</name><MultiGeometry><Point><coordinates>27.1,38.4</coordinates></Point>${area}</MultiGeometry></Placemark></kml>`;
   expect((await readDistricts(fileWith(kml, "kml")))({ lat: 38.42, lng: 27.12 })).toBe("Karşıyaka");
+});
+
+test("an ArcGIS district keeps its islands and its holes", async () => {
+  const [island, lake] = [ring(38.5, 26.7, 38.6, 26.8), ring(38.53, 26.73, 38.57, 26.77)];
+  const rings = [konak.toReversed(), island.toReversed(), lake];
+  const find = await readDistricts(geoJson({ attributes: { ILCE: "Urla" }, geometry: { rings } }));
+  expect(find({ lat: 38.42, lng: 27.12 })).toBe("Urla");
+  expect(find({ lat: 38.51, lng: 26.71 })).toBe("Urla");
+  expect(find({ lat: 38.55, lng: 26.75 })).toBeUndefined();
+});
+
+test("a later file's districts follow the stored outlines, or else the spelling in use", async () => {
+  const catalogue = await emptyCatalogue();
+  const districts = geoJson(polygon({ name: "Konak" }, konak));
+  await catalogue.run(plainCsv("Vapur,izmir,cafe,Karşıyaka,38.5,27.1"), { districts });
+  await catalogue.run(
+    plainCsv(
+      "Mola,izmir,cafe,,38.42,27.12",
+      "Liman,izmir,cafe,Alsancak,38.43,27.12",
+      "İskele,izmir,cafe,KARSIYAKA,38.51,27.1",
+      "Çınar,izmir,cafe,Cigli,38.52,27.05",
+      "Telve,izmir,cafe,Çiğli,38.53,27.05"
+    )
+  );
+  expect((await catalogue.venues()).map(({ district }) => district).join()).toBe(
+    "Karşıyaka,Konak,Konak,Karşıyaka,Çiğli,Çiğli"
+  );
 });
 
 describe("outlines", () => {

@@ -3,13 +3,14 @@ import { describe, expect, test } from "vitest";
 import { IMPORT_LIMITS } from "../../src/catalogue/limits";
 import { readVenueFile } from "../../src/catalogue/readers/venue-file";
 import { emptyCatalogue } from "./catalogue";
-import { csv, fileWith, geoJson, point } from "./files";
+import { csv, fileWith, geoJson, point, ring } from "./files";
 
 const json = (value) => fileWith(JSON.stringify(value), "json");
 const kmlText = (inner) =>
   `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${inner}</Document></kml>`;
 const kml = (inner) => fileWith(kmlText(inner), "kml");
 const PIN = "<Point><coordinates>\n  27.14,38.43,0\n</coordinates></Point>";
+const LINE = "<LineString><coordinates>27.1,38.4 27.2,38.5</coordinates></LineString>";
 const placemark = (name, inner = PIN) => `<Placemark><name>${name}</name>${inner}</Placemark>`;
 
 const NAME = "Çınar Köftecisi";
@@ -66,16 +67,31 @@ test("a map's layers, data and addresses are used, and its routes are no venues"
   const { skipped } = await catalogue.run(
     kml(
       `<Folder><name>Kahvaltı</name>${placemark("Müjgan", data + PIN)}${placemark("Mola Pide", "<address>Konak</address>")}</Folder>` +
-        placemark(
-          "Kebap turu",
-          "<LineString><coordinates>27.1,38.4 27.2,38.5</coordinates></LineString>"
-        )
+        placemark("Kebap turu", LINE) +
+        placemark("Pide turu", `<MultiGeometry>${LINE}${LINE}</MultiGeometry>`)
     )
   );
-  expect(skipped).toEqual([{ row: 2, name: "Mola Pide", reason: "missing coordinates" }]);
+  expect(skipped).toEqual([
+    { row: 2, name: "Mola Pide", reason: "missing coordinates" },
+    { row: 3, name: "Kebap turu", reason: "a route, not a place" },
+    { row: 4, name: "Pide turu", reason: "a route, not a place" },
+  ]);
   expect(await catalogue.venues()).toMatchObject([
     { category: "breakfast", address: "Kale Sokağı 3" },
   ]);
+});
+
+test("a line is a route in any format, unless it is tagged as a building's wall", async () => {
+  const catalogue = await emptyCatalogue();
+  const line = (properties) => ({
+    properties,
+    geometry: { type: "LineString", coordinates: ring(38.43, 27.14, 38.431, 27.141) },
+  });
+  await catalogue.run(csv("WKT,name", '"LINESTRING (27.1 38.4, 27.2 38.5)",Kebap turu'));
+  await catalogue.run(
+    geoJson(line({ name: "Pide turu" }), line({ name: "Vapur", amenity: "cafe" }))
+  );
+  expect(await catalogue.venues()).toMatchObject([{ name: "Vapur" }]);
 });
 
 test("a place that Google has no position for is skipped", async () => {
@@ -121,6 +137,11 @@ describe("a file is refused with the cause", () => {
     [
       '"out center;"',
       json({ elements: [{ type: "way", id: 7, nodes: [1], tags: { name: "Vapur" } }] }),
+    ],
+    ["cut this answer short", json({ features: [named], exceededTransferLimit: true })],
+    [
+      "cut this answer short",
+      json({ properties: { exceededTransferLimit: true }, features: [named] }),
     ],
     ["Overpass stopped early", json({ elements: [], remark: "runtime error: Query timed out" })],
     [

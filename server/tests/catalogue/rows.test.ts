@@ -36,7 +36,7 @@ test("each bad row is reported with its number and reason, and the good one goes
   expect((await catalogue.run(path)).skipped).toEqual(
     bad.map(([line, reason], at) => ({
       row: at + 3,
-      name: line.split(",")[0],
+      name: line.split(",")[0].replace(/\p{Cc}/u, "\uFFFD"),
       reason: expect.stringContaining(reason),
     }))
   );
@@ -200,4 +200,22 @@ describe("nothing is written", () => {
     expect(await catalogue.venues()).toEqual([]);
     expect(await catalogue.run(path)).toEqual(foretold);
   });
+});
+
+test("nothing that a terminal obeys, or that turns text around, gets out of a file", async () => {
+  const catalogue = await emptyCatalogue();
+  const skipped = newPath("csv");
+  const path = plainCsv(
+    "Vapur\u202E Kafe,izmir,cafe,Ko\uFFFFnak,38.43,27.14",
+    "Zil\u001B[2J\u009B,izmir,cafe,\u0007,38.43,27.14",
+    "Mola,izmir,\u001B]0;x,,38.43,27.14"
+  );
+  const summary = await catalogue.run(path, { skipped });
+  expect(await catalogue.venues()).toMatchObject([{ name: "Vapur Kafe", district: "Konak" }]);
+  expect(summary.skipped).toHaveLength(2);
+  const { message } = await catalogue
+    .run(fileWith("\u001B[2J", "geojsonl"))
+    .catch((error) => error);
+  const shown = [readFileSync(skipped, "utf8"), message, summary.skipped.map(Object.values)].join();
+  expect(shown).not.toMatch(/(?![\r\n])\p{Cc}/u);
 });

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { importFile } from "../../src/catalogue/import";
+import { geoJson, plainCsv, polygon, ring } from "../catalogue/files";
 import { runPulse } from "../support/cli";
 import { items, NEW_CITY, NEW_VENUE, refusal, startReview } from "./support";
 
@@ -106,4 +108,23 @@ test("a city is announced, filled out of sight, and then made live", async () =>
 
   await reviewer.post("/review/cities/bursa/launch");
   expect([(await bursa()).status, (await search()).body.venues.length]).toEqual(["live", 1]);
+});
+
+test("a district follows from the position, or else takes the spelling in use", async () => {
+  const { world, reviewer } = await startReview();
+  const districts = geoJson(polygon({ name: "Konak" }, ring(38.4, 27.1, 38.45, 27.15)));
+  await importFile(world.ctx, plainCsv("Vapur,izmir,cafe,Karşıyaka,38.5,27.1"), { districts });
+  const add = async (name, lat, district) =>
+    (await reviewer.post("/review/venues", { ...NEW_VENUE, name, lat, district })).body;
+
+  expect((await add("Mola", 38.42, null)).venue.district).toBe("Konak");
+  expect((await add("Liman", 38.42, "Buca")).venue.district).toBe("Konak");
+  expect(await add("Telve", 38.5, "")).toMatchObject({
+    reason: "invalid_request",
+    field: "district",
+  });
+  const { venue } = await add("Telve", 38.5, "karsiyaka");
+  expect(venue.district).toBe("Karşıyaka");
+  const moved = await reviewer.patch(`/review/venues/${venue.id}`, { lat: 38.43 });
+  expect(moved.body.venue.district).toBe("Konak");
 });

@@ -1,26 +1,23 @@
 import type { MultiPolygon } from "geojson";
-import whichPolygon from "which-polygon";
 import { z } from "zod";
 import { isWithinReach } from "@pulse/domain/rules/cities";
-import type { Point } from "@pulse/domain/rules/geo";
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { foldName } from "@pulse/domain/rules/names";
-import { text } from "@pulse/domain/schemas/common";
 import type { CityRow } from "../../services/guide/catalogue";
+import { DistrictFinder, type DistrictShapes } from "../../services/guide/district-finder";
 import { ImportError } from "../import-error";
 import { naming } from "../readers/bytes";
 import { readFeatures } from "../readers/features";
 import type { Feature } from "../readers/json-features";
 import { asProperName } from "../rows/casing";
+import { readText } from "../rows/details";
 
-export const DistrictName = text(TEXT_LENGTHS.district);
+export const DistrictName = readText(TEXT_LENGTHS.district);
 
 /** Folded, best first: municipal data, OpenStreetMap, geoBoundaries, GADM, HDX and Nominatim. */
 const NAME_KEYS = "ilce ilceadi district name nametr ad adi shapename name2 adm2tr displayname";
 /** OpenStreetMap's admin_level for an ilçe. */
 const DISTRICT_LEVEL = "6";
-/** About 200 m. Boundaries follow the shore, which leaves piers and boats just outside. */
-const SHORE_DEGREES = 0.002;
 
 const Polygons = z.array(z.array(z.array(z.array(z.number()).min(2)).min(3)).min(1));
 
@@ -58,46 +55,21 @@ function shapesOf(features: readonly Feature[]): Map<string, MultiPolygon> {
   return shapes;
 }
 
-export class Boundaries {
-  private readonly query;
-  private readonly spellings;
-
-  constructor(private readonly shapes: ReadonlyMap<string, MultiPolygon>) {
-    const features = [...shapes].map(([name, geometry]) => ({
-      type: "Feature" as const,
-      properties: { name },
-      geometry,
-    }));
-    this.query = whichPolygon({ type: "FeatureCollection", features });
-    this.spellings = new Map([...shapes.keys()].map((name) => [foldName(name), name]));
-  }
-
-  districtAt({ lat, lng }: Point): string | undefined {
-    const inside = this.query([lng, lat]);
-    if (inside) return inside.name;
-    const margin = SHORE_DEGREES;
-    const near = this.query.bbox([lng - margin, lat - margin, lng + margin, lat + margin]);
-    return new Set(near.map(({ name }) => name)).size === 1 ? near[0]?.name : undefined;
-  }
-
-  /** A district's name as the boundaries spell it. */
-  spelling(name: string): string | undefined {
-    return this.spellings.get(foldName(name));
-  }
-
-  /** The districts that a city's venues can lie in, out of a file that may cover the country. */
-  around(city: CityRow): Map<string, MultiPolygon> {
-    const central = this.districtAt({ lat: city.center_lat, lng: city.center_lng });
-    const reaches = ({ coordinates }: MultiPolygon): boolean =>
-      coordinates.flat(2).some(([lng = 0, lat = 0]) => isWithinReach(city, { lat, lng }));
-    return new Map([...this.shapes].filter(([name, shape]) => name === central || reaches(shape)));
-  }
+/** The districts that a city's venues can lie in, out of a file that may cover the country. */
+export function districtsAround(city: CityRow, shapes: DistrictShapes): DistrictShapes {
+  const central = new DistrictFinder(shapes).districtAt({
+    lat: city.center_lat,
+    lng: city.center_lng,
+  });
+  const reaches = ({ coordinates }: MultiPolygon): boolean =>
+    coordinates.flat(2).some(([lng = 0, lat = 0]) => isWithinReach(city, { lat, lng }));
+  return new Map([...shapes].filter(([name, shape]) => name === central || reaches(shape)));
 }
 
-export function readBoundaries(path: string): Promise<Boundaries> {
+export function readBoundaries(path: string): Promise<DistrictShapes> {
   return naming(path, async () => {
     const features: Feature[] = [];
     await readFeatures(path, (feature) => features.push(feature));
-    return new Boundaries(shapesOf(features));
+    return shapesOf(features);
   });
 }

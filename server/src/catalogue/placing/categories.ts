@@ -27,7 +27,11 @@ const MAX_TELLING_CUISINES = 3;
 const CLOSED_TO_PUBLIC = /^(?:private|no|staff|employees|members|students|military|permit)$/i;
 const CANTEEN_OR_LOUNGE = /^(?:cafeteria|canteen|lounge)$/i;
 
-const namesOf = ({ slug, name_tr, name_en }: PlacingCategory): string[] => [slug, name_tr, name_en];
+export const namesOf = ({ slug, name_tr, name_en }: PlacingCategory): string[] => [
+  slug,
+  name_tr,
+  name_en,
+];
 const isSign = (mention: Mention<Meaning>): mention is Sign => typeof mention.meaning === "object";
 const vagueness = ({ stem }: Sign): number => known.VAGUE_WORDS.indexOf(stem);
 const isVague = (sign: Sign): boolean => vagueness(sign) >= 0;
@@ -99,6 +103,14 @@ export class CategoryPlacer {
     if (whole) return whole.isCommon && !isOrigin(whole);
     const isFiller = (word: string): boolean => known.VAGUE_WORDS.includes(word) || word === "ve";
     return known.NAMELESS.has(foldName(name)) || foldWords(name).every(isFiller);
+  }
+
+  /** The folded words of a name that are no category's, alone or with a neighbour (Kebap Salonu). */
+  ownWords(name: string): string[] {
+    return foldWords(name).filter((word, at, words) => {
+      const phrases = [word, (words[at - 1] ?? "") + word, word + (words[at + 1] ?? "")];
+      return !phrases.some((phrase) => this.signOf(phrase));
+    });
   }
 
   private signOf(word = ""): Sign | undefined {

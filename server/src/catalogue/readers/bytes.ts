@@ -4,15 +4,15 @@ import { ReadableStream, TextDecoderStream } from "node:stream/web";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS, MEGABYTE } from "../limits";
 
-async function checkSize(path: string): Promise<void> {
+async function checkSize(path: string, mostBytes = IMPORT_LIMITS.fileBytes): Promise<void> {
   const file = await stat(path).catch((error: NodeJS.ErrnoException) => {
     throw error.code === "ENOENT" ? new ImportError("there is no such file") : error;
   });
   if (!file.isFile()) throw new ImportError("this is not a file");
   if (file.size === 0) throw new ImportError("the file is empty");
-  if (file.size > IMPORT_LIMITS.fileBytes) {
+  if (file.size > mostBytes) {
     throw new ImportError(
-      `the file is larger than the limit of ${IMPORT_LIMITS.fileBytes / MEGABYTE} MB; split it`
+      `the file is larger than the limit of ${mostBytes / MEGABYTE} MB; split it`
     );
   }
 }
@@ -30,8 +30,8 @@ function explained(error: unknown): unknown {
 }
 
 /** The file's text, piece by piece. */
-export async function* readUtf8(path: string): AsyncGenerator<string> {
-  await checkSize(path);
+export async function* readUtf8(path: string, mostBytes?: number): AsyncGenerator<string> {
+  await checkSize(path, mostBytes);
   try {
     yield* ReadableStream.from(createReadStream(path)).pipeThrough(
       new TextDecoderStream("utf-8", { fatal: true })

@@ -1,25 +1,46 @@
+import { arcgisToGeoJSON } from "@terraformer/arcgis";
+import { z } from "zod";
+
 export interface Feature {
   id?: unknown;
   properties: Record<string, unknown>;
   geometry: Record<string, unknown>;
 }
-export type OnFeature = (feature: Feature) => void;
+/** `line` is given where a file has one feature to a line. */
+export type OnFeature = (feature: Feature, line?: number) => void;
 
 export const asObject = (value: unknown): Record<string, unknown> =>
   typeof value === "object" && value !== null ? (value as Record<string, unknown>) : {};
-const asArray = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+export const asArray = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
 
 /** Where OpenStreetMap converters and Google Takeout keep the properties, one level down. */
 const NESTED = ["tags", "location", "Location"];
 
+const Rings = z.array(z.array(z.tuple([z.number(), z.number()], z.unknown())).min(1));
+
+/** ArcGIS gives islands and holes in one list, and tells them apart by their direction. */
+function areaOf(value: unknown): Feature["geometry"] {
+  const rings = Rings.safeParse(value).data;
+  return rings
+    ? { ...arcgisToGeoJSON({ rings } as Parameters<typeof arcgisToGeoJSON>[0]) }
+    : { type: "Polygon" };
+}
+
 function geometryOf(value: unknown): Feature["geometry"] {
   const geometry = asObject(value);
   if ("x" in geometry) return { coordinates: [geometry.x, geometry.y] };
-  if ("rings" in geometry) return { type: "Polygon", coordinates: geometry.rings };
+  if ("rings" in geometry) return areaOf(geometry.rings);
   if (!("geometries" in geometry)) return geometry;
   const parts = asArray(geometry.geometries).map(asObject);
-  const isAreas = parts.every(({ type }) => type === "Polygon");
-  return { type: isAreas && "MultiPolygon", coordinates: parts.map((part) => part.coordinates) };
+  // A district may come with a point for its label, and a place with the way there.
+  for (const kind of ["Polygon", "Point", "LineString"]) {
+    const coordinates = parts.flatMap((part) => {
+      if (part.type === kind) return [part.coordinates];
+      return part.type === `Multi${kind}` ? part.coordinates : [];
+    });
+    if (coordinates.length > 0) return { type: `Multi${kind}`, coordinates };
+  }
+  return {};
 }
 
 /** From GeoJSON, or from ArcGIS's JSON, which has attributes for properties. */

@@ -2,12 +2,23 @@ import { JSONParser, TokenType } from "@streamparser/json";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS, MEGABYTE } from "../limits";
 import { centreOf } from "../rows/geometry";
-import { quoted } from "../skips";
+import { quoted } from "../quoting";
 import { asObject, fromElement, fromFeature, type OnFeature } from "./json-features";
 
-const PATHS = ["$.features.*", "$.elements.*", "$.crs", "$.spatialReference", "$.remark"];
+const PATHS = [
+  "$.features.*",
+  "$.elements.*",
+  "$.crs",
+  "$.spatialReference",
+  "$.remark",
+  "$.exceededTransferLimit",
+  "$.properties.exceededTransferLimit",
+];
 /** WGS 84, and the European and Turkish frames that lie within a metre of it. */
 const DEGREES = /\b(?:CRS:?84|4326|4979|4258|5252)$/i;
+
+const CUT_SHORT =
+  "ArcGIS has cut this answer short (exceededTransferLimit); export the whole layer, or query it in parts that each fit";
 
 function checkReferenceSystem(value: unknown): void {
   const { properties, latestWkid, wkid } = asObject(value);
@@ -57,6 +68,8 @@ export async function readJson(text: AsyncIterable<string>, onFeature: OnFeature
       count++;
       if (stack.at(-1)?.key === "elements") readElement(value, onFeature);
       else onFeature(fromFeature(value));
+    } else if (key === "exceededTransferLimit") {
+      if (value === true) throw new ImportError(CUT_SHORT);
     } else if (key !== "remark") {
       checkReferenceSystem(value);
     } else if (String(value).includes("error")) {
@@ -77,6 +90,11 @@ export async function readJson(text: AsyncIterable<string>, onFeature: OnFeature
       parser.write(piece);
     } catch (error) {
       if (error instanceof ImportError) throw error;
+      if (parser.isEnded && count === 0) {
+        throw new ImportError(
+          "the file holds several JSON values; if it is GeoJSONSeq, give it the extension .geojsonseq"
+        );
+      }
       const where = `near feature ${count + 1}`;
       throw new ImportError(`the file is not valid JSON ${where}: ${(error as Error).message}`);
     }

@@ -69,6 +69,12 @@ export function rowReader(header: Header): (cells: Cells, index: number) => Sour
   if (twice) {
     throw new ImportError(`row ${header.index + 1} has two ${twice.field} columns; remove one`);
   }
+  const has = (field: Field): boolean => columns.some((column) => column?.field === field);
+  if (has("foursquareId") && !has("labels") && !has("category")) {
+    throw new ImportError(
+      "no column headed fsq_category_labels, which tells Foursquare's places to eat from its others"
+    );
+  }
   const placeAt = columns.findIndex((c) => c?.field === "lat" || c?.field === "position");
 
   return (cells, index) => {

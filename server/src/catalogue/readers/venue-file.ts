@@ -4,6 +4,7 @@ import { ImportError } from "../import-error";
 import { IMPORT_LIMITS } from "../limits";
 import { coordinateTexts } from "../rows/coordinates";
 import type { SourceRow } from "../rows/fields";
+import { withLabelsAsTags } from "../rows/labels";
 import { naming, readBytes, readUtf8 } from "./bytes";
 import { readDelimited } from "./delimited";
 import { isMapFile, readMap } from "./features";
@@ -11,6 +12,8 @@ import { readWorkbook } from "./workbook";
 
 export interface VenueFile {
   rows: SourceRow[];
+  /** The rows that Overture or Foursquare call no place to eat or drink: too many to keep. */
+  otherPlaces?: { first: SourceRow; count: number };
   /** Saved where the comma is the decimal mark, as Turkish Excel does. */
   usesSemicolons: boolean;
 }
@@ -18,7 +21,8 @@ export interface VenueFile {
 /** What to do about the formats that people bring and that are not read. */
 const ADVICE: readonly [RegExp, string][] = [
   [/^\.(?:xls|xlsb|ods|numbers)$/, "save it as .xlsx or as CSV UTF-8"],
-  [/^\.(?:shp|dbf|gpkg|gml|fgb|geojsonl|topojson)$/, "export the layer as GeoJSON in EPSG:4326"],
+  [/^\.(?:shp|dbf|gpkg|gml|fgb|topojson)$/, "export the layer as GeoJSON in EPSG:4326"],
+  [/^\.(?:geo)?parquet$/, "download Overture as GeoJSONSeq, and Foursquare as CSV"],
   [/^\.(?:osm|pbf|xml)$/, "export it as GeoJSON or KML, or ask Overpass for [out:json]"],
   [/^\.(?:zip|tgz|gz)$/, "unpack it and import the file inside"],
 ];
@@ -50,8 +54,12 @@ function checkCoordinates(rows: readonly SourceRow[]): void {
 export function readVenueFile(path: string, sheet?: string): Promise<VenueFile> {
   return naming(path, async () => {
     const rows: SourceRow[] = [];
+    let otherPlaces: VenueFile["otherPlaces"];
     const keep = (row: SourceRow): void => {
-      if (rows.push(row) > IMPORT_LIMITS.rows) {
+      const fields = withLabelsAsTags(row.fields);
+      if (!fields) {
+        (otherPlaces ??= { first: row, count: 0 }).count++;
+      } else if (rows.push({ ...row, fields }) > IMPORT_LIMITS.rows) {
         throw new ImportError(`the file has more than the limit of ${IMPORT_LIMITS.rows} rows`);
       }
     };
@@ -68,6 +76,6 @@ export function readVenueFile(path: string, sheet?: string): Promise<VenueFile> 
       delimiter = readDelimited(await text(readUtf8(path)), keep);
     }
     checkCoordinates(rows);
-    return { rows, usesSemicolons: delimiter === ";" };
+    return { rows, otherPlaces, usesSemicolons: delimiter === ";" };
   });
 }

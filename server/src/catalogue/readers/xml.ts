@@ -2,7 +2,7 @@ import { gpxGen, kmlWithFolders, type Folder } from "@tmcw/togeojson";
 import { DOMParser } from "@xmldom/xmldom";
 import { ImportError } from "../import-error";
 import { IMPORT_LIMITS, MEGABYTE } from "../limits";
-import { quoted } from "../skips";
+import { quoted } from "../quoting";
 import { decodeUtf8 } from "./bytes";
 import { fromFeature, type OnFeature } from "./json-features";
 import { unpack } from "./zip";
@@ -56,8 +56,8 @@ function readFolder(children: Folder["children"], layer: unknown, onFeature: OnF
   for (const child of children) {
     if (child.type === "folder") {
       readFolder(child.children, child.meta.name, onFeature);
-    } else if (child.geometry?.type !== "LineString") {
-      // A line is a route between places. A layer's name, such as Kahvaltı, tells what is served.
+    } else {
+      // A layer's name, such as Kahvaltı, tells what is served.
       const feature = fromFeature(child);
       onFeature({ ...feature, properties: { cuisine: layer, ...feature.properties } });
     }

@@ -1,6 +1,6 @@
 import { foldWords } from "@pulse/domain/rules/names";
 import { foodKinds } from "../placing/kinds";
-import { quoted } from "../skips";
+import { quoted } from "../quoting";
 import type { Fields } from "./fields";
 import { saysYes } from "./tags";
 
@@ -9,17 +9,36 @@ const GONE =
   "kapandi|kapanmis(?:tir)?|kapatildi|tasindi|yikildi|permanently closed|closed permanently";
 /** These only when they stand alone, unlike in Kapalı Çarşı or Never Closed. */
 const SHUT = new RegExp(
-  `^(?:(?:kalici|gecici)(?: olarak)? |artik |now |temporarily )?(?:${GONE}|kapali|closed(?: down| temporarily)?|faal degil|disused|abandoned)(?: \\d+)*$`
+  `^(?:kalici(?: olarak)? |artik |now )?(?:${GONE}|kapali|closed(?: down)?|faal degil|disused|abandoned)(?: \\d+)*$`
 );
 const GONE_AT_AN_END = new RegExp(`^(?:${GONE}) | (?:${GONE})$`);
+const FOR_A_WHILE = /\b(?:gecici|temporar|tadilat|renovation|sezon|season|kisin\b|winter)/;
 /** What sets a remark off from a name. */
 const REMARK_MARKS = /[()[\]*!:,/|–—-]/;
 
 const spaced = (text: string): string => foldWords(text).join(" ");
 const saysShut = (text: string): boolean => SHUT.test(spaced(text));
 
+function saysPaused(text = ""): boolean {
+  const words = spaced(text);
+  return FOR_A_WHILE.test(words) && /\b(?:kapa[lnt]|closed)/.test(words);
+}
+
+/** The name without a remark such as "(geçici olarak kapalı)". */
+export function nameBeforePause(name: string): string {
+  if (!saysPaused(name)) return name;
+  const remark = name.split(REMARK_MARKS).find(saysPaused) ?? "";
+  return (
+    name
+      .replace(remark, "")
+      .replace(/\(\)|\[]/, "")
+      .replace(/^[ *!:,/|–—-]+|[ *!:,/|–—-]+$/g, "") || name
+  );
+}
+
 /** The name without a remark that the place has closed, or nothing if it has no such remark. */
 export function nameBeforeClosing(name = ""): string | undefined {
+  if (saysPaused(name)) return undefined;
   const parts = name.split(REMARK_MARKS);
   if (parts.some(saysShut)) return parts.filter((part) => !saysShut(part)).join(" ");
   const words = spaced(name);
@@ -36,7 +55,9 @@ function isPast(date: string, now: number): boolean {
 
 /** What says that the place has closed, if anything does. */
 export function closure(fields: Fields, now: number): string | undefined {
-  const { closed, status, hours, endDate, formerly, shop } = fields;
+  const { closed, status, hours, endDate, closedOn, formerly, shop } = fields;
+  if (closedOn) return `it closed on ${quoted(closedOn)}`;
+  if (saysPaused(status)) return undefined;
   if (saysYes(closed)) return "it is marked so";
   if (status && saysShut(status)) return `its status is ${quoted(status)}`;
   if (hours && (/^off$/i.test(hours) || saysShut(hours))) return `its hours are ${quoted(hours)}`;

@@ -1,8 +1,9 @@
-import { foldName } from "@pulse/domain/rules/names";
+import type { LengthRange } from "@pulse/domain/rules/limits";
+import { bestSpelling, foldName } from "@pulse/domain/rules/names";
 import { DETAIL_LENGTHS, websiteLink } from "@pulse/domain/rules/venue-details";
 import { text } from "@pulse/domain/schemas/common";
 import { groupBy } from "../../infrastructure/collections";
-import { quoted } from "../skips";
+import { LOST_LETTER, quoted } from "../quoting";
 import { neighbourhoodName, parseAddress } from "./addresses";
 import { asProperName } from "./casing";
 import type { Fields } from "./fields";
@@ -19,8 +20,15 @@ export interface ReadDetails {
   leftOut?: string;
 }
 
+/** Text from a file, where letters may have been lost on the way. */
+export const readText = (range: LengthRange) =>
+  text(range).refine(
+    (value) => !value.includes(LOST_LETTER),
+    `has lost letters, which show as ${LOST_LETTER}`
+  );
+
 const SCHEMAS = new Map(
-  Object.entries(DETAIL_LENGTHS).map(([detail, range]) => [detail as Detail, text(range)])
+  Object.entries(DETAIL_LENGTHS).map(([detail, range]) => [detail as Detail, readText(range)])
 );
 
 export function readDetails(fields: Fields, district: string): ReadDetails {
@@ -52,20 +60,12 @@ export function readDetails(fields: Fields, district: string): ReadDetails {
   return { details, leftOut: problems.join("; ") || undefined };
 }
 
-const hasTurkishLetters = (name: string): boolean => /[çğıöşü]/iu.test(name);
-
-/** Spells each neighbourhood of a district in one way: the commonest that has Turkish letters. */
+/** Spells each neighbourhood of a district in one way. */
 export function unifyNeighbourhoods(rows: readonly { district: string; details: Details }[]): void {
   const named = rows.filter(({ details }) => details.neighbourhood);
   const groups = groupBy(named, (row) => `${row.district} ${foldName(row.details.neighbourhood!)}`);
   for (const group of groups.values()) {
-    const [best] = [...groupBy(group, ({ details }) => details.neighbourhood!)]
-      .map(([name, uses]) => ({
-        name,
-        uses: uses.length,
-        isTurkish: Number(hasTurkishLetters(name)),
-      }))
-      .sort((a, b) => b.isTurkish - a.isTurkish || b.uses - a.uses || a.name.localeCompare(b.name));
-    for (const { details } of group) details.neighbourhood = best!.name;
+    const best = bestSpelling(group.map(({ details }) => details.neighbourhood!).sort());
+    for (const { details } of group) details.neighbourhood = best;
   }
 }

@@ -20,11 +20,14 @@ const HEADINGS = {
     "coordinates, koordinat, koordinatlar, lat lng, lat lon, enlem boylam, konum, wkt, wkt_geom, geometry, geom, the_geom, google_maps_url, url",
   photos: "photo_urls, photo_url, photos, photo, fotoğraflar, fotoğraf, foto",
   sourceId: "source_id, kaynak id",
+  foursquareId: "fsq_place_id, fsq_id",
   id: "osm_id, id",
   type: "osm_type, element_type, element, type",
   amenity: "amenity, tourism, leisure, highway, office, craft",
   shop: "shop",
   cuisine: "cuisine, mutfak",
+  /** Overture's or Foursquare's categories, which reading turns into the three tags above. */
+  labels: "fsq_category_labels, overture_category",
   address: "address, adres, adresi, açık adres, street address, full address, addr:full",
   street: "addr:street, street, sokak, cadde, cadde sokak",
   houseNumber: "addr:housenumber, house number, kapı no, bina no",
@@ -46,8 +49,10 @@ const HEADINGS = {
     .flatMap((key) => LIFECYCLE.map((stage) => `${stage}:${key}`))
     .join(),
   closed: "disused, abandoned, closed, kapandı",
-  status: "status, business_status, durum",
+  status: "status, business_status, operating_status, durum",
   endDate: "end_date",
+  closedOn: "date_closed",
+  confidence: "confidence",
   access: "access",
   service: "fast_food, aeroway",
   /** Why an earlier import left the row out, in the file that `--skipped` wrote. */
@@ -93,7 +98,7 @@ export function columnFor(heading: string): Column | undefined {
 const NO_VALUE = new Set("- – — N/A n/a NA #N/A #YOK NULL null NaN nan None".split(" "));
 
 function written(value: unknown): string {
-  if (Array.isArray(value)) return value.map(written).join(";");
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? "";
   return ["string", "number", "boolean"].includes(typeof value) ? String(value) : "";
 }
 
@@ -109,7 +114,7 @@ const READ_LENGTH = 1000;
 const LONG_FIELDS: ReadonlySet<Field> = new Set(["position", "photos"]);
 
 function cellText(value: unknown, field: Field, row: number): string {
-  const whole = written(value);
+  const whole = Array.isArray(value) ? value.flat().map(written).join(";") : written(value);
   checkCellLength(whole, row);
   const cell = LONG_FIELDS.has(field) ? whole : whole.trim().slice(0, READ_LENGTH);
   const text = tidyText(cell.replace(/[\u00AD\u200B\uFEFF]/g, "").replace(/\s+/g, " "));

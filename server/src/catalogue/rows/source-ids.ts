@@ -1,3 +1,4 @@
+import { CREDITS, type Credit } from "@pulse/domain/rules/credits";
 import { foldName } from "@pulse/domain/rules/names";
 import type { NamedPoint } from "@pulse/domain/rules/namesakes";
 import type { Fields } from "./fields";
@@ -13,13 +14,32 @@ function osmId(text: string): string | undefined {
   return type && `${OSM_TYPES[type.charAt(0).toLowerCase()]}/${number}`;
 }
 
-export const isOsmId = (id: string | null | undefined): boolean =>
-  /^(node|way|relation)\/\d+$/.test(id ?? "");
+const MAP_IDS: Record<Credit, RegExp> = {
+  from_osm: /^(node|way|relation)\/\d+$/,
+  from_overture: /^overture:/,
+  from_foursquare: /^foursquare:/,
+};
+
+/** The map that gave the id. Nothing for an operator's own. */
+export const mapOf = (id: string | null | undefined): Credit | undefined =>
+  CREDITS.find((map) => MAP_IDS[map].test(id ?? ""));
 
 /** A bare "id" is not used: it is usually a line number, which the next file will repeat. */
-export function sourceIdOf({ sourceId, id = "", type = "" }: Fields): string | undefined {
+export function sourceIdOf({
+  sourceId,
+  foursquareId,
+  id = "",
+  type = "",
+}: Fields): string | undefined {
   if (sourceId) return osmId(sourceId) ?? sourceId;
+  if (foursquareId) return `foursquare:${foursquareId}`;
   return osmId(id) ?? osmId(`${type}/${id}`);
+}
+
+/** The map that a row is from. Only OpenStreetMap's exports may come without ids. */
+export function creditOf(fields: Fields): Credit | undefined {
+  if (fields.foursquareId) return "from_foursquare";
+  return mapOf(sourceIdOf(fields)) ?? (fields.amenity || fields.shop ? "from_osm" : undefined);
 }
 
 const SPOT_ID = /^place:([^@]+)@(-?[\d.]+),(-?[\d.]+)$/;
