@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@pulse/domain/rules/taps";
+import { DOUBLE_CLICK_MS, DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@pulse/domain/rules/taps";
 
 export const button = (page, name) =>
   page.getByRole("button", { name: name === "Skip" ? "Skip: Not for me" : name, exact: true });
@@ -23,9 +23,10 @@ export function paceTaps(page) {
       const box = await this.boundingBox({ timeout: options?.timeout });
       if (last && (!box || !last.box || isNear(box, last.box))) await last.isOver;
       await atOnce.call(this, options);
+      const wait = this.page().url().includes("/admin") ? DOUBLE_CLICK_MS : DOUBLE_TAP_MS;
       // The page's own timer, which comes after the app's however busy the machine is.
       const isOver = this.page()
-        .evaluate((ms) => new Promise((done) => setTimeout(done, ms)), DOUBLE_TAP_MS)
+        .evaluate((ms) => new Promise((done) => setTimeout(done, ms)), wait)
         .catch(() => {});
       lastTaps.set(this.page(), { box, isOver });
     };
