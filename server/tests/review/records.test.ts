@@ -35,6 +35,7 @@ async function doEverything(world, reviewer) {
   await reviewer.patch(path, { district: "Alsancak" });
   await reviewer.post(`${path}/hide`);
   await reviewer.post(`${path}/unhide`);
+  await reviewer.post(`/review/venues/${(await world.addVenue()).id}/merge`, { into: venue.id });
   await reviewer.post("/review/venues/move", { venue_ids: [venue.id], category: "cafe" });
   await reviewer.post("/review/venues/hide", { venue_ids: [venue.id] });
   await reviewer.post("/review/venues/unhide", { venue_ids: [venue.id] });
@@ -48,6 +49,7 @@ async function doEverything(world, reviewer) {
   await reviewer.post("/review/cities", NEW_CITY);
   await reviewer.put("/review/cities/bursa", { name: "Yeşil Bursa" });
   await reviewer.post("/review/cities/bursa/launch");
+  await reviewer.post("/review/cities/bursa/unlaunch");
   await reviewer.delete("/review/cities/bursa");
   await reviewer.put("/review/curators", { email: person.email, display_name: "Private name" });
   await reviewer.patch(`/review/curators/${person.id}`, { display_name: "Secret name" });

@@ -19,8 +19,9 @@ async function lookUp(desk: Desk, ids: readonly string[]): Promise<Map<string, A
   for (const { id, slug, name_tr } of catalogue.categories) {
     found.push({ id, kind: "category", name: name_tr, slug });
   }
-  for (const venue of ids.flatMap((id) => catalogue.findVenue(id) ?? [])) {
-    found.push({ id: venue.id, kind: "venue", name: venue.name });
+  for (const id of ids) {
+    const venue = catalogue.findVenue(id);
+    if (venue) found.push({ id, kind: "venue", name: venue.name });
   }
   for (const [kind, table, column] of ids.length > 0 ? PEOPLES_ROWS : []) {
     const rows = desk.read.selectFrom(table).select(["id", `${column} as name`]);
