@@ -12,7 +12,7 @@ export const en = {
     blockTitle_one: "Block this identity?",
     blockTitle_other: "Block {{count}} identities?",
     blockBody:
-      "Their signals at every venue, past ones too, weigh nothing until you lift the block.",
+      "Until you lift the block, their signals at every venue weigh nothing, past ones too, and their shared lists are hidden.",
     blocked_one: "{{count}} blocked",
     blocked_other: "{{count}} blocked",
     lift_one: "Lift block",
@@ -108,7 +108,8 @@ export const tr: typeof en = {
     block_other: "{{count}} kimliği engelle",
     blockTitle_one: "Bu kimlik engellensin mi?",
     blockTitle_other: "{{count}} kimlik engellensin mi?",
-    blockBody: "Engel kalkana kadar, eskiler dahil hiçbir mekândaki oyları sayılmaz.",
+    blockBody:
+      "Engel kalkana kadar, eskiler dahil hiçbir mekândaki oyları sayılmaz, paylaştıkları listeler de görünmez.",
     blocked_one: "{{count}} kimlik engellendi",
     blocked_other: "{{count}} kimlik engellendi",
     lift_one: "Engeli kaldır",
