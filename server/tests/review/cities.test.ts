@@ -39,3 +39,29 @@ test("a mistaken city is removed and its slug freed, but one that holds anything
     expect(refusal(await reviewer.delete(`/review/cities/${slug}`))).toEqual([409, "city_in_use"]);
   }
 });
+
+test("a centre far from the city's venues is refused, and a small correction is not", async () => {
+  const { world, reviewer } = await startReview();
+  await world.addVenue({ city: "ankara" });
+  for (const [field, typo] of [
+    ["center_lat", 3.99],
+    ["center_lng", 33.85],
+  ]) {
+    const { body } = await reviewer.put("/review/cities/ankara", { [field]: typo });
+    expect(body).toMatchObject({ reason: "center_too_far", field });
+  }
+  expect((await reviewer.put("/review/cities/ankara", { center_lat: 39.99 })).status).toBe(200);
+});
+
+test("a live city goes back to coming soon until somebody has voted there", async () => {
+  const { world, reviewer } = await startReview();
+  const venue = await world.addVenue();
+  await reviewer.post("/review/cities/izmir/unlaunch");
+  expect(refusal(await reviewer.get("/venues", { city: "izmir" }))).toEqual([422, "city_not_live"]);
+  await reviewer.post("/review/cities/izmir/launch");
+  await world.addVotes(venue, 1);
+  expect(refusal(await reviewer.post("/review/cities/izmir/unlaunch"))).toEqual([
+    409,
+    "city_has_votes",
+  ]);
+});

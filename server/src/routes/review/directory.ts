@@ -99,6 +99,16 @@ export const cityRoutes: ReviewRoutes = (api) => {
     ({ desk, params }) => changeCity(desk, params.slug, { status: "live" }).then(done)
   );
 
+  api.post(
+    "/cities/:slug/unlaunch",
+    writing("unlaunch_city", {
+      summary: "Take a city without votes back to coming soon",
+      params: SlugParams,
+      response: DONE,
+    }),
+    ({ desk, params }) => changeCity(desk, params.slug, { status: "soon" }).then(done)
+  );
+
   api.delete(
     "/cities/:slug",
     writing("remove_city", {

@@ -7,6 +7,7 @@ import {
   VenueAnswer,
   VenueEdit,
   VenueFields,
+  VenueMerge,
   VenueMove,
   VenuePage,
   VenueSelection,
@@ -20,6 +21,7 @@ import {
   unhideVenues,
 } from "../../services/review/venue-batches";
 import { findVenues, listDistrictNames } from "../../services/review/venue-filter";
+import { mergeVenues } from "../../services/review/venue-merge/merge";
 import { addVenue, editVenue } from "../../services/review/venues";
 import { reading, writing, type ReviewRoutes } from "./route";
 
@@ -73,6 +75,16 @@ export const venueRoutes: ReviewRoutes = (api) => {
     "/venues/:id/unhide",
     writing("unhide_venue", { summary: "List a hidden venue again", ...ONE_VENUE }),
     ({ desk, params }) => setVenueStatus(desk, params.id, "active")
+  );
+
+  api.post(
+    "/venues/:id/merge",
+    writing("merge_venue", {
+      summary: "Merge a venue into a listed one, which gets its votes and answers to its id",
+      body: VenueMerge,
+      ...ONE_VENUE,
+    }),
+    ({ desk, params, body }) => mergeVenues(desk, params.id, body.into)
   );
 
   api.post(
