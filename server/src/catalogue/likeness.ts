@@ -51,6 +51,27 @@ export class Lookalikes<T> {
   }
 }
 
+/** Gives the function that finds venues near a point whose name begins its name, or the reverse. */
+export function continuationFinder<T extends NamedPoint>(
+  venues: Iterable<T>
+): (metres: number, of: NamedPoint) => { item: T; distance: number }[] {
+  const byFirstWord = ({ name, lat, lng }: NamedPoint) => ({
+    name: tellingWords(name)[0] ?? name,
+    lat,
+    lng,
+  });
+  const namesakes = new Namesakes<T>();
+  for (const venue of venues) namesakes.add(byFirstWord(venue), venue);
+  return (metres, of) => {
+    const words = tellingWords(of.name);
+    return namesakes
+      .within(metres, byFirstWord(of))
+      .filter(({ item }) =>
+        tellingWords(item.name).every((word, at) => word === (words[at] ?? word))
+      );
+  };
+}
+
 const isRespelling = (a: string, b: string): boolean =>
   leven(a, b) <= Math.max(a.length, b.length) / LETTERS_PER_SLIP;
 

@@ -1,7 +1,7 @@
 import { SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
 import { groupBy } from "../infrastructure/collections";
 import type { Candidate } from "./judge";
-import { Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
+import { continuationFinder, Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
 import { mapOf, parseSpotId, spotId } from "./rows/source-ids";
 import { DUPLICATE, type Skip } from "./skips";
 
@@ -9,11 +9,12 @@ import { DUPLICATE, type Skip } from "./skips";
 export const CORRECTION_M = 50;
 
 export interface Matchable extends NamedPoint {
+  category_key: number;
   source_id: string | null;
   source_name: string | null;
 }
 
-export type Identified = NamedPoint & Pick<Candidate, "sourceId">;
+export type Identified = NamedPoint & Partial<Pick<Candidate, "sourceId" | "category">>;
 
 export interface Match<Venue> {
   venue: Venue;
@@ -117,6 +118,15 @@ export function matchVenues<Row extends Identified, Venue extends Matchable>(
     )
     .sort((a, b) => Number(b.isSameName) - Number(a.isSameName) || a.distance - b.distance);
   for (const { row, item, isSameName } of near) pair(row, item, isSameName ? "same" : "alike");
+
+  // One source adds the branch, and another does not: Mado Kavacık, Mado.
+  const findContinued = continuationFinder(free);
+  const continued = unmatched
+    .flatMap((row) => findContinued(CORRECTION_M, row).map((found) => ({ row, ...found })))
+    .filter(({ row, item }) => mapOf(row.sourceId) !== mapOf(item.source_id))
+    .filter(({ row, item }) => row.category?.key === item.category_key)
+    .sort((a, b) => a.distance - b.distance);
+  for (const { row, item } of continued) pair(row, item, "alike");
 
   // Last, since another file may have listed the new business already.
   for (const row of unmatched) pair(row, withIdOf(row).at(-1), "successor");

@@ -106,6 +106,17 @@ describe("a second source", () => {
     }
   });
 
+  test("finds one of its category whose name it only continues", async () => {
+    const catalogue = await emptyCatalogue();
+    await catalogue.run(geoJson(node(1, "Telve Kafe"), node(2, "Lodos")));
+    const rows = plainCsv(row("Telve Alsancak", 10), row("Lodos Alsancak", 10));
+    expect(await catalogue.run(rows)).toMatchObject({ added: 1 });
+    expect(await catalogue.run(geoJson(node(3, "Telve Bahçe Kafe", 10)))).toMatchObject({
+      added: 1,
+    });
+    expect((await catalogue.venues()).map(({ name }) => name)).not.toContain("Telve Alsancak");
+  });
+
   test("only fills in what the venue lacks, is credited for that, and closes nothing", async () => {
     const catalogue = await emptyCatalogue();
     const first = geoJson(node(1, "Lodos Kafe", 0, { website: "lodos.example" }));
