@@ -1,3 +1,4 @@
+import { distanceMetres } from "@pulse/domain/rules/geo";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { changeCatalogue } from "../../src/services/guide/catalogue-changes";
@@ -130,6 +131,38 @@ test("the best are the ranked of any category, then by Pulse, then the nearest",
   await world.recompute();
   const found = await allPages([world], { near: "38.4,27", order: "score", limit: 1 });
   expect(found.map(({ name }) => name)).toEqual(wanted.map(({ name }) => name));
+});
+
+test("browsing from anywhere gives what sorting every venue would", async () => {
+  const world = await startWorld();
+  const around = (middle, reach) =>
+    fc.integer({ min: -reach, max: reach }).map((steps) => (middle + steps) / 1000);
+  const inTown = fc.record({ lat: around(38_420, 30), lng: around(27_140, 30) });
+  const anywhere = fc.record({ lat: around(0, 90_000), lng: around(0, 180_000) });
+  const places = fc.sample(inTown, { seed: 23, numRuns: 40 });
+  const venues = await world.addVenues(
+    places.map((place, n) => ({ ...place, category: n % 2 ? "cafe" : "pide" }))
+  );
+  const likesOf = (venue) => Number(venues.indexOf(venue) < 10);
+  const me = await world.visitor();
+  for (const venue of venues.filter(likesOf)) await me.vote(venue);
+  await world.recompute();
+  const asked = fc.record({
+    within_m: fc.constantFrom("", 2000),
+    order: fc.constantFrom("", "score"),
+    limit: fc.integer({ min: 5, max: 20 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(inTown, anywhere), asked, async (near, query) => {
+      const metres = (venue) => Math.round(distanceMetres(near, venue));
+      const expected = venues
+        .filter((venue) => distanceMetres(near, venue) <= (query.within_m || Infinity))
+        .sort((a, b) => (query.order && likesOf(b) - likesOf(a)) || metres(a) - metres(b));
+      const found = await allPages([world], { ...query, near: `${near.lat},${near.lng}` });
+      expect(found.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+    }),
+    { seed: 23, numRuns: 30 }
+  );
 });
 
 test("an area filters without a query, and with one comes first among equals", async () => {

@@ -1,5 +1,6 @@
 import { DAY, isoTime, MINUTE } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
+import { countSkips } from "../../src/infrastructure/database/migrations/skips";
 import { startWorld, times } from "../support";
 
 const order = ({ entries }) => entries.map(({ rank, venue }) => [rank, venue.name]);
@@ -56,6 +57,22 @@ test("a row counts its view's likes, skips and saves, and its venue All Time's",
   expect((await world.top10("trend")).entries).toMatchObject([
     { likes: 5, skips: 1, venue: { likes: 9, skips: 4 } },
   ]);
+});
+
+test("scores stored before skips had a column get theirs from the migration", async () => {
+  const { world, venues } = await ranked(4);
+  await world.addVotes(venues[0], 3, "skip");
+  await world.recompute();
+  await world.db.write(async (tx) => {
+    await tx.schema.alterTable("pulse_scores").dropColumn("skips").execute();
+    await countSkips(tx, world.db.engine);
+  });
+  const rows = await world.db.read
+    .selectFrom("pulse_scores")
+    .select("skips")
+    .orderBy("generation")
+    .execute();
+  expect(rows.map(({ skips }) => skips)).toEqual([0, 0, 3, 3]);
 });
 
 test("an empty list tells whether it is quiet or voted down", async () => {
