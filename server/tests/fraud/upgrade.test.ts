@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { DAY } from "@pulse/domain/rules/time";
+import { DAY, isoTime } from "@pulse/domain/rules/time";
 import Sqlite from "better-sqlite3";
 import { Migrator, sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
@@ -46,7 +46,8 @@ async function copyToPostgres(source, url) {
   await new Migrator({ db: db.writer, provider: { getMigrations: () => first } }).migrateToLatest();
   await db.write(async (tx) => {
     await sql`truncate meta, cities, categories cascade`.execute(tx);
-    const tables = "meta cities categories venues profiles votes duels check_ins pulse_scores";
+    const tables =
+      "meta cities categories venues profiles votes duels check_ins pulse_scores activity_log";
     for (const table of tables.split(" ")) {
       await tx
         .insertInto(table)
@@ -54,15 +55,16 @@ async function copyToPostgres(source, url) {
         .execute();
     }
     await sql`alter table profiles alter column key restart with 100`.execute(tx);
+    await sql`alter table activity_log alter column key restart with 100`.execute(tx);
   });
   await db.close();
 }
 
-async function upgraded() {
+async function upgraded(more = MORE) {
   const { env, remove } = await emptyDatabase();
   onTestFinished(remove);
   const file = new Sqlite(env.DATABASE_URL ? ":memory:" : join(env.PULSE_DATA_DIR, "pulse.db"));
-  file.exec(`pragma foreign_keys = off; ${DUMP} ${MORE.flat().join("\n")}`);
+  file.exec(`pragma foreign_keys = off; ${DUMP} ${more.flat().join("\n")}`);
   if (env.DATABASE_URL) await copyToPostgres(file, env.DATABASE_URL);
   file.close();
   const world = await startWorld({ beside: { env } });
@@ -85,7 +87,8 @@ test("what counted under 0.1.0 still counts, and what it held is held until rele
 
   const reviewer = await world.reviewer();
   expect(await items(reviewer, "/review/holds")).toMatchObject([{ identity_count: 3 }]);
-  await reviewer.post(`/review/venues/${venue.id}/release`);
+  const until = (await reviewer.get("/review/holds")).body.latest_at;
+  await reviewer.post("/review/holds/release", { until });
   // Two likes, and a check-in that also doubles its user's skip.
   expect(await scoreOf(world, venue)).toBeCloseTo(SCORE + 0.8 + 0.8 - 0.12, 6);
 });
@@ -96,4 +99,15 @@ test("a later hold takes nothing that 0.1.0 had counted", async () => {
   const regular = await signIn(3, { from: FARM });
   expect((await regular.vote(venue)).body.vote.weight).toBe(0);
   expect(await scoreOf(world, venue)).toBeCloseTo(SCORE + 8, 6);
+});
+
+test("identities that an earlier release blocked at once are one block", async () => {
+  const logged = (key) => `insert into activity_log (id, action, user_key, subject_ids, created_at)
+    values ('00000000-0000-4000-8000-0000000000${key}', 'block', ${key}, '[]', ${START});`;
+  const blocks = "update profiles set blocked = 1 where key >= 10;";
+  const { world } = await upgraded([[10, 11, 12].map(guest), [10, 11].map(logged), blocks]);
+  expect(await items(await world.reviewer(), "/review/block-groups")).toMatchObject([
+    { blocked_at: isoTime(START), identity_count: 2 },
+    { blocked_at: null, identity_count: 1 },
+  ]);
 });

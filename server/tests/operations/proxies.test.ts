@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { startWorld } from "../support";
+import { runPulse, servePulse } from "../support/cli";
 
 const PUBLIC = "203.0.113.7";
 
@@ -88,3 +89,13 @@ test.each([
     expect(body.connection).toMatchObject({ address, fault });
   }
 );
+
+test("with an https address, a server starts only once its proxies are counted", async () => {
+  const env = { ...(await startWorld()).env, PUBLIC_URL: "https://pulse.example" };
+  expect(await runPulse(["serve"], env)).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^.*set TRUST_PROXY.*\n$/),
+  });
+  const { origin } = await servePulse({ ...env, TRUST_PROXY: "0" });
+  expect((await fetch(`${origin}/health`)).status).toBe(200);
+});

@@ -48,7 +48,7 @@ export function SuspectsEntry<One extends Identity>({
   };
 
   return (
-    <HasLeft value={hasLeft && !Object.values(ownBlocks).includes(true)}>
+    <HasLeft value={hasLeft && !identities.some(({ user_id }) => ownBlocks[user_id])}>
       <Entry
         {...entry}
         tag={
