@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import sharedPages from "../domain/rules/shared-pages.json";
 
 const BRAND = "#0a7ea4";
 const USAGE_TEXTS = {
@@ -14,9 +15,6 @@ const USAGE_TEXTS = {
     NSMotionUsageDescription: "Pulse, hareket ve fitness verilerini okumaz.",
   },
 };
-
-/** Shared lists, Top 10s and venues. The server names the same to iOS. */
-const SHARED_PAGES = ["/s/", "/t/", "/v/"];
 
 const appId = process.env.PULSE_APP_ID || "app.pulse.guide";
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -78,7 +76,7 @@ const config: ExpoConfig = {
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
-      data: SHARED_PAGES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+      data: Object.values(sharedPages).map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
     })),
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",

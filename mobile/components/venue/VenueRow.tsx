@@ -16,15 +16,13 @@ export function detailLine(...parts: (string | false | null | undefined)[]): str
 
 interface VenueRowProps extends Omit<RowProps, "title" | "icon" | "tone" | "onPress"> {
   venue: Venue;
-  /** False in a list of one category. */
-  withCategory?: boolean;
   /** Opens the venue unless set. Null makes a row that cannot be pressed. */
   onPress?: (() => void) | null;
 }
 
 /** A venue in a `Card rows`. `leading` goes before its picture. */
 export function VenueRow(props: VenueRowProps) {
-  const { venue, withCategory = true, subtitle, leading, onPress, ...row } = props;
+  const { venue, subtitle, leading, onPress, ...row } = props;
   const { t } = useTranslation();
   const category = useCategoryLook(venue.category);
   const openVenue = useOpenVenue();
@@ -33,7 +31,7 @@ export function VenueRow(props: VenueRowProps) {
   const whereabouts = shortWhereabouts(venue, useLanguage());
   // The distance stays on the district's line.
   const where = [whereabouts, useDistance(venue)].filter(Boolean).join("\u00a0·\u00a0");
-  const details = subtitle ?? detailLine(withCategory && category.name, where);
+  const details = subtitle ?? detailLine(category.name, where);
   return (
     <Row
       testID="venue-row"

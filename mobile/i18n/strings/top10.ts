@@ -1,6 +1,5 @@
 export const en = {
   view: "Ranking",
-  fromLink: "Top 10 from a link",
   voters: "{{voters}} of {{needed}} people",
   new: "New",
   up_one: "Up {{count}} place",
@@ -49,7 +48,6 @@ export const en = {
 
 export const tr: typeof en = {
   view: "Sıralama",
-  fromLink: "Bağlantıyla açılan İlk 10",
   voters: "{{voters}}/{{needed}} kişi",
   new: "Yeni",
   up_one: "{{count}} sıra yükseldi",

@@ -1,4 +1,4 @@
-import { SHARED_PAGE_PATH } from "../services/lists/sharing";
+import { SHARED_PAGES } from "@pulse/domain/rules/links";
 import { renderPage } from "./layout";
 import type { Visit } from "./visit";
 import { WORDS } from "./words";
@@ -12,6 +12,6 @@ export const isDeadLink = (status: number): boolean => status < 500 && status !=
 
 export function failurePage(status: number, visit: Visit): string {
   const { busy, deadLink, unshared } = WORDS[visit.language].failures;
-  const dead = visit.path.startsWith(SHARED_PAGE_PATH) ? unshared : deadLink;
+  const dead = visit.path.startsWith(SHARED_PAGES.list) ? unshared : deadLink;
   return renderPage(FAILURE, visit, { ...(isDeadLink(status) ? dead : busy), isUnlisted: true });
 }

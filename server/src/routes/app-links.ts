@@ -1,7 +1,5 @@
+import { SHARED_PAGES } from "@pulse/domain/rules/links";
 import type { Routes } from "./api";
-
-/** Shared lists, Top 10s and venues. mobile/app.config.ts names the same for Android. */
-export const SHARED_PAGES = ["/s/", "/t/", "/v/"];
 
 const FILE = { config: { access: "public" }, schema: { hide: true } } as const;
 
@@ -9,7 +7,7 @@ const FILE = { config: { access: "public" }, schema: { hide: true } } as const;
 export const appLinkRoutes: Routes = (api, { settings }) => {
   const { IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERT_SHA256 } = settings;
   if (IOS_APP_ID) {
-    const components = SHARED_PAGES.map((prefix) => ({ "/": `${prefix}*` }));
+    const components = Object.values(SHARED_PAGES).map((prefix) => ({ "/": `${prefix}*` }));
     api.get("/.well-known/apple-app-site-association", FILE, () => ({
       applinks: { details: [{ appIDs: [IOS_APP_ID], components }] },
     }));

@@ -1,4 +1,5 @@
 import { CREDITS_PATH } from "@pulse/domain/rules/credits";
+import { SHARED_PAGES, STRAY_ENDING } from "@pulse/domain/rules/links";
 import { IdParams } from "@pulse/domain/schemas/common";
 import { TokenParams } from "@pulse/domain/schemas/lists";
 import { Top10Query } from "@pulse/domain/schemas/top10";
@@ -21,9 +22,8 @@ import { top10Page, top10Preview } from "../pages/top10";
 import { venuePage, venuePreview } from "../pages/venue";
 import { visitOf, type Visit } from "../pages/visit";
 import { top10Path, venuePath } from "../services/guide/links";
-import { SHARED_PAGE_PATH } from "../services/lists/sharing";
 import type { Routes } from "./api";
-import { appLinkRoutes, SHARED_PAGES } from "./app-links";
+import { appLinkRoutes } from "./app-links";
 
 const HTML = "text/html; charset=utf-8";
 const TOP_10_PATH = top10Path({ city: ":city", category: ":category", view: ":view" });
@@ -63,7 +63,7 @@ export const pageRoutes: Routes = (api, ctx) => {
     ({ id }, { language }) => venuePreview(ctx, id, language)
   );
   page(
-    `${SHARED_PAGE_PATH}:token`,
+    `${SHARED_PAGES.list}:token`,
     { summary: "A shared list, as a web page", params: TokenParams },
     ({ token }, visit) => sharedListPage(ctx, token, visit)
   );
@@ -82,7 +82,7 @@ export const pageRoutes: Routes = (api, ctx) => {
 
 /** Paths that people open, as against those that programs call. */
 const FOR_PEOPLE = [
-  ...SHARED_PAGES,
+  ...Object.values(SHARED_PAGES),
   "/app/",
   PRIVACY_PATH,
   TERMS_PATH,
@@ -90,9 +90,6 @@ const FOR_PEOPLE = [
   CREDITS_PATH,
 ];
 const isForPeople = (path: string): boolean => FOR_PEOPLE.some((start) => path.startsWith(start));
-
-/** What the sentence around a link leaves stuck to it. */
-const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
 
 /** Answers a person's failed request with a page, or mends their link. Undefined for a program's. */
 export function refuseWithPage(

@@ -1,0 +1,8 @@
+// In JSON, since the phone app's build settings read it too, and cannot import TypeScript.
+import pages from "./shared-pages.json";
+
+/** How the paths begin of the pages that people send each other. A phone opens these in the app. */
+export const SHARED_PAGES = pages;
+
+/** What the sentence around a link leaves stuck to it. */
+export const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
