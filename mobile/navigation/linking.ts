@@ -1,10 +1,8 @@
+import { STRAY_ENDING } from "@pulse/domain/rules/links";
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Platform } from "react-native";
 import { API_URL } from "@/api/address";
 import type { StackParams } from "./routes";
-
-/** What the sentence around a link leaves stuck to it. */
-const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
 
 /** The path that a link means, with each of its parameters once. */
 function mended(link: string): string {
