@@ -19,4 +19,12 @@ function Admin() {
   );
 }
 
-export const Root = /^\/app\/admin(\/|$)/.test(location.pathname) ? Admin : App;
+/** Without storage each visit would make an identity and lose it. `browser-check.js` tells the user. */
+export function Root() {
+  try {
+    localStorage.getItem("pulse");
+  } catch {
+    return null;
+  }
+  return /^\/app\/admin(\/|$)/.test(location.pathname) ? <Admin /> : <App />;
+}

@@ -21,7 +21,8 @@
       #root {
         display: flex;
       }
-      #welcome {
+      #welcome,
+      [role="alert"] {
         margin: auto;
         padding: 16px;
         font:
@@ -41,5 +42,30 @@
         <p lang="en">The city's best places, by real people's votes.</p>
       </div>
     </div>
+    <div id="too-old" role="alert" hidden>
+      <p lang="tr">
+        Bu tarayıcı Pulse için çok eski. Tarayıcını ya da iPhone'unu (iOS 15.4 ve üstü) güncelle.
+      </p>
+      <p lang="en">
+        This browser is too old for Pulse. Update it, or your iPhone to iOS 15.4 or later.
+      </p>
+    </div>
+    <div id="no-storage" role="alert" hidden>
+      <p lang="tr">
+        Bu tarayıcı, Pulse'un oylarını saklamasına izin vermiyor. Çerezlere ve site verilerine izin
+        ver (Safari'de “Tüm Çerezleri Engelle”yi kapat), sonra sayfayı yenile.
+      </p>
+      <p lang="en">
+        This browser blocks the storage that Pulse keeps your votes in. Allow cookies and site data
+        (in Safari, turn off “Block All Cookies”), then reload.
+      </p>
+    </div>
+    <div id="not-started" role="alert" hidden>
+      <p lang="tr">Pulse açılamadı. Sayfayı yenile. Yine açılmazsa tarayıcın çok eski olabilir.</p>
+      <p lang="en">
+        Pulse could not start. Reload the page. If that fails too, your browser may be too old.
+      </p>
+    </div>
+    <script async src="/app/browser-check.js"></script>
   </body>
 </html>

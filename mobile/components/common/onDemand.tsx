@@ -1,4 +1,5 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactNode } from "react";
+import { reloadIfOutdated } from "@/platform/release";
 
 interface StandIns<Props> {
   loading?: ReactNode;
@@ -25,7 +26,10 @@ export function onDemand<Props extends object>(
           cache.component = loaded;
           setComponent(() => loaded);
         },
-        () => setHasFailed(true)
+        () => {
+          setHasFailed(true);
+          void reloadIfOutdated();
+        }
       );
     }, [component, hasFailed]);
     if (component) return createElement(component, props);
