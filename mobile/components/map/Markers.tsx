@@ -87,6 +87,7 @@ export function UserDot() {
   return (
     <View
       testID="map-user-dot"
+      collapsable={false}
       accessible
       role="img"
       aria-label={t("common.youAreHere")}

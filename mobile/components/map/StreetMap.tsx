@@ -78,7 +78,8 @@ export function StreetMap({ pins, user, route, onPress, interactive = true }: Pi
             {...POINTING}
             onPress={() => onPress?.(group.pins)}
           >
-            <View style={styles.stack}>
+            {/* Flattened away, this view would leave the marker cropped and deaf to taps. */}
+            <View collapsable={false} style={styles.stack}>
               <Drop group={group} />
               {group.isNamed ? (
                 <Caption group={group} />

@@ -22,7 +22,7 @@ async function showMap({ hasGoogleMapsKey }) {
   await openApp({
     server: createStandIn({ venues: [aVenue()], outlines: OUTLINES }),
   });
-  await show(<PinMap label="Map" city="izmir" pins={pins} interactive={false} />);
+  await show(<PinMap label="Map" city="izmir" pins={pins} user={pins[0]} interactive={false} />);
   layOutMap();
   await settle();
 }
@@ -44,6 +44,12 @@ it("makes the map anew for dark mode, and never passes liteMode", async () => {
   expect(mapView() === light).toBe(false);
   expect(mapView().props.userInterfaceStyle).toBe("dark");
   expect(mapView().props).not.toHaveProperty("liteMode");
+});
+
+it("keeps React Native from flattening a marker's own view", async () => {
+  await showMap({ hasGoogleMapsKey: true });
+  const views = screen.UNSAFE_getAllByType("Marker").map((marker) => marker.findByType("View"));
+  expect(views.map(({ props }) => props.collapsable)).toEqual([false, false]);
 });
 
 it("parts close pins as the user zooms in", async () => {
