@@ -22,17 +22,27 @@ test("acceptance 4: Duel appears and records", { tag: "@smoke" }, async ({ page,
   await expect
     .poll(async () => (await user.export()).duels)
     .toMatchObject([{ winner_id: left.id, loser_id: right.id }]);
+  await button(page, "Not now").tap();
   await expect(topName(page)).toBeVisible();
   expect((await user.me()).points).toBe(10);
 });
 
-test("Can't decide closes the offer and records nothing", async ({ page, world }) => {
+test("Can't decide closes the offer, and neither it nor a drag records a winner", async ({
+  page,
+  world,
+}) => {
   await world.addVenues(20);
   const user = await launch(page, world);
   await skip(page, 8);
+  const { x, y } = await page.getByTestId("duel-left").boundingBox();
+  await page.mouse.move(x + 20, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y + 100);
+  await page.mouse.up();
   const answered = page.waitForResponse((response) => response.url().endsWith("/duels"));
   await button(page, "Can't decide").click();
   expect((await answered).ok()).toBe(true);
+  await button(page, "Not now").click();
   await expect(topName(page)).toBeVisible();
   expect(await user.export()).toMatchObject({ duels: [], profile: { points: 8 } });
 });

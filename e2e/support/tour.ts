@@ -15,7 +15,7 @@ const TITLE = UNBROKEN.slice(0, 40);
 async function furnish(page, world) {
   const long = await world.addVenues([{ name: SPACED }, { name: UNBROKEN }]);
   const others = await world.addVenues(
-    Array.from({ length: 10 }, (_, n) => ({ name: `${n} ${UNBROKEN.slice(0, 78)}` })),
+    Array.from({ length: 14 }, (_, n) => ({ name: `${n} ${UNBROKEN.slice(0, 78)}` })),
     { district: "Karşıyaka", from_osm: 1 }
   );
   for (const venue of long) await world.addVotes(venue, 6);
@@ -66,15 +66,20 @@ export async function tour(page, world, inspect) {
   await button(page, /^(Done|Tamam)$/).click();
   for (let swipes = 0; swipes < 8; swipes++) await voteBy(page, /^(Like|Beğen)$/);
   await see("duel", /Can't decide|Kararsızım/);
+  await button(page, /^(Can't decide|Kararsızım)$/).click();
+  await see("area card", "Karşıyaka");
+  await button(page, /^(Not now|Şimdi değil)$/).click();
+  for (let swipes = 0; swipes < 3; swipes++) await voteBy(page, /^(Like|Beğen)$/);
+  await see("favourites card", /Been to any|Bunlardan birine/);
 
   // The app has not seen what was furnished behind its back.
   await page.goto("/app/top10");
   await see("top10", SPACED);
-  await button(page, /^All 12|^12 mekânın/).click();
-  await see("all venues", /Best ranked|En iyi/);
+  await button(page, /^All 16|^16 mekânın/).click();
+  await see("browse", /Best in|en iyiler/);
   await visit("places-you-know?category=cafe", /Muvaffak/);
   await visit("my-picks", /Muvaffak/);
-  await visit("t/ankara/cafe/trend", /Switch to Ankara|Şehri Ankara yap/);
+  await visit("t/ankara/cafe/trend", /Switch to Ankara|Ankara rehberine geç/);
   await visit("curators", TITLE);
   await visit("categories", "#1");
   await open("search");

@@ -73,7 +73,7 @@ export function Browse({ city, ...opening }: BrowseProps) {
   function renderRow(venue: Venue) {
     const metres = wanted.near && roughDistance(wanted.near, venue);
     const distance = metres ? formatDistance(metres, language) : null;
-    return <VoteRow venue={venue} distance={distance} note={<Standing venue={venue} />} />;
+    return <VoteRow venue={venue} place={distance} note={<Standing venue={venue} />} />;
   }
 
   const heading = t(`search.heading.${order}.${isNear ? "near" : "named"}`, {

@@ -10,6 +10,7 @@ import { Pill } from "@/components/city/Pill";
 import type { AreaDraft } from "@/components/city/useAreaDraft";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { Text } from "@/components/common/Text";
+import { useIsNarrowScreen } from "@/components/common/useIsNarrowScreen";
 import { useAskPosition } from "@/data/position";
 import { styles } from "./BrowseControls.styles";
 
@@ -29,6 +30,7 @@ interface BrowseControlsProps {
 export function BrowseControls({ city, draft, order, onOrder, hasPosition }: BrowseControlsProps) {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const whole = t(draft.isLocating ? "city.area.near" : "city.area.whole");
   const { name, ...words } = useAreaWords(draft.area, whole);
   const locating = useMutation({ mutationFn: useAskPosition(), networkMode: "always" });
@@ -45,7 +47,7 @@ export function BrowseControls({ city, draft, order, onOrder, hasPosition }: Bro
       <View style={styles.row}>
         <Pill
           {...words}
-          icon="location-outline"
+          icon={isNarrow ? undefined : "location-outline"}
           isLit={draft.area !== undefined}
           label={t("search.changeArea", { name })}
           onPress={() => setIsChoosing(true)}

@@ -24,7 +24,11 @@ const OPINIONS = [
 interface VoteRowProps {
   venue: Venue;
   /** Stands in for the street and district. */
-  distance?: string | null;
+  place?: string | null;
+  /** False where the place must tell a chain's branches apart in little room. */
+  withCategory?: boolean;
+  /** How many lines the name may take, and the details. */
+  lines?: 1 | 2;
   /** A further line. */
   note?: ReactNode;
   onLike?: (venue: Venue) => void;
@@ -33,7 +37,8 @@ interface VoteRowProps {
 }
 
 /** A venue with skip and like. The button that is lit takes its vote back. */
-export function VoteRow({ venue, distance, note, onLike, likesOnPress }: VoteRowProps) {
+export function VoteRow(props: VoteRowProps) {
+  const { venue, place, withCategory = true, lines = 2, note, onLike, likesOnPress } = props;
   const { t } = useTranslation();
   const { vote, withdraw } = useUser();
   const openVenue = useOpenVenue();
@@ -52,6 +57,7 @@ export function VoteRow({ venue, distance, note, onLike, likesOnPress }: VoteRow
     <Row
       testID="vote-row"
       isDense
+      titleLines={lines}
       title={venue.name}
       onPress={() => (likesOnPress ? give("like") : openVenue(venue))}
       leading={
@@ -71,8 +77,8 @@ export function VoteRow({ venue, distance, note, onLike, likesOnPress }: VoteRow
         />
       ))}
     >
-      <Text variant="caption" tone="muted" numberOfLines={2}>
-        {detailLine(category.name, distance ?? whereabouts)}
+      <Text variant="caption" tone="muted" numberOfLines={lines}>
+        {detailLine(withCategory && category.name, place ?? whereabouts)}
       </Text>
       {note}
     </Row>

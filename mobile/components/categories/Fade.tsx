@@ -4,14 +4,13 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 interface FadeProps {
   color: string;
-  /** Shares of the width: solid up to the first, and clear from the second. */
+  /** The share of the width that stays solid. */
   from: number;
-  to?: number;
   style: StyleProp<ViewStyle>;
 }
 
 /** Lets what lies under it dissolve into a colour towards the left. */
-export function Fade({ color, from, to = 1, style }: FadeProps) {
+export function Fade({ color, from, style }: FadeProps) {
   const id = useId();
   return (
     <View aria-hidden style={style}>
@@ -19,7 +18,7 @@ export function Fade({ color, from, to = 1, style }: FadeProps) {
         <Defs>
           <LinearGradient id={id}>
             <Stop offset={from} stopColor={color} />
-            <Stop offset={to} stopColor={color} stopOpacity={0} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />

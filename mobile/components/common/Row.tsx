@@ -22,6 +22,7 @@ export interface RowProps {
   testID?: string;
   /** For long lists, and those that share the screen with a keyboard. */
   isDense?: boolean;
+  titleLines?: number;
   /** Further lines under the title. */
   children?: ReactNode;
 }
@@ -36,7 +37,7 @@ export function Row(props: RowProps) {
       {icon && <Icon name={icon} size={22} tone={tone ?? "muted"} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="strong" tone={tone} numberOfLines={props.isDense ? 2 : 3}>
+        <Text variant="strong" tone={tone} numberOfLines={props.titleLines ?? 3}>
           {title}
         </Text>
         {subtitle ? (

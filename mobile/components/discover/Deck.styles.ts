@@ -22,5 +22,6 @@ export const styles = StyleSheet.create({
     // Also keeps its buttons from the Tab key.
     ...Platform.select<object>({ web: { visibility: "hidden" } }),
   },
+  corner: { position: "absolute", bottom: 0 },
   fill: { flexGrow: 1 },
 });

@@ -40,8 +40,8 @@ export function DeckButtons({ isHidden, ...props }: DeckButtonsProps) {
   const onDetails = useDeferredValue(props.onDetails);
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const isNarrow = useIsNarrowScreen();
   const isLandscape = useIsLandscape();
+  const isNarrow = useIsNarrowScreen() || isLandscape;
   const size = isCompact || isNarrow ? 48 : 60;
   return (
     <View

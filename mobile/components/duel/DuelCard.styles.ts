@@ -9,11 +9,11 @@ export const useStyles = themedStyles((colors) => ({
   ring: { flexGrow: 1, maxHeight: 340, flexDirection: "row", gap: space.md },
   middle: {
     ...StyleSheet.absoluteFill,
-    bottom: 96,
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",
   },
+  overPictures: { bottom: 96 },
   versus: {
     width: 44,
     height: 44,

@@ -7,6 +7,7 @@ import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { useCategoryLook } from "@/components/categories/useCategoryLook";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
+import { useIsLandscape } from "@/components/common/useIsLandscape";
 import { useIsShortScreen } from "@/components/common/useIsShortScreen";
 import { useKeys, type KeyHandlers } from "@/components/discover/useKeys";
 import { useUser } from "@/data/hooks";
@@ -41,6 +42,7 @@ export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean })
   const language = useLanguage();
   const credit = creditLine([offer.left, offer.right], language);
   const question = t("duel.question");
+  const isLandscape = useIsLandscape();
   const isShort = useIsShortScreen();
 
   const answer = async (winner: Venue | null) => {
@@ -68,7 +70,7 @@ export function DuelCard({ offer, isDue }: { offer: DuelOffer; isDue: boolean })
       <View style={styles.ring}>
         <DuelSide key={offer.left.id} testID="duel-left" venue={offer.left} onPick={pickLeft} />
         <DuelSide key={offer.right.id} testID="duel-right" venue={offer.right} onPick={pickRight} />
-        <View aria-hidden style={styles.middle}>
+        <View aria-hidden style={[styles.middle, !isLandscape && styles.overPictures]}>
           <View style={styles.versus}>
             <Text variant="label" color={colors.onInverse} allowFontScaling={false}>
               {t("duel.versus")}

@@ -15,4 +15,5 @@ export const useStyles = themedStyles((colors) => ({
   vote: { position: "absolute", top: space.sm, left: space.sm },
   // Room for a name and a street on two lines each, so that both pictures end at the same height.
   caption: { minHeight: 92, justifyContent: "center", paddingHorizontal: space.md },
+  alone: { flexGrow: 1, minHeight: 72, paddingHorizontal: space.xl },
 }));

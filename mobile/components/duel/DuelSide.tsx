@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Tag } from "@/components/common/Tag";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
+import { useIsLandscape } from "@/components/common/useIsLandscape";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { useMyVote } from "@/data/hooks";
 import { useLanguage } from "@/i18n";
@@ -27,6 +28,7 @@ interface DuelSideProps {
 export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
   const vote = useMyVote(venue.id);
   const whereabouts = shortWhereabouts(venue, useLanguage());
   // The picture follows a frame later, while the card that is flying off still covers it.
@@ -40,15 +42,17 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
       onPress={onPick}
       style={({ pressed }) => [styles.side, pressed && styles.pressed]}
     >
-      <View style={styles.picture}>
-        {isDrawn && <VenuePicture venue={venue} variant="duel" style={styles.picture} />}
-      </View>
-      {vote && (
-        <View style={styles.vote}>
-          <Tag label={t(`duel.yourVote.${vote}`)} {...VOTE_TAGS[vote]} />
+      {!isLandscape && (
+        <View style={styles.picture}>
+          {isDrawn && <VenuePicture venue={venue} variant="duel" style={styles.picture} />}
+          {vote && (
+            <View style={styles.vote}>
+              <Tag label={t(`duel.yourVote.${vote}`)} {...VOTE_TAGS[vote]} />
+            </View>
+          )}
         </View>
       )}
-      <View style={styles.caption}>
+      <View style={[styles.caption, isLandscape && styles.alone]}>
         <Text variant="strong" numberOfLines={2}>
           {venue.name}
         </Text>

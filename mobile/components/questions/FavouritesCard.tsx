@@ -63,7 +63,7 @@ export function FavouritesCard({ city, isTyping, onTyping }: FavouritesCardProps
       hint={t(list ? "questions.favourites.shortList" : "questions.favourites.hint", { list })}
       done={named.length > 0 ? done : undefined}
       onNotNow={() => close(true)}
-      isFolded={isTyping}
+      hasKeyboard={isTyping}
     >
       <Favourites
         size="card"

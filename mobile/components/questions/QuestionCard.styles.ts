@@ -23,6 +23,7 @@ export const useStyles = themedStyles((colors) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
+    paddingVertical: 3,
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },

@@ -18,8 +18,7 @@ interface QuestionCardProps {
   /** The button that ends the card with an answer. */
   done?: ButtonProps;
   onNotNow: () => void;
-  /** Folds the heading and the buttons into one bar, which leaves the children room above a keyboard. */
-  isFolded?: boolean;
+  hasKeyboard?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +28,8 @@ export function QuestionCard(props: QuestionCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isCompact = useIsCompact();
-  const isFolded = useIsLandscape() || props.isFolded;
+  // Where room is short, the heading and the buttons share one bar.
+  const isFolded = useIsLandscape() || (isCompact && props.hasKeyboard);
   const frame = useRef<View>(null);
   const notNow = { variant: "ghost", label: t("questions.notNow"), onPress: onNotNow } as const;
 
@@ -47,7 +47,7 @@ export function QuestionCard(props: QuestionCardProps) {
         tone="primary"
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={styles.eyebrow}
+        style={!isFolded && styles.eyebrow}
       >
         {upperCase(eyebrow, language)}
       </Text>

@@ -47,7 +47,7 @@ export const tr: typeof en = {
   loading: "Yükleniyor",
   search: "Ara",
   sampleData: "Örnek veri",
-  offlineTitle: "Mekânları görmek için bağlan",
+  offlineTitle: "Mekânları görmek için internete bağlan",
   offlineBody: "Pulse'a ulaşılamıyor. Bağlantını kontrol edip tekrar dene.",
   notAnswering: "Pulse şu an çalışmıyor",
   undo: "Geri al",

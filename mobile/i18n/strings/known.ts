@@ -8,7 +8,7 @@ export const en = {
 
 export const tr: typeof en = {
   title: "Bildiğin yerler",
-  intro: "Bunlardan gittiğin var mı?",
+  intro: "Bunlardan birine gittin mi?",
   liked: "Beğendin: {{name}}",
   takeBack: "{{name}}, beğenini geri al",
   finished: "Buradaki tüm mekânları gördün.",

@@ -9,7 +9,7 @@ export const en = {
     progress: {
       none: "{{wanted}} favourites",
       some: "{{named}} of {{wanted}}",
-      enough: "{{named}} · Thank you!",
+      enough: "{{named}} liked. Thanks!",
     },
     title: "Name a place you love",
     hint: "Any kind. Each one is a vote for its Top 10.",
@@ -29,7 +29,7 @@ export const tr: typeof en = {
     progress: {
       none: "{{wanted}} favorin",
       some: "{{named}} / {{wanted}}",
-      enough: "{{named}} · Sağ ol!",
+      enough: "{{named}} oldu. Sağ ol!",
     },
     title: "Sevdiğin bir yeri yaz",
     hint: "Her tür olur. Yazdığın her yer bir oy alır.",

@@ -24,7 +24,7 @@ export const en = {
 
 export const tr: typeof en = {
   title: "Göz at",
-  placeholder: "{{city}} mekânlarında ara",
+  placeholder: "{{city}} içinde ara",
   clear: "Temizle",
   areaTitle: "Nereye bakalım?",
   changeArea: "{{name}}, bölgeyi değiştir",
@@ -45,6 +45,6 @@ export const tr: typeof en = {
   allVenues: "Tüm mekânlara bak",
   more: "Daha fazla göster",
   suggest: "Öner: “{{name}}”",
-  notHere: "Aradığın yok mu? Öner",
+  notHere: "Aradığın yer yok mu? Öner",
   nothing: "Bu adda bir mekân yok",
 };
