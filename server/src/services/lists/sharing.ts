@@ -1,4 +1,5 @@
 import type { Done } from "@pulse/domain/schemas/common";
+import { SHARED_PAGES } from "@pulse/domain/rules/links";
 import type { ShareAnswer, SharedList } from "@pulse/domain/schemas/lists";
 import type { Queries } from "../../infrastructure/database/database";
 import { randomToken } from "../../infrastructure/secrets";
@@ -8,8 +9,6 @@ import type { Context } from "../context";
 import { keysIn, unknownList, venueKeysColumn } from "./list-items";
 import { ownList } from "./lists";
 import { checkMayBePublic } from "./take-downs";
-
-export const SHARED_PAGE_PATH = "/s/";
 
 /** A list that is already shared keeps its link. */
 export function shareList(
@@ -24,7 +23,7 @@ export function shareList(
     checkMayBePublic(owner, list);
     const token = list.share_token ?? randomToken();
     await tx.updateTable("user_lists").set({ share_token: token }).where("id", "=", id).execute();
-    return { token, url: origin + SHARED_PAGE_PATH + token };
+    return { token, url: origin + SHARED_PAGES.list + token };
   });
 }
 
