@@ -62,8 +62,7 @@ export async function readSignals(
 /** Larger pages outlive the quick garbage collections, and pile up until a full one. */
 const USERS_PER_PAGE = 50;
 
-/** Everybody's signals, a page of users at a time. Call within a snapshot. */
-export async function* everyonesSignals(tx: Queries, now: number): AsyncGenerator<StoredSignals[]> {
+export async function* pagesOfUsers(tx: Queries): AsyncGenerator<VoterRow[]> {
   for (let after = 0; ;) {
     const users = await tx
       .selectFrom("profiles")
@@ -73,7 +72,12 @@ export async function* everyonesSignals(tx: Queries, now: number): AsyncGenerato
       .limit(USERS_PER_PAGE)
       .execute();
     if (users.length === 0) return;
-    yield await readSignals(tx, users, now);
+    yield users;
     after = users.at(-1)!.key;
   }
+}
+
+/** Everybody's signals, a page of users at a time. Call within a snapshot. */
+export async function* everyonesSignals(tx: Queries, now: number): AsyncGenerator<StoredSignals[]> {
+  for await (const users of pagesOfUsers(tx)) yield await readSignals(tx, users, now);
 }
