@@ -147,3 +147,89 @@ test("a swapped centre is caught, an empty city is warned of, and a mistake is r
   await confirm(page, row(page, "Urla"), "Remove");
   await expect(row(page, "Urla")).toHaveCount(0);
 });
+
+test("a twin is merged from its report, and a phone that saved it offline ends up right", async ({
+  page,
+  browser,
+  world,
+  mail,
+}) => {
+  const twin = await world.addVenue({ name: "Cafe Lodos" });
+  const phone = await browser.newPage({ baseURL: world.origin, viewport: PHONE, locale: "en-GB" });
+  const person = await launch(phone, world);
+  await expect(topName(phone)).toHaveText("Cafe Lodos");
+  await phone.context().setOffline(true);
+  await button(phone, "Save").click();
+  await world.addVenues([
+    { name: "Aaa Uzak", lat: twin.lat + 0.01 },
+    { name: "Lodos Kahvesi", lat: twin.lat + 0.0009 },
+  ]);
+  await person.post("/reports", { venue_id: twin.id, reason: "duplicate" });
+
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Reports");
+  await button(row(page, "Cafe Lodos"), "Merge").click();
+  await expect(dialog(page).locator("option").nth(1)).toHaveText(/^Lodos Kahvesi · 100\sm/);
+  await dialog(page).getByLabel("The venue that stays").selectOption({ index: 1 });
+  await save(page, {}, "Merge");
+  await expect(page.getByText("Left this list")).toBeVisible();
+
+  await phone.context().setOffline(false);
+  await phone.getByRole("tab", { name: "Saved" }).click();
+  await phone.getByText("All saved").click();
+  await expect(phone.getByText(/Lodos/).filter({ visible: true }).last()).toHaveText(
+    "Lodos Kahvesi"
+  );
+  await expect(
+    phone.getByText("Cafe Lodos", { exact: true }).filter({ visible: true })
+  ).toHaveCount(0);
+  await phone.goto(`/app/venue/${twin.id}`);
+  await button(phone, "Like").click();
+  await expect.poll(async () => (await person.export()).votes).toMatchObject([{ kind: "like" }]);
+  await phone.reload();
+  await expect(button(phone, "Like")).toHaveAttribute("aria-pressed", "true");
+  await phone.close();
+});
+
+test("Venues keeps its filter but not another city's picks, and counts are the present ones", async ({
+  page,
+  world,
+  mail,
+}) => {
+  await signInToAdmin(page, world, mail);
+  await world.addVenues([{ name: "Vapur" }, { name: "Mola" }]);
+  await openPage(page, "Venues");
+  await page.getByLabel("City").selectOption("İzmir");
+  await search(page, "vap");
+  for (const goBack of [() => page.goBack(), () => openPage(page, "Venues")]) {
+    await openPage(page, "Cities");
+    await expect(row(page, "İzmir")).toContainText("2 venues");
+    await goBack();
+    await expect(page.getByText("1 venue matches")).toBeVisible();
+  }
+
+  await button(row(page, "Vapur"), "Select").click();
+  await page.getByLabel("City").selectOption("Ankara");
+  await expect(page.getByText("0 venues match", { exact: true })).toBeVisible();
+});
+
+test("an approval takes a map link, tells of a hidden twin, and leads to its venue", async ({
+  page,
+  world,
+  mail,
+}) => {
+  await world.addVenue({ name: "Vapur", status: "hidden", lat: 38.43, lng: 27.14 });
+  await (
+    await world.visitor()
+  ).post("/suggestions", { name: "Vapur", city: "izmir", category: "cafe" });
+  await signInToAdmin(page, world, mail);
+  await button(page, "Approve").click();
+  await fillForm(page, { Latitude: "38.43, 27.14", District: "konak" });
+  await button(dialog(page), "Approve").click();
+  await expect(dialog(page)).toContainText("A hidden venue has this name on this spot.");
+
+  const link = "https://www.google.com/maps/place/x/@38.5,27.2,12z/data=!3d38.44!4d27.15";
+  await save(page, { Latitude: link }, "Approve");
+  await page.getByRole("link", { name: "Show venue" }).click();
+  await expect(row(page, "Vapur").last()).toContainText("Konak · 38.4400, 27.1500");
+});

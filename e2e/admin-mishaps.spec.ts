@@ -64,6 +64,26 @@ test("Move up ignores a click until the new order is shown", async ({ page, worl
   await expect(row(page, "Categories reordered")).toContainText(/Order: \w+, Pizza → Pizza, \w+/);
 });
 
+test("a slow double click on Move up is one move", async ({ page, world, mail }) => {
+  await page.clock.install();
+  await signInToAdmin(page, world, mail);
+  await openPage(page, "Categories");
+  const { x, y } = await button(row(page, "Pizza"), "Move up").boundingBox();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.mouse.click(x + 20, y + 20);
+  await page.waitForResponse("**/review/categories");
+  await expect(async () => {
+    await page.clock.runFor(1);
+    expect((await row(page, "Pizza").boundingBox()).y).toBeLessThan(y - 40);
+  }).toPass();
+  await page.clock.runFor(400);
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+
+  await openPage(page, "Activity log");
+  await expect(row(page, "Categories reordered")).toHaveCount(1);
+});
+
 test("signing out while the server is away revokes the token later", async ({
   page,
   world,

@@ -1,8 +1,10 @@
+import { DOUBLE_CLICK_MS } from "@pulse/domain/rules/taps";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Card } from "@/components/common/Card";
+import { setDoubleTapTime } from "@/components/common/doubleTap";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { Text } from "@/components/common/Text";
 import { ToastHost } from "@/components/common/ToastHost";
@@ -41,6 +43,7 @@ export default function AdminApp() {
   const styles = useStyles();
   const [admin] = useState(createAdmin);
   const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => setDoubleTapTime(DOUBLE_CLICK_MS), []);
   useEffect(() => void admin.start().then(() => setIsStarted(true)), [admin]);
 
   return (

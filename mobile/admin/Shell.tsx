@@ -18,11 +18,16 @@ export function Shell() {
   const styles = useStyles();
   const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;
-  const { api, session } = useAdmin();
+  const { api, session, reload } = useAdmin();
   const { hasEnded } = useSession();
   const { name, Content } = useCurrentPage();
-  const citiesRead = useRead(["cities"], api.cities.list);
-  const categoriesRead = useRead(["categories"], api.categories.list);
+  // Read anew for each page, and on coming back from a terminal, since an import changes the counts.
+  const citiesRead = useRead(["cities", name], api.cities.list);
+  const categoriesRead = useRead(["categories", name], api.categories.list);
+  useEffect(() => {
+    window.addEventListener("focus", reload);
+    return () => window.removeEventListener("focus", reload);
+  }, [reload]);
 
   useEffect(() => {
     document.title = `${t(`admin.${name}.title`)} · ${t("admin.shell.name")}`;

@@ -1,3 +1,4 @@
+import { parseDegrees, parsePoint, splitPosition } from "@pulse/domain/rules/coordinates";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,17 +7,9 @@ import { Select } from "@/admin/parts/Select";
 import { Chip } from "@/components/common/Chip";
 import { Text } from "@/components/common/Text";
 import { TextField } from "@/components/common/TextField";
-import { listOf, typedForm, type Choice, type Field } from "./fields";
+import { listOf, typedForm, type Choice, type Field, type InputProps } from "./fields";
 
-interface ChipsProps {
-  label: string;
-  choices: Choice[];
-  value: string;
-  onChange: (value: string) => void;
-  error?: string;
-}
-
-function Chips({ label, choices, value, onChange, error }: ChipsProps) {
+function Chips({ label, choices, value, onChange, error }: InputProps & { choices: Choice[] }) {
   const styles = useStyles();
   const chosen = listOf(value);
   const toggle = (toggled: string) => {
@@ -45,14 +38,30 @@ function Chips({ label, choices, value, onChange, error }: ChipsProps) {
   );
 }
 
-export function FieldInput(props: { field: Field; control: Control; onSubmit: () => void }) {
-  const { name, choices, isMultiple, inputMode, multiline } = props.field;
+interface FieldInputProps {
+  field: Field;
+  control: Control;
+  onFill: (name: string, typed: string) => void;
+  onSubmit: () => void;
+}
+
+export function FieldInput(props: FieldInputProps) {
+  const { name, choices, isMultiple, inputMode, multiline, position, render } = props.field;
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ name, control: props.control });
   const shared = { value, label: t(`admin.field.${name}`), error: error?.message };
+  function type(text: string): void {
+    // Halfway through being typed, a pair is not yet the one meant. And 38,41 is one number.
+    const isTyped = text.slice(0, -1) === value || parseDegrees(text.trim()) !== undefined;
+    const point = position && !isTyped && parsePoint(splitPosition(text.trim()));
+    if (!point) return onChange(text);
+    for (const axis of ["lat", "lng"] as const) props.onFill(position[axis], String(point[axis]));
+  }
+
+  if (render) return render({ ...shared, onChange });
   if (choices && isMultiple) return <Chips {...shared} choices={choices} onChange={onChange} />;
   if (choices) return <Select {...shared} ref={ref} choices={choices} onChange={onChange} />;
   return (
@@ -62,7 +71,7 @@ export function FieldInput(props: { field: Field; control: Control; onSubmit: ()
       hint={t(`admin.hint.${name}`, "")}
       inputMode={inputMode}
       multiline={multiline}
-      onChangeText={onChange}
+      onChangeText={type}
       onSubmitEditing={props.onSubmit}
     />
   );

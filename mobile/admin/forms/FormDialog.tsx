@@ -47,7 +47,7 @@ export function FormDialog({ form, onClose }: { form: Form; onClose: () => void 
   const [base, setBase] = useState<Base>(byName(({ name }) => Reflect.get(initial, name) ?? null));
   const [isLeaving, setIsLeaving] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const { control, handleSubmit, setError, formState } = useForm<FieldValues>({
+  const { control, handleSubmit, setError, setValue, formState } = useForm<FieldValues>({
     defaultValues: byName(({ name }) => typedForm(base[name])),
     resolver: yupResolver(object(byName(({ rule }) => rule))),
   });
@@ -66,6 +66,8 @@ export function FormDialog({ form, onClose }: { form: Form; onClose: () => void 
     let message = failureText(failure);
     if (refusal?.reason === "invalid_request") {
       message = t([`admin.hint.${name}`, "admin.form.invalid"]);
+    } else if (refusal?.is_hidden) {
+      message = t("admin.venues.hiddenTwin");
     } else if (refusal?.reason === "changed_meanwhile") {
       const present = refusal.present as FieldValue;
       setBase({ ...base, [name]: present });
@@ -82,6 +84,8 @@ export function FormDialog({ form, onClose }: { form: Form; onClose: () => void 
     else explain(result.failure);
     if (result.ok && isOpen.current) onClose();
   }
+  const fill = (name: string, typed: string) =>
+    setValue(name, typed, { shouldDirty: true, shouldValidate: true });
   const submit = () => void (isSubmitting || handleSubmit(save)());
 
   return (
@@ -92,7 +96,13 @@ export function FormDialog({ form, onClose }: { form: Form; onClose: () => void 
       onClose={isDirty ? () => setIsLeaving(true) : onClose}
     >
       {fields.map((field) => (
-        <FieldInput key={field.name} field={field} control={control} onSubmit={submit} />
+        <FieldInput
+          key={field.name}
+          field={field}
+          control={control}
+          onFill={fill}
+          onSubmit={submit}
+        />
       ))}
       {problem ? (
         <Text role="alert" tone="danger">

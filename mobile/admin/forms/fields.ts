@@ -1,5 +1,8 @@
+import { isLink, parseDegrees } from "@pulse/domain/rules/coordinates";
+import type { Point } from "@pulse/domain/rules/geo";
 import type { LengthRange } from "@pulse/domain/rules/limits";
 import { fitsLength } from "@pulse/domain/rules/names";
+import type { ReactNode } from "react";
 import type { TextInputProps } from "react-native";
 import { mixed, number, string, type Schema } from "yup";
 import { i18n } from "@/i18n";
@@ -7,6 +10,13 @@ import { i18n } from "@/i18n";
 export interface Choice {
   value: string;
   label: string;
+}
+
+export interface InputProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
 }
 
 /** A field is named as on the wire. Its label is `admin.field.<name>`, its hint `admin.hint.<name>`. */
@@ -17,6 +27,10 @@ export interface Field extends Pick<TextInputProps, "inputMode" | "multiline"> {
   choices?: Choice[];
   /** Any number of the choices may be made. */
   isMultiple?: boolean;
+  /** The two fields that a position or a map link fills, when it is pasted into this one. */
+  position?: Record<keyof Point, string>;
+  /** An input of its own. */
+  render?: (input: InputProps) => ReactNode;
 }
 
 /** A value as it stands in its input, where a list is separated by commas. */
@@ -63,14 +77,13 @@ export const listField = (name: string): Field => ({
   rule: mixed().transform((typed: unknown) => listOf(typedForm(typed))),
 });
 
-const notDegrees = () => i18n.t("admin.form.degrees");
+const notDegrees = ({ originalValue }: { originalValue: unknown }) =>
+  i18n.t(isLink(String(originalValue)) ? "admin.form.noPin" : "admin.form.degrees");
 
-/** Takes a decimal comma as well, which is how Turkish writes it. */
-export const degreesField = (name: string): Field => ({
-  name,
-  inputMode: "decimal",
-  rule: number()
-    .transform((_, typed: unknown) => Number(String(typed).trim().replace(",", ".") || NaN))
-    .typeError(notDegrees)
-    .required(notDegrees),
-});
+const degrees = number()
+  .transform((_, typed: unknown) => parseDegrees(String(typed).trim()) ?? NaN)
+  .typeError(notDegrees)
+  .required(notDegrees);
+
+export const positionFields = (lat: string, lng: string): Field[] =>
+  [lat, lng].map((name) => ({ name, inputMode: "decimal", rule: degrees, position: { lat, lng } }));

@@ -3,7 +3,7 @@ import type { ListedCity } from "@pulse/domain/schemas/cities";
 import type { CityFields } from "@pulse/domain/schemas/review-catalogue";
 import { useTranslation } from "react-i18next";
 import { useDirectory } from "@/admin/data/directory";
-import { degreesField, requiredField, textField } from "@/admin/forms/fields";
+import { positionFields, requiredField, textField } from "@/admin/forms/fields";
 import { useAdmin } from "@/admin/data/hooks";
 import { ActionButton } from "@/admin/parts/ActionButton";
 import { Entry } from "@/admin/parts/Entry";
@@ -14,8 +14,7 @@ import { Tag } from "@/components/common/Tag";
 
 const FIELDS = [
   textField("name", REVIEW_LENGTHS.cityName),
-  degreesField("center_lat"),
-  degreesField("center_lng"),
+  ...positionFields("center_lat", "center_lng"),
 ];
 
 function CityEntry({ city }: { city: ListedCity }) {
@@ -49,6 +48,16 @@ function CityEntry({ city }: { city: ListedCity }) {
                 ),
               }}
               act={() => api.cities.launch(slug)}
+            />
+          )}
+          {status === "live" && (
+            <ActionButton
+              label={t("admin.cities.unlaunch")}
+              confirm={{
+                title: t("admin.cities.unlaunchTitle", { name }),
+                message: t("admin.cities.unlaunchBody"),
+              }}
+              act={() => api.cities.unlaunch(slug)}
             />
           )}
           <FormButton

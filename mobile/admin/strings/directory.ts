@@ -19,7 +19,10 @@ export const en = {
     add: "Add city",
     launch: "Make live",
     launchTitle: "Make {{name}} live?",
-    launchBody: "Everyone can then pick it and vote there. It can't be undone.",
+    launchBody: "Everyone can then pick it and vote there. The first vote makes it final.",
+    unlaunch: "Back to soon",
+    unlaunchTitle: "Take {{name}} back to coming soon?",
+    unlaunchBody: "Its venues are kept. This works only while nobody has voted there.",
     launchEmpty:
       "{{name}} has no venues yet, so everyone who picks it would find it empty. Import or add some first.",
     remove: "Remove",
@@ -60,7 +63,10 @@ export const tr: typeof en = {
     add: "Şehir ekle",
     launch: "Yayına al",
     launchTitle: "{{name}} yayına alınsın mı?",
-    launchBody: "Herkes bu şehri seçip oy verebilir. Geri alınamaz.",
+    launchBody: "Herkes bu şehri seçip oy verebilir. İlk oydan sonra geri alınamaz.",
+    unlaunch: "Yayından kaldır",
+    unlaunchTitle: "{{name}} yeniden “yakında” olsun mu?",
+    unlaunchBody: "Mekânları saklanır. Bu yalnızca şehirde henüz oy verilmediyse yapılabilir.",
     launchEmpty:
       "{{name}} için henüz mekân yok; bu şehri seçen herkes boş bir rehber bulur. Önce mekân ekle ya da içe aktar.",
     remove: "Kaldır",

@@ -26,6 +26,7 @@ export const en = {
     required: "This is needed.",
     length: "Use {{min}} to {{max}} characters.",
     degrees: "Enter degrees, such as 38.4189.",
+    noPin: "This link holds no position. Open it, and copy the full address or the coordinates.",
     invalid: "Check this value.",
     blank: "(blank)",
     changedMeanwhile:
@@ -48,6 +49,7 @@ export const en = {
     description_en: "English description",
     color: "Colour",
     words: "Identifying words",
+    into: "The venue that stays",
     move_to: "Move its venues to",
     email: "E-mail address",
     display_name: "Display name",
@@ -62,6 +64,8 @@ export const en = {
   },
   hint: {
     slug: "Lower-case a–z, digits and hyphens. It can't be changed later.",
+    lat: "Or paste a map link, or both coordinates.",
+    district: "Needed only where the city's district outlines don't tell it.",
     color: "A hex value, such as #1E5FA8.",
     words: "Word stems, separated by commas. Search and import use them.",
     opening_hours: "Such as Mo-Sa 09:00-22:00, which the app words in both languages.",
@@ -110,6 +114,7 @@ export const tr: typeof en = {
     required: "Bu alan gerekli.",
     length: "{{min}} ile {{max}} karakter arasında olmalı.",
     degrees: "Derece olarak yaz, örneğin 38,4189.",
+    noPin: "Bu bağlantıda konum yok. Bağlantıyı açıp tam adresi ya da koordinatları kopyala.",
     invalid: "Bu değeri kontrol et.",
     blank: "(boş)",
     changedMeanwhile:
@@ -132,6 +137,7 @@ export const tr: typeof en = {
     description_en: "İngilizce açıklama",
     color: "Renk",
     words: "Anahtar kelimeler",
+    into: "Kalacak mekân",
     move_to: "Mekânların taşınacağı kategori",
     email: "E-posta adresi",
     display_name: "Görünen ad",
@@ -145,6 +151,8 @@ export const tr: typeof en = {
     order: "Sıra",
   },
   hint: {
+    lat: "Harita bağlantısını ya da iki koordinatı birden de yapıştırabilirsin.",
+    district: "Yalnızca şehrin ilçe sınırlarından anlaşılmıyorsa gerekir.",
     slug: "Türkçe karakter olmadan küçük harf, rakam ve tire. Sonradan değişmez.",
     color: "#1E5FA8 gibi bir renk kodu.",
     words: "Virgülle ayrılmış kelime kökleri. Arama ve içe aktarma bunları kullanır.",

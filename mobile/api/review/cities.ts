@@ -8,5 +8,6 @@ export const cityCalls = (client: Client) => ({
   add: (city: NewCity) => client.post<Done>("/review/cities", city),
   edit: (slug: string, edit: CityEdit) => client.put<Done>(`/review/cities/${slug}`, edit),
   launch: (slug: string) => client.post<Done>(`/review/cities/${slug}/launch`),
+  unlaunch: (slug: string) => client.post<Done>(`/review/cities/${slug}/unlaunch`),
   remove: (slug: string) => client.delete<Done>(`/review/cities/${slug}`),
 });

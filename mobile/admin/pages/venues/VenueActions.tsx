@@ -6,14 +6,15 @@ import { useAdmin } from "@/admin/data/hooks";
 import { FormButton } from "@/admin/forms/FormHost";
 import { useVenueFields } from "@/admin/forms/useVenueFields";
 import { ActionButton } from "@/admin/parts/ActionButton";
+import { MergeButton } from "./MergeButton";
 
-/** Edit, and Hide or List again. */
+/** Edit, Merge, and Hide or List again. */
 export function VenueActions({ venue }: { venue: Venue }) {
   const { id, name } = venue;
   const { t } = useTranslation();
   const { api } = useAdmin();
   const { describeVenue } = useDirectory();
-  const fields = useVenueFields(venue);
+  const fields = useVenueFields();
   const verb = venue.status === "hidden" ? "unhide" : "hide";
   return (
     <>
@@ -26,6 +27,7 @@ export function VenueActions({ venue }: { venue: Venue }) {
           submit: (_: VenueFields, edit) => api.venues.edit(id, edit),
         }}
       />
+      <MergeButton venue={venue} />
       <ActionButton
         label={t(`admin.venues.${verb}`)}
         tone={verb === "hide" ? "danger" : undefined}

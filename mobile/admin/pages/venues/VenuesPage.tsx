@@ -15,6 +15,7 @@ import { useStyles } from "@/admin/parts/parts.styles";
 import { Select } from "@/admin/parts/Select";
 import { TextField } from "@/components/common/TextField";
 import { SelectionBar, type Selection } from "./SelectionBar";
+import { useVenueFilter } from "./useVenueFilter";
 import { VenueEntry } from "./VenueEntry";
 
 function Filters(props: { filter: VenueFilter; onChange: (filter: VenueFilter) => void }) {
@@ -68,14 +69,13 @@ function Filters(props: { filter: VenueFilter; onChange: (filter: VenueFilter) =
 export function VenuesPage() {
   const { t } = useTranslation();
   const { api } = useAdmin();
-  const { cities } = useDirectory();
   const fields = useVenueFields();
-  const [filter, setFilter] = useState<VenueFilter>({ city: cities[0]!.slug });
+  const [filter, setFilter] = useVenueFilter();
   const [selection, setSelection] = useState<Selection>([]);
 
   const changeFilter = (changed: VenueFilter) => {
     setFilter(changed);
-    setSelection((before) => (before === "all" ? [] : before));
+    setSelection((before) => (before === "all" || changed.city !== filter.city ? [] : before));
   };
   const isPicked = (venue: Venue) =>
     selection === "all" || selection.some(({ id }) => id === venue.id);
