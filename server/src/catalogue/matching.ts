@@ -3,7 +3,6 @@ import { groupBy } from "../infrastructure/collections";
 import type { Candidate } from "./judge";
 import { continuationFinder, Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
 import { mapOf, parseSpotId, spotId } from "./rows/source-ids";
-import { DUPLICATE, type Skip } from "./skips";
 
 /** How far apart two files may put one venue. */
 export const CORRECTION_M = 50;
@@ -27,44 +26,11 @@ export const givenId = ({ source_id }: Matchable): string | undefined =>
   source_id === null || parseSpotId(source_id) ? undefined : source_id;
 
 /** Whoever numbers their own venues has said that two numbers are two venues. */
-const isOwnId = (id: string | undefined): boolean => id !== undefined && !mapOf(id);
+export const isOwnId = (id: string | undefined): boolean => id !== undefined && !mapOf(id);
 
 /** One source that gives a name twice, letter for letter and some way apart, means two branches. */
-const isBranch = ({ isSameName, distance }: Lookalike<unknown>): boolean =>
+export const isBranch = ({ isSameName, distance }: Lookalike<unknown>): boolean =>
   isSameName && distance > SAME_SPOT_M;
-
-/** Keeps one row for each venue: one with a category, then one whose id is stored, then the first. */
-export function withoutRepeats(
-  candidates: readonly Candidate[],
-  venues: readonly Matchable[]
-): { unique: Candidate[]; repeats: Skip[] } {
-  const stored = new Set(venues.map(({ source_id }) => source_id));
-  const turnOf = ({ category, sourceId = "" }: Candidate): number =>
-    2 * Number(!category) + Number(!stored.has(sourceId));
-  const byId = new Map<string, Candidate>();
-  const ownIds = new Lookalikes<Candidate>();
-  const others = new Lookalikes<Candidate>();
-  const unique: Candidate[] = [];
-  const repeats: Skip[] = [];
-
-  for (const candidate of candidates.toSorted((a, b) => turnOf(a) - turnOf(b))) {
-    const { sourceId, source } = candidate;
-    const sameId = sourceId === undefined ? undefined : byId.get(sourceId);
-    const rivals = isOwnId(sourceId) ? [others] : [others, ownIds];
-    const near = rivals.flatMap((kept) => kept.within(CORRECTION_M, candidate));
-    const first = sameId ?? near.find((found) => !isBranch(found))?.item;
-    if (first) {
-      const shared = sameId ? "id" : "name and place";
-      const reason = `${DUPLICATE} the same ${shared} as row ${first.source.row}`;
-      repeats.push({ source, kind: "duplicate", reason });
-      continue;
-    }
-    unique.push(candidate);
-    if (sourceId !== undefined) byId.set(sourceId, candidate);
-    (isOwnId(sourceId) ? ownIds : others).add(candidate, candidate);
-  }
-  return { unique, repeats };
-}
 
 function mayBeOne(rowId: string | undefined, found: Lookalike<Matchable>): boolean {
   const venueId = givenId(found.item);
@@ -108,6 +74,7 @@ export function matchVenues<Row extends Identified, Venue extends Matchable>(
   }
 
   const unmatched = rows.filter((row) => !matches.has(row));
+  if (unmatched.length === 0) return matches;
   const lookalikes = lookalikesOf(free);
   const near = unmatched
     .flatMap((row) =>

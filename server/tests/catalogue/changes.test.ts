@@ -20,6 +20,7 @@ test.each([
   { endDate: "2027-06-14" },
   { name: "Vapur (KAPANDI)" },
   { name: "Vapur - kapalı" },
+  { name: "Dört Sezon (kapandı)" },
   { name: "[closed] Vapur" },
   { name: "Vapur Kafe kapanmıştır" },
   { name: "Vapur Kafe KAPALI" },

@@ -106,7 +106,7 @@ describe("Foursquare", () => {
     const catalogue = await emptyCatalogue();
     await catalogue.run(
       places(
-        `a,Lodos,38.43,27.14,,"[${CAFE}]"`,
+        `a,Lodos,38.43,27.14,NaT,"[${CAFE}]"`,
         `b,Eski Kebapçı,38.44,27.14,02.03.2019,[${TURKISH}]`,
         `c,Kahve Otel,38.45,27.14,,[${HOTEL}]`,
         "d,Kahve Keyfim,38.46,27.14,,"

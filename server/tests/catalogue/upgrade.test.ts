@@ -2,27 +2,28 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
+import { importFile } from "../../src/catalogue/import";
 import { startWorld } from "../support";
 import { emptyDatabase } from "../support/databases";
 import { startingCategories } from "./catalogue";
+import { plainCsv } from "./files";
 
-const RELEASED = readFileSync(
-  join(import.meta.dirname, "../operations/releases/0.1.0.sql"),
-  "utf8"
-);
+const released = (version) =>
+  readFileSync(join(import.meta.dirname, `../operations/releases/${version}.sql`), "utf8");
 
-/** Opens a database of 0.1.0 in which a reviewer has made these changes. */
-async function upgraded(changes = "") {
+/** Opens a release's database in which a reviewer has made these changes. */
+async function upgraded(changes = "", version = "0.1.0") {
   const { env, remove } = await emptyDatabase({ embedded: true });
   onTestFinished(remove);
   const file = new Sqlite(join(env.PULSE_DATA_DIR, "pulse.db"));
-  file.exec(`pragma foreign_keys = off; ${RELEASED}; ${changes}`);
+  file.exec(`pragma foreign_keys = off; ${released(version)}; ${changes}`);
   const before = file.prepare("select id, category_key from venues order by key").all();
   file.close();
 
   const world = await startWorld({ beside: { env } });
   const { categories } = (await world.nobody.get("/categories")).body;
   return {
+    world,
     before,
     categories,
     venues: await world.db.read.selectFrom("venues").selectAll().orderBy("key").execute(),
@@ -78,4 +79,16 @@ test("photos imported as http become https", async () => {
     "https://example.com/a?b=http://c",
     "/photos/1",
   ]);
+});
+
+test("a category that was retired under 0.2.0 still leads to the one that took its venues", async () => {
+  const { world } = await upgraded(
+    `update categories set retired = 1 where slug = 'manti';
+     insert into activity_log (id, action, subject_ids, changes, created_at)
+     select id, 'retire_category', json_array(id), '[{"field":"move_to","to":"lokanta"}]', 1
+     from categories where slug = 'manti';`,
+    "0.2.0"
+  );
+  const { steps } = await importFile(world.ctx, plainCsv("Sinop Mantı,izmir,,,38.43,27.14"));
+  expect(steps[0].candidate.category.slug).toBe("lokanta");
 });

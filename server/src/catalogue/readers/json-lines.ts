@@ -24,7 +24,7 @@ export async function readJsonLines(
     const json = written.replace(RECORD_SEPARATOR, "").trim();
     if (!json) return;
     const value = parseLine(json, line);
-    if (asObject(value).type !== "Feature") {
+    if (!("geometry" in asObject(value))) {
       throw new ImportError(
         `line ${line} is not a GeoJSON feature; a whole collection needs the extension .geojson`
       );

@@ -26,8 +26,8 @@ function saysPaused(text = ""): boolean {
 
 /** The name without a remark such as "(geçici olarak kapalı)". */
 export function nameBeforePause(name: string): string {
-  if (!saysPaused(name)) return name;
-  const remark = name.split(REMARK_MARKS).find(saysPaused) ?? "";
+  const remark = name.split(REMARK_MARKS).find(saysPaused);
+  if (!remark) return name;
   return (
     name
       .replace(remark, "")
@@ -38,8 +38,8 @@ export function nameBeforePause(name: string): string {
 
 /** The name without a remark that the place has closed, or nothing if it has no such remark. */
 export function nameBeforeClosing(name = ""): string | undefined {
-  if (saysPaused(name)) return undefined;
   const parts = name.split(REMARK_MARKS);
+  if (parts.some(saysPaused)) return undefined;
   if (parts.some(saysShut)) return parts.filter((part) => !saysShut(part)).join(" ");
   const words = spaced(name);
   if (GONE_AT_AN_END.test(words)) return words.replace(GONE_AT_AN_END, "");
@@ -56,7 +56,8 @@ function isPast(date: string, now: number): boolean {
 /** What says that the place has closed, if anything does. */
 export function closure(fields: Fields, now: number): string | undefined {
   const { closed, status, hours, endDate, closedOn, formerly, shop } = fields;
-  if (closedOn) return `it closed on ${quoted(closedOn)}`;
+  // Any way of writing a date will do, but not NaT or 0000-00-00.
+  if (closedOn && /[1-9]/.test(closedOn)) return `it closed on ${quoted(closedOn)}`;
   if (saysPaused(status)) return undefined;
   if (saysYes(closed)) return "it is marked so";
   if (status && saysShut(status)) return `its status is ${quoted(status)}`;

@@ -39,10 +39,10 @@ export class DistrictFinder {
   districtOf(point: Point, typed: string): string {
     const folded = foldName(typed);
     const outlined = this.outlined.get(folded);
-    if (outlined && this.namesWithin(BORDER_DEGREES, point).includes(outlined)) return outlined;
-    return (
-      this.districtAt(point) ?? outlined ?? bestSpelling([this.inUse.get(folded) ?? typed, typed])
-    );
+    const around = this.districtAt(point);
+    if (!around) return outlined ?? bestSpelling([this.inUse.get(folded) ?? typed, typed]);
+    if (!outlined || outlined === around) return around;
+    return this.namesWithin(BORDER_DEGREES, point).includes(outlined) ? outlined : around;
   }
 
   private namesWithin(margin: number, { lat, lng }: Point): string[] {

@@ -21,6 +21,7 @@ export async function listAllCategories(desk: Desk): Promise<ReviewedCategories>
   const counts = await desk.read
     .selectFrom("venues")
     .select((eb) => ["category_key", eb.fn.countAll<number>().as("venues")])
+    .where("merged_into", "is", null)
     .groupBy("category_key")
     .execute();
   const categories = catalogue.categories.map((category) => ({
