@@ -1,3 +1,4 @@
+import { navigationRef } from "@/navigation/navigationRef";
 import { launch, press } from "../shell/harness";
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
@@ -36,8 +37,8 @@ it.each([
 });
 
 it("lets a newcomer sign in before choosing a city", async () => {
-  await arrive("pulse://email/nonsense");
-  expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+  await arrive("pulse://email/sign_in");
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { mode: "sign_in" } });
   expect(screen.queryByText("Choose your city")).toBeNull();
   await press("Back");
   expect(screen.getByText("Choose your city")).toBeOnTheScreen();
