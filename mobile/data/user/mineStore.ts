@@ -1,4 +1,5 @@
 import { ballotFrom } from "@pulse/domain/schemas/my-ballot";
+import type { ProfileAnswer } from "@pulse/domain/schemas/profile";
 import { createStore } from "zustand";
 import { fetchProfile } from "@/api/accounts";
 import type { Client } from "@/api/client";
@@ -7,8 +8,9 @@ import { fetchPasses } from "@/api/passes";
 import { dataOf } from "@/api/result";
 import { fetchSaved, fetchVotes } from "@/api/votes";
 import type { Copies } from "../copies";
-import type { Action, Answer } from "./actions";
+import { subjectsOf, type Action, type Answer } from "./actions";
 import { after, NOTHING_YET, type Mine } from "./mine";
+import { noteRecent, withRecent, type Recent } from "./recent";
 
 const READS: { [Part in keyof Mine]: (api: Client) => Promise<Mine[Part]> } = {
   profile: (api) => fetchProfile(api).then(dataOf),
@@ -39,23 +41,24 @@ export function createMineStore(
   waiting: () => Action[]
 ) {
   const { queries } = copies;
-  const keyOf = (part: keyof Mine) => [prefix, "mine", part];
+  const keyOf = (part: keyof Mine | "recent") => [prefix, "mine", part];
+  const recent = (): Recent => queries.getQueryData(keyOf("recent")) ?? {};
   const shown = createStore<Mine>(() => NOTHING_YET);
+  /** The stored parts, put together. */
+  let joined: Mine | undefined;
 
   function copy(): Mine {
     const parts = PARTS.map((part) => [
       part,
       queries.getQueryData(keyOf(part)) ?? NOTHING_YET[part],
     ]);
-    return Object.fromEntries(parts) as Mine;
+    return (joined ??= withRecent(Object.fromEntries(parts) as Mine, recent()));
   }
 
-  function store(changed: Partial<Mine>): Promise<unknown> {
-    const before = copy();
-    for (const part of PARTS.filter((one) => changed[one] && changed[one] !== before[one])) {
-      queries.setQueryData(keyOf(part), changed[part]);
-    }
-    return copies.stored();
+  async function readPart(part: keyof Mine): Promise<void> {
+    await queries.fetchQuery<unknown>({ queryKey: keyOf(part), queryFn: () => READS[part](api) });
+    if (part in recent()) queries.setQueryData(keyOf("recent"), { ...recent(), [part]: undefined });
+    joined = undefined;
   }
 
   const show = (): void => shown.setState(after(copy(), waiting()));
@@ -65,25 +68,30 @@ export function createMineStore(
     show,
 
     /** Takes an answer that went around the outbox, such as a link's. No older read replaces it. */
-    take: (changed: Partial<Mine>) =>
-      queries
-        .cancelQueries({ queryKey: [prefix, "mine"] })
-        .then(() => store(changed))
-        .then(show),
+    async take({ profile }: ProfileAnswer): Promise<void> {
+      await queries.cancelQueries({ queryKey: keyOf("profile") });
+      queries.setQueryData(keyOf("profile"), profile);
+      joined = undefined;
+      await copies.stored();
+      show();
+    },
 
     /** Brings the copy in line with an action that the server has taken, without reading it again. */
     accept(action: Action, { profile, list, lists }: Answer): Promise<unknown> {
-      const next = after(copy(), [action]);
+      const before = copy();
+      const next = after(before, [action]);
       lists ??= list ? next.lists.map((one) => (one.id === list.id ? list : one)) : next.lists;
-      return store({ ...next, profile, lists });
+      joined = { ...next, profile: profile ?? before.profile, lists };
+      for (const part of ["profile", "saved", "lists"] as const) {
+        if (joined[part] !== before[part]) queries.setQueryData(keyOf(part), joined[part]);
+      }
+      queries.setQueryData(keyOf("recent"), noteRecent(recent(), joined, subjectsOf(action)));
+      return copies.stored();
     },
 
     /** Never run it beside the outbox: an answer could then be older than an accepted action. */
     async read(): Promise<boolean> {
-      const reads = PARTS.map((part) =>
-        queries.fetchQuery<unknown>({ queryKey: keyOf(part), queryFn: () => READS[part](api) })
-      );
-      const results = await Promise.allSettled(reads);
+      const results = await Promise.allSettled(PARTS.map(readPart));
       show();
       return results.every(({ status }) => status === "fulfilled");
     },

@@ -5,6 +5,7 @@ import { announceNetwork, device } from "../support/device";
 import { someVenues } from "../support/fixtures";
 import { restartApp, settle } from "../support/restart";
 import { createStandIn, profileOf, Refused } from "../support/standIn";
+import { cast } from "../support/standIn/voting";
 
 async function start(options) {
   const server = createStandIn(options);
@@ -238,4 +239,29 @@ describe("waiting passes", () => {
     await restartApp(server);
     expect(server.user.passes.size).toBe(2);
   });
+});
+
+it("stores an answered action without the earlier votes, until they are all read again", async () => {
+  const { server, app, venues } = await start();
+  const [earlier, passed, latest] = venues;
+  await app.user.vote(earlier, "like");
+  await app.user.act(() => passOf([passed]));
+  await app.user.refresh();
+  const before = new Set(device.disk.values());
+  await app.user.vote(latest, "like");
+  await app.user.act(() => ({ type: "unpass", venue: passed }));
+  await app.flush();
+  const written = [...device.disk.values()].filter((value) => !before.has(value));
+  expect(written.join()).not.toContain(earlier.id);
+
+  async function openOffline() {
+    server.fate = () => "lost";
+    const { votes, passes } = (await restartApp(server)).mine;
+    return [passes, ...[earlier, latest].map(({ id }) => votes.ballots[id].vote.kind)];
+  }
+  expect(await openOffline()).toEqual([{}, "like", "like"]);
+  cast(server, latest.id, "skip", Date.now() + SECOND);
+  server.fate = () => "delivered";
+  await (await restartApp(server)).flush();
+  expect(await openOffline()).toEqual([{}, "like", "skip"]);
 });
