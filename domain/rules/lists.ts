@@ -7,7 +7,7 @@ export type ListEdit =
   /** Venues that it does not name go to the end: another device may have added them. */
   | { type: "reorder"; venue_ids: string[] };
 
-export interface ListContent {
+interface ListContent {
   title: string;
   venue_ids: string[];
 }

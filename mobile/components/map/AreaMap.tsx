@@ -25,7 +25,7 @@ const BUSIEST = 3;
 const MOST_NAMES = 7;
 
 /** The busiest districts always show, so the map moves little as others are chosen. */
-function pointsToShow(districts: OutlinedDistrict[], { chosen, around }: AreaMapProps): Point[] {
+function pointsToFrame(districts: OutlinedDistrict[], { chosen, around }: AreaMapProps): Point[] {
   if (around) return [around];
   const busiest = [...districts].sort((a, b) => b.venue_count - a.venue_count).slice(0, BUSIEST);
   return [...busiest, ...districts.filter(({ name }) => chosen.includes(name))].map(
@@ -45,7 +45,7 @@ export function AreaMap(props: AreaMapProps) {
   if (districts.length === 0) return null;
 
   const draw = (measured: Size) => {
-    const frame = frameAround(pointsToShow(districts, props), measured, LEAST_WIDTH_M);
+    const frame = frameAround(pointsToFrame(districts, props), measured, LEAST_WIDTH_M);
     const circle = around && {
       ...project(frame, around),
       r: around.radiusM / frame.metresPerPixel,

@@ -52,9 +52,10 @@ export function RouteMap({ venues, user }: { venues: readonly Venue[]; user: Poi
     lng: venue.lng,
     order: stops.indexOf(venue) + 1 || undefined,
   }));
-  const list = (title: string, some: Pin[]) => setSheet({ title, ids: some.map(({ id }) => id) });
+  const showInSheet = (title: string, some: Pin[]) =>
+    setSheet({ title, ids: some.map(({ id }) => id) });
   const pressPins = (some: Pin[]) => {
-    if (some.length > 1) return list(t("venue.pins.here"), some);
+    if (some.length > 1) return showInSheet(t("venue.pins.here"), some);
     const venue = venuesOf([some[0]!.id])[0]!;
     setPressedId(venue.id);
     toggle(venue);
@@ -77,7 +78,7 @@ export function RouteMap({ venues, user }: { venues: readonly Venue[]; user: Poi
           icon="list"
           label={t("venue.pins.all")}
           style={styles.overMap}
-          onPress={() => list(t("venue.pins.all"), pins)}
+          onPress={() => showInSheet(t("venue.pins.all"), pins)}
         />
       </View>
       {pressed && (
@@ -114,7 +115,7 @@ export function RouteMap({ venues, user }: { venues: readonly Venue[]; user: Poi
         venues={venuesOf(sheet.ids)}
         stops={stops}
         onToggle={toggle}
-        onClose={() => list(sheet.title, [])}
+        onClose={() => showInSheet(sheet.title, [])}
       />
     </>
   );

@@ -10,7 +10,7 @@ import { Checkable } from "../common/Checkable";
 import { NewListButton } from "./NewListButton";
 import { useUnsave } from "./useUnsave";
 
-export interface SaveToListSheetProps {
+interface SaveToListSheetProps {
   venue: Venue;
   visible: boolean;
   onClose: () => void;

@@ -14,13 +14,14 @@ interface WholeList {
   deleted?: boolean;
 }
 
-/** For a venue, a Top 10 entry, a list and a category. */
+/** For a venue, a Top 10 entry, a list, a duel's answer from 0.1.0 and a category. */
 function withNewFields(value: Old): object {
   if (value.ranks)
     return { likes: 0, skips: 0, from_overture: false, from_foursquare: false, ...value };
   // Likes without their skips would read as "all liked it".
   if (value.venue && "likes" in value) return { ...value, likes: 0, skips: 0 };
   if (value.id && value.title && value.venues) return { taken_down: false, ...value };
+  if (value.offerId) return { venueIds: [], ...value };
   return value.name_tr ? { ranked_count: 0, ...value } : value;
 }
 

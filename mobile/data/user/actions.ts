@@ -18,7 +18,7 @@ export type Intent =
   | { type: "undo"; venue: Venue; undoes: string }
   | { type: "unsave" | "withdraw" | "unpass"; venue: Venue }
   | { type: "pass"; venues: VenueRef[]; batchId?: string }
-  | { type: "duel"; offerId: string; winnerId: string | null; venueIds?: string[] }
+  | { type: "duel"; offerId: string; winnerId: string | null; venueIds: string[] }
   /** Applied to the server's present copy. `venue` is the one that it adds or removes. */
   | { type: "list-edit"; list: Pick<UserList, "id" | "title">; edit: ListEdit; venue?: Venue }
   | { type: "list-create"; list: Pick<UserList, "id" | "title" | "position"> }
@@ -66,7 +66,7 @@ export function sendAction(api: Client, action: Action): Promise<Result<Answer>>
 
 /** The ids of what an action is about. Actions that share one must arrive in their order. */
 export function subjectsOf(action: Intent): string[] {
-  if (action.type === "duel") return [action.offerId, ...(action.venueIds ?? [])];
+  if (action.type === "duel") return [action.offerId, ...action.venueIds];
   if (action.type === "pass") return action.venues.map(({ id }) => id);
   if (action.type === "list-edit" && action.venue) return [action.list.id, action.venue.id];
   if ("list" in action) return [action.list.id];

@@ -29,7 +29,7 @@ export interface Surroundings {
 }
 
 /** What the parts built on the core want to hear of. */
-export interface Reactions {
+interface Reactions {
   onUnlisted: (venueId: string) => void;
   beforeRead: () => void;
   afterSync: () => void;

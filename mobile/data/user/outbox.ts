@@ -10,7 +10,7 @@ import { passBatch } from "./passBatch";
 export type Entry = Action & { order: number };
 
 /** After this many answers of 500, an action lets unrelated ones go ahead of it. */
-const FAULTS_BORNE = 3;
+const FAULTS_BEFORE_SET_ASIDE = 3;
 
 const outboxKey = (prefix: string, id = ""): string => `${prefix}outbox/${id}`;
 const orderAfter = (entries: Entry[]): number => (entries.at(-1)?.order ?? 0) + 1;
@@ -114,7 +114,7 @@ export function createOutbox(folder: Folder, handlers: Handlers) {
           if (failure.kind !== "server_error" || failure.refusal?.reason !== "internal_error")
             return failure;
           faults.set(action.id, (faults.get(action.id) ?? 0) + 1);
-          if (faults.get(action.id)! < FAULTS_BORNE) return failure;
+          if (faults.get(action.id)! < FAULTS_BEFORE_SET_ASIDE) return failure;
         }
         subjects.forEach((id) => setAside.add(id));
         index++;

@@ -54,6 +54,17 @@ it("renames a list after the clock was set back", async () => {
   expect((await edit({ type: "rename", title: "Now" })).body.list.title).toBe("Now");
 });
 
+it("takes the id of a merged venue for the one that stayed", async () => {
+  const { world, venues, list, edit, edited, send } = await startWithList();
+  const [gone, stayed, other] = idsOf(venues);
+  await (await world.reviewer()).post(`/review/venues/${gone}/merge`, { into: stayed });
+  await send(edited(list, { venue_ids: [other, gone, stayed] }));
+  const after = async (change) => (await edit(change)).body.list.venue_ids;
+  expect(await after({ type: "add", venue_id: gone })).toEqual([other, stayed]);
+  expect(await after({ type: "reorder", venue_ids: [gone, other] })).toEqual([stayed, other]);
+  expect(await after({ type: "remove", venue_id: gone })).toEqual([other]);
+});
+
 it("makes a repeated edit once", async () => {
   const { edit, stamp } = await startWithList();
   const once = { action_id: randomUUID(), acted_at: stamp() };
