@@ -1,5 +1,5 @@
 // In JSON, since the phone app's build settings read it too, and cannot import TypeScript.
-import pages from "./shared-pages.json";
+import pages from "./shared-pages.json" with { type: "json" };
 
 /** How the paths begin of the pages that people send each other. A phone opens these in the app. */
 export const SHARED_PAGES = pages;

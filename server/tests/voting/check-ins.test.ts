@@ -16,7 +16,7 @@ test("150 m away with 100 m accuracy passes, and earns points and a badge", asyn
   const { body } = await me.checkIn(venue, { ...north(venue, 150), accuracy_m: 100 });
   expect(body.checkin.distance_m).toBeCloseTo(150, 3);
   expect(body.profile).toMatchObject({ points: 10, badges: [{ id: "first_checkin" }] });
-  expect((await me.export()).checkins).toEqual([body.checkin]);
+  expect((await me.export()).checkins).toEqual([{ ...body.checkin, venue_name: venue.name }]);
 });
 
 test("refusals come in order, say why, and record nothing", async () => {
