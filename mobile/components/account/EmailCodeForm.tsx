@@ -97,6 +97,9 @@ export function EmailCodeForm({ purpose, intro, onAddress, onCode }: EmailCodeFo
     <View style={{ gap: space.md }}>
       <Text role="status">{t(status, { email })}</Text>
       <FailureNote failure={sending.data} />
+      {sending.data && askedTooOften(sending.data) && (
+        <Text>{t("account.enterCode", { email })}</Text>
+      )}
       <OneFieldForm
         key={codesSent}
         label={t("account.code")}

@@ -5,7 +5,8 @@ import { calendarDay } from "@pulse/domain/rules/time";
 import { sql } from "kysely";
 import type { Database } from "../infrastructure/database/database";
 import type { Tables } from "../infrastructure/database/tables";
-import { deleteInPieces } from "../infrastructure/database/pieces";
+
+const PIECE = sql.raw("limit 1000");
 
 /** Each table that holds something for a while: its column of age, and the value below which rows go. */
 function expiries(now: number): [table: keyof Tables, column: string, before: number][] {
@@ -28,6 +29,14 @@ function expiries(now: number): [table: keyof Tables, column: string, before: nu
 
 export async function prune(db: Database, now: number): Promise<void> {
   for (const [table, column, before] of expiries(now)) {
-    await deleteInPieces(db, { table, where: sql`${sql.ref(column)} < ${before}` });
+    const expired = sql`from ${sql.table(table)} where ${sql.ref(column)} < ${before}`;
+    const deletion =
+      db.engine === "sqlite"
+        ? sql`delete ${expired} ${PIECE}`
+        : sql`delete from ${sql.table(table)}
+            where ctid = any(array(select ctid ${expired} ${PIECE} for update))`;
+    while ((await sql`select 1 ${expired} limit 1`.execute(db.read)).rows.length > 0) {
+      await db.write((tx) => deletion.execute(tx));
+    }
   }
 }

@@ -10,12 +10,6 @@ import type { Tables } from "../../infrastructure/database/tables";
 import type { Context } from "../context";
 import { unauthorized } from "../refusal";
 
-/**
- * A script can pile up more rows than a short transaction can delete or move. Beyond this many of
- * one user in a table, they go in pieces, so that other people's votes get their turn.
- */
-export const FEW_ROWS = 1000;
-
 type ProfileRow = Selectable<Tables["profiles"]>;
 
 /** A profile row. Services that change the row change this too, so that it can be answered with. */
