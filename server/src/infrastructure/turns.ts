@@ -19,12 +19,3 @@ export async function mapInTurns<Item, Result>(
   }
   return results;
 }
-
-const LONG_WORK = 40;
-const REST = { share: 0.1, longest: 150 };
-
-/** If the work that began at `started` was long, lets those that it held up finish before more. */
-export async function restAfter(started: number): Promise<void> {
-  const took = performance.now() - started;
-  if (took > LONG_WORK) await sleep(Math.min(took * REST.share, REST.longest));
-}
