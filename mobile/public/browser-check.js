@@ -9,7 +9,7 @@
   if (!Array.prototype.findLast) return explain("too-old");
   try {
     localStorage.getItem("pulse");
-  } catch (_blocked) {
+  } catch {
     return explain("no-storage");
   }
   // The bundle's first line sets this. Without it, the bundle did not arrive or could not be read.

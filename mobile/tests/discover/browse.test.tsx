@@ -56,7 +56,7 @@ it("starts Nearest again from where the user is when they return", async () => {
   await press("Nearest", "tab");
   expect(rowNames()).toEqual(["Gevrek", "İmbat", "Kordon Meze"]);
   standAt(BORNOVA);
-  await setOnline(server, true);
+  for (const isOnline of [false, true]) await setOnline(server, isOnline);
   await waitFor(() => expect(rowNames()).toEqual(["Kordon Meze", "İmbat", "Gevrek"]));
 });
 

@@ -1,7 +1,7 @@
 import { breakdownOf, EVENT_KINDS, EVENT_POINTS } from "@pulse/domain/rules/pulse";
 import fc from "fast-check";
 import { regionOf } from "@/components/map/framing";
-import { matchCategories } from "@/components/search/matchCategories";
+import { matchCategories } from "@/components/browse/matchCategories";
 import { breakdownLines } from "@/components/venue/breakdownLines";
 
 it("shows a breakdown that adds up to the score, each line within a tenth of the truth", () => {
