@@ -1,11 +1,9 @@
 import KDBush from "kdbush";
 import { distanceMetres, METRES_PER_DEGREE, type Point } from "@pulse/domain/rules/geo";
-import { groupBy, inChunks } from "../infrastructure/collections";
+import { groupBy } from "../infrastructure/collections";
 import type { Database } from "../infrastructure/database/database";
-import { writeInPieces } from "../infrastructure/database/pieces";
 import { given } from "../infrastructure/database/values";
-import { nextRevision } from "../services/guide/catalogue-changes";
-import { VENUES_PER_WRITE } from "./limits";
+import { writeVenuesInBatches } from "./batches";
 
 /** About a quarter of an hour on foot, past which nobody would say "near". */
 const NEAR_M = 1000;
@@ -57,8 +55,7 @@ export async function fillNearNeighbourhoods(db: Database, cityKey: number): Pro
     });
   });
 
-  await writeInPieces(db, inChunks(changes, VENUES_PER_WRITE), async (tx, rows) => {
-    const revision = await nextRevision(tx);
+  await writeVenuesInBatches(db, changes, async (tx, rows, revision) => {
     await tx
       .updateTable("venues")
       .from(given<Change>({ key: "bigint", near_neighbourhood: "text" }, rows))

@@ -1,15 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { Clock } from "../infrastructure/clock";
-import { chunked } from "../infrastructure/collections";
 import { insertRows } from "../infrastructure/database/bulk";
 import type { Database, Queries } from "../infrastructure/database/database";
-import { writeInPieces } from "../infrastructure/database/pieces";
 import { given } from "../infrastructure/database/values";
-import { nextRevision } from "../services/guide/catalogue-changes";
 import { askForRecompute } from "../services/ranking/recompute";
+import { writeVenuesInBatches } from "./batches";
 import { mayHide, type Closing } from "./closings";
 import { ImportError } from "./import-error";
-import { VENUES_PER_WRITE } from "./limits";
 import { succeededKeys, type Step } from "./plan";
 import { asVenue, IMPORTED_COLUMNS, revised, type StoredVenue } from "./revise";
 import { vacate } from "./successors";
@@ -98,27 +95,18 @@ export async function writeSteps(
   onProgress?: (done: number, total: number) => void
 ): Promise<void> {
   const changes = steps.filter(({ outcome }) => outcome !== "unchanged");
-  function* batches(): Generator<Step[]> {
-    let done = 0;
-    for (const batch of chunked(changes, VENUES_PER_WRITE)) {
-      yield batch;
-      done += batch.length;
-      onProgress?.(done, changes.length);
-    }
-  }
-  await writeInPieces(db, batches(), async (tx, batch) => {
-    const revision = await nextRevision(tx);
+  const write = async (tx: Queries, batch: Step[], revision: number): Promise<void> => {
     await refuseRetired(tx, batch);
     const having = (wanted: Step["outcome"]) => batch.filter(({ outcome }) => outcome === wanted);
     await add(tx, having("added"), revision, clock.now());
     await update(tx, having("updated"), revision);
     if (batch.some((step) => step.formerCategoryKey !== undefined)) await askForRecompute(tx);
-  });
+  };
+  await writeVenuesInBatches(db, changes, write, onProgress);
 }
 
 export async function hideClosed(db: Database, closings: readonly Closing[]): Promise<void> {
-  await writeInPieces(db, chunked(closings, VENUES_PER_WRITE), async (tx, batch) => {
-    const revision = await nextRevision(tx);
+  await writeVenuesInBatches(db, closings, async (tx, batch, revision) => {
     const planned = batch.map(({ venue }) => venue.key);
     const venues = await storedVenues(tx).where("key", "in", planned).execute();
     const keys = venues.filter(mayHide).map(({ key }) => key);
