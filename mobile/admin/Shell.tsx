@@ -21,13 +21,14 @@ export function Shell() {
   const { api, session, reload } = useAdmin();
   const { hasEnded } = useSession();
   const { name, Content } = useCurrentPage();
-  // Read anew for each page, and on coming back from a terminal, since an import changes the counts.
-  const citiesRead = useRead(["cities", name], api.cities.list);
-  const categoriesRead = useRead(["categories", name], api.categories.list);
+  const citiesRead = useRead(["cities"], api.cities.list);
+  const categoriesRead = useRead(["categories"], api.categories.list);
+  // An import changes the counts, so they are read for each page, and on coming back to the window.
   useEffect(() => {
+    void reload();
     window.addEventListener("focus", reload);
     return () => window.removeEventListener("focus", reload);
-  }, [reload]);
+  }, [name, reload]);
 
   useEffect(() => {
     document.title = `${t(`admin.${name}.title`)} · ${t("admin.shell.name")}`;
