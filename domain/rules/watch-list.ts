@@ -13,7 +13,7 @@ import { isApproval } from "./votes";
 import { rounded, VISIT_BONUS } from "./weight";
 
 export const WATCH_REASONS = ["unconfirmed_score", "skip_burst", "dominant_identity"] as const;
-export type WatchReason = (typeof WATCH_REASONS)[number];
+type WatchReason = (typeof WATCH_REASONS)[number];
 
 /**
  * The deck is an audit: a venue that people love is also liked when it is dealt. Each such like,

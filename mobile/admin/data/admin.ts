@@ -15,7 +15,10 @@ export function createAdmin() {
   const session = createSession(device);
   // Reviewers act on what they see, so no page opens on a copy from an earlier visit.
   const queries = new QueryClient({
-    defaultOptions: { queries: { retry: false, gcTime: 0, networkMode: "always" } },
+    defaultOptions: {
+      queries: { retry: false, gcTime: 0, networkMode: "always" },
+      mutations: { networkMode: "always" },
+    },
   });
   const reload = () => queries.invalidateQueries();
   const credentials = {

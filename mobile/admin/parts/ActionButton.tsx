@@ -19,7 +19,6 @@ export function ActionButton<Answer>(props: ActionButtonProps<Answer>) {
   // The page may be read again behind the question. The answer is about what it showed before.
   const [asked, setAsked] = useState<ActionButtonProps<Answer>>();
   const write = useMutation({
-    networkMode: "always",
     mutationFn: async (shown: ActionButtonProps<Answer>) =>
       announce(await shown.act(), shown.describe),
     onMutate: () => setAsked(undefined),

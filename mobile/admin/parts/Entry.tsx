@@ -15,6 +15,8 @@ export const firstFew = (names: string[]): string =>
 
 export interface EntryProps {
   title: string;
+  /** What matters most, above the details. */
+  summary?: string;
   /** One line each. */
   details?: (string | null | undefined | false)[];
   leading?: ReactNode;
@@ -25,7 +27,15 @@ export interface EntryProps {
 }
 
 /** A row of a list. As a named group, it tells a screen reader what its buttons act on. */
-export function Entry({ title, details = [], leading, tag, actions, children }: EntryProps) {
+export function Entry({
+  title,
+  summary,
+  details = [],
+  leading,
+  tag,
+  actions,
+  children,
+}: EntryProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const hasLeft = use(HasLeft);
@@ -41,6 +51,7 @@ export function Entry({ title, details = [], leading, tag, actions, children }: 
               </Text>
               {hasLeft ? <Tag label={t("admin.list.left")} icon="checkmark" /> : tag}
             </View>
+            {summary ? <Text selectable>{summary}</Text> : null}
             {details.filter(Boolean).map((detail, index) => (
               <Text key={index} variant="caption" tone="muted" selectable>
                 {detail}

@@ -31,7 +31,7 @@ interface PagedListProps<Query, Answer extends Page<unknown>> extends RowsProps<
   header?: (answer: Answer) => ReactNode;
 }
 
-export function NothingHere({ message }: { message: string }) {
+function NothingHere({ message }: { message: string }) {
   const { t } = useTranslation();
   return (
     <Card>

@@ -44,13 +44,16 @@ export const en = {
     intro:
       "Signals that look arranged and could change a Top 10. A link going viral looks the same, so no score is changed.",
     empty: "No venue stands out just now.",
-    unconfirmed_score:
-      "A score of {{score}} in {{view}}, but of the people who were dealt it, {{liked}} in {{dealt}} liked or saved it.",
-    neverDealt: "A score of {{score}} in {{view}}, but no like on a dealt card bears it out.",
+    unconfirmed_score_zero:
+      "{{score}} points in {{view}}, but no like on a dealt card bears that out.",
+    unconfirmed_score_one:
+      "{{score}} points in {{view}}, but {{liked}} of 1 person who was dealt it liked or saved it.",
+    unconfirmed_score_other:
+      "{{score}} points in {{view}}, but {{liked}} of the {{count}} people who were dealt it liked or saved it.",
     leftOut: "That leaves out {{left_out}} who cast fewer than {{votes}} votes in all.",
     dominant_identity: "One identity gave {{points}} to a score of {{score}} in {{view}}.",
     skip_burst:
-      "{{count}} new identities turned it down together, which cost it {{points}} in {{view}}.",
+      "{{identities}} new identities turned it down together, which cost it {{points}} in {{view}}.",
     stake_one: "{{with}} with that identity, {{without}} without.",
     stake_other: "{{with}} with these {{count}} identities, {{without}} without.",
     held_one: "These figures count {{count}} held identity as if released.",
@@ -122,7 +125,7 @@ export const tr: typeof en = {
       "Her kurulum için bir satır. Kaldırmadığın her uyarı, kimliğin güvenini {{cost, number}} düşürür.",
     empty: "Bu durumda uyarı yok.",
     uphold: "Onayla",
-    dismiss: "Kaldır",
+    dismiss: "Uyarıyı kaldır",
     reason: {
       swipe_limit: "Bir günde çok fazla kaydırma",
       install_crowd: "Tek kurulumda çok fazla kimlik",
@@ -141,13 +144,15 @@ export const tr: typeof en = {
     intro:
       "Ayarlanmış gibi duran ve bir İlk 10'u değiştirebilecek oylar. Hızla yayılan bir bağlantı da böyle görünür; bu yüzden skorlara dokunulmaz.",
     empty: "Şu an dikkat çeken bir mekân yok.",
-    unconfirmed_score:
-      "{{view}} skoru {{score}}, ama kartını gören {{dealt}} kişiden beğenen ya da kaydeden: {{liked}}.",
-    neverDealt: "{{view}} skoru {{score}}, ama kartını görüp beğenen yok.",
+    unconfirmed_score_zero: "{{view}} skoru {{score}}, ama kartını görüp beğenen yok.",
+    unconfirmed_score_one:
+      "{{view}} skoru {{score}}, ama kartını 1 kişi gördü, {{liked}} kişi beğendi ya da kaydetti.",
+    unconfirmed_score_other:
+      "{{view}} skoru {{score}}, ama kartını {{count}} kişi gördü, {{liked}} kişi beğendi ya da kaydetti.",
     leftOut: "Toplam oy sayısı {{votes}} bile olmayan {{left_out}} kimlik bu hesaba katılmadı.",
     dominant_identity: "{{view}} skoru {{score}}; tek bir kimliğin katkısı {{points}}.",
     skip_burst:
-      "{{count}} yeni kimlik art arda “Beğenmedim” dedi; {{view}} skoru {{points}} düştü.",
+      "{{identities}} yeni kimlik art arda “Beğenmedim” dedi; {{view}} skoru {{points}} düştü.",
     stake_one: "Bu kimlikle {{with}}, onsuz {{without}}.",
     stake_other: "Bu {{count}} kimlikle {{with}}, onlarsız {{without}}.",
     held_one: "Bekletilen {{count}} kimlik de bu sayılara dahil.",

@@ -43,7 +43,7 @@ export function HoldsPage() {
         {(crowd) => (
           <CrowdEntry
             suspects={crowd}
-            details={[t("admin.holds.waiting", { count: crowd.identity_count })]}
+            summary={t("admin.holds.waiting", { count: crowd.identity_count })}
             actions={
               <ActionButton
                 label={t("admin.holds.release")}

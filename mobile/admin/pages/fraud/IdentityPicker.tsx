@@ -48,16 +48,19 @@ export function IdentityPicker<One extends Identity>(props: IdentityPickerProps<
             : t("admin.identity.trust", { trust: formatNumber(trust, language, 1) }),
           t("admin.identity.since", { time: formatMoment(created_at, language) }),
         ];
+        const title = describe?.(identity) ?? name;
+        const subtitle = standing.filter(Boolean).join(" · ");
         const isPicked = picked.includes(user_id);
         const toggle = () =>
           onPick(isPicked ? picked.filter((id) => id !== user_id) : [...picked, user_id]);
         return (
-          <Checkable key={user_id} label={name} isChecked={isPicked} onToggle={toggle}>
-            <Row
-              title={describe?.(identity) ?? name}
-              subtitle={standing.filter(Boolean).join(" · ")}
-              tone={blocked ? "danger" : undefined}
-            />
+          <Checkable
+            key={user_id}
+            label={`${title}: ${subtitle}`}
+            isChecked={isPicked}
+            onToggle={toggle}
+          >
+            <Row title={title} subtitle={subtitle} tone={blocked ? "danger" : undefined} />
           </Checkable>
         );
       })}

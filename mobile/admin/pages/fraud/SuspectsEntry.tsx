@@ -122,7 +122,7 @@ export function CrowdEntry<One extends Identity>(
       {...props}
       title={venue.name}
       leading={<CategoryThumbnail slug={venue.category} />}
-      details={[describeVenue(venue), ...(props.details ?? [])]}
+      details={[...(props.details ?? []), describeVenue(venue)]}
     />
   );
 }

@@ -20,14 +20,13 @@ function WatchedEntry({ watched }: { watched: Watched }) {
   const rankText = (rank: number | null) => (rank ? `#${rank}` : t("admin.watch.outside"));
   const figures = {
     ...deck,
-    count: identity_count,
+    identities: identity_count,
     view: t(`common.view.${stake.view}`),
     score: formatNumber(watched.score, language, 1),
     points: formatNumber(Math.abs(watched.points), language, 1),
     with: rankText(stake.rank_with),
     without: rankText(stake.rank_without),
   };
-  const isUnconfirmed = reason === "unconfirmed_score";
   const held = identities.filter(({ gave }) => gave.is_held).length;
   const describe = ({ gave }: Suspect) =>
     [
@@ -42,12 +41,12 @@ function WatchedEntry({ watched }: { watched: Watched }) {
     <CrowdEntry
       suspects={watched}
       describe={describe}
+      summary={t(`admin.watch.${reason}`, { ...figures, count: deck.dealt })}
       details={[
-        t(`admin.watch.${isUnconfirmed && deck.dealt === 0 ? "neverDealt" : reason}`, figures),
-        isUnconfirmed &&
+        reason === "unconfirmed_score" &&
           deck.left_out > 0 &&
           t("admin.watch.leftOut", { ...deck, votes: AUDIT.leastVotes }),
-        t("admin.watch.stake", figures),
+        t("admin.watch.stake", { ...figures, count: identity_count }),
         held > 0 && t("admin.watch.held", { count: held }),
       ]}
       actions={

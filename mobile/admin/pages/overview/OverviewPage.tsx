@@ -94,7 +94,7 @@ function WaitingPanel({ overview }: Props) {
 
 function ListsPanel({ overview }: Props) {
   const { t } = useTranslation();
-  const { categories, categoryName } = useDirectory();
+  const { categoryName } = useDirectory();
   const bars = overview.lists
     .filter(({ venue_count }) => venue_count > 0)
     .sort((a, b) => b.ranked - a.ranked || b.venue_count - a.venue_count)
@@ -102,7 +102,6 @@ function ListsPanel({ overview }: Props) {
       name: categoryName(category),
       figure: t("admin.overview.ranked", { ranked, venues: venue_count }),
       fraction: ranked / TOP_SIZE,
-      color: categories.find(({ slug }) => slug === category)?.color,
     }));
   const note = bars.length > 0 ? "admin.overview.listsNote" : "admin.overview.noVenues";
   return (

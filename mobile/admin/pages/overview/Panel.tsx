@@ -32,14 +32,13 @@ interface Bar {
   name: string;
   figure: string;
   fraction: number;
-  color?: string;
 }
 
 export function Bars({ bars }: { bars: Bar[] }) {
   const styles = useStyles();
   return (
     <View style={styles.bars}>
-      {bars.map(({ name, figure, ...bar }) => (
+      {bars.map(({ name, figure, fraction }) => (
         <View key={name} role="group" aria-label={name}>
           <View style={styles.barTitle}>
             <Text style={styles.name}>{name}</Text>
@@ -47,7 +46,7 @@ export function Bars({ bars }: { bars: Bar[] }) {
               {figure}
             </Text>
           </View>
-          <ProgressBar {...bar} />
+          <ProgressBar fraction={fraction} />
         </View>
       ))}
     </View>

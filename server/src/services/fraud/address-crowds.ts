@@ -11,7 +11,7 @@ import type { User } from "../accounts/users";
 import type { Context } from "../context";
 
 /** A locked user's vote, check-in or side of a duel, and where it came from. */
-export interface Signal {
+interface Signal {
   user: User;
   venue: { key: number };
   network: Network;

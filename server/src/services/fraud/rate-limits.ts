@@ -69,14 +69,10 @@ export async function refundHit(
   if (others > 0) await addHits(ctx, tx, name, others, expiresAt);
 }
 
-export async function refuseIfSpent(ctx: Context, tx: Queries, rate: Rate): Promise<void> {
-  const { hits, easesAt } = await readHits(ctx, tx, rate.name);
-  if (hits >= rate.limit) throw rateLimited(easesAt);
-}
-
 /** Gives the time at which the hit stops counting. */
 export async function spendRate(ctx: Context, tx: Queries, rate: Rate): Promise<number> {
-  await refuseIfSpent(ctx, tx, rate);
+  const { hits, easesAt } = await readHits(ctx, tx, rate.name);
+  if (hits >= rate.limit) throw rateLimited(easesAt);
   const expiresAt = ctx.clock.now() + rate.window;
   await addHits(ctx, tx, rate.name, 1, expiresAt);
   return expiresAt;

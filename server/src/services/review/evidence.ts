@@ -1,13 +1,12 @@
 import { isImpossibleTrip, leastSpeedKmh } from "@pulse/domain/rules/check-in";
 import { distanceMetres } from "@pulse/domain/rules/geo";
-import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { calendarDay, DAY, isoTime, SECOND } from "@pulse/domain/rules/time";
 import type { Evidence } from "@pulse/domain/schemas/review-fraud";
 import type { Queries } from "../../infrastructure/database/database";
 import type { FlagReason } from "../../infrastructure/database/tables/people";
 import type { Guide } from "../guide/guide";
 
-export interface StoredFlag {
+interface StoredFlag {
   user_key: number;
   install_id: string | null;
   reason: FlagReason;
@@ -16,6 +15,7 @@ export interface StoredFlag {
 }
 
 const VENUES_NAMED = 3;
+const IDENTITIES_READ = 100;
 /** A merge can have put the other side's check-ins between the two that were too far apart. */
 const CHECK_INS_SEARCHED = 20;
 
@@ -43,7 +43,7 @@ async function installsVotes(db: Queries, guide: Guide, install: string): Promis
   const rows = await db
     .selectFrom("votes")
     .select((eb) => ["venue_key", eb.fn.countAll<number>().as("voters")])
-    .where("user_key", "in", flagged.select("key").orderBy("key", "desc").limit(MAX_AT_ONCE))
+    .where("user_key", "in", flagged.select("key").orderBy("key", "desc").limit(IDENTITIES_READ))
     .where("kind", "is not", null)
     .groupBy("venue_key")
     .orderBy("voters", "desc")
