@@ -27,7 +27,8 @@ export function isInside(area: Area, venue: Location): boolean {
   return isNearEnough && distanceMetres(near, venue) <= radius;
 }
 
-/** An area, and then what stands in for it before the whole city does. */
-export function ringsOf(area: Area): Area[] {
-  return "near" in area ? [area, { ...area, radius: OUTSKIRTS_M }] : [area];
+/** An area, and what stands in for it as it is spent. The last, undefined, is the whole city. */
+export function ringsOf(area: Area | undefined): (Area | undefined)[] {
+  if (!area) return [undefined];
+  return "near" in area ? [area, { ...area, radius: OUTSKIRTS_M }, undefined] : [area, undefined];
 }

@@ -19,20 +19,22 @@ export const DECK_MEMORY = PASS_LIFETIME;
 const OLD_LIKE = 0.1;
 
 /** Whoever looks a venue up surely knows it, but so does a script: hence the bound. */
-const TRIAL = { worthInLikes: 2, mostLikes: 25 } as const;
+const TRIAL = { worthInLikes: 3, mostLikes: 25 } as const;
 /** Not 0, or the deck would learn nothing in a town where everybody knows every venue. */
 const GUESS_IN_LIKES = 0.25;
 /** Each venue starts with half a like, in as many showings as that usually takes. */
 const PRIOR_LIKES = 0.5;
 /** What each detail adds to that start. Maps say most about the venues that many people know. */
 const DETAIL_IN_LIKES = 0.1;
-const USUAL_RATE = { atFirst: 0.005, showings: 500, share: 0.5 } as const;
+const USUAL_RATE = { least: 0.004, belowDealt: 0.01, addedShowings: 500 } as const;
 /** The benefit of the doubt, in standard deviations of the likes. */
 const OPTIMISM = 2;
 /** In a list short of ten, a vote is worth most where it brings a venue near to a rank. */
-const CONTENDER = { atFirst: 2, perVoter: 1 } as const;
+const CONTENDER = { atFirst: 1.25, perVoter: 0.25 } as const;
 /** Up to so many showings renown goes by likes alone, so that passes cannot bury a venue. */
-const GRACE = 450;
+const GRACE = 1500;
+/** After so many showings, a venue without likes has half the renown that it started with. */
+const HALF_START = 30;
 
 /** What the deck knows of a venue. */
 export interface Counts {
@@ -55,7 +57,6 @@ export interface UserAnswer {
   isOld?: boolean;
   neverPasses?: boolean;
 }
-export type Lesson = UserAnswer;
 
 /** A save teaches nothing: people save both what they love and what they have yet to try. */
 export function learn(counts: Counts, { dealt, answer, isOld, neverPasses }: UserAnswer): void {
@@ -73,15 +74,13 @@ const dealtLikes = ({ likes, guesses }: Counts): number => likes - guesses * (1 
 
 /** The likes per showing to expect of a category's untried venue. Those dealt most do better. */
 export function usualRate(category: readonly Counts[]): number {
-  let [likes, showings]: [number, number] = [
-    USUAL_RATE.atFirst * USUAL_RATE.showings,
-    USUAL_RATE.showings,
-  ];
+  let likes = 0;
+  let showings: number = USUAL_RATE.addedShowings;
   for (const counts of category) {
-    likes += USUAL_RATE.share * dealtLikes(counts);
+    likes += dealtLikes(counts);
     showings += counts.showings;
   }
-  return likes / showings;
+  return Math.max(USUAL_RATE.least, likes / showings - USUAL_RATE.belowDealt);
 }
 
 /** The two reasons to deal a venue. Each compares across categories, highest first. */
@@ -103,9 +102,11 @@ export function meritsOf(counts: Counts, venue: Circumstances): Record<Merit, nu
   const hopedFor = likes + start + OPTIMISM * Math.sqrt(likes + start);
   const isContender = venue.isListShort && venue.voters < MIN_VOTERS;
   const need = isContender ? CONTENDER.atFirst + CONTENDER.perVoter * venue.voters : 1;
+  // Guesses would keep whatever was dealt first in front for good.
+  const sureLikes = counts.likes - counts.guesses + trial;
+  const leftOfStart = start / (1 + counts.showings / HALF_START);
   return {
     promise: (need * hopedFor) / (counts.showings + PRIOR_LIKES / venue.usualRate),
-    // What is left of the start, being under 1, only orders venues with equal likes.
-    renown: (likes + start / (1 + counts.showings / 30)) / Math.max(counts.showings, GRACE),
+    renown: (sureLikes + leftOfStart) / Math.max(counts.showings, GRACE),
   };
 }

@@ -10,6 +10,8 @@ export interface Source {
   waiting: Map<string, DeckVenue[]>;
 }
 
+export const sourceOf = (rest: Source["rest"]): Source => ({ rest, waiting: new Map() });
+
 /** Draws from several sources, taking no venue twice and keeping namesakes apart. */
 export class Hand {
   readonly venues = new Set<DeckVenue>();
@@ -20,8 +22,14 @@ export class Hand {
     after.forEach((venue, index) => this.lastPositions.set(venue.foldedName, index - after.length));
   }
 
-  draw(source: Source, gap = NAMESAKE_GAP): DeckVenue | undefined {
-    const venue = this.nextOf(source, gap);
+  /** From the first source that has a venue to give. The last must hold every venue. */
+  draw(sources: readonly Source[]): DeckVenue | undefined {
+    let venue: DeckVenue | undefined;
+    for (const source of sources) venue ??= this.nextOf(source, NAMESAKE_GAP);
+    // When only namesakes remain, they come as far apart as they can.
+    for (let gap = NAMESAKE_GAP - 1; !venue && gap >= 0; gap--) {
+      venue = this.nextOf(sources.at(-1)!, gap);
+    }
     if (!venue) return undefined;
     this.lastPositions.set(venue.foldedName, this.venues.size);
     this.venues.add(venue);

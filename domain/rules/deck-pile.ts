@@ -54,23 +54,34 @@ export function isStale(venues: number, answersSince: number): boolean {
   return answersSince > venues * ANSWERS_PER_VENUE;
 }
 
-/** Reads several piles as one, only as far as it is asked. */
+/** Some of a pile's venues, and what their merit is multiplied by. */
+export interface Selection {
+  pile: Pile;
+  isWanted(venue: DeckVenue): boolean;
+  weight: number;
+}
+
+/** Reads several selections as one, only as far as it is asked. */
 export function* bestFirst(
-  piles: readonly Pile[],
-  merit: Merit,
-  isWanted: (venue: DeckVenue) => boolean
+  selections: readonly Selection[],
+  merit: Merit
 ): Generator<DeckVenue, void> {
-  const readers = piles.map((pile) => ({ list: pile[merit], at: -1 }));
+  const readers = selections.map(({ pile, isWanted, weight }) => ({
+    list: pile[merit],
+    isWanted,
+    weight,
+    at: -1,
+    worth: 0,
+  }));
   const advance = (reader: (typeof readers)[number]) => {
-    while (++reader.at < reader.list.length && !isWanted(reader.list[reader.at]!.venue));
+    const { list, isWanted, weight } = reader;
+    while (++reader.at < list.length && !isWanted(list[reader.at]!.venue));
+    reader.worth = weight * (list[reader.at]?.[merit] ?? 0);
   };
   readers.forEach(advance);
   for (;;) {
     let best: (typeof readers)[number] | undefined;
-    for (const reader of readers) {
-      const next = reader.list[reader.at];
-      if (next && (!best || next[merit] > best.list[best.at]![merit])) best = reader;
-    }
+    for (const reader of readers) if (reader.worth > (best?.worth ?? 0)) best = reader;
     if (!best) return;
     yield best.list[best.at]!.venue;
     advance(best);

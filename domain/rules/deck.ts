@@ -1,11 +1,11 @@
 import { isInside, ringsOf, type Area } from "./area";
-import { Dealt, type Merit } from "./deck-counts";
-import { Hand, NAMESAKE_GAP, type Source } from "./deck-hand";
-import { bestFirst, type DeckVenue, type Pile } from "./deck-pile";
+import { Dealt } from "./deck-counts";
+import { Hand, sourceOf, type Source } from "./deck-hand";
+import { bestFirst, type DeckVenue, type Pile, type Selection } from "./deck-pile";
 import { GOLDEN_STEP, type Random } from "./random";
 
 /** A card is one of this many best that remain, so that people get different hands. */
-const SHORTLIST = 20;
+const SHORTLIST = 4;
 /** Each page reads the order from its top, so the rows end somewhere. Search finds the rest. */
 export const MAX_KNOWN_ROWS = 5000;
 
@@ -13,30 +13,19 @@ export const MAX_KNOWN_ROWS = 5000;
 export const DECK_ORDERS = ["learning", "known"] as const;
 export type DeckOrder = (typeof DECK_ORDERS)[number];
 
-interface Slot {
-  merit: Merit;
-  /** Filled from the user's area, for as long as that lasts. */
-  isLocal: boolean;
-  /** Goes round the categories, so that a list in which nobody knows anything yet gets cards. */
-  takesTurns?: boolean;
-}
-
-const PROMISING: Slot = { merit: "promise", isLocal: true };
-const IN_TURN: Slot = { merit: "promise", isLocal: true, takesTurns: true };
-const KNOWN_LOCALLY: Slot = { merit: "renown", isLocal: true };
-const KNOWN_IN_CITY: Slot = { merit: "renown", isLocal: false };
-
-const CARD_SLOTS = [
-  PROMISING,
-  PROMISING,
-  PROMISING,
-  IN_TURN,
-  PROMISING,
-  PROMISING,
-  PROMISING,
-  KNOWN_IN_CITY,
-];
-const ROW_SLOTS = [KNOWN_LOCALLY, KNOWN_LOCALLY, KNOWN_LOCALLY, KNOWN_IN_CITY];
+/** `turn` goes round the categories, so that a list in which nobody knows anything yet gets cards. */
+const SLOTS = [
+  "promise",
+  "turn",
+  "promise",
+  "promise",
+  "turn",
+  "promise",
+  "promise",
+  "renown",
+] as const;
+/** How likely people are to know a venue outside their area, beside one like it inside. */
+const OUTSIDE_AREA = 0.25;
 
 interface Request {
   count: number;
@@ -50,7 +39,7 @@ export function howDealt(venue: DeckVenue, area: Area | undefined): Dealt {
   return isInside(area, venue) ? Dealt.insideArea : Dealt.outsideArea;
 }
 
-/** Reads the best first, loosely: half of the draws take one of the five best left. */
+/** Reads the best first, loosely: half of the draws take the best left. */
 function* loosely(venues: Iterable<DeckVenue>, random: Random): Generator<DeckVenue, void> {
   const shortlist: DeckVenue[] = [];
   const draw = () => shortlist.splice(Math.floor(random() ** 2 * shortlist.length), 1);
@@ -60,38 +49,35 @@ function* loosely(venues: Iterable<DeckVenue>, random: Random): Generator<DeckVe
   while (shortlist.length > 0) yield* draw();
 }
 
-/** Gives a function that draws for a slot: from the pile whose turn it is, if any, or else from all. */
-function slotFiller(piles: readonly Pile[], area: Area | undefined, hand: Hand, read = bestFirst) {
-  const rings = area ? ringsOf(area) : [];
-  const sources = new Map<string, Source>();
-  const sourceOf = (merit: Merit, ring?: Area, pile?: Pile): Source => {
-    const name = `${merit} ${ring && rings.indexOf(ring)} ${pile && piles.indexOf(pile)}`;
-    if (!sources.has(name)) {
-      const rest = read(pile ? [pile] : piles, merit, (venue) => !ring || isInside(ring, venue));
-      sources.set(name, { rest, waiting: new Map() });
-    }
-    return sources.get(name)!;
-  };
+function select(
+  piles: readonly Pile[],
+  ring: Area | undefined,
+  canDeal: Request["canDeal"],
+  weight = 1
+): Selection[] {
+  const isWanted = (venue: DeckVenue) => (!ring || isInside(ring, venue)) && canDeal(venue.key);
+  return piles.map((pile) => ({ pile, isWanted, weight }));
+}
 
-  return ({ merit, isLocal }: Slot, inTurn?: Pile): DeckVenue | undefined => {
-    let venue: DeckVenue | undefined;
-    for (const ring of isLocal && area ? rings : [undefined]) {
-      if (inTurn) venue ??= hand.draw(sourceOf(merit, ring, inTurn));
-      venue ??= hand.draw(sourceOf(merit, ring));
-    }
-    // When only namesakes remain, they come as far apart as they can.
-    for (let gap = NAMESAKE_GAP; !venue && gap >= 0; gap--) venue = hand.draw(sourceOf(merit), gap);
-    return venue;
-  };
+/** The likeliest to be known first. A venue inside the area comes again later. */
+function byRenown(piles: readonly Pile[], area: Area | undefined, canDeal: Request["canDeal"]) {
+  const rings = ringsOf(area);
+  const selections = rings.flatMap((ring, step) => {
+    const weight = step === 0 ? 1 : OUTSIDE_AREA ** (step / (rings.length - 1));
+    return select(piles, ring, canDeal, weight);
+  });
+  return bestFirst(selections, "renown");
 }
 
 /** Between equal turns, which would use up a small category at once, and turns by size. */
-function* turnsOf(piles: readonly Pile[], random: Random): Generator<Pile | undefined, never> {
+function* turnsOf(piles: readonly Pile[], random: Random): Generator<number, never> {
   const shares = piles.map((pile) => Math.sqrt(pile.promise.length));
   const total = shares.reduce((sum, share) => sum + share, 0);
   for (let point = random(); ; point = (point + GOLDEN_STEP) % 1) {
     let rest = point * total;
-    yield piles.find((_, index) => (rest -= shares[index]!) < 0);
+    const turn = shares.findIndex((share) => (rest -= share) < 0);
+    // Twice, so that any first eight cards hold a pair for the first duel.
+    yield* [turn, turn];
   }
 }
 
@@ -100,20 +86,24 @@ export function deal(
   piles: readonly Pile[],
   { count, canDeal, area, random, after }: Request & { random: Random; after?: DeckVenue[] }
 ): DeckVenue[] {
-  const hand = new Hand(after);
-  const fill = slotFiller(piles, area, hand, (some, merit, isThere) =>
-    loosely(
-      bestFirst(some, merit, (venue) => isThere(venue) && canDeal(venue.key)),
-      random
-    )
-  );
+  const open = (venues: Iterable<DeckVenue>) => sourceOf(loosely(venues, random));
+  const byPromise = (some: readonly Pile[], ring: Area | undefined) =>
+    open(bestFirst(select(some, ring, canDeal), "promise"));
+  const promising = ringsOf(area).map((ring) => byPromise(piles, ring));
+  const renowned = open(byRenown(piles, area, canDeal));
+  const categories = piles.map((pile) => byPromise([pile], area));
   const turns = turnsOf(piles, random);
+  const sources: Record<(typeof SLOTS)[number], () => Source[]> = {
+    promise: () => promising,
+    turn: () => [categories[turns.next().value] ?? [], promising].flat(),
+    renown: () => [renowned],
+  };
+
   // A random start gives small hands the same odds as large ones. An area always opens the hand.
-  const starts = [...CARD_SLOTS.keys()].filter((slot) => !area || CARD_SLOTS[slot]!.isLocal);
-  const start = starts[Math.floor(random() * starts.length)]!;
-  while (hand.venues.size < count) {
-    const slot = CARD_SLOTS[(start + hand.venues.size) % CARD_SLOTS.length]!;
-    if (!fill(slot, slot.takesTurns ? turns.next().value : undefined)) break;
+  const start = Math.floor(random() * (area ? SLOTS.indexOf("renown") : SLOTS.length));
+  const hand = new Hand(after);
+  for (let slot = start; slot < start + count; slot++) {
+    if (!hand.draw(sources[SLOTS[slot % SLOTS.length]!]())) break;
   }
   return [...hand.venues];
 }
@@ -126,10 +116,10 @@ export function knownRows(
   piles: readonly Pile[],
   { count, canDeal, area, from }: Request & { from: number }
 ): { keys: number[]; next: number | null } {
-  const fill = slotFiller(piles, area, new Hand());
+  const [hand, sources] = [new Hand(), [sourceOf(byRenown(piles, area, () => true))]];
   const keys: number[] = [];
   for (let position = 0; position < MAX_KNOWN_ROWS; position++) {
-    const venue = fill(ROW_SLOTS[position % ROW_SLOTS.length]!);
+    const venue = hand.draw(sources);
     if (!venue) break;
     if (position < from || !canDeal(venue.key)) continue;
     if (keys.length === count) return { keys, next: position };

@@ -78,7 +78,9 @@ export function planOffers(request: OfferRequest): OfferPlan {
     pair.every((key) => positions.has(key) || levelOf(key) >= saved);
   if (request.spares > 0) {
     if (lacking(saved) === OFFERS_AHEAD) add(atLeast(saved), 1);
-    for (const voted of atLeast(saved).slice(0, SWIPES_PER_DUEL)) {
+    // Any sooner, a card that is then passed would have used up the voted venue's room.
+    const lastVotes = atLeast(saved).slice(0, SWIPES_PER_DUEL - 1);
+    for (const voted of lastVotes.length === SWIPES_PER_DUEL - 1 ? lastVotes : []) {
       const next = inHand.find((card) => card.category_key === voted.category_key);
       if (next) add([voted, next], 1, LEAVING_ROOM);
     }

@@ -8,7 +8,7 @@ export const USER_POINTS = {
   suggestion: 25,
 } as const;
 
-export const LEVELS = [
+const LEVELS = [
   { level: 1, id: "neighbourhood_explorer", from: 0 },
   { level: 2, id: "district_regular", from: 250 },
   { level: 3, id: "city_insider", from: 1000 },

@@ -9,7 +9,7 @@ const CommaSeparated = z.string().transform((items) => items.split(",").filter(B
 
 export const Near = z
   .string()
-  .regex(/^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/, "must be lat,lng")
+  .regex(/^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/, "must be lat,lng such as 38.43,27.14")
   .transform((pair) => {
     const [lat, lng] = pair.split(",").map(Number);
     return { lat: lat!, lng: lng! };

@@ -1,17 +1,9 @@
 import { z } from "zod";
 import { ROUTE_STOPS } from "../rules/limits";
 import { Latitude, Longitude } from "./common";
+import { Near } from "./deck";
 
 const Point = z.object({ lat: Latitude, lng: Longitude });
-
-const Stop = z
-  .string()
-  .regex(/^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/, "must be lat,lng such as 38.43,27.14")
-  .transform((stop) => {
-    const [lat, lng] = stop.split(",").map(Number);
-    return { lat: lat!, lng: lng! };
-  })
-  .pipe(Point);
 
 const STOP_COUNT = `must be ${ROUTE_STOPS.min} to ${ROUTE_STOPS.max} stops, as lat,lng;lat,lng`;
 
@@ -19,7 +11,7 @@ export const WalkQuery = z.object({
   stops: z
     .string()
     .transform((stops) => stops.split(";"))
-    .pipe(z.array(Stop).min(ROUTE_STOPS.min, STOP_COUNT).max(ROUTE_STOPS.max, STOP_COUNT)),
+    .pipe(z.array(Near).min(ROUTE_STOPS.min, STOP_COUNT).max(ROUTE_STOPS.max, STOP_COUNT)),
 });
 
 export const WalkAnswer = z.object({

@@ -38,8 +38,11 @@ it("expects little of an untried venue, and more as its category's cards are lik
 });
 
 describe("merits", () => {
-  it("count four guesses as one like", () => {
-    expect(merits({ likes: 4, guesses: 4 })).toEqual(merits({ likes: 1 }));
+  it("count four guesses as one like in promise, and as none in renown", () => {
+    expect(merits({ likes: 4, guesses: 4 })).toEqual({
+      promise: merits({ likes: 1 }).promise,
+      renown: merits({}).renown,
+    });
   });
 
   it("find more promise with each voter up to the fourth, while the list is short", () => {
@@ -55,7 +58,7 @@ describe("merits", () => {
   });
 
   it("end the trial of a venue that nobody likes when it is dealt", () => {
-    const bought = merits({ trial_likes: 10_000, showings: 2000 });
+    const bought = merits({ trial_likes: 10_000, showings: 10_000 });
     const honest = merits({ likes: 12, showings: 200 });
     expect(bought.promise).toBeLessThan(honest.promise);
     expect(bought.renown).toBeLessThan(honest.renown);

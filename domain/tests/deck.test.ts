@@ -89,10 +89,10 @@ describe("a hand", () => {
     expect(hand.map((key) => key % 2).join("")).not.toMatch(/00|11/);
   });
 
-  it("opens with one of the 20 best, half the time one of the first 5", () => {
+  it("opens with one of the four best, half the time the best", () => {
     const openers = hands([MATURE], 4000, { count: 1 }).flat();
-    expect([...new Set(openers)].sort((a, b) => a - b)).toEqual(range(20));
-    expect(Math.abs(share(openers, (key) => key < 5) - 0.5)).toBeLessThan(0.03);
+    expect([...new Set(openers)].sort((a, b) => a - b)).toEqual(range(4));
+    expect(Math.abs(share(openers, (key) => key === 0) - 0.5)).toBeLessThan(0.03);
   });
 
   it("differs from person to person, yet the first five in a large city meet on a venue", () => {
@@ -185,7 +185,7 @@ describe("All", () => {
   const categoryOf = (key) => Math.floor(key / 1000);
   const ranked = (likes) => () => ({ counts: { showings: 1000, likes }, voters: 50 });
 
-  it("deals the best known whatever their category, and takes turns with one card in eight", () => {
+  it("deals the best known whatever their category, and takes turns with one card in four", () => {
     const categories = [
       venuesOf(100, 0, ranked(90)),
       venuesOf(900, 1000, ranked(10)),
@@ -194,8 +194,17 @@ describe("All", () => {
     for (const count of [1, 30]) {
       const dealt = hands(categories, 9000 / count, { count }).flat();
       // Turns go by the square root of a category's size.
-      expect(share(dealt, (key) => categoryOf(key) === 1)).toBeCloseTo(3 / 6 / 8, 1.7);
-      expect(share(dealt, (key) => categoryOf(key) === 2)).toBeCloseTo(2 / 6 / 8, 1.7);
+      expect(share(dealt, (key) => categoryOf(key) === 1)).toBeCloseTo(3 / 6 / 4, 1.7);
+      expect(share(dealt, (key) => categoryOf(key) === 2)).toBeCloseTo(2 / 6 / 4, 1.7);
+    }
+  });
+
+  it("has two venues of one category among any first eight, for the first duel", () => {
+    const categories = range(18).map((at) =>
+      venuesOf(12, 1000 * at, (key) => ranked(90 - (key % 1000))())
+    );
+    for (const hand of hands(categories, 200, { count: 8 })) {
+      expect(new Set(hand.map(categoryOf)).size).toBeLessThan(8);
     }
   });
 
@@ -211,8 +220,13 @@ describe("All", () => {
 });
 
 describe("rows of known places", () => {
-  it("begin in the area, with the city's best known in every fourth", () => {
-    expect(rowsOf([MATURE], { area: HOME, count: 8 }).keys).toEqual([4, 9, 14, 0, 19, 24, 29, 1]);
+  it("come from the area, and from elsewhere only what people have liked", () => {
+    const venues = venuesOf(100, 0, (key) => ({
+      district: isHome(key) ? "Home" : "Far",
+      website: isHome(key) ? null : "https://example.com",
+      counts: { trial_likes: key === 0 ? 3 : 0 },
+    }));
+    expect(rowsOf([venues], { area: HOME }).keys.filter((key) => !isHome(key))).toEqual([0]);
   });
 
   it("go by likes, then by what the catalogue tells, and end with what people did not know", () => {

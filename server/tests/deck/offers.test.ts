@@ -106,12 +106,12 @@ test("spares pair the cards in hand, stay the same, and leave each card an offer
   expect((await pick(me, spare)).status).toBe(200);
 });
 
-test("a spare pairs a voted venue with the next card of its category", async () => {
-  const { world, me } = await withVenues(60);
+test("after seven votes, a spare pairs a voted venue with its category's next card", async () => {
+  const { world, venues, me } = await withVenues(60);
   const [liked] = await world.addVenues(4, { category: "pide" });
   const cards = await hand(me, { limit: 70, exclude: liked.id });
   await ask(me, { spares: 20 });
-  await me.vote(liked);
+  for (const venue of [liked, ...venues.slice(0, 6)]) await me.vote(venue);
   const { offers, spares } = await ask(me, { spares: 40 });
   const next = cards.find(({ category }) => category === "pide");
   expect([...offers, ...spares].map(pairOf)).toContainEqual(idsOf([liked, next]));

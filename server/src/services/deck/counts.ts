@@ -12,14 +12,14 @@ import { inChunks } from "../../infrastructure/collections";
 import { insertRows, selectTuples } from "../../infrastructure/database/bulk";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import { writeInPieces } from "../../infrastructure/database/pieces";
+import { pagesOfUsers } from "../ranking/signals";
 
 /** By venue key. */
 export type DeckCounts = Map<number, Counts>;
 
-const COUNTS = ["venue_key", "showings", "likes", "guesses", "trial_likes"] as const;
+const COUNTS = ["showings", "likes", "guesses", "trial_likes"] as const;
 const VOTE = ["user_key", "venue_key", "dealt", "kind", "before_save", "created_at"] as const;
 const PASS = ["user_key", "venue_key", "dealt"] as const;
-const USERS_PER_PAGE = 100;
 const ROWS_PER_PIECE = 500;
 
 export function addAnswer(counts: DeckCounts, venue: number, answer: UserAnswer): void {
@@ -29,7 +29,7 @@ export function addAnswer(counts: DeckCounts, venue: number, answer: UserAnswer)
 }
 
 export async function readDeckCounts(db: Queries): Promise<DeckCounts> {
-  const rows = await selectTuples(db, "deck_counts", COUNTS, sql`true`);
+  const rows = await selectTuples(db, "deck_counts", ["venue_key", ...COUNTS], sql`true`);
   return new Map(
     rows.map(([venue, showings, likes, guesses, trial_likes]) => [
       venue,
@@ -38,27 +38,12 @@ export async function readDeckCounts(db: Queries): Promise<DeckCounts> {
   );
 }
 
-/** The keys of the users whose answers may teach, a page at a time. */
-async function* trustedUsers(db: Queries): AsyncGenerator<number[]> {
-  for (let after = 0; ;) {
-    const users = await db
-      .selectFrom("profiles")
-      .select("key")
-      .where("key", ">", after)
-      .where("trust", ">", 0)
-      .orderBy("key")
-      .limit(USERS_PER_PAGE)
-      .execute();
-    if (users.length === 0) return;
-    yield users.map(({ key }) => key);
-    after = users.at(-1)!.key;
-  }
-}
-
 async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
   const counts: DeckCounts = new Map();
-  for await (const users of trustedUsers(db)) {
-    const theirs = sql`user_key in (${sql.join(users)})`;
+  for await (const users of pagesOfUsers(db)) {
+    const trusted = users.flatMap(({ key, trust }) => (trust > 0 ? key : []));
+    if (trusted.length === 0) continue;
+    const theirs = sql`user_key in (${sql.join(trusted)})`;
     const passes = await selectTuples(db, "passes", PASS, sql`${theirs} and undone = 0`);
     for (const [, venue, dealt] of passes) addAnswer(counts, venue, { dealt, answer: "pass" });
     const passers = new Set(passes.map(([user]) => user));
@@ -76,20 +61,10 @@ async function countAnswers(db: Queries, now: number): Promise<DeckCounts> {
 function* changedRows(stored: DeckCounts, fresh: DeckCounts) {
   for (const venue_key of new Set([...stored.keys(), ...fresh.keys()])) {
     const before = stored.get(venue_key) ?? NO_COUNTS;
-    const { showings, likes, guesses, trial_likes } = fresh.get(venue_key) ?? NO_COUNTS;
-    const row = {
-      venue_key,
-      showings: rounded(showings),
-      likes,
-      guesses,
-      trial_likes: rounded(trial_likes),
-    };
-    const isSame =
-      row.showings === before.showings &&
-      row.likes === before.likes &&
-      row.guesses === before.guesses &&
-      row.trial_likes === before.trial_likes;
-    if (!isSame) yield row;
+    const counts = fresh.get(venue_key) ?? NO_COUNTS;
+    const [showings, trial_likes] = [rounded(counts.showings), rounded(counts.trial_likes)];
+    const row = { venue_key, ...counts, showings, trial_likes };
+    if (COUNTS.some((column) => row[column] !== before[column])) yield row;
   }
 }
 
@@ -101,7 +76,7 @@ export async function refreshDeckCounts(db: Database, now: number): Promise<void
   const fresh = await countAnswers(db.read, now);
   const rows = changedRows(await readDeckCounts(db.read), fresh);
   await writeInPieces(db, inChunks(rows, ROWS_PER_PIECE), (tx, piece) =>
-    insertRows(tx, "deck_counts", piece, { key: ["venue_key"], update: COUNTS.slice(1) })
+    insertRows(tx, "deck_counts", piece, { key: ["venue_key"], update: COUNTS })
   );
   await db.write((tx) =>
     tx
