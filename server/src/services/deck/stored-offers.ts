@@ -1,5 +1,5 @@
 import { ACTION_LIFETIME } from "@pulse/domain/rules/limits";
-import { sql, type SelectQueryBuilder } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 
