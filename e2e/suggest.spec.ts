@@ -11,6 +11,8 @@ test("acceptance 11: Duplicate suggestion", { tag: "@smoke" }, async ({ page, wo
   await launch(page, world);
   await openTab(page, "Profile");
   await page.getByRole("button", { name: /^Suggest a venue/ }).click();
+  await nameField(page).fill("The Kordon Restaurant");
+  await expect(page.getByTestId("venue-row")).toContainText("Kordon Meze");
   await nameField(page).fill("kordon meze");
   await choose(page, "Category", "Meyhane");
   await send(page);
