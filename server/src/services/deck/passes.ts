@@ -122,9 +122,8 @@ export async function recordPasses(
   network: Network
 ): Promise<ProfileAnswer> {
   const { catalogue } = await ctx.guide.current();
-  const venues = [...new Set(request.venue_ids)]
-    .map((id) => catalogue.findVenue(id))
-    .flatMap((venue) => (catalogue.isListed(venue) ? venue.key : []));
+  const named = new Set(request.venue_ids.map((id) => catalogue.findVenue(id)));
+  const venues = [...named].flatMap((venue) => (catalogue.isListed(venue) ? venue.key : []));
   const action = { kind: "pass", actionId: request.action_id } as const;
 
   let firstAnswers: Awaited<ReturnType<typeof applyPasses>> = [];
