@@ -19,7 +19,7 @@ import { planImport, type Plan } from "./plan";
 import { readVenueFile, type VenueFile } from "./readers/venue-file";
 import { writeSkipped } from "./skipped-file";
 import { quoted } from "./quoting";
-import { hideClosed, storedVenues, writeSteps } from "./store";
+import { hideClosed, readAllVenues, writeSteps } from "./store";
 import { knownVenues } from "./successors";
 
 export interface ImportOptions {
@@ -98,7 +98,7 @@ export async function importFile(
       now: clock.now(),
     });
     const plan = await planImport(rows.map(judge), {
-      venues: await storedVenues(db.read).orderBy("key").execute(),
+      venues: await readAllVenues(db.read),
       isSameBusiness: sameBusinessTest(placer),
       knownAmong: (keys) => knownVenues(db.read, keys),
     });

@@ -11,8 +11,21 @@ import { succeededKeys, type Step } from "./plan";
 import { asVenue, IMPORTED_COLUMNS, revised, type StoredVenue } from "./revise";
 import { vacate } from "./successors";
 
-export const storedVenues = (db: Queries) =>
+const VENUES_PER_READ = 2000;
+
+const storedVenues = (db: Queries) =>
   db.selectFrom("venues").select(["key", "status", "merged_into", ...IMPORTED_COLUMNS]);
+
+/** In pages, and copied, since V8 keeps the driver's rows of so many columns in several times the space. */
+export async function readAllVenues(db: Queries): Promise<StoredVenue[]> {
+  const venues: StoredVenue[] = [];
+  for (;;) {
+    const later = storedVenues(db).where("key", ">", venues.at(-1)?.key ?? 0);
+    const page = await later.orderBy("key").limit(VENUES_PER_READ).execute();
+    if (page.length === 0) return venues;
+    for (const row of page) venues.push({ ...row });
+  }
+}
 
 async function add(tx: Queries, steps: Step[], revision: number, now: number): Promise<void> {
   if (steps.length === 0) return;

@@ -88,6 +88,18 @@ describe("Overture", () => {
     ]);
   });
 
+  test("a further category sharpens a loose one, or gives a supplier away", async () => {
+    const catalogue = await emptyCatalogue();
+    const also = (other) => ({ categories: { primary: "restaurant", alternate: [other] } });
+    await catalogue.run(
+      geoJson(
+        place(1, "Lodos", also("seafood_restaurant")),
+        place(2, "Telve", also("wholesale_store"))
+      )
+    );
+    expect(await catalogue.venues()).toMatchObject([{ name: "Lodos", category: "seafood" }]);
+  });
+
   test.each([
     ["line 3 is not valid JSON", `${lines[0]}\n\n${lines[1].slice(0, 40)}`, "geojsonseq"],
     ["line 2 is not a GeoJSON feature", `${lines[0]}\n[]`, "geojsonseq"],

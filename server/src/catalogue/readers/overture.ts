@@ -14,6 +14,8 @@ const isOverture = (properties: Feature["properties"]): boolean =>
   ["names", "sources", "confidence", "categories", "taxonomy"].filter((key) => key in properties)
     .length > 1;
 
+const KITCHEN = /^(?!bar_).+_restaurant$/;
+/** Those who supply restaurants often call themselves one. */
 const TRADE = /wholesale|(?:management|professional)_services|advertising|real_estate/;
 
 const texts = (list: unknown): string[] => asArray(list).filter((item) => typeof item === "string");
@@ -26,8 +28,9 @@ function mainCategory({
   alternate,
 }: Record<string, unknown>): unknown {
   const others = texts(alternates ?? alternate);
-  if (primary === "bar" && /^(?!bar_).+_restaurant$/.test(others[0] ?? "")) return others[0];
-  return others.find((other) => TRADE.test(other)) ?? (texts(hierarchy).join(" > ") || primary);
+  const isLoose = (primary === "bar" || primary === "restaurant") && KITCHEN.test(others[0] ?? "");
+  const main = isLoose ? others[0] : texts(hierarchy).join(" > ") || primary;
+  return others.find((other) => TRADE.test(other)) ?? main;
 }
 
 /** An Overture place's values under the headings of a sheet. Any other feature's stay as they are. */
