@@ -4,6 +4,7 @@ import { calendarDay, isoTime } from "@pulse/domain/rules/time";
 import { opinionOf, type Ballot } from "@pulse/domain/rules/votes";
 import type { MyVotesAnswer, PicksAnswer, PicksQuery } from "@pulse/domain/schemas/votes";
 import type { Queries } from "../../infrastructure/database/database";
+import { mapInTurns } from "../../infrastructure/turns";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
 import type { Catalogue, StoredVenue } from "../guide/catalogue";
@@ -25,7 +26,7 @@ async function listedBallots(
 export async function listMyVotes(ctx: Context, caller: Caller): Promise<MyVotesAnswer> {
   const { catalogue } = await ctx.guide.current();
   const ballots = await listedBallots(ctx.db.read, catalogue, caller.key);
-  const votes = ballots.map(({ venue, ballot }) => ({
+  const votes = await mapInTurns(ballots, ({ venue, ballot }) => ({
     venue_id: venue.id,
     city: catalogue.cityAt(venue.city_key).slug,
     category: catalogue.categoryAt(venue.category_key).slug,
