@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 
 /** A vote needs a dozen rounds of the event loop, and waits this many milliseconds in each. */
 const TURN = 1;

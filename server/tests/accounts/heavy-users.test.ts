@@ -24,6 +24,7 @@ const ROWS = {
     return { id: randomUUID(), venue_key: 1, standing: 2, ...position };
   },
   fraud_flags: (n) => ({ id: randomUUID(), reason: "impossible_speed", occasion: `${n}` }),
+  duel_offers: () => ({ id: randomUUID(), left_key: 1, right_key: 2, closed: 1 }),
   duels: (n) => {
     const pair = { winner_key: 1 + (n % 100), loser_key: 101 + (n % 99) };
     return { id: randomUUID(), ...pair, standing: 0, weight: 0.4 };
@@ -90,6 +91,16 @@ test.each(["merge", "deletion"])(
     expect(outcome(await request())).toBe("200 ok");
   }
 );
+
+test("a merge keeps the newest unanswered offers, which can still be answered", async () => {
+  const { world, guest, pileUp, offerMerge } = await twoSides();
+  const { offers } = (await guest.get("/duels/next", { city: "izmir" })).body;
+  await pileUp(guest, "duel_offers", 1500);
+  const merged = world.as((await (await offerMerge())()).body.token);
+  expect(await world.rows("duel_offers")).toHaveLength(1000);
+  const answer = { offer_id: offers[0].id, winner_id: offers[0].left.id };
+  expect(outcome(await merged.post("/duels", answer))).toBe("200 ok");
+});
 
 test("merging again and again cannot pile up lists", async () => {
   const { world, account, guest, offerMerge } = await twoSides();

@@ -4,6 +4,7 @@ import type { ExportAnswer } from "@pulse/domain/schemas/export";
 import { sql, type Selectable } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
+import { mapInTurns } from "../../infrastructure/turns";
 import { presentCheckIn } from "../voting/check-ins";
 import type { Context } from "../context";
 import { passesInForce } from "../deck/stored-passes";
@@ -65,6 +66,8 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
     user_id: user.user_id,
     created_at: isoTime(row.created_at),
   });
+  const voted = rows.votes.filter(({ kind }) => kind !== null);
+  const saved = rows.votes.filter(({ saved_at }) => saved_at !== null);
 
   return {
     profile: {
@@ -74,19 +77,17 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       install_id: user.install_id,
       created_at: isoTime(user.created_at),
     },
-    votes: rows.votes
-      .filter(({ kind }) => kind !== null)
-      .map((row) => ({
-        ...stamp(row),
-        ...venue(row.venue_key),
-        kind: row.kind!,
-        weight: row.weight,
-      })),
-    passes: rows.passes.map((row) => ({
+    votes: await mapInTurns(voted, (row) => ({
+      ...stamp(row),
+      ...venue(row.venue_key),
+      kind: row.kind!,
+      weight: row.weight,
+    })),
+    passes: await mapInTurns(rows.passes, (row) => ({
       ...venue(row.venue_key),
       created_at: isoTime(row.created_at),
     })),
-    duels: rows.duels.map((row) => ({
+    duels: await mapInTurns(rows.duels, (row) => ({
       ...stamp(row),
       winner_id: idOf(row.winner_key),
       winner_name: nameOf(row.winner_key),
@@ -98,9 +99,10 @@ export async function exportUser(ctx: Context, caller: Caller): Promise<ExportAn
       ...presentCheckIn(row, user, idOf(row.venue_key)),
       venue_name: nameOf(row.venue_key),
     })),
-    saved: rows.votes
-      .filter(({ saved_at }) => saved_at !== null)
-      .map((row) => ({ ...venue(row.venue_key), created_at: isoTime(row.saved_at!) })),
+    saved: await mapInTurns(saved, (row) => ({
+      ...venue(row.venue_key),
+      created_at: isoTime(row.saved_at!),
+    })),
     lists: rows.lists.map(({ id, title, share_token, position, updated_at, venue_keys }) => ({
       id,
       user_id: user.user_id,

@@ -1,5 +1,6 @@
 // Where the two sides of a merge meet: a venue that both voted on, or check-ins and duels that one
 // account could not have made.
+import { REMATCH_AFTER } from "@pulse/domain/rules/duels";
 import {
   extraCheckIns,
   mergeBallots,
@@ -15,6 +16,8 @@ import type { Tables } from "../../infrastructure/database/tables";
 import { ballotOf, columnsOf, storeVoteRows } from "../voting/ballots";
 
 const ROWS_PER_STATEMENT = 500;
+/** Many more than a device holds. A script can ask for so many that comparing them takes seconds. */
+const UNANSWERED_OFFERS_KEPT = 1000;
 const EVENT = ["id", "user_key", "created_at"] as const;
 
 /** The keys of the account, and of the anonymous guest who ends with the merge. */
@@ -85,12 +88,13 @@ async function settleCheckIns(tx: Queries, sides: SideKeys): Promise<void> {
   await change(tx, "check_ins", sides, extra, sql`standing = ${Standing.extra}`);
 }
 
-/** All duels are read, since a day's limit holds across venues. */
 async function settleDuels(tx: Queries, sides: SideKeys): Promise<void> {
+  const guestsFirst = sql`select min(created_at) from duels where user_key = ${sides.guest}`;
   const rows = await tx
     .selectFrom("duels")
     .select([...EVENT, "winner_key", "loser_key"])
     .where(ofBoth(sides))
+    .where("created_at", ">", sql<number>`(${guestsFirst}) - ${REMATCH_AFTER}`)
     .where("standing", "!=", Standing.void)
     .execute();
   const duels = rows.map((row) => {
@@ -106,7 +110,21 @@ async function settleDuels(tx: Queries, sides: SideKeys): Promise<void> {
 }
 
 async function settleOffers(tx: Queries, sides: SideKeys): Promise<void> {
-  const rows = await tx.selectFrom("duel_offers").selectAll().where(ofBoth(sides)).execute();
+  for (const key of [sides.account, sides.guest]) {
+    const unanswered = sql`from duel_offers where user_key = ${key} and answered_at is null`;
+    await sql`
+      delete ${unanswered} and created_at <= (
+        select created_at ${unanswered} order by created_at desc limit 1 offset ${UNANSWERED_OFFERS_KEPT}
+      )`.execute(tx);
+  }
+  const guests = sql`from duel_offers where user_key = ${sides.guest}`;
+  const met = sql`select left_key ${guests} union select right_key ${guests}`;
+  const rows = await tx
+    .selectFrom("duel_offers")
+    .selectAll()
+    .where(ofBoth(sides))
+    .where(sql<boolean>`(left_key in (${met}) or right_key in (${met}))`)
+    .execute();
   const offers = rows.map((row) => ({
     ...eventOf(row, sides),
     pair: [row.left_key, row.right_key] as const,
