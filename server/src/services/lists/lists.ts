@@ -1,6 +1,7 @@
 import { isoTime } from "@pulse/domain/rules/time";
 import type { ListsAnswer, UserList } from "@pulse/domain/schemas/lists";
 import type { Queries } from "../../infrastructure/database/database";
+import { mapInTurns } from "../../infrastructure/turns";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
 import type { Guide } from "../guide/guide";
@@ -37,7 +38,7 @@ export async function listLists(ctx: Context, caller: Caller): Promise<ListsAnsw
     .orderBy("id")
     .execute();
   const guide = await ctx.guide.current();
-  return { lists: rows.map((row) => presentList(guide, row)) };
+  return { lists: await mapInTurns(rows, (row) => presentList(guide, row)) };
 }
 
 /** Call when a locked user's bookmark goes. The lists keep their times: no device has edited them. */
