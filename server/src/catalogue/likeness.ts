@@ -51,25 +51,28 @@ export class Lookalikes<T> {
   }
 }
 
-/** Gives the function that finds venues near a point whose name begins its name, or the reverse. */
-export function continuationFinder<T extends NamedPoint>(
-  venues: Iterable<T>
-): (metres: number, of: NamedPoint) => { item: T; distance: number }[] {
-  const byFirstWord = ({ name, lat, lng }: NamedPoint) => ({
-    name: tellingWords(name)[0] ?? name,
-    lat,
-    lng,
+/** Pairs of neighbours in which the long one's name is the short one's, and then more words. */
+export function continuations<Short extends NamedPoint, Long extends NamedPoint>(
+  shorts: readonly Short[],
+  longs: readonly Long[],
+  metres: number
+): { short: Short; long: Long; distance: number }[] {
+  const namesakes = new Namesakes<Short>();
+  for (const short of shorts) {
+    namesakes.add(
+      { name: tellingWords(short.name).join(""), lat: short.lat, lng: short.lng },
+      short
+    );
+  }
+  return longs.flatMap((long) => {
+    const { lat, lng } = long;
+    const words = tellingWords(long.name).slice(0, -1);
+    return words
+      .flatMap((_, last) =>
+        namesakes.within(metres, { name: words.slice(0, last + 1).join(""), lat, lng })
+      )
+      .map(({ item, distance }) => ({ short: item, long, distance }));
   });
-  const namesakes = new Namesakes<T>();
-  for (const venue of venues) namesakes.add(byFirstWord(venue), venue);
-  return (metres, of) => {
-    const words = tellingWords(of.name);
-    return namesakes
-      .within(metres, byFirstWord(of))
-      .filter(({ item }) =>
-        tellingWords(item.name).every((word, at) => word === (words[at] ?? word))
-      );
-  };
 }
 
 const isRespelling = (a: string, b: string): boolean =>

@@ -1,7 +1,7 @@
 import { SAME_SPOT_M, type NamedPoint } from "@pulse/domain/rules/namesakes";
 import { groupBy } from "../infrastructure/collections";
 import type { Candidate } from "./judge";
-import { continuationFinder, Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
+import { continuations, Lookalikes, type IsSameBusiness, type Lookalike } from "./likeness";
 import { mapOf, parseSpotId, spotId } from "./rows/source-ids";
 
 /** How far apart two files may put one venue. */
@@ -74,7 +74,7 @@ export function matchVenues<Row extends Identified, Venue extends Matchable>(
   }
 
   const unmatched = rows.filter((row) => !matches.has(row));
-  if (unmatched.length === 0) return matches;
+  if (unmatched.length === 0 || free.size === 0) return matches;
   const lookalikes = lookalikesOf(free);
   const near = unmatched
     .flatMap((row) =>
@@ -87,9 +87,18 @@ export function matchVenues<Row extends Identified, Venue extends Matchable>(
   for (const { row, item, isSameName } of near) pair(row, item, isSameName ? "same" : "alike");
 
   // One source adds the branch, and another does not: Mado Kavacık, Mado.
-  const findContinued = continuationFinder(free);
-  const continued = unmatched
-    .flatMap((row) => findContinued(CORRECTION_M, row).map((found) => ({ row, ...found })))
+  const continued = [
+    ...continuations(unmatched, [...free], CORRECTION_M).map(({ short, long, distance }) => ({
+      row: short,
+      item: long,
+      distance,
+    })),
+    ...continuations([...free], unmatched, CORRECTION_M).map(({ short, long, distance }) => ({
+      row: long,
+      item: short,
+      distance,
+    })),
+  ]
     .filter(({ row, item }) => mapOf(row.sourceId) !== mapOf(item.source_id))
     .filter(({ row, item }) => row.category?.key === item.category_key)
     .sort((a, b) => a.distance - b.distance);
