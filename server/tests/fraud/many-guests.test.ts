@@ -2,7 +2,6 @@ import { DAY, HOUR } from "@pulse/domain/rules/time";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { chunked } from "../../src/infrastructure/collections";
-import { rehearsal } from "../../src/infrastructure/database/derived";
 import { mergeUsers } from "../../src/services/accounts/merge";
 import { lockUser } from "../../src/services/accounts/users";
 import { profileRow } from "../accounts/support";
@@ -17,7 +16,7 @@ async function merge(world, account, guest) {
       account: await lockUser(tx, rows[0].key),
       guest: await lockUser(tx, rows[1].key),
     };
-    await mergeUsers(tx, sides, world.clock.now(), rehearsal()(tx));
+    await mergeUsers(tx, sides, world.clock.now());
   });
 }
 
