@@ -1,4 +1,4 @@
-import type { Location } from "./area";
+import { cellOf, cellsAround, type Area, type Location } from "./area";
 import { meritsOf, usualRate, type Counts, type Merit } from "./deck-counts";
 import { GOLDEN_STEP } from "./random";
 import { TOP_SIZE } from "./ranking";
@@ -20,8 +20,15 @@ interface Rated extends Record<Merit, number> {
   venue: DeckVenue;
 }
 
-/** The venues of one city and category by each merit, so that dealing reads only the first few. */
-export type Pile = Record<Merit, Rated[]>;
+/** Some venues in the order of each merit. */
+type Sorted = Record<Merit, Rated[]>;
+
+/** The venues of one city and category, arranged once so that dealing reads only the first few. */
+export interface Pile extends Sorted {
+  /** Each is made when somebody first deals from such an area. */
+  districts?: Map<string, Sorted>;
+  cells?: Map<number, Sorted>;
+}
 
 /** What people have done in one city and category. Voters and ranks are All Time's. */
 export interface Turnout {
@@ -54,9 +61,32 @@ export function isStale(venues: number, answersSince: number): boolean {
   return answersSince > venues * ANSWERS_PER_VENUE;
 }
 
+function splitBy<Key>(pile: Pile, keyOf: (venue: DeckVenue) => Key): Map<Key, Sorted> {
+  const parts = new Map<Key, Sorted>();
+  for (const merit of ["promise", "renown"] as const) {
+    for (const rated of pile[merit]) {
+      const key = keyOf(rated.venue);
+      if (!parts.has(key)) parts.set(key, { promise: [], renown: [] });
+      parts.get(key)![merit].push(rated);
+    }
+  }
+  return parts;
+}
+
+/** The parts that hold an area's venues. Around a position they also hold some just outside. */
+export function partsOf(pile: Pile, area: Area | undefined): Sorted[] {
+  if (!area) return [pile];
+  if ("near" in area) {
+    const cells = (pile.cells ??= splitBy(pile, cellOf));
+    return cellsAround(area.near, area.radius).flatMap((cell) => cells.get(cell) ?? []);
+  }
+  const districts = (pile.districts ??= splitBy(pile, ({ district }) => district));
+  return area.districts.flatMap((name) => districts.get(name) ?? []);
+}
+
 /** Some of a pile's venues, and what their merit is multiplied by. */
 export interface Selection {
-  pile: Pile;
+  part: Sorted;
   isWanted(venue: DeckVenue): boolean;
   weight: number;
 }
@@ -66,8 +96,8 @@ export function* bestFirst(
   selections: readonly Selection[],
   merit: Merit
 ): Generator<DeckVenue, void> {
-  const readers = selections.map(({ pile, isWanted, weight }) => ({
-    list: pile[merit],
+  const readers = selections.map(({ part, isWanted, weight }) => ({
+    list: part[merit],
     isWanted,
     weight,
     at: -1,

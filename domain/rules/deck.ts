@@ -1,7 +1,7 @@
 import { isInside, ringsOf, type Area } from "./area";
 import { Dealt } from "./deck-counts";
 import { Hand, sourceOf, type Source } from "./deck-hand";
-import { bestFirst, type DeckVenue, type Pile, type Selection } from "./deck-pile";
+import { bestFirst, partsOf, type DeckVenue, type Pile, type Selection } from "./deck-pile";
 import { GOLDEN_STEP, type Random } from "./random";
 
 /** A card is one of this many best that remain, so that people get different hands. */
@@ -56,7 +56,7 @@ function select(
   weight = 1
 ): Selection[] {
   const isWanted = (venue: DeckVenue) => (!ring || isInside(ring, venue)) && canDeal(venue.key);
-  return piles.map((pile) => ({ pile, isWanted, weight }));
+  return piles.flatMap((pile) => partsOf(pile, ring)).map((part) => ({ part, isWanted, weight }));
 }
 
 /** The likeliest to be known first. A venue inside the area comes again later. */

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { Familiarity, planOffers } from "../rules/duel-offers";
 import { OFFERS_AHEAD, pairKey, pickPairs, REMATCH_AFTER, SWIPES_PER_DUEL } from "../rules/duels";
 
 const range = (length) => [...Array(length).keys()];
@@ -95,4 +96,31 @@ describe("pickPairs", () => {
     });
     fc.assert(property, { seed: 1, numRuns: 400 });
   });
+});
+
+it("plans offers within the limits, with two liked venues first whenever there are such", () => {
+  const venue = fc.record({ category_key: fc.nat(3), familiarity: fc.nat(Familiarity.liked) });
+  const property = fc.property(
+    fc.array(venue, { maxLength: 40, size: "max" }),
+    fc.nat(20),
+    (list, spares) => {
+      const venues = list.map((one, key) => ({ ...one, key }));
+      const met = venues.filter(({ familiarity }) => familiarity > Familiarity.stranger);
+      const inHand = met.filter(({ familiarity }) => familiarity === Familiarity.seen);
+      const plan = planOffers({ met, inHand, all: () => venues, open: [], offered: [], spares });
+
+      const pairs = [...plan.offers, ...plan.spares];
+      expect(new Set(pairs.map(pairKey)).size).toBe(pairs.length);
+      expect(pairs.filter(([a, b]) => venues[a].category_key !== venues[b].category_key)).toEqual(
+        []
+      );
+      const offersOf = ({ key }) => pairs.filter((pair) => pair.includes(key)).length;
+      expect(Math.max(...venues.map(offersOf))).toBeLessThanOrEqual(3);
+      const liked = met.filter(({ familiarity }) => familiarity === Familiarity.liked);
+      if (new Set(liked.map((one) => one.category_key)).size < liked.length) {
+        expect(liked.map(({ key }) => key)).toEqual(expect.arrayContaining(plan.offers[0]));
+      }
+    }
+  );
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });
