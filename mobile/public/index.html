@@ -22,7 +22,7 @@
         display: flex;
       }
       #welcome,
-      [role="alert"] {
+      body > [role="alert"] {
         margin: auto;
         padding: 16px;
         font:
