@@ -2,7 +2,7 @@ import { REVIEW_ACTIONS } from "@pulse/domain/rules/review";
 import { DAY } from "@pulse/domain/rules/time";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { openDesk } from "../../src/services/review/desk";
+import { createReviewContext } from "../../src/services/review/review-context";
 import { addCity } from "../../src/services/review/cities";
 import { FARM } from "../fraud/support";
 import { startWorld, times } from "../support";
@@ -134,7 +134,7 @@ test("a refused write leaves no entry, and a write that cannot be logged does no
 test("a reviewer who is deleted or loses the role after their token was checked writes nothing", async () => {
   const { world, reviewer } = await startReview();
   const [{ key }] = await world.rows("profiles");
-  const write = () => addCity(openDesk(world.ctx, key, "add_city"), NEW_CITY);
+  const write = () => addCity(createReviewContext(world.ctx, key, "add_city"), NEW_CITY);
 
   await world.db.write((tx) => tx.updateTable("profiles").set({ role: "user" }).execute());
   await expect(write()).rejects.toMatchObject({ status: 403 });

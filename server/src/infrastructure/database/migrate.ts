@@ -30,9 +30,9 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0009-guesses": reviseDeck,
   "0010-venue-sources": addVenueSources,
   "0011-mailboxes": reviseAccounts,
-  "0014-skips": countSkips,
   "0012-take-downs": rememberTakeDowns,
   "0013-verdicts": dateHoldsAndBlocks,
+  "0014-skips": countSkips,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {

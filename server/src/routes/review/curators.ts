@@ -12,7 +12,7 @@ export const curatorRoutes: ReviewRoutes = (api) => {
   api.get(
     "/curators",
     reading({ summary: "The curators", querystring: PageQuery, response: { 200: CuratorPage } }),
-    ({ desk, query }) => listCurators(desk, query)
+    ({ review, query }) => listCurators(review, query)
   );
 
   api.put(
@@ -22,7 +22,7 @@ export const curatorRoutes: ReviewRoutes = (api) => {
       body: CuratorGrant,
       response: DONE,
     }),
-    ({ desk, body }) => grantCurator(desk, body).then(done)
+    ({ review, body }) => grantCurator(review, body).then(done)
   );
 
   api.patch(
@@ -33,7 +33,7 @@ export const curatorRoutes: ReviewRoutes = (api) => {
       body: CuratorName,
       response: DONE,
     }),
-    ({ desk, params, body }) => renameCurator(desk, params.id, body).then(done)
+    ({ review, params, body }) => renameCurator(review, params.id, body).then(done)
   );
 
   api.delete(
@@ -43,6 +43,6 @@ export const curatorRoutes: ReviewRoutes = (api) => {
       params: IdParams,
       response: DONE,
     }),
-    ({ desk, params }) => revokeCurator(desk, params.id).then(done)
+    ({ review, params }) => revokeCurator(review, params.id).then(done)
   );
 };

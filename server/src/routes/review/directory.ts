@@ -23,13 +23,13 @@ export const categoryRoutes: ReviewRoutes = (api) => {
   api.get(
     "/categories",
     reading({ summary: "All categories, retired ones too", response: { 200: ReviewedCategories } }),
-    ({ desk }) => listAllCategories(desk)
+    ({ review }) => listAllCategories(review)
   );
 
   api.post(
     "/categories",
     writing("add_category", { summary: "Add a category", body: NewCategory, response: DONE }),
-    ({ desk, body }) => addCategory(desk, body).then(done)
+    ({ review, body }) => addCategory(review, body).then(done)
   );
 
   api.put(
@@ -40,7 +40,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       body: CategoryEdit,
       response: DONE,
     }),
-    ({ desk, params, body }) => editCategory(desk, params.slug, body).then(done)
+    ({ review, params, body }) => editCategory(review, params.slug, body).then(done)
   );
 
   api.put(
@@ -50,7 +50,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       body: CategoryOrder,
       response: DONE,
     }),
-    ({ desk, body }) => orderCategories(desk, body).then(done)
+    ({ review, body }) => orderCategories(review, body).then(done)
   );
 
   api.post(
@@ -61,7 +61,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       body: Retirement,
       response: DONE,
     }),
-    ({ desk, params, body }) => retireCategory(desk, params.slug, body?.move_to).then(done)
+    ({ review, params, body }) => retireCategory(review, params.slug, body?.move_to).then(done)
   );
 
   api.post(
@@ -71,7 +71,7 @@ export const categoryRoutes: ReviewRoutes = (api) => {
       params: SlugParams,
       response: DONE,
     }),
-    ({ desk, params }) => restoreCategory(desk, params.slug).then(done)
+    ({ review, params }) => restoreCategory(review, params.slug).then(done)
   );
 };
 
@@ -79,7 +79,7 @@ export const cityRoutes: ReviewRoutes = (api) => {
   api.post(
     "/cities",
     writing("add_city", { summary: "Announce a city", body: NewCity, response: DONE }),
-    ({ desk, body }) => addCity(desk, body).then(done)
+    ({ review, body }) => addCity(review, body).then(done)
   );
 
   api.put(
@@ -90,13 +90,13 @@ export const cityRoutes: ReviewRoutes = (api) => {
       body: CityEdit,
       response: DONE,
     }),
-    ({ desk, params, body }) => changeCity(desk, params.slug, body).then(done)
+    ({ review, params, body }) => changeCity(review, params.slug, body).then(done)
   );
 
   api.post(
     "/cities/:slug/launch",
     writing("launch_city", { summary: "Make a city live", params: SlugParams, response: DONE }),
-    ({ desk, params }) => changeCity(desk, params.slug, { status: "live" }).then(done)
+    ({ review, params }) => changeCity(review, params.slug, { status: "live" }).then(done)
   );
 
   api.post(
@@ -106,7 +106,7 @@ export const cityRoutes: ReviewRoutes = (api) => {
       params: SlugParams,
       response: DONE,
     }),
-    ({ desk, params }) => changeCity(desk, params.slug, { status: "soon" }).then(done)
+    ({ review, params }) => changeCity(review, params.slug, { status: "soon" }).then(done)
   );
 
   api.delete(
@@ -116,6 +116,6 @@ export const cityRoutes: ReviewRoutes = (api) => {
       params: SlugParams,
       response: DONE,
     }),
-    ({ desk, params }) => removeCity(desk, params.slug).then(done)
+    ({ review, params }) => removeCity(review, params.slug).then(done)
   );
 };

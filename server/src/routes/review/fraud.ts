@@ -31,19 +31,19 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: FlagsQuery,
       response: { 200: FlagPage },
     }),
-    ({ desk, query }) => listFlags(desk, query)
+    ({ review, query }) => listFlags(review, query)
   );
 
   api.post(
     "/flags/:id/uphold",
     writing("uphold_flag", { summary: "Let a flag stand", ...BY_ID }),
-    ({ desk, params }) => judgeFlag(desk, params.id, "upheld").then(done)
+    ({ review, params }) => judgeFlag(review, params.id, "upheld").then(done)
   );
 
   api.post(
     "/flags/:id/dismiss",
     writing("dismiss_flag", { summary: "Dismiss a flag, which gives the trust back", ...BY_ID }),
-    ({ desk, params }) => judgeFlag(desk, params.id, "dismissed").then(done)
+    ({ review, params }) => judgeFlag(review, params.id, "dismissed").then(done)
   );
 
   api.get(
@@ -53,21 +53,21 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: FlagsQuery,
       response: { 200: FlagGroupPage },
     }),
-    ({ desk, query }) => listFlagGroups(desk, query)
+    ({ review, query }) => listFlagGroups(review, query)
   );
 
   api.post(
     "/flag-groups/:id/uphold",
     writing("uphold_flags", { summary: "Let an install's flags stand", ...BY_GROUP }),
-    ({ desk, params, query, body }) =>
-      judgeFlagGroup(desk, { ...params, ...query }, "upheld", body?.flag_ids).then(done)
+    ({ review, params, query, body }) =>
+      judgeFlagGroup(review, { ...params, ...query }, "upheld", body?.flag_ids).then(done)
   );
 
   api.post(
     "/flag-groups/:id/dismiss",
     writing("dismiss_flags", { summary: "Dismiss an install's flags", ...BY_GROUP }),
-    ({ desk, params, query, body }) =>
-      judgeFlagGroup(desk, { ...params, ...query }, "dismissed", body?.flag_ids).then(done)
+    ({ review, params, query, body }) =>
+      judgeFlagGroup(review, { ...params, ...query }, "dismissed", body?.flag_ids).then(done)
   );
 
   api.get(
@@ -77,7 +77,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: IdentityPage },
     }),
-    ({ desk, query }) => listBlocked(desk, query)
+    ({ review, query }) => listBlocked(review, query)
   );
 
   api.get(
@@ -87,7 +87,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: BlockGroupPage },
     }),
-    ({ desk, query }) => listBlockGroups(desk, query)
+    ({ review, query }) => listBlockGroups(review, query)
   );
 
   api.post(
@@ -97,19 +97,19 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       body: UserIds,
       response: DONE,
     }),
-    ({ desk, body }) => setBlocked(desk, body.user_ids, true).then(done)
+    ({ review, body }) => setBlocked(review, body.user_ids, true).then(done)
   );
 
   api.delete(
     "/blocks/:id",
     writing("lift_block", { summary: "Lift an identity's block", ...BY_ID }),
-    ({ desk, params }) => setBlocked(desk, [params.id], false).then(done)
+    ({ review, params }) => setBlocked(review, [params.id], false).then(done)
   );
 
   api.post(
     "/blocks/lift",
     writing("lift_blocks", { summary: "Lift identities' blocks", body: UserIds, response: DONE }),
-    ({ desk, body }) => setBlocked(desk, body.user_ids, false).then(done)
+    ({ review, body }) => setBlocked(review, body.user_ids, false).then(done)
   );
 
   api.get(
@@ -119,7 +119,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: HoldsPage },
     }),
-    ({ desk, query }) => listHolds(desk, query)
+    ({ review, query }) => listHolds(review, query)
   );
 
   api.post(
@@ -129,7 +129,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       body: UserIds.nullish(),
       ...BY_ID,
     }),
-    ({ desk, params, body }) => releaseHolds(desk, params.id, body?.user_ids).then(done)
+    ({ review, params, body }) => releaseHolds(review, params.id, body?.user_ids).then(done)
   );
 
   api.post(
@@ -139,7 +139,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       body: ReleaseAll,
       response: DONE,
     }),
-    ({ desk, body }) => releaseAllHolds(desk, body.until).then(done)
+    ({ review, body }) => releaseAllHolds(review, body.until).then(done)
   );
 
   api.get(
@@ -149,7 +149,7 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: WatchPage },
     }),
-    ({ desk, query }) => readWatchList(desk, query)
+    ({ review, query }) => readWatchList(review, query)
   );
 
   api.post(
@@ -159,6 +159,6 @@ export const fraudRoutes: ReviewRoutes = (api) => {
       body: WatchCheck,
       ...BY_ID,
     }),
-    ({ desk, params, body }) => checkWatched(desk, params.id, body).then(done)
+    ({ review, params, body }) => checkWatched(review, params.id, body).then(done)
   );
 };

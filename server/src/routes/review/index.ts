@@ -1,5 +1,5 @@
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
-import { openDesk } from "../../services/review/desk";
+import { createReviewContext } from "../../services/review/review-context";
 import type { Routes } from "../api";
 import { curatorRoutes } from "./curators";
 import { categoryRoutes, cityRoutes } from "./directory";
@@ -24,9 +24,13 @@ const GROUPS = [
 export const reviewRoutes: Routes = async (api, ctx) => {
   await api.register(
     async (review) => {
-      review.decorateRequest("desk");
+      review.decorateRequest("review");
       review.addHook("preHandler", async (request) => {
-        request.desk = openDesk(ctx, request.caller.key, request.routeOptions.config.action);
+        request.review = createReviewContext(
+          ctx,
+          request.caller.key,
+          request.routeOptions.config.action
+        );
       });
       // Each group has a scope of its own, so that the upload's body parsers reach no other route.
       for (const addRoutes of GROUPS) {

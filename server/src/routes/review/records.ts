@@ -21,8 +21,8 @@ export const recordRoutes: ReviewRoutes = (api) => {
       response: { 200: Overview },
     }),
     (request) => {
-      const { desk, query } = request;
-      return readOverview(desk, query.city, connectionOf(request, desk.settings));
+      const { review, query } = request;
+      return readOverview(review, query.city, connectionOf(request, review.settings));
     }
   );
 
@@ -33,7 +33,7 @@ export const recordRoutes: ReviewRoutes = (api) => {
       querystring: ScreenCountsQuery,
       response: { 200: ScreenCounts },
     }),
-    ({ desk, query }) => countScreens(desk, query.days)
+    ({ review, query }) => countScreens(review, query.days)
   );
 
   api.get(
@@ -43,6 +43,6 @@ export const recordRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: ActivityPage },
     }),
-    ({ desk, query }) => listActivity(desk, query)
+    ({ review, query }) => listActivity(review, query)
   );
 };

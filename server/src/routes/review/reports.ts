@@ -14,7 +14,7 @@ export const reportQueueRoutes: ReviewRoutes = (api) => {
       querystring: PageQuery,
       response: { 200: ReportPage },
     }),
-    ({ desk, query }) => listReports(desk, query)
+    ({ review, query }) => listReports(review, query)
   );
 
   api.post(
@@ -23,7 +23,7 @@ export const reportQueueRoutes: ReviewRoutes = (api) => {
       summary: "Close this report and the earlier ones of its venue or list, changing nothing",
       ...BY_ID,
     }),
-    ({ desk, params }) => dismissReports(desk, params.id).then(done)
+    ({ review, params }) => dismissReports(review, params.id).then(done)
   );
 
   api.post(
@@ -32,6 +32,6 @@ export const reportQueueRoutes: ReviewRoutes = (api) => {
       summary: "End the reported list's share link, or unpublish it, until its words change",
       ...BY_ID,
     }),
-    ({ desk, params }) => takeDownList(desk, params.id).then(done)
+    ({ review, params }) => takeDownList(review, params.id).then(done)
   );
 };

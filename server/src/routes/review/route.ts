@@ -1,7 +1,7 @@
 import type { ReviewAction } from "@pulse/domain/rules/review";
 import { Done } from "@pulse/domain/schemas/common";
 import type { FastifySchema } from "fastify";
-import type { Desk } from "../../services/review/desk";
+import type { ReviewContext } from "../../services/review/review-context";
 import type { Api } from "../api";
 
 declare module "fastify" {
@@ -11,11 +11,11 @@ declare module "fastify" {
   }
   interface FastifyRequest {
     /** Set on the routes under /review. */
-    desk: Desk;
+    review: ReviewContext;
   }
 }
 
-/** These are given no context, and so reach the database only through `request.desk`. */
+/** These are not given `Context`, and so reach the database only through `request.review`. */
 export type ReviewRoutes = (api: Api) => void | Promise<void>;
 
 export const reading = <Schema extends FastifySchema>(schema: Schema) =>

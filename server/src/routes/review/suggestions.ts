@@ -20,7 +20,7 @@ export const suggestionRoutes: ReviewRoutes = (api) => {
       querystring: SuggestionsQuery,
       response: { 200: SuggestionPage },
     }),
-    ({ desk, query }) => listSuggestions(desk, query)
+    ({ review, query }) => listSuggestions(review, query)
   );
 
   api.post(
@@ -31,7 +31,7 @@ export const suggestionRoutes: ReviewRoutes = (api) => {
       body: Approval,
       response: { 200: ApprovalAnswer },
     }),
-    ({ desk, params, body }) => approveSuggestion(desk, params.id, body)
+    ({ review, params, body }) => approveSuggestion(review, params.id, body)
   );
 
   api.post(
@@ -41,6 +41,6 @@ export const suggestionRoutes: ReviewRoutes = (api) => {
       params: IdParams,
       response: DONE,
     }),
-    ({ desk, params }) => rejectSuggestion(desk, params.id).then(done)
+    ({ review, params }) => rejectSuggestion(review, params.id).then(done)
   );
 };

@@ -36,7 +36,7 @@ export const venueRoutes: ReviewRoutes = (api) => {
       querystring: VenuesQuery,
       response: { 200: VenuePage },
     }),
-    ({ desk, query }) => findVenues(desk, query)
+    ({ review, query }) => findVenues(review, query)
   );
 
   api.get(
@@ -46,7 +46,7 @@ export const venueRoutes: ReviewRoutes = (api) => {
       querystring: CityQuery,
       response: { 200: DistrictNames },
     }),
-    ({ desk, query }) => listDistrictNames(desk, query.city)
+    ({ review, query }) => listDistrictNames(review, query.city)
   );
 
   api.post(
@@ -56,25 +56,25 @@ export const venueRoutes: ReviewRoutes = (api) => {
       body: VenueFields,
       response: { 200: VenueAnswer },
     }),
-    ({ desk, body }) => addVenue(desk, body)
+    ({ review, body }) => addVenue(review, body)
   );
 
   api.patch(
     "/venues/:id",
     writing("edit_venue", { summary: "Correct a venue", body: VenueEdit, ...ONE_VENUE }),
-    ({ desk, params, body }) => editVenue(desk, params.id, body)
+    ({ review, params, body }) => editVenue(review, params.id, body)
   );
 
   api.post(
     "/venues/:id/hide",
     writing("hide_venue", { summary: "Take a venue out of decks and rankings", ...ONE_VENUE }),
-    ({ desk, params }) => setVenueStatus(desk, params.id, "hidden")
+    ({ review, params }) => setVenueStatus(review, params.id, "hidden")
   );
 
   api.post(
     "/venues/:id/unhide",
     writing("unhide_venue", { summary: "List a hidden venue again", ...ONE_VENUE }),
-    ({ desk, params }) => setVenueStatus(desk, params.id, "active")
+    ({ review, params }) => setVenueStatus(review, params.id, "active")
   );
 
   api.post(
@@ -84,7 +84,7 @@ export const venueRoutes: ReviewRoutes = (api) => {
       body: VenueMerge,
       ...ONE_VENUE,
     }),
-    ({ desk, params, body }) => mergeVenues(desk, params.id, body.into)
+    ({ review, params, body }) => mergeVenues(review, params.id, body.into)
   );
 
   api.post(
@@ -94,13 +94,13 @@ export const venueRoutes: ReviewRoutes = (api) => {
       body: VenueMove,
       response: { 200: BatchAnswer },
     }),
-    ({ desk, body }) => moveVenues(desk, body)
+    ({ review, body }) => moveVenues(review, body)
   );
 
   api.post(
     "/venues/hide",
     writing("hide_venues", { summary: "Hide venues", ...MANY_VENUES }),
-    ({ desk, body }) => hideVenues(desk, body)
+    ({ review, body }) => hideVenues(review, body)
   );
 
   api.post(
@@ -109,13 +109,13 @@ export const venueRoutes: ReviewRoutes = (api) => {
       summary: "List venues again, but for those that would double a listed one",
       ...MANY_VENUES,
     }),
-    ({ desk, body }) => unhideVenues(desk, body)
+    ({ review, body }) => unhideVenues(review, body)
   );
 
   api.delete(
     "/venues/:id/photos",
     writing("remove_photo", { summary: "Remove a photo", querystring: PhotoQuery, ...ONE_VENUE }),
-    ({ desk, params, query }) => removePhoto(desk, params.id, query.url)
+    ({ review, params, query }) => removePhoto(review, params.id, query.url)
   );
 };
 
@@ -134,6 +134,6 @@ export const uploadRoutes: ReviewRoutes = (api) => {
         ...ONE_VENUE,
       }),
     },
-    ({ desk, params, body }) => addPhoto(desk, params.id, body as Buffer)
+    ({ review, params, body }) => addPhoto(review, params.id, body as Buffer)
   );
 };

@@ -2,7 +2,7 @@ import { MAX_AT_ONCE } from "@pulse/domain/rules/review";
 import { isoTime } from "@pulse/domain/rules/time";
 import type { Activity, ActivitySubject, Page, PageQuery } from "@pulse/domain/schemas/review";
 import { tuplesAsJson } from "../../infrastructure/database/bulk";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { readPage } from "./paging";
 
 /** Where to find what people wrote or did, which goes when they delete their data. */
@@ -11,8 +11,11 @@ const PEOPLES_ROWS = [
   ["flag", "fraud_flags", "reason"],
 ] as const;
 
-async function lookUp(desk: Desk, ids: readonly string[]): Promise<Map<string, ActivitySubject>> {
-  const guide = await desk.guide.current();
+async function lookUp(
+  review: ReviewContext,
+  ids: readonly string[]
+): Promise<Map<string, ActivitySubject>> {
+  const guide = await review.guide.current();
   const { catalogue } = guide;
   const found: ActivitySubject[] = [];
   for (const { id, slug, name } of catalogue.cities) found.push({ id, kind: "city", name, slug });
@@ -24,7 +27,7 @@ async function lookUp(desk: Desk, ids: readonly string[]): Promise<Map<string, A
     if (venue) found.push({ id, kind: "venue", name: venue.name });
   }
   for (const [kind, table, column] of ids.length > 0 ? PEOPLES_ROWS : []) {
-    const rows = desk.read.selectFrom(table).select(["id", `${column} as name`]);
+    const rows = review.read.selectFrom(table).select(["id", `${column} as name`]);
     for (const row of await rows.where("id", "in", ids).execute()) found.push({ ...row, kind });
   }
   return new Map(found.map((subject) => [subject.id, subject]));
@@ -38,15 +41,18 @@ function presentPeople(people: [id: string | null, name: string | null][]) {
 /** A write about several people has a row for each, alike in all of these. */
 const ENTRY = ["log.created_at", "reviewer_key", "action", "subject_ids", "changes"] as const;
 
-export async function listActivity(desk: Desk, query: PageQuery): Promise<Page<Activity>> {
+export async function listActivity(
+  review: ReviewContext,
+  query: PageQuery
+): Promise<Page<Activity>> {
   const page = await readPage(
-    desk.read
+    review.read
       .selectFrom("activity_log as log")
       .leftJoin("profiles as person", "person.key", "log.user_key")
       .select(["action", "subject_ids", "changes", "log.created_at"])
       .select((eb) => [
         eb.fn.min("id").as("id"),
-        tuplesAsJson(desk.read, ["user_id", "display_name"]).as("people"),
+        tuplesAsJson(review.read, ["user_id", "display_name"]).as("people"),
         eb
           .selectFrom("profiles")
           .select("profiles.user_id")
@@ -62,7 +68,7 @@ export async function listActivity(desk: Desk, query: PageQuery): Promise<Page<A
     const subjects = { ids: ids.slice(0, MAX_AT_ONCE), subject_count: ids.length };
     return { ...entry, ...presentPeople(JSON.parse(people)), ...subjects };
   });
-  const known = await lookUp(desk, [...new Set(entries.flatMap(({ ids }) => ids))]);
+  const known = await lookUp(review, [...new Set(entries.flatMap(({ ids }) => ids))]);
   const items = entries.map(({ ids, changes, created_at, ...entry }) => ({
     ...entry,
     subjects: ids.map((id) => known.get(id) ?? { id, kind: null, name: null }),

@@ -1,7 +1,7 @@
 import type { Queries } from "../../infrastructure/database/database";
 import { nextRevision } from "../guide/catalogue-changes";
 import { Catalogue } from "../guide/catalogue";
-import type { Desk, Touched } from "./desk";
+import type { ReviewContext, Touched } from "./review-context";
 
 /** A change to the catalogue. No two overlap, so what is checked in one stays true until it ends. */
 export interface CatalogueWrite {
@@ -13,10 +13,10 @@ export interface CatalogueWrite {
 }
 
 export function writeCatalogue<T extends Touched>(
-  desk: Desk,
+  review: ReviewContext,
   work: (write: CatalogueWrite) => Promise<T>
 ): Promise<T> {
-  return desk.write(async (tx, now) => {
+  return review.write(async (tx, now) => {
     const revision = await nextRevision(tx);
     const directory = new Catalogue();
     directory.cities = await tx.selectFrom("cities").selectAll().execute();

@@ -12,13 +12,13 @@ import type { CategoryRow } from "../guide/catalogue";
 import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { changesOf } from "./edits";
 import { reviseVenues } from "./venue-rows";
 
-export async function listAllCategories(desk: Desk): Promise<ReviewedCategories> {
-  const { catalogue } = await desk.guide.current();
-  const counts = await desk.read
+export async function listAllCategories(review: ReviewContext): Promise<ReviewedCategories> {
+  const { catalogue } = await review.guide.current();
+  const counts = await review.read
     .selectFrom("venues")
     .select((eb) => ["category_key", eb.fn.countAll<number>().as("venues")])
     .where("merged_into", "is", null)
@@ -63,8 +63,8 @@ async function update(
   return { ids: [category.id] };
 }
 
-export async function addCategory(desk: Desk, category: NewCategory): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+export async function addCategory(review: ReviewContext, category: NewCategory): Promise<void> {
+  await writeCatalogue(review, async (write) => {
     checkNamesAreFree(write.directory.categories, category);
     const id = randomUUID();
     await write.tx
@@ -76,11 +76,11 @@ export async function addCategory(desk: Desk, category: NewCategory): Promise<vo
 }
 
 export async function editCategory(
-  desk: Desk,
+  review: ReviewContext,
   slug: string,
   { base, ...edit }: CategoryEdit
 ): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+  await writeCatalogue(review, async (write) => {
     const category = findCategory(write, slug);
     const present = presentCategory(category);
     const changes = changesOf(present, edit, base);
@@ -92,8 +92,11 @@ export async function editCategory(
   });
 }
 
-export async function orderCategories(desk: Desk, { slugs, base }: CategoryOrder): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+export async function orderCategories(
+  review: ReviewContext,
+  { slugs, base }: CategoryOrder
+): Promise<void> {
+  await writeCatalogue(review, async (write) => {
     const open = write.directory.openCategories;
     if (slugs.length !== open.length || !open.every(({ slug }) => slugs.includes(slug))) {
       throw new Refusal(409, "incomplete_order", "Name each category that is in use exactly once.");
@@ -122,8 +125,12 @@ async function isInUse({ tx }: CatalogueWrite, { key }: CategoryRow): Promise<bo
   return Boolean(await venues.unionAll(suggestions).limit(1).executeTakeFirst());
 }
 
-export async function retireCategory(desk: Desk, slug: string, moveTo?: string): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+export async function retireCategory(
+  review: ReviewContext,
+  slug: string,
+  moveTo?: string
+): Promise<void> {
+  await writeCatalogue(review, async (write) => {
     const category = write.directory.category(slug);
     if (write.directory.openCategories.length === 1) {
       throw new Refusal(422, "last_category", "The last category cannot be retired.");
@@ -155,8 +162,8 @@ export async function retireCategory(desk: Desk, slug: string, moveTo?: string):
 }
 
 /** It comes back empty, at the end of the order. */
-export async function restoreCategory(desk: Desk, slug: string): Promise<void> {
-  await writeCatalogue(desk, (write) => {
+export async function restoreCategory(review: ReviewContext, slug: string): Promise<void> {
+  await writeCatalogue(review, (write) => {
     const category = findCategory(write, slug);
     const sort = category.retired ? lastSort(write) : category.sort;
     return update(write, category, { retired: 0, sort });

@@ -6,7 +6,7 @@ import type { Queries } from "../../infrastructure/database/database";
 import type { CityRow } from "../guide/catalogue";
 import { Refusal } from "../refusal";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { changesOf } from "./edits";
 
 function checkCity(others: readonly CityRow[], city: NewCity): void {
@@ -24,8 +24,8 @@ function checkCity(others: readonly CityRow[], city: NewCity): void {
   }
 }
 
-export async function addCity(desk: Desk, city: NewCity): Promise<void> {
-  await writeCatalogue(desk, async ({ tx, directory }) => {
+export async function addCity(review: ReviewContext, city: NewCity): Promise<void> {
+  await writeCatalogue(review, async ({ tx, directory }) => {
     checkCity(directory.cities, city);
     const id = randomUUID();
     await tx
@@ -49,12 +49,12 @@ async function hasSignals(tx: Queries, { key }: CityRow): Promise<boolean> {
 }
 
 export async function changeCity(
-  desk: Desk,
+  review: ReviewContext,
   slug: string,
   { base, ...edit }: CityEdit & Partial<Pick<CityRow, "status">>
 ): Promise<void> {
-  const { catalogue } = await desk.guide.current();
-  await writeCatalogue(desk, async ({ tx, directory }) => {
+  const { catalogue } = await review.guide.current();
+  await writeCatalogue(review, async ({ tx, directory }) => {
     const city = directory.city(slug);
     const changes = changesOf(city, edit, base);
     if (changes.length === 0) return { isRepeat: true };
@@ -82,8 +82,8 @@ async function isInUse({ tx }: CatalogueWrite, { key }: CityRow): Promise<boolea
 }
 
 /** For a city that was added by mistake. */
-export async function removeCity(desk: Desk, slug: string): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+export async function removeCity(review: ReviewContext, slug: string): Promise<void> {
+  await writeCatalogue(review, async (write) => {
     const city = write.directory.city(slug);
     if (write.directory.cities.length === 1 || (await isInUse(write, city))) {
       const message = "The last city stays, as does one with venues, suggestions or curator lists.";

@@ -10,13 +10,13 @@ import { findOrCreateAccount } from "../accounts/accounts";
 import { Refusal } from "../refusal";
 import { setRole } from "../accounts/roles";
 import type { User } from "../accounts/users";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { lockIdentities } from "./identities";
 import { readPage } from "./paging";
 
-export function listCurators(desk: Desk, query: PageQuery): Promise<Page<Curator>> {
+export function listCurators(review: ReviewContext, query: PageQuery): Promise<Page<Curator>> {
   return readPage(
-    desk.read
+    review.read
       .selectFrom("profiles")
       .select(["user_id", "email", "display_name"])
       .select((eb) =>
@@ -51,8 +51,8 @@ async function lockCurator(tx: Queries, userId: string): Promise<User> {
 }
 
 /** Makes the account if the address has none. */
-export async function grantCurator(desk: Desk, grant: CuratorGrant): Promise<void> {
-  await desk.write(async (tx, now) => {
+export async function grantCurator(review: ReviewContext, grant: CuratorGrant): Promise<void> {
+  await review.write(async (tx, now) => {
     const user = await findOrCreateAccount(tx, grant.email, now);
     if (user.role === "reviewer") {
       const message = "This address is a reviewer's, and an account has one role. Use another.";
@@ -65,13 +65,17 @@ export async function grantCurator(desk: Desk, grant: CuratorGrant): Promise<voi
   });
 }
 
-export async function renameCurator(desk: Desk, userId: string, name: CuratorName): Promise<void> {
-  await desk.write(async (tx) => nameCurator(tx, await lockCurator(tx, userId), name));
+export async function renameCurator(
+  review: ReviewContext,
+  userId: string,
+  name: CuratorName
+): Promise<void> {
+  await review.write(async (tx) => nameCurator(tx, await lockCurator(tx, userId), name));
 }
 
 /** Their lists stay as drafts, to be published again if the role returns. */
-export async function revokeCurator(desk: Desk, userId: string): Promise<void> {
-  await desk.write(async (tx) => {
+export async function revokeCurator(review: ReviewContext, userId: string): Promise<void> {
+  await review.write(async (tx) => {
     const user = await lockCurator(tx, userId);
     await setRole(tx, user, "user");
     return { userKeys: [user.key] };

@@ -15,7 +15,7 @@ import { lockUsers } from "../accounts/users";
 import { refreshTrust } from "../fraud/flags";
 import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { evidenceReader } from "./evidence";
 import { IDENTITY_COLUMNS, presentIdentity } from "./identities";
 import { readPage } from "./paging";
@@ -50,10 +50,10 @@ const latestFirst = (flags: Flags) =>
     .orderBy("flags.created_at", "desc")
     .orderBy("id");
 
-export async function listFlags(desk: Desk, query: FlagsQuery): Promise<Page<Flag>> {
-  const flags = allFlags(desk.read).where("status", "=", query.status);
+export async function listFlags(review: ReviewContext, query: FlagsQuery): Promise<Page<Flag>> {
+  const flags = allFlags(review.read).where("status", "=", query.status);
   const page = await readPage(latestFirst(flags), query);
-  const evidenceOf = evidenceReader(desk.read, await desk.guide.current());
+  const evidenceOf = evidenceReader(review.read, await review.guide.current());
   const items: Flag[] = [];
   for (const flag of page.items) {
     const { id, reason, status, raised_at } = flag;
@@ -75,18 +75,21 @@ export const flagGroups = (db: Queries, status: FlagStatus) =>
     .where("status", "=", status)
     .groupBy(["install_id", sql`case when install_id is null then profiles.key end`]);
 
-export async function listFlagGroups(desk: Desk, query: FlagsQuery): Promise<Page<FlagGroup>> {
+export async function listFlagGroups(
+  review: ReviewContext,
+  query: FlagsQuery
+): Promise<Page<FlagGroup>> {
   const { status } = query;
   const page = await readPage(
-    flagGroups(desk.read, status)
+    flagGroups(review.read, status)
       .orderBy((eb) => eb.fn.max("flags.created_at"), "desc")
       .orderBy((eb) => eb.fn.min("key")),
     query
   );
-  const evidenceOf = evidenceReader(desk.read, await desk.guide.current());
+  const evidenceOf = evidenceReader(review.read, await review.guide.current());
   const items: FlagGroup[] = [];
   for (const { flag_count, identity_count, ...group } of page.items) {
-    const flags = await latestFirst(flagsOf(desk.read, group, status))
+    const flags = await latestFirst(flagsOf(review.read, group, status))
       .limit(MAX_JUDGED)
       .execute();
     const [latest] = flags;
@@ -124,8 +127,12 @@ async function judge(tx: Queries, flags: Flags, status: Verdict): Promise<number
   return users.map((user) => user.key);
 }
 
-export async function judgeFlag(desk: Desk, id: string, verdict: Verdict): Promise<void> {
-  await desk.write(async (tx) => {
+export async function judgeFlag(
+  review: ReviewContext,
+  id: string,
+  verdict: Verdict
+): Promise<void> {
+  await review.write(async (tx) => {
     const userKeys = await judge(tx, allFlags(tx).where("id", "=", id), verdict);
     if (userKeys.length === 0) throw unknownFlag();
     return { ids: [id], userKeys };
@@ -134,12 +141,12 @@ export async function judgeFlag(desk: Desk, id: string, verdict: Verdict): Promi
 
 /** Of the given flags, or else of those of its install that are no later than the named one. */
 export async function judgeFlagGroup(
-  desk: Desk,
+  review: ReviewContext,
   { id, status }: { id: string; status: FlagStatus },
   verdict: Verdict,
   flagIds?: string[]
 ): Promise<void> {
-  await desk.write(async (tx) => {
+  await review.write(async (tx) => {
     const named = await allFlags(tx)
       .select(["install_id", "key", "flags.created_at"])
       .where("id", "=", id)

@@ -5,12 +5,12 @@ import type { Crowd, HoldsPage } from "@pulse/domain/schemas/review-fraud";
 import { sql } from "kysely";
 import { askForRecompute } from "../ranking/recompute";
 import { unknownVenue } from "../refusal";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { IDENTITY_COLUMNS, presentCrowd } from "./identities";
 import { readPage } from "./paging";
 
 /** A blocked identity's signals would not count after a release, so it waits for none. */
-function waiting({ read, clock }: Pick<Desk, "read" | "clock">) {
+function waiting({ read, clock }: Pick<ReviewContext, "read" | "clock">) {
   const linkedAfter = clock.now() - HELD_AFTER_LINKING;
   return read
     .selectFrom("holds")
@@ -20,11 +20,12 @@ function waiting({ read, clock }: Pick<Desk, "read" | "clock">) {
     .where("blocked", "=", 0);
 }
 
-export const heldVenues = (desk: Desk) => waiting(desk).select("venue_key").groupBy("venue_key");
+export const heldVenues = (review: ReviewContext) =>
+  waiting(review).select("venue_key").groupBy("venue_key");
 
 /** The venues where most identities wait come first. */
-export async function listHolds(desk: Desk, query: PageQuery): Promise<HoldsPage> {
-  const { latest, ...counts } = await waiting(desk)
+export async function listHolds(review: ReviewContext, query: PageQuery): Promise<HoldsPage> {
+  const { latest, ...counts } = await waiting(review)
     .select((eb) => [
       eb.fn.countAll<number>().as("hold_count"),
       eb.fn.count<number>("venue_key").distinct().as("venue_count"),
@@ -32,15 +33,15 @@ export async function listHolds(desk: Desk, query: PageQuery): Promise<HoldsPage
     ])
     .executeTakeFirstOrThrow();
   const page = await readPage(
-    heldVenues(desk)
+    heldVenues(review)
       .orderBy((eb) => eb.fn.countAll(), "desc")
       .orderBy("venue_key"),
     query
   );
-  const guide = await desk.guide.current();
+  const guide = await review.guide.current();
   const items: Crowd[] = [];
   for (const { venue_key } of page.items) {
-    const rows = await waiting(desk)
+    const rows = await waiting(review)
       .select(IDENTITY_COLUMNS)
       .where("venue_key", "=", venue_key)
       .orderBy("key")
@@ -53,9 +54,13 @@ export async function listHolds(desk: Desk, query: PageQuery): Promise<HoldsPage
 
 type Holds = ReturnType<typeof waiting>;
 
-async function release(desk: Desk, narrow: (holds: Holds) => Holds, ids?: string[]): Promise<void> {
-  await desk.write(async (tx) => {
-    const holds = narrow(waiting({ ...desk, read: tx })).select(["user_key", "venue_key"]);
+async function release(
+  review: ReviewContext,
+  narrow: (holds: Holds) => Holds,
+  ids?: string[]
+): Promise<void> {
+  await review.write(async (tx) => {
+    const holds = narrow(waiting({ ...review, read: tx })).select(["user_key", "venue_key"]);
     const { numAffectedRows } = await sql`
       update holds set released = 1 where (user_key, venue_key) in ${holds}`.execute(tx);
     if (!numAffectedRows) return { isRepeat: true };
@@ -65,14 +70,18 @@ async function release(desk: Desk, narrow: (holds: Holds) => Holds, ids?: string
 }
 
 /** Of the given identities, or else of all that wait there. */
-export async function releaseHolds(desk: Desk, venueId: string, userIds?: string[]): Promise<void> {
-  const venue = (await desk.guide.current()).catalogue.findVenue(venueId);
+export async function releaseHolds(
+  review: ReviewContext,
+  venueId: string,
+  userIds?: string[]
+): Promise<void> {
+  const venue = (await review.guide.current()).catalogue.findVenue(venueId);
   if (!venue) throw unknownVenue();
   const narrow = (holds: Holds) =>
     (userIds ? holds.where("user_id", "in", userIds) : holds).where("venue_key", "=", venue.key);
-  await release(desk, narrow, [venueId]);
+  await release(review, narrow, [venueId]);
 }
 
-export function releaseAllHolds(desk: Desk, until: string): Promise<void> {
-  return release(desk, (holds) => holds.where("holds.created_at", "<=", Date.parse(until)));
+export function releaseAllHolds(review: ReviewContext, until: string): Promise<void> {
+  return release(review, (holds) => holds.where("holds.created_at", "<=", Date.parse(until)));
 }

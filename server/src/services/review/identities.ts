@@ -8,7 +8,7 @@ import type { Guide } from "../guide/guide";
 import { askForRecompute } from "../ranking/recompute";
 import { Refusal } from "../refusal";
 import { lockUsers, type User } from "../accounts/users";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { readPage } from "./paging";
 
 export const IDENTITY_COLUMNS = [
@@ -55,18 +55,25 @@ export async function lockIdentities(tx: Queries, userIds: readonly string[]): P
   return users;
 }
 
-const blockedIdentities = ({ read }: Desk) => read.selectFrom("profiles").where("blocked", "=", 1);
-const newestBlocked = (desk: Desk) =>
-  blockedIdentities(desk).select(IDENTITY_COLUMNS).orderBy("key", "desc");
+const blockedIdentities = ({ read }: ReviewContext) =>
+  read.selectFrom("profiles").where("blocked", "=", 1);
+const newestBlocked = (review: ReviewContext) =>
+  blockedIdentities(review).select(IDENTITY_COLUMNS).orderBy("key", "desc");
 
-export async function listBlocked(desk: Desk, query: PageQuery): Promise<Page<Identity>> {
-  const page = await readPage(newestBlocked(desk), query);
+export async function listBlocked(
+  review: ReviewContext,
+  query: PageQuery
+): Promise<Page<Identity>> {
+  const page = await readPage(newestBlocked(review), query);
   return { ...page, items: page.items.map(presentIdentity) };
 }
 
-export async function listBlockGroups(desk: Desk, query: PageQuery): Promise<Page<BlockGroup>> {
+export async function listBlockGroups(
+  review: ReviewContext,
+  query: PageQuery
+): Promise<Page<BlockGroup>> {
   const page = await readPage(
-    blockedIdentities(desk)
+    blockedIdentities(review)
       .select((eb) => ["blocked_at", eb.fn.countAll<number>().as("identity_count")])
       .groupBy("blocked_at")
       .orderBy("blocked_at", "desc"),
@@ -74,7 +81,7 @@ export async function listBlockGroups(desk: Desk, query: PageQuery): Promise<Pag
   );
   const items: BlockGroup[] = [];
   for (const { blocked_at, identity_count } of page.items) {
-    const rows = newestBlocked(desk).where("blocked_at", "=", blocked_at).limit(MAX_JUDGED);
+    const rows = newestBlocked(review).where("blocked_at", "=", blocked_at).limit(MAX_JUDGED);
     const identities = (await rows.execute()).map(presentIdentity);
     items.push({ blocked_at: blocked_at ? isoTime(blocked_at) : null, identity_count, identities });
   }
@@ -83,11 +90,11 @@ export async function listBlockGroups(desk: Desk, query: PageQuery): Promise<Pag
 
 /** Whoever is blocked already stays with their earlier block. */
 export async function setBlocked(
-  desk: Desk,
+  review: ReviewContext,
   userIds: readonly string[],
   isBlocked: boolean
 ): Promise<void> {
-  await desk.write(async (tx, now) => {
+  await review.write(async (tx, now) => {
     const blocked = Number(isBlocked);
     const users = (await lockIdentities(tx, userIds)).filter((user) => user.blocked !== blocked);
     if (users.length === 0) return { isRepeat: true };

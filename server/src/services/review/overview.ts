@@ -5,7 +5,7 @@ import type { ScreenCounts } from "@pulse/domain/schemas/review";
 import type { Connection, Overview } from "@pulse/domain/schemas/review-overview";
 import { sql } from "kysely";
 import type { Queries } from "../../infrastructure/database/database";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { countWaiting } from "./waiting";
 
 const USERS_PER_PAGE = 500;
@@ -38,17 +38,17 @@ async function countVotes(db: Queries, cityKey: number, now: number) {
 }
 
 export async function readOverview(
-  desk: Desk,
+  review: ReviewContext,
   citySlug: string,
   connection: Connection
 ): Promise<Overview> {
-  const guide = await desk.guide.current();
+  const guide = await review.guide.current();
   const { catalogue } = guide;
   const { computedAt } = guide.scores;
   const city_key = catalogue.city(citySlug).key;
-  const now = desk.clock.now();
+  const now = review.clock.now();
   return {
-    ...(await countVotes(desk.read, city_key, now)),
+    ...(await countVotes(review.read, city_key, now)),
     lists: catalogue.openCategories.map(({ key, slug }) => {
       const board = catalogue.boardOf({ city_key, category_key: key });
       const ranked = guide.ranking(board, "all_time").size;
@@ -56,18 +56,18 @@ export async function readOverview(
     }),
     computed_at: computedAt === null ? null : isoTime(computedAt),
     is_ranking_late: computedAt === null || isRankingLate(computedAt, now),
-    ...(await countWaiting(desk, guide, city_key)),
+    ...(await countWaiting(review, guide, city_key)),
     connection,
-    is_mail_set_up: desk.settings.SMTP_URL !== undefined,
+    is_mail_set_up: review.settings.SMTP_URL !== undefined,
   };
 }
 
 /** Views of each screen over the last `days` calendar days, today included. */
-export async function countScreens(desk: Desk, days: number): Promise<ScreenCounts> {
-  const screens = await desk.read
+export async function countScreens(review: ReviewContext, days: number): Promise<ScreenCounts> {
+  const screens = await review.read
     .selectFrom("screen_counts")
     .select((eb) => ["screen", eb.cast<number>(eb.fn.sum("views"), "bigint").as("views")])
-    .where("day", ">", calendarDay(desk.clock.now()) - days)
+    .where("day", ">", calendarDay(review.clock.now()) - days)
     .groupBy("screen")
     .orderBy("views", "desc")
     .orderBy("screen")

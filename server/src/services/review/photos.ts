@@ -6,7 +6,7 @@ import { prepareForPhones } from "../../infrastructure/images";
 import { PHOTO_PATH } from "../guide/photos";
 import { Refusal } from "../refusal";
 import { writeCatalogue } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { answerWithVenue, readVenue, reviseVenues } from "./venue-rows";
 
 const PROBLEMS = {
@@ -14,10 +14,14 @@ const PROBLEMS = {
   too_many_pixels: `A photo may have at most ${PHOTO.maxMegapixels} megapixels.`,
 };
 
-export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promise<VenueAnswer> {
+export async function addPhoto(
+  review: ReviewContext,
+  venueId: string,
+  file: Buffer
+): Promise<VenueAnswer> {
   const prepared = await prepareForPhones(file);
   if ("problem" in prepared) throw new Refusal(422, prepared.problem, PROBLEMS[prepared.problem]);
-  await writeCatalogue(desk, async (write) => {
+  await writeCatalogue(review, async (write) => {
     const venue = await readVenue(write, venueId);
     const urls: string[] = JSON.parse(venue.photo_urls);
     if (urls.length >= MAX_PHOTOS_PER_VENUE) {
@@ -32,12 +36,16 @@ export async function addPhoto(desk: Desk, venueId: string, file: Buffer): Promi
     await reviseVenues(write, [venue], { photo_urls: JSON.stringify([...urls, PHOTO_PATH + id]) });
     return { ids: [venueId] };
   });
-  return answerWithVenue(desk, venueId);
+  return answerWithVenue(review, venueId);
 }
 
 /** Takes any of the venue's `photo_urls`: an uploaded photo, or the address that an import gave. */
-export async function removePhoto(desk: Desk, venueId: string, url: string): Promise<VenueAnswer> {
-  await writeCatalogue(desk, async (write) => {
+export async function removePhoto(
+  review: ReviewContext,
+  venueId: string,
+  url: string
+): Promise<VenueAnswer> {
+  await writeCatalogue(review, async (write) => {
     const venue = await readVenue(write, venueId);
     const urls: string[] = JSON.parse(venue.photo_urls);
     if (!urls.includes(url)) throw new Refusal(404, "not_found", "The venue has no such photo.");
@@ -52,5 +60,5 @@ export async function removePhoto(desk: Desk, venueId: string, url: string): Pro
     await reviseVenues(write, [venue], { photo_urls: JSON.stringify(kept) });
     return { ids: [venueId] };
   });
-  return answerWithVenue(desk, venueId);
+  return answerWithVenue(review, venueId);
 }

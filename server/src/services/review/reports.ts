@@ -10,7 +10,7 @@ import type { Catalogue } from "../guide/catalogue";
 import { UNPUBLISHED } from "../lists/curator-lists";
 import { withWordsTakenDown } from "../lists/take-downs";
 import { Refusal } from "../refusal";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { readPage } from "./paging";
 import {
   isAbout,
@@ -46,8 +46,11 @@ async function presentList(db: Queries, subject: Subject): Promise<ReportedSubje
 const countPeople = (eb: ExpressionBuilder<Tables, "reports">) =>
   eb.fn.count<number>("user_key").distinct().as("people");
 
-export async function listReports(desk: Desk, query: PageQuery): Promise<Page<ReportedSubject>> {
-  const reports = desk.read.selectFrom("reports").where("status", "=", "open");
+export async function listReports(
+  review: ReviewContext,
+  query: PageQuery
+): Promise<Page<ReportedSubject>> {
+  const reports = review.read.selectFrom("reports").where("status", "=", "open");
   const page = await readPage(
     reports
       .select(SUBJECT_COLUMNS)
@@ -62,11 +65,11 @@ export async function listReports(desk: Desk, query: PageQuery): Promise<Page<Re
       .orderBy("first_id"),
     query
   );
-  const guide = await desk.guide.current();
+  const guide = await review.guide.current();
   const items: ReportedSubject[] = [];
   for (const row of page.items) {
     // Read before the reasons, so that they count every report that it stands for.
-    const newest = await newestReport(desk.read, row)
+    const newest = await newestReport(review.read, row)
       .where("status", "=", "open")
       .executeTakeFirst();
     if (!newest) continue;
@@ -75,7 +78,7 @@ export async function listReports(desk: Desk, query: PageQuery): Promise<Page<Re
       subject: kindOf(row),
       subject_id: idOf(guide.catalogue, row),
       venue: row.venue_key === null ? null : guide.presentAll([row.venue_key])[0]!,
-      list: await presentList(desk.read, row),
+      list: await presentList(review.read, row),
       reasons: await reports
         .select((eb) => ["reason", countPeople(eb)])
         .where(isAbout(row))
@@ -124,9 +127,9 @@ export async function resolveReports(
     .execute();
 }
 
-export async function dismissReports(desk: Desk, id: string): Promise<void> {
-  const { catalogue } = await desk.guide.current();
-  await desk.write(async (tx) => {
+export async function dismissReports(review: ReviewContext, id: string): Promise<void> {
+  const { catalogue } = await review.guide.current();
+  await review.write(async (tx) => {
     const report = await readReport(tx, id);
     const hasClosed = await closeUpTo(tx, report, "dismissed");
     return { ids: [idOf(catalogue, report)], isRepeat: !hasClosed };
@@ -134,8 +137,8 @@ export async function dismissReports(desk: Desk, id: string): Promise<void> {
 }
 
 /** Takes the list down as it is now, even if the report has had its verdict. The owner keeps it. */
-export async function takeDownList(desk: Desk, id: string): Promise<void> {
-  await desk.write(async (tx) => {
+export async function takeDownList(review: ReviewContext, id: string): Promise<void> {
+  await review.write(async (tx) => {
     const report = await readReport(tx, id);
     const ownerKey = (await readList(tx, report))?.user_key;
     if (ownerKey) await lockUsers(tx, [ownerKey]);

@@ -13,7 +13,7 @@ import type { VenueRow } from "../guide/catalogue";
 import { Refusal } from "../refusal";
 import { addPoints, lockUsers } from "../accounts/users";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { changesOf } from "./edits";
 import { readPage } from "./paging";
 import {
@@ -29,11 +29,11 @@ import {
 
 /** Pending ones oldest first, as a queue; decided ones newest first. */
 export async function listSuggestions(
-  desk: Desk,
+  review: ReviewContext,
   query: SuggestionsQuery
 ): Promise<Page<ReviewedSuggestion>> {
   const page = await readPage(
-    desk.read
+    review.read
       .selectFrom("suggestions")
       .selectAll()
       .where("status", "=", query.status)
@@ -41,7 +41,7 @@ export async function listSuggestions(
       .orderBy("id"),
     query
   );
-  const guide = await desk.guide.current();
+  const guide = await review.guide.current();
   const { catalogue } = guide;
   const items = page.items.map(({ id, name, status, ...row }) => {
     const city = catalogue.cityAt(row.city_key);
@@ -115,11 +115,11 @@ export async function acceptSuggestions(
  * repeat of an approval, whose answer was lost, finds its own venue and succeeds.
  */
 export async function approveSuggestion(
-  desk: Desk,
+  review: ReviewContext,
   id: string,
   approval: Approval
 ): Promise<ApprovalAnswer> {
-  const { ids, was_listed } = await writeCatalogue(desk, async (write) => {
+  const { ids, was_listed } = await writeCatalogue(review, async (write) => {
     const { name, city_key, category_key, status, venue_key } = await readSuggestion(write, id);
     const city = write.directory.cityAt(city_key).slug;
     const category = write.directory.categoryAt(category_key).slug;
@@ -139,11 +139,11 @@ export async function approveSuggestion(
     const accepted = await acceptSuggestions(write, venue, [name, venue.name]);
     return { ids: [venue.id, ...accepted], was_listed: Boolean(listed) };
   });
-  return { ...(await answerWithVenue(desk, ids[0]!)), was_listed };
+  return { ...(await answerWithVenue(review, ids[0]!)), was_listed };
 }
 
-export async function rejectSuggestion(desk: Desk, id: string): Promise<void> {
-  await writeCatalogue(desk, async (write) => {
+export async function rejectSuggestion(review: ReviewContext, id: string): Promise<void> {
+  await writeCatalogue(review, async (write) => {
     const { status } = await readSuggestion(write, id);
     if (status === "rejected") return { isRepeat: true };
     if (status === "added") throw alreadyDecided(status);

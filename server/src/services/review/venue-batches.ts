@@ -9,7 +9,7 @@ import type {
 import type { VenueRow } from "../guide/catalogue";
 import { askForRecompute } from "../ranking/recompute";
 import { writeCatalogue, type CatalogueWrite } from "./catalogue-write";
-import type { Desk, Touched } from "./desk";
+import type { ReviewContext, Touched } from "./review-context";
 import { changesOf } from "./edits";
 import { resolveReports } from "./reports";
 import { selectedKeys } from "./venue-filter";
@@ -22,21 +22,21 @@ const keysOf = (venues: readonly VenueRow[]): number[] => venues.map(({ key }) =
 
 /** Runs `change` on the selection as the database has it. `change` gives those that it changed. */
 async function changeSelected(
-  desk: Desk,
+  review: ReviewContext,
   selection: VenueSelection,
   change: (write: CatalogueWrite, venues: VenueRow[]) => Promise<VenueRow[]>,
   changes?: Touched["changes"]
 ): Promise<BatchAnswer> {
-  const keys = await selectedKeys(desk, selection);
-  const { ids } = await writeCatalogue(desk, async (write) => {
+  const keys = await selectedKeys(review, selection);
+  const { ids } = await writeCatalogue(review, async (write) => {
     const changed = await change(write, await readVenues(write, keys));
     return { ids: changed.map(({ id }) => id), changes, isRepeat: changed.length === 0 };
   });
   return { ok: true, changed: ids.length };
 }
 
-export function hideVenues(desk: Desk, selection: VenueSelection): Promise<BatchAnswer> {
-  return changeSelected(desk, selection, async (write, venues) => {
+export function hideVenues(review: ReviewContext, selection: VenueSelection): Promise<BatchAnswer> {
+  return changeSelected(review, selection, async (write, venues) => {
     const listed = venues.filter(({ status }) => status === "active");
     await reviseVenues(write, listed, { status: "hidden" });
     await resolveReports(write.tx, keysOf(venues), VENUE_REPORT_REASONS);
@@ -45,8 +45,11 @@ export function hideVenues(desk: Desk, selection: VenueSelection): Promise<Batch
 }
 
 /** Those that would double a listed venue stay hidden. If all would, that is refused. */
-export function unhideVenues(desk: Desk, selection: VenueSelection): Promise<BatchAnswer> {
-  return changeSelected(desk, selection, async (write, venues) => {
+export function unhideVenues(
+  review: ReviewContext,
+  selection: VenueSelection
+): Promise<BatchAnswer> {
+  return changeSelected(review, selection, async (write, venues) => {
     const hidden = venues.filter(({ status }) => status === "hidden");
     if (hidden.length === 0) return [];
     const listed = new Namesakes<Pick<VenueRow, "id" | "name" | "status">>();
@@ -68,17 +71,17 @@ export function unhideVenues(desk: Desk, selection: VenueSelection): Promise<Bat
 }
 
 export async function setVenueStatus(
-  desk: Desk,
+  review: ReviewContext,
   id: string,
   status: VenueRow["status"]
 ): Promise<VenueAnswer> {
-  await (status === "hidden" ? hideVenues : unhideVenues)(desk, { venue_ids: [id] });
-  return answerWithVenue(desk, id);
+  await (status === "hidden" ? hideVenues : unhideVenues)(review, { venue_ids: [id] });
+  return answerWithVenue(review, id);
 }
 
 /** Their votes stay with them. */
 export function moveVenues(
-  desk: Desk,
+  review: ReviewContext,
   { category, ...selection }: VenueMove
 ): Promise<BatchAnswer> {
   const move = async (write: CatalogueWrite, venues: VenueRow[]) => {
@@ -89,5 +92,5 @@ export function moveVenues(
     await askForRecompute(write.tx);
     return moving;
   };
-  return changeSelected(desk, selection, move, changesOf({}, { category }));
+  return changeSelected(review, selection, move, changesOf({}, { category }));
 }

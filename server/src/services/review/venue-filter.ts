@@ -11,7 +11,7 @@ import type {
 import type { Catalogue, StoredVenue } from "../guide/catalogue";
 import { venuesById } from "../lists/list-items";
 import { Refusal, unknownVenue } from "../refusal";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { slicePage } from "./paging";
 
 /** From the start of a word: "ciya" is in "Kurukahveci Yavuz", but does not name it. */
@@ -68,8 +68,8 @@ function nearestFirst(venues: StoredVenue[], centre: StoredVenue | undefined): S
     .map(({ venue }) => venue);
 }
 
-export async function findVenues(desk: Desk, query: VenuesQuery): Promise<VenuePage> {
-  const guide = await desk.guide.current();
+export async function findVenues(review: ReviewContext, query: VenuesQuery): Promise<VenuePage> {
+  const guide = await review.guide.current();
   const byName = filterVenues(guide.catalogue, query);
   const found = query.around
     ? nearestFirst(byName, guide.catalogue.findVenue(query.around))
@@ -83,15 +83,21 @@ export async function findVenues(desk: Desk, query: VenuesQuery): Promise<VenueP
   };
 }
 
-export async function listDistrictNames(desk: Desk, city: string): Promise<DistrictNames> {
-  const { catalogue } = await desk.guide.current();
+export async function listDistrictNames(
+  review: ReviewContext,
+  city: string
+): Promise<DistrictNames> {
+  const { catalogue } = await review.guide.current();
   const names = new Set(filterVenues(catalogue, { city }).map(({ district }) => district));
   return { districts: [...names].filter(Boolean).sort(new Intl.Collator("tr").compare) };
 }
 
 /** The keys of the selected venues. Refuses a filter that no longer finds what the reviewer saw. */
-export async function selectedKeys(desk: Desk, selection: VenueSelection): Promise<number[]> {
-  const { catalogue } = await desk.guide.current();
+export async function selectedKeys(
+  review: ReviewContext,
+  selection: VenueSelection
+): Promise<number[]> {
+  const { catalogue } = await review.guide.current();
   const { matching, venue_ids = [] } = selection;
   const venues = matching ? filterVenues(catalogue, matching) : venuesById(catalogue, venue_ids);
   if (matching && venues.length !== matching.total) {

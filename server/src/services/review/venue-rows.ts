@@ -9,7 +9,7 @@ import type { VenueRow } from "../guide/catalogue";
 import { DistrictFinder, districtsInUse, readOutlines } from "../guide/district-finder";
 import { Refusal, unknownVenue } from "../refusal";
 import type { CatalogueWrite } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 
 export type Content = Pick<
   VenueRow,
@@ -144,7 +144,7 @@ export async function reviseVenues(
   }
 }
 
-export async function answerWithVenue(desk: Desk, id: string): Promise<VenueAnswer> {
-  const guide = await desk.guide.current();
+export async function answerWithVenue(review: ReviewContext, id: string): Promise<VenueAnswer> {
+  const guide = await review.guide.current();
   return { venue: guide.present(guide.catalogue.findVenue(id)!) };
 }

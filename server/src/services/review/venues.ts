@@ -2,7 +2,7 @@ import type { ReportReason } from "@pulse/domain/rules/reports";
 import type { VenueAnswer, VenueEdit, VenueFields } from "@pulse/domain/schemas/review-catalogue";
 import { askForRecompute } from "../ranking/recompute";
 import { writeCatalogue } from "./catalogue-write";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { changesOf } from "./edits";
 import { resolveReports } from "./reports";
 import { acceptSuggestions } from "./suggestions";
@@ -29,8 +29,8 @@ const ANSWERS: Record<string, ReportReason> = {
   lng: "wrong_place",
 };
 
-export async function addVenue(desk: Desk, fields: VenueFields): Promise<VenueAnswer> {
-  const { ids } = await writeCatalogue(desk, async (write) => {
+export async function addVenue(review: ReviewContext, fields: VenueFields): Promise<VenueAnswer> {
+  const { ids } = await writeCatalogue(review, async (write) => {
     const content = contentOf(write, fields);
     checkPosition(write, content);
     const [twin] = await findTwins(write, content);
@@ -38,15 +38,15 @@ export async function addVenue(desk: Desk, fields: VenueFields): Promise<VenueAn
     const venue = await insertVenue(write, content);
     return { ids: [venue.id, ...(await acceptSuggestions(write, venue, [venue.name]))] };
   });
-  return answerWithVenue(desk, ids[0]!);
+  return answerWithVenue(review, ids[0]!);
 }
 
 export async function editVenue(
-  desk: Desk,
+  review: ReviewContext,
   id: string,
   { base, ...edit }: VenueEdit
 ): Promise<VenueAnswer> {
-  await writeCatalogue(desk, async (write) => {
+  await writeCatalogue(review, async (write) => {
     const venue = await readVenue(write, id);
     const present = fieldsOf(write, venue);
     const changes = changesOf(present, edit, base);
@@ -74,5 +74,5 @@ export async function editVenue(
     if (hasChanged("city", "category")) await askForRecompute(write.tx);
     return { ids: [id], changes: changesOf(present, { ...edit, district: content.district }) };
   });
-  return answerWithVenue(desk, id);
+  return answerWithVenue(review, id);
 }

@@ -1,6 +1,6 @@
 import type { Overview, Waiting } from "@pulse/domain/schemas/review-overview";
 import type { Guide } from "../guide/guide";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { flagGroups } from "./flags";
 import { heldVenues } from "./holds";
 import { SUBJECT_COLUMNS } from "./reporting";
@@ -10,19 +10,19 @@ import { findWatched } from "./watch-list";
 type Row = { city_key?: number; venue_key?: number | null };
 
 export async function countWaiting(
-  desk: Desk,
+  review: ReviewContext,
   guide: Guide,
   cityKey: number
 ): Promise<Pick<Overview, "waiting" | "waiting_elsewhere">> {
-  const { read } = desk;
+  const { read } = review;
   const pending = read.selectFrom("suggestions").where("status", "=", "pending");
   const open = read.selectFrom("reports").where("status", "=", "open");
   const queues: Record<keyof Waiting, object[]> = {
     suggestions: await pending.select("city_key").execute(),
     reports: await open.select(SUBJECT_COLUMNS).groupBy(SUBJECT_COLUMNS).execute(),
     flags: await flagGroups(read, "open").execute(),
-    watch: await findWatched(desk, guide),
-    holds: await heldVenues(desk).execute(),
+    watch: await findWatched(review, guide),
+    holds: await heldVenues(review).execute(),
   };
   const cityOf = ({ city_key = cityKey, venue_key }: Row) =>
     venue_key ? guide.catalogue.venueAt(venue_key)?.city_key : city_key;

@@ -12,7 +12,7 @@ import {
 import { rounded } from "@pulse/domain/rules/weight";
 import type { Suspect, Watched } from "@pulse/domain/schemas/review-fraud";
 import type { Guide } from "../guide/guide";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import type { StoredGiver } from "./givers";
 import { presentIdentity } from "./identities";
 
@@ -38,7 +38,7 @@ function presentSuspect({ giver, points }: Share<StoredGiver>, venueKey: number)
 }
 
 async function countCards(
-  { read, clock }: Desk,
+  { read, clock }: ReviewContext,
   { record, view }: VenueFinding
 ): Promise<Watched["deck"]> {
   const now = clock.now();
@@ -58,7 +58,7 @@ async function countCards(
 
 /** The newest identities come first, since those of a campaign were made together. */
 export async function presentWatched(
-  desk: Desk,
+  review: ReviewContext,
   guide: Guide,
   finding: VenueFinding
 ): Promise<Watched> {
@@ -69,7 +69,7 @@ export async function presentWatched(
     reason,
     score,
     points: rounded(suspects.reduce((sum, { points }) => sum + points, 0)),
-    deck: await countCards(desk, finding),
+    deck: await countCards(review, finding),
     stake: { view, rank_with: finding.rankWith, rank_without: finding.rankWithout },
     identity_count: suspects.length,
     identities: newest.slice(0, MAX_JUDGED).map((share) => presentSuspect(share, venue_key)),

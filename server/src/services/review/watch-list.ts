@@ -9,7 +9,7 @@ import type { WatchCheck, Watched } from "@pulse/domain/schemas/review-fraud";
 import type { Board, StoredVenue } from "../guide/catalogue";
 import type { Guide } from "../guide/guide";
 import { unknownVenue } from "../refusal";
-import type { Desk } from "./desk";
+import type { ReviewContext } from "./review-context";
 import { readGivers } from "./givers";
 import { slicePage } from "./paging";
 import { presentWatched, type VenueFinding } from "./watch-entry";
@@ -17,15 +17,19 @@ import { presentWatched, type VenueFinding } from "./watch-entry";
 const topOf = (guide: Guide, board: Board, view: View, count: number): number[] =>
   [...guide.ranking(board, view).keys()].slice(0, count);
 
-async function examine(desk: Desk, guide: Guide, venue: StoredVenue): Promise<VenueFinding[]> {
-  const now = desk.clock.now();
+async function examine(
+  review: ReviewContext,
+  guide: Guide,
+  venue: StoredVenue
+): Promise<VenueFinding[]> {
+  const now = review.clock.now();
   const rivalsIn = (view: View) =>
     topOf(guide, guide.catalogue.boardOf(venue), view, TOP_SIZE + 1)
       .filter((key) => key !== venue.key)
       .map((key) => guide.scores[view].get(key)!.score);
   const record = {
     venue: venue.key,
-    givers: await readGivers(desk.read, venue.key, now),
+    givers: await readGivers(review.read, venue.key, now),
     rivals: { trend: rivalsIn("trend"), all_time: rivalsIn("all_time") },
   };
   return findingsOf(record, now).map((finding) => ({ ...finding, venue_key: venue.key, record }));
@@ -35,7 +39,7 @@ async function examine(desk: Desk, guide: Guide, venue: StoredVenue): Promise<Ve
 type Candidates = Map<number, boolean>;
 
 /** The venues that are in a Top 10, or that a burst of skips may have sunk out of one. */
-async function readCandidates({ read, clock }: Desk, guide: Guide): Promise<Candidates> {
+async function readCandidates({ read, clock }: ReviewContext, guide: Guide): Promise<Candidates> {
   const newcomers = read
     .selectFrom("profiles")
     .select("key")
@@ -62,14 +66,14 @@ const bestRank = ({ rankWith, rankWithout }: VenueFinding): number =>
   Math.min(rankWith ?? TOP_SIZE, rankWithout ?? TOP_SIZE);
 
 /** Those with the highest place at stake come first. */
-export async function findWatched(desk: Desk, guide: Guide): Promise<VenueFinding[]> {
-  const candidates = candidatesOf.get(guide) ?? (await readCandidates(desk, guide));
+export async function findWatched(review: ReviewContext, guide: Guide): Promise<VenueFinding[]> {
+  const candidates = candidatesOf.get(guide) ?? (await readCandidates(review, guide));
   candidatesOf.set(guide, candidates);
   const found: VenueFinding[] = [];
   for (const [key, hadFinding] of candidates) {
     const venue = guide.catalogue.venueAt(key);
     if (!guide.catalogue.isListed(venue)) continue;
-    const findings = await examine(desk, guide, venue);
+    const findings = await examine(review, guide, venue);
     if (findings.length > 0) candidates.set(key, true);
     else if (!hadFinding) candidates.delete(key);
     found.push(...findings);
@@ -79,26 +83,33 @@ export async function findWatched(desk: Desk, guide: Guide): Promise<VenueFindin
 }
 
 /** It only points: a link that goes viral looks the same as a script, so no score changes. */
-export async function readWatchList(desk: Desk, query: PageQuery): Promise<Page<Watched>> {
-  const guide = await desk.guide.current();
-  const page = slicePage(await findWatched(desk, guide), query);
+export async function readWatchList(
+  review: ReviewContext,
+  query: PageQuery
+): Promise<Page<Watched>> {
+  const guide = await review.guide.current();
+  const page = slicePage(await findWatched(review, guide), query);
   const items: Watched[] = [];
-  for (const finding of page.items) items.push(await presentWatched(desk, guide, finding));
+  for (const finding of page.items) items.push(await presentWatched(review, guide, finding));
   return { ...page, items };
 }
 
 /** The given identities, or else all of the entry's, no longer put this venue on the list. */
-export async function checkWatched(desk: Desk, venueId: string, check: WatchCheck): Promise<void> {
-  const guide = await desk.guide.current();
+export async function checkWatched(
+  review: ReviewContext,
+  venueId: string,
+  check: WatchCheck
+): Promise<void> {
+  const guide = await review.guide.current();
   const venue = guide.catalogue.findVenue(venueId);
   if (!venue) throw unknownVenue();
   const userIds =
     check.user_ids ??
-    (await examine(desk, guide, venue))
+    (await examine(review, guide, venue))
       .find(({ reason }) => reason === check.reason)
       ?.suspects.map(({ giver }) => giver.identity.user_id);
   if (!userIds) return;
-  await desk.write(async (tx) => {
+  await review.write(async (tx) => {
     const present = tx
       .selectFrom("profiles")
       .select((eb) => ["key", eb.lit(venue.key).as("venue_key")])

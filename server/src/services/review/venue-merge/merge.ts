@@ -8,7 +8,7 @@ import type { VenueRow } from "../../guide/catalogue";
 import { askForRecompute } from "../../ranking/recompute";
 import { Refusal, unknownVenue } from "../../refusal";
 import { writeCatalogue, type CatalogueWrite } from "../catalogue-write";
-import type { Desk } from "../desk";
+import type { ReviewContext } from "../review-context";
 import { resolveReports } from "../reports";
 import { answerWithVenue, reviseVenues } from "../venue-rows";
 import { settleClashes } from "./clashes";
@@ -77,8 +77,12 @@ async function leaveMarker(
     .execute();
 }
 
-export async function mergeVenues(desk: Desk, id: string, into: string): Promise<VenueAnswer> {
-  await writeCatalogue(desk, async (write) => {
+export async function mergeVenues(
+  review: ReviewContext,
+  id: string,
+  into: string
+): Promise<VenueAnswer> {
+  await writeCatalogue(review, async (write) => {
     const { tx, now } = write;
     const both = await tx.selectFrom("venues").selectAll().where("id", "in", [id, into]).execute();
     const [leaving, staying] = [id, into].map((one) => both.find((venue) => venue.id === one));
@@ -104,5 +108,5 @@ export async function mergeVenues(desk: Desk, id: string, into: string): Promise
     await askForRecompute(tx);
     return { ids: [into, id], changes: [{ field: "name", from: leaving.name, to: staying.name }] };
   });
-  return answerWithVenue(desk, into);
+  return answerWithVenue(review, into);
 }

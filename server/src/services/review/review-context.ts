@@ -19,13 +19,17 @@ export interface Touched {
 }
 
 /** All that a reviewer's request is given. It has no way to write but the one that logs. */
-export interface Desk extends Pick<Context, "guide" | "clock" | "settings"> {
+export interface ReviewContext extends Pick<Context, "guide" | "clock" | "settings"> {
   read: Queries;
   write<T extends Touched>(work: (tx: Queries, now: number) => Promise<T>): Promise<T>;
 }
 
 /** The entry shares the transaction of the change: both are stored, or neither. */
-export function openDesk(ctx: Context, reviewerKey: number, action?: ReviewAction): Desk {
+export function createReviewContext(
+  ctx: Context,
+  reviewerKey: number,
+  action?: ReviewAction
+): ReviewContext {
   return {
     guide: ctx.guide,
     clock: ctx.clock,
