@@ -55,7 +55,7 @@ function select(
   canDeal: Request["canDeal"],
   weight = 1
 ): Selection[] {
-  const isWanted = (venue: DeckVenue) => (!ring || isInside(ring, venue)) && canDeal(venue.key);
+  const isWanted = (venue: DeckVenue) => canDeal(venue.key) && (!ring || isInside(ring, venue));
   return piles.flatMap((pile) => partsOf(pile, ring)).map((part) => ({ part, isWanted, weight }));
 }
 
