@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   name: "Pulse",
   slug: "pulse",
   scheme: "pulse",
-  version: "0.2.0",
+  version: "0.3.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
