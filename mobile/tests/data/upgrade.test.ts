@@ -17,6 +17,7 @@ import { newUser } from "../support/standIn/state";
 import { cast } from "../support/standIn/voting";
 import first from "./release-0.1.0.json";
 import second from "./release-0.2.0.json";
+import third from "./release-0.3.0.json";
 
 /** Each file has what a release's own code wrote to a device, and what its server then held. */
 const RELEASES = {
@@ -49,6 +50,20 @@ const RELEASES = {
       ["Pazar kahvaltısı", "Venue 3", "Venue 4", "Venue 2"],
       ["Meze", "Venue 2"],
       ["Burger turu", "Venue 4", "Venue 1"],
+    ],
+  },
+  // Online: Venues 1 and 2 in "Kahvaltı", "Eski", and a like of Venue 8. Offline they skipped 3, liked 5,
+  // answered a duel, passed 6, renamed and reordered "Kahvaltı", made "Burger turu" and deleted "Eski".
+  "0.3.0": {
+    ...third,
+    votesBefore: ["save", "save", null, null, null, null, null, "like"],
+    answersAfter: ["save", "save", "skip", "save", "like", "pass", null, "like"],
+    points: 11,
+    cards: ["Venue 7"],
+    copies: ["cities"],
+    lists: [
+      ["Pazar kahvaltısı", "Venue 2", "Venue 1"],
+      ["Burger turu", "Venue 4"],
     ],
   },
 };
@@ -89,7 +104,7 @@ async function expectAllSent(release, server, app) {
   setOnline(server, true);
   expect(await app.flush()).toBe(0);
   const answers = server.venues.map(({ id }) =>
-    hasPassed(server.user, id) ? "pass" : (server.user.ballots.get(id).vote?.kind ?? null)
+    hasPassed(server.user, id) ? "pass" : (server.user.ballots.get(id)?.vote?.kind ?? null)
   );
   expect(answers).toEqual(release.answersAfter);
   expect(server.user.duels).toHaveLength(1);
