@@ -20,9 +20,8 @@ export const SCREENS = [
   "CuratorEditor",
   "Suggest",
   "Email",
-  // Apps of 0.2.0 send these for Browse, and stored counts hold them.
-  "Search",
-  "AllVenues",
 ] as const;
 
-export type ScreenName = (typeof SCREENS)[number];
+/** With the two that apps of 0.2.0 send for Browse, and that stored counts hold. */
+export const COUNTED_SCREENS = [...SCREENS, "Search", "AllVenues"] as const;
+export type ScreenName = (typeof COUNTED_SCREENS)[number];

@@ -9,7 +9,7 @@ import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { Awaiting } from "@/components/common/Awaiting";
 import { ReportButton } from "@/components/report/ReportButton";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { useCuratorList, useCuratorLists } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
 
@@ -47,7 +47,7 @@ export function CuratorListScreen({ route, navigation }: StackScreenProps<"Curat
               <PickedVenue key={venue.id} venue={venue} />
             ))}
           </Card>
-          <OsmCredit venues={list.venues} />
+          <MapCredit venues={list.venues} />
           <ReportButton subject={{ curator_list_id: id }} />
         </>
       )}

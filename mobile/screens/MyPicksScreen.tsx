@@ -9,7 +9,7 @@ import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
 import { PickRow } from "@/components/picks/PickRow";
 import { useShownPicks } from "@/components/picks/useShownPicks";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { useChosenCity } from "@/data/hooks";
 import { useKnownCategories } from "@/data/reads/categories";
 import { usePicks } from "@/data/reads/picks";
@@ -69,7 +69,7 @@ export function MyPicksScreen({ navigation }: StackScreenProps<"MyPicks">) {
             )}
           </>
         }
-        footer={<OsmCredit venues={shown.map(({ venue }) => venue)} />}
+        footer={<MapCredit venues={shown.map(({ venue }) => venue)} />}
       />
     </Screen>
   );

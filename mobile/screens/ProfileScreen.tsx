@@ -10,7 +10,7 @@ import { LevelCard } from "@/components/profile/LevelCard";
 import { LinkCard } from "@/components/profile/LinkCard";
 import { MySuggestions } from "@/components/profile/MySuggestions";
 import { Settings } from "@/components/profile/Settings";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { useMine, useSessionStatus, useUser } from "@/data/hooks";
 
 export function ProfileScreen() {
@@ -31,7 +31,7 @@ export function ProfileScreen() {
           <SectionTitle>{t("profile.suggestions")}</SectionTitle>
           <MySuggestions />
           <Settings isLinked={!profile.is_anonymous} />
-          <OsmCredit venues={[{ from_osm: true }]} />
+          <MapCredit venues={[{ from_osm: true }]} />
         </>
       ) : (
         <OfflineState onRetry={refresh} />

@@ -8,7 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { Awaiting } from "@/components/common/Awaiting";
 import { ReportButton } from "@/components/report/ReportButton";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useSharedList } from "@/data/reads/lists";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -53,7 +53,7 @@ export function SharedListScreen({ route, navigation }: StackScreenProps<"Shared
               <VenueRow key={venue.id} venue={venue} actions={<BookmarkButton venue={venue} />} />
             ))}
           </Card>
-          <OsmCredit venues={list.venues} />
+          <MapCredit venues={list.venues} />
         </>
       )}
       {list && <ReportButton subject={{ share_token: token }} startsOpen={Boolean(report)} />}

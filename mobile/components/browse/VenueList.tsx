@@ -6,7 +6,7 @@ import { Awaiting } from "@/components/common/Awaiting";
 import { Button } from "@/components/common/Button";
 import { RowList, type RowListProps } from "@/components/common/RowList";
 import { Text } from "@/components/common/Text";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import type { VenuePages } from "@/data/reads/search";
 
 interface VenueListProps extends Pick<RowListProps<Venue>, "renderRow" | "header" | "isPlain"> {
@@ -53,7 +53,7 @@ export function VenueList({ pages, query, empty, scrollsOn, ...list }: VenueList
           onPress={() => navigation.navigate("Suggest", { name: query })}
         />
       )}
-      <OsmCredit venues={venues} />
+      <MapCredit venues={venues} />
     </>
   );
   return (

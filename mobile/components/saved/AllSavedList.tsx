@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
 import { BackHeader } from "@/components/layout/BackHeader";
 import { Screen } from "@/components/layout/Screen";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useMine } from "@/data/hooks";
 import { space } from "@/theme/tokens";
@@ -53,7 +53,7 @@ export function AllSavedList() {
             action={{ label: t("saved.discover"), onPress: discover }}
           />
         }
-        ListFooterComponent={<OsmCredit venues={saved} />}
+        ListFooterComponent={<MapCredit venues={saved} />}
       />
       {question}
     </Screen>

@@ -11,7 +11,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { PinMap } from "@/components/map/PinMap";
 import type { Pin } from "@/components/map/types";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useChosenCity, useDevice } from "@/data/hooks";
 import { useWalk } from "@/data/reads/walk";
@@ -109,7 +109,7 @@ export function RouteMap({ venues, user }: { venues: readonly Venue[]; user: Poi
           />
         )}
       </View>
-      <OsmCredit venues={venues} />
+      <MapCredit venues={venues} />
       <RouteMapSheet
         title={sheet.title}
         venues={venuesOf(sheet.ids)}

@@ -6,7 +6,7 @@ import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { Card } from "@/components/common/Card";
 import { IconButton } from "@/components/common/IconButton";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { space } from "@/theme/tokens";
 import { DragHandle } from "./DragHandle";
@@ -82,7 +82,7 @@ export function SortableVenues({ venues, onReorder, onRemove, above, below }: So
         />
       )}
       {below}
-      <OsmCredit venues={venues} />
+      <MapCredit venues={venues} />
     </Animated.ScrollView>
   );
 }

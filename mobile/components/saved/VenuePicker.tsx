@@ -11,7 +11,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { SkeletonRows } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
 import { ChipField } from "@/components/suggest/ChipField";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useVenueSearch } from "@/data/reads/search";
 import { holds } from "@/data/user/mine";
@@ -107,7 +107,7 @@ export function VenuePicker(props: VenuePickerProps) {
             onPress={showMore}
           />
         )}
-        <OsmCredit venues={venues} />
+        <MapCredit venues={venues} />
       </View>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { fitsLength } from "@pulse/domain/rules/names";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/common/Card";
 import { SectionTitle } from "@/components/common/SectionTitle";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { VenueRow } from "@/components/venue/VenueRow";
 import { useVenueSearch } from "@/data/reads/search";
 
@@ -26,7 +26,7 @@ export function Lookalikes({ name, city }: { name: string; city: string }) {
           <VenueRow key={venue.id} venue={venue} />
         ))}
       </Card>
-      <OsmCredit venues={venues} />
+      <MapCredit venues={venues} />
     </>
   );
 }

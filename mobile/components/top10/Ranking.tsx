@@ -12,7 +12,7 @@ import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { StaleNote } from "@/components/common/StaleNote";
-import { OsmCredit } from "@/components/venue/OsmCredit";
+import { MapCredit } from "@/components/venue/MapCredit";
 import { useChosenCity } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
 import { useLanguage } from "@/i18n";
@@ -98,7 +98,7 @@ function List({ list, read, city, category, view, onView }: RankingProps & { lis
         />
       </Card>
       <CategoryNote category={category} />
-      <OsmCredit venues={[...entries, ...contenders].map(({ venue }) => venue)} />
+      <MapCredit venues={[...entries, ...contenders].map(({ venue }) => venue)} />
     </>
   );
 }

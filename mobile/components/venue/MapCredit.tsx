@@ -6,7 +6,7 @@ import { useLanguage } from "@/i18n";
 import { pressedLook, TOUCH_TARGET } from "@/theme/tokens";
 
 /** Names the maps that the venues came from, if any, and leads to their licences. */
-export function OsmCredit({ venues }: { venues: readonly Credited[] }) {
+export function MapCredit({ venues }: { venues: readonly Credited[] }) {
   const language = useLanguage();
   const credit = creditLine(venues, language);
   if (!credit) return null;

@@ -15,7 +15,7 @@ import { useShareLink } from "@/components/share/useShareLink";
 import { useChosenCity, useCities } from "@/data/hooks";
 import type { Read } from "@/data/reads/useRead";
 import { HowItWorksLink } from "./HowItWorksLink";
-import { OsmCredit } from "./OsmCredit";
+import { MapCredit } from "./MapCredit";
 import { SmallMap } from "./SmallMap";
 import { useCheckIn } from "./useCheckIn";
 import { useDistanceAway } from "./useDistance";
@@ -107,7 +107,7 @@ export function VenueDetails({ venue, detail, view }: VenueDetailsProps) {
             <HowItWorksLink />
             <ReportButton subject={{ venue_id: venue.id }} />
           </View>
-          <OsmCredit venues={[venue]} />
+          <MapCredit venues={[venue]} />
         </View>
       </Screen>
       {dialog}

@@ -27,6 +27,7 @@ async function playOut(world, random) {
     duels: [],
     checkIns: [],
   };
+  const bookmarks = new Set();
   const forget = (user, venue) => {
     rows.votes = rows.votes.filter((vote) => vote.user !== user || vote.venue !== venue);
   };
@@ -46,6 +47,9 @@ async function playOut(world, random) {
       else forget(user, venue.id);
       if (fate === "withdrawn") await person.delete(`/picks/${venue.id}`, { acted_at });
       if (fate === "kept") rows.votes.push({ user, venue: venue.id, kind, at });
+      if (kind === "save" && fate !== "undone") bookmarks.add(user + venue.id);
+      if (fate === "withdrawn" && bookmarks.has(user + venue.id))
+        rows.votes.push({ user, venue: venue.id, kind: "save", at });
     }
 
     const [offer] = (await person.get("/duels/next", { city })).body.offers;
