@@ -106,7 +106,9 @@ test("a friend opens a shared link and saves from it", async ({ page, browser, w
   await expect(friend.getByRole("listitem")).toHaveText([/Vapur/, /Köz/, /No longer listed/]);
   expect(await seriousViolations(friend)).toEqual([]);
   await friend.getByRole("link", { name: "Open in Pulse" }).click();
-  const saving = friend.waitForResponse((answer) => answer.request().method() === "PUT");
+  const saving = friend.waitForResponse(
+    (answer) => answer.request().method() === "PUT" && answer.url().endsWith("/votes")
+  );
   await press(friend, "Save Köz Burger");
   expect((await (await saving).json()).vote).toMatchObject({
     venue_id: venues[1].id,

@@ -74,6 +74,7 @@ function prebuild() {
     cpSync(join(mobile, entry), join(copy, entry), { recursive: true });
   }
   symlinkSync(join(root, "node_modules"), join(copy, "node_modules"), "junction");
+  symlinkSync(join(root, "domain"), join(scratch, "domain"), "junction");
   expo(copy, "prebuild", "--no-install");
   return copy;
 }
