@@ -29,12 +29,7 @@ const choice = (isOn: boolean) =>
   }) as const;
 
 /** Near me and the districts, for the area's card and its sheet. */
-export function AreaChoices({
-  city,
-  draft,
-  onNear = draft.chooseNear,
-  withWholeCity,
-}: AreaChoicesProps) {
+export function AreaChoices({ city, draft, onNear, withWholeCity }: AreaChoicesProps) {
   const { t } = useTranslation();
   const isNear = positionOf(draft.area) !== undefined;
   return (
@@ -45,7 +40,7 @@ export function AreaChoices({
           icon={isNear ? "checkmark-circle" : "navigate-outline"}
           label={t("city.area.near")}
           loading={draft.isLocating}
-          onPress={() => void onNear()}
+          onPress={() => void (onNear ?? draft.chooseNear)()}
         />
         {withWholeCity && (
           <Button

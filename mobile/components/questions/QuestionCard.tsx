@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/common/Button";
@@ -30,6 +30,8 @@ export function QuestionCard(props: QuestionCardProps) {
   const isCompact = useIsCompact();
   // Where room is short, the heading and the buttons share one bar.
   const isFolded = useIsLandscape() || (isCompact && props.hasKeyboard);
+  // The choices follow a frame later, while the card that is flying off still covers them.
+  const isDrawn = useDeferredValue(true, false);
   const frame = useRef<View>(null);
   const notNow = { variant: "ghost", label: t("questions.notNow"), onPress: onNotNow } as const;
 
@@ -86,8 +88,8 @@ export function QuestionCard(props: QuestionCardProps) {
             </Text>
           </View>
         )}
-        {children}
-        {done && !isFolded && (
+        {isDrawn && children}
+        {isDrawn && done && !isFolded && (
           <View style={styles.footer}>
             <Button {...done} />
           </View>
