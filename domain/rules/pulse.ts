@@ -64,8 +64,6 @@ export interface VenueScore {
   distinctVoters: number;
   /** A count and its points for each of `EVENT_KINDS`, in that order. See `breakdownOf`. */
   parts: number[];
-  /** The most points that any one user gave. */
-  largestShare: number;
 }
 
 export function breakdownOf(parts: readonly number[]): Breakdown {
@@ -115,9 +113,7 @@ export function weighEvents(
 const PARTS = 2 * EVENT_KINDS.length;
 const VOTERS = PARTS;
 const LAST_USER = PARTS + 1;
-const LAST_USERS_SHARE = PARTS + 2;
-const LARGEST_EARLIER_SHARE = PARTS + 3;
-const CELLS_PER_VIEW = PARTS + 4;
+const CELLS_PER_VIEW = PARTS + 2;
 const KINDS = new Map(
   EVENT_KINDS.map((kind, index) => [kind, { cell: 2 * index, points: EVENT_POINTS[kind] }])
 );
@@ -151,13 +147,7 @@ export class PulseTally {
       parts.push(this.cells[cell]!, rounded(points));
       score += points;
     }
-    const largestShare = rounded(this.largestShareAt(start));
-    return { score: rounded(score), distinctVoters, parts, largestShare };
-  }
-
-  private largestShareAt(start: number): number {
-    const { cells } = this;
-    return Math.max(cells[start + LARGEST_EARLIER_SHARE]!, cells[start + LAST_USERS_SHARE]!);
+    return { score: rounded(score), distinctVoters, parts };
   }
 
   private startOf(venue: number, view: View): number {
@@ -172,15 +162,11 @@ export class PulseTally {
       if (share === 0) continue;
       const start = this.startOf(venue, view);
       if (cells[start + LAST_USER] !== this.users) {
-        cells[start + LARGEST_EARLIER_SHARE] = this.largestShareAt(start);
-        cells[start + LAST_USERS_SHARE] = 0;
         cells[start + LAST_USER] = this.users;
         cells[start + VOTERS]! += 1;
       }
-      const gained = points * weight * share;
       cells[start + cell]! += 1;
-      cells[start + cell + 1]! += gained;
-      cells[start + LAST_USERS_SHARE]! += gained;
+      cells[start + cell + 1]! += points * weight * share;
     }
   };
 }

@@ -114,20 +114,3 @@ describe("distinct users", () => {
     expect(pulseOf([{ ...voter, ...signals }])).toBeNull();
   });
 });
-
-describe("the largest share", () => {
-  const liker = { votes: [vote("like")] };
-  const skipper = { votes: [vote("skip")] };
-  const regular = { votes: [vote("like")], checkIns: [checkIn({ at: NOW - 3 * DAY })] };
-
-  it.each([0, 1, 2])("is all that one user gave, with %d users before them", (position) => {
-    const users = [liker, liker].toSpliced(position, 0, regular);
-    expect(pulseOf(users).largestShare).toBe(4);
-    expect(pulseOf(users, "trend").largestShare).toBe(3);
-  });
-
-  it("is net of the user's losses, and never below zero", () => {
-    expect(pulseOf([{ ...liker, duels: [duel(2, 1)] }, skipper]).largestShare).toBe(0.6);
-    expect(pulseOf([skipper, skipper]).largestShare).toBe(0);
-  });
-});

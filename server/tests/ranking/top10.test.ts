@@ -1,6 +1,6 @@
 import { DAY, isoTime, MINUTE } from "@pulse/domain/rules/time";
 import { expect, test } from "vitest";
-import { countSkips } from "../../src/infrastructure/database/migrations/skips";
+import { reviseScores } from "../../src/infrastructure/database/migrations/skips";
 import { startWorld, times } from "../support";
 
 const order = ({ entries }) => entries.map(({ rank, venue }) => [rank, venue.name]);
@@ -64,8 +64,10 @@ test("scores stored before skips had a column get theirs from the migration", as
   await world.addVotes(venues[0], 3, "skip");
   await world.recompute();
   await world.db.write(async (tx) => {
-    await tx.schema.alterTable("pulse_scores").dropColumn("skips").execute();
-    await countSkips(tx, world.db.engine);
+    const scores = tx.schema.alterTable("pulse_scores");
+    await scores.dropColumn("skips").execute();
+    await scores.addColumn("largest_share", "double precision").execute();
+    await reviseScores(tx, world.db.engine);
   });
   const rows = await world.db.read
     .selectFrom("pulse_scores")

@@ -9,7 +9,7 @@ import { reviseAccounts } from "./migrations/mailboxes";
 import { addMoreCategories } from "./migrations/more-categories";
 import { addReports } from "./migrations/reports";
 import { bookmarkListedVenues } from "./migrations/saved-lists";
-import { countSkips } from "./migrations/skips";
+import { reviseScores } from "./migrations/skips";
 import { rememberTakeDowns } from "./migrations/take-downs";
 import { addVenueDetails } from "./migrations/venue-details";
 import { addVenueSources } from "./migrations/venue-sources";
@@ -32,7 +32,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: Engine) => Promise<void>>
   "0011-mailboxes": reviseAccounts,
   "0012-take-downs": rememberTakeDowns,
   "0013-verdicts": dateHoldsAndBlocks,
-  "0014-skips": countSkips,
+  "0014-skips": reviseScores,
 };
 
 async function appliedMigrations(db: Queries): Promise<string[]> {

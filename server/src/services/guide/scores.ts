@@ -18,7 +18,6 @@ const COLUMNS = [
   "likes",
   "skips",
   "saves",
-  "largest_share",
   "entered_at",
   "moved_by",
   "moved_at",
@@ -62,8 +61,7 @@ export async function readScores(tx: Queries, rest?: () => Promise<void>): Promi
       and venue_key > ${after} and venue_key <= ${after + VENUES_PER_PAGE}`;
     for (const tuple of await selectTuples(tx, "pulse_scores", COLUMNS, page)) {
       const [venue_key, view, city_key, category_key, score, rank, prev_rank, ...more] = tuple;
-      const [distinct_voters, likes, skips, saves, largest_share, entered_at, moved_by, moved_at] =
-        more;
+      const [distinct_voters, likes, skips, saves, entered_at, moved_by, moved_at] = more;
       rows[view].set(venue_key, {
         venue_key,
         view,
@@ -76,7 +74,6 @@ export async function readScores(tx: Queries, rest?: () => Promise<void>): Promi
         likes,
         skips,
         saves,
-        largest_share,
         entered_at,
         moved_by,
         moved_at,

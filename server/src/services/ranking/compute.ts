@@ -83,7 +83,6 @@ function* scoreRows(venues: VenueRow[], tally: PulseTally, last: Scores, now: nu
         skips: skip.count,
         saves: save.count,
         parts: JSON.stringify(scored.parts),
-        largest_share: scored.largestShare,
         entered_at: history?.enteredAt ?? 0,
         moved_by: history?.movedBy ?? 0,
         moved_at: history?.movedAt ?? 0,

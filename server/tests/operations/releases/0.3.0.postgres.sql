@@ -285,7 +285,6 @@ CREATE TABLE public.pulse_scores (
     prev_rank integer,
     distinct_voters integer NOT NULL,
     parts text NOT NULL,
-    largest_share double precision NOT NULL,
     entered_at bigint NOT NULL,
     moved_by integer NOT NULL,
     moved_at bigint NOT NULL,
@@ -508,24 +507,24 @@ INSERT INTO public.profiles VALUES (6, 'db63446d-e2cb-4ef9-9796-14f31b93838c', 0
 INSERT INTO public.profiles VALUES (7, '4f8ce1e5-8d24-4695-b250-b90a33069ad3', 1, NULL, NULL, NULL, 'user', NULL, 1, 1, 0, '21d40bdf-c2f1-4ee1-82ca-192c4cb4974c', 1803891600000, '[15]', 1803891600000, 0);
 INSERT INTO public.profiles VALUES (8, 'fc1a15e2-2544-497d-a591-533e1587ff60', 0, '7f6639c5-55d8-44e1-9bf5-c0d9143023b0@example.com', '7f6639c5-55d8-44e1-9bf5-c0d9143023b0@example.com', 1803891600000, 'reviewer', NULL, 0, 1, 0, NULL, 0, '[]', 1803891600000, 0);
 INSERT INTO public.profiles VALUES (9, '40e1f9a0-34e0-4950-bd05-12b7274cba87', 1, NULL, NULL, NULL, 'user', NULL, 1, 0, 1, '3ac2809c-96fd-4df1-a8a6-e024458e2f02', 1803891600000, '[7]', 1803891600000, 1803891600000);
-INSERT INTO public.pulse_scores VALUES (2, 1, 'all_time', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 3.5, 1803891601000, 0, 1803891601000, 4, 1, 0);
-INSERT INTO public.pulse_scores VALUES (2, 1, 'trend', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 3.5, 1803891601000, 0, 1803891601000, 4, 1, 0);
-INSERT INTO public.pulse_scores VALUES (2, 2, 'all_time', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0.77, 0, 0, 0, 0, 1, 0);
-INSERT INTO public.pulse_scores VALUES (2, 2, 'trend', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0.77, 0, 0, 0, 0, 1, 0);
-INSERT INTO public.pulse_scores VALUES (2, 3, 'all_time', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 1.96, 0, 0, 0, 0, 0, 0);
-INSERT INTO public.pulse_scores VALUES (2, 3, 'trend', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 1.96, 0, 0, 0, 0, 0, 0);
-INSERT INTO public.pulse_scores VALUES (2, 5, 'all_time', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 0, 1);
-INSERT INTO public.pulse_scores VALUES (2, 5, 'trend', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 0, 1);
-INSERT INTO public.pulse_scores VALUES (3, 1, 'all_time', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 3.5, 1803891601000, 0, 1803891601000, 4, 1, 0);
-INSERT INTO public.pulse_scores VALUES (3, 1, 'trend', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 3.5, 1803891601000, 0, 1803891601000, 4, 1, 0);
-INSERT INTO public.pulse_scores VALUES (3, 2, 'all_time', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0.77, 0, 0, 0, 0, 1, 0);
-INSERT INTO public.pulse_scores VALUES (3, 2, 'trend', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0.77, 0, 0, 0, 0, 1, 0);
-INSERT INTO public.pulse_scores VALUES (3, 3, 'all_time', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 1.96, 0, 0, 0, 0, 0, 0);
-INSERT INTO public.pulse_scores VALUES (3, 3, 'trend', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 1.96, 0, 0, 0, 0, 0, 0);
-INSERT INTO public.pulse_scores VALUES (3, 5, 'all_time', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 0, 1);
-INSERT INTO public.pulse_scores VALUES (3, 5, 'trend', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 0, 1);
-INSERT INTO public.pulse_scores VALUES (3, 6, 'all_time', 3, 7, 0.7, NULL, NULL, 1, '[1,0.7,0,0,0,0,0,0,0,0,0,0]', 0.7, 0, 0, 0, 1, 0, 0);
-INSERT INTO public.pulse_scores VALUES (3, 6, 'trend', 3, 7, 0.7, NULL, NULL, 1, '[1,0.7,0,0,0,0,0,0,0,0,0,0]', 0.7, 0, 0, 0, 1, 0, 0);
+INSERT INTO public.pulse_scores VALUES (2, 1, 'all_time', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 1803891601000, 0, 1803891601000, 4, 1, 0);
+INSERT INTO public.pulse_scores VALUES (2, 1, 'trend', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 1803891601000, 0, 1803891601000, 4, 1, 0);
+INSERT INTO public.pulse_scores VALUES (2, 2, 'all_time', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0, 0, 0, 0, 1, 0);
+INSERT INTO public.pulse_scores VALUES (2, 2, 'trend', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0, 0, 0, 0, 1, 0);
+INSERT INTO public.pulse_scores VALUES (2, 3, 'all_time', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 0, 0, 0, 0, 0, 0);
+INSERT INTO public.pulse_scores VALUES (2, 3, 'trend', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 0, 0, 0, 0, 0, 0);
+INSERT INTO public.pulse_scores VALUES (2, 5, 'all_time', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 1);
+INSERT INTO public.pulse_scores VALUES (2, 5, 'trend', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 1);
+INSERT INTO public.pulse_scores VALUES (3, 1, 'all_time', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 1803891601000, 0, 1803891601000, 4, 1, 0);
+INSERT INTO public.pulse_scores VALUES (3, 1, 'trend', 3, 5, 7.5, 1, 1, 5, '[4,4,1,2.1,0,0,0,0,0,0,1,1.4]', 1803891601000, 0, 1803891601000, 4, 1, 0);
+INSERT INTO public.pulse_scores VALUES (3, 2, 'all_time', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0, 0, 0, 0, 1, 0);
+INSERT INTO public.pulse_scores VALUES (3, 2, 'trend', 3, 5, 0.77, NULL, NULL, 1, '[0,0,1,1.05,0,0,0,0,1,-0.28,0,0]', 0, 0, 0, 0, 1, 0);
+INSERT INTO public.pulse_scores VALUES (3, 3, 'all_time', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 0, 0, 0, 0, 0, 0);
+INSERT INTO public.pulse_scores VALUES (3, 3, 'trend', 3, 5, 1.96, NULL, NULL, 1, '[0,0,0,0,0,0,1,0.56,0,0,1,1.4]', 0, 0, 0, 0, 0, 0);
+INSERT INTO public.pulse_scores VALUES (3, 5, 'all_time', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 1);
+INSERT INTO public.pulse_scores VALUES (3, 5, 'trend', 3, 15, -0.21, NULL, NULL, 1, '[0,0,0,0,1,-0.21,0,0,0,0,0,0]', 0, 0, 0, 0, 0, 1);
+INSERT INTO public.pulse_scores VALUES (3, 6, 'all_time', 3, 7, 0.7, NULL, NULL, 1, '[1,0.7,0,0,0,0,0,0,0,0,0,0]', 0, 0, 0, 1, 0, 0);
+INSERT INTO public.pulse_scores VALUES (3, 6, 'trend', 3, 7, 0.7, NULL, NULL, 1, '[1,0.7,0,0,0,0,0,0,0,0,0,0]', 0, 0, 0, 1, 0, 0);
 INSERT INTO public.rate_hits VALUES ('DPUTcOsNmMcZiuznlNaskw', 1, 1803895200000);
 INSERT INTO public.rate_hits VALUES ('a8mtFDYQZ-BJSCGrGHaO_1', 1, 1803895200000);
 INSERT INTO public.recent_cards VALUES (1, '[3,4,5]', 1803891600000);

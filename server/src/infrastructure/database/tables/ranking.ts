@@ -18,8 +18,6 @@ export interface RankingTables {
     saves: number;
     /** `VenueScore.parts` as JSON. */
     parts: string;
-    /** The most points that any one user gave. */
-    largest_share: number;
     entered_at: number;
     moved_by: number;
     moved_at: number;
