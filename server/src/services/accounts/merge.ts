@@ -13,7 +13,7 @@ import { reweigh } from "../ranking/reweigh";
 import { Refusal } from "../refusal";
 import { handOver } from "./handover";
 import type { User } from "./users";
-import { settleClashes } from "./merge-clashes";
+import { settleSides } from "./merge-clashes";
 
 /** Both are locked. The guest is the anonymous identity that ends with the merge. */
 export interface Sides {
@@ -101,7 +101,7 @@ export async function mergeUsers(tx: Queries, sides: Sides, now: number): Promis
   await appendLists(tx, sides);
   await dropRepeatedSuggestions(tx, sides);
   await keepFlagsApart(tx, sides);
-  await settleClashes(tx, keys);
+  await settleSides(tx, keys);
   await handOver(tx, keys);
   await addUpAllowances(tx, sides);
   account.blocked = Math.max(account.blocked, guest.blocked);

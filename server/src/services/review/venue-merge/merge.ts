@@ -7,16 +7,17 @@ import type { Queries } from "../../../infrastructure/database/database";
 import type { VenueRow } from "../../guide/catalogue";
 import { askForRecompute } from "../../ranking/recompute";
 import { Refusal, unknownVenue } from "../../refusal";
+import type { Joining } from "../../voting/clashes";
 import { writeCatalogue, type CatalogueWrite } from "../catalogue-write";
 import type { ReviewContext } from "../review-context";
 import { resolveReports } from "../reports";
 import { answerWithVenue, reviseVenues } from "../venue-rows";
-import { settleClashes } from "./clashes";
-import { moveReferences, type VenueKeys } from "./references";
+import { settleVenues } from "./clashes";
+import { moveReferences } from "./references";
 
 const DETAILS = ["district", ...Object.keys(DETAIL_LENGTHS)] as (keyof VenueRow)[];
 
-async function lockVoters(tx: Queries, { leaving }: VenueKeys): Promise<void> {
+async function lockVoters(tx: Queries, { leaving }: Joining): Promise<void> {
   const voters = sql<number>`(
     select user_key from votes where venue_key = ${leaving}
     union select user_key from check_ins where venue_key = ${leaving}
@@ -26,7 +27,7 @@ async function lockVoters(tx: Queries, { leaving }: VenueKeys): Promise<void> {
 }
 
 /** People before the venue, as a vote locks them, and then whoever came in between. */
-async function lockAll(tx: Queries, keys: VenueKeys): Promise<void> {
+async function lockAll(tx: Queries, keys: Joining): Promise<void> {
   await lockVoters(tx, keys);
   await tx.selectFrom("venues").select("key").where("key", "=", keys.leaving).forUpdate().execute();
   await lockVoters(tx, keys);
@@ -100,7 +101,7 @@ export async function mergeVenues(
 
     const keys = { leaving: leaving.key, staying: staying.key };
     await lockAll(tx, keys);
-    await settleClashes(tx, keys);
+    await settleVenues(tx, keys);
     await moveReferences(tx, keys, now);
     await resolveReports(tx, [staying.key], ["duplicate"]);
     await inherit(write, staying, leaving);

@@ -2,11 +2,7 @@ import { ADDRESS_CROWD } from "@pulse/domain/rules/limits";
 import { sql } from "kysely";
 import { inChunks } from "../../../infrastructure/collections";
 import type { Queries } from "../../../infrastructure/database/database";
-
-export interface VenueKeys {
-  leaving: number;
-  staying: number;
-}
+import type { Joining } from "../../voting/clashes";
 
 export const ROWS_PER_STATEMENT = 500;
 
@@ -76,7 +72,7 @@ async function dropReplacedPasses(tx: Queries, venueKey: number): Promise<void> 
 /** Leaves no row that names the leaving venue. */
 export async function moveReferences(
   tx: Queries,
-  { leaving, staying }: VenueKeys,
+  { leaving, staying }: Joining,
   now: number
 ): Promise<void> {
   for (const [table, column] of PLAIN_REFERENCES) {
