@@ -2,10 +2,10 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { TEXT_LENGTHS } from "@pulse/domain/rules/limits";
 import { fitsLength } from "@pulse/domain/rules/names";
 import { canNameVenue } from "@pulse/domain/rules/suggestions";
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
 import { useController, useForm } from "react-hook-form";
-import { object, string } from "yup";
-import type { Failure } from "@/api/result";
+import { object, string, type InferType } from "yup";
+import { dataOf, type RequestFailed } from "@/api/result";
 import { sendSuggestion } from "@/api/suggestions";
 import { usePreferences, useUser } from "@/data/hooks";
 import { newId } from "@/platform/ids";
@@ -35,19 +35,19 @@ export function useSuggestionForm(searched: string, onSent: () => void) {
     city: useController({ control, name: "city" }),
     category: useController({ control, name: "category" }),
   };
-  const [refused, setRefused] = useState<{ name: string; city: string; failure: Failure }>();
+  const send = useMutation<unknown, RequestFailed, InferType<typeof RULES>>({
+    mutationFn: (values) => sendSuggestion(api, { ...values, action_id: newId() }).then(dataOf),
+    onSuccess: onSent,
+  });
+  const sent = send.variables;
   const isAboutThis =
-    refused?.name === fields.name.field.value && refused.city === fields.city.field.value;
+    sent?.name === fields.name.field.value && sent.city === fields.city.field.value;
 
   return {
     fields,
-    isSending: fields.name.formState.isSubmitting,
+    isSending: send.isPending,
     /** Gone once the user names another venue. */
-    failure: isAboutThis ? refused.failure : null,
-    submit: handleSubmit(async (values) => {
-      const result = await sendSuggestion(api, { ...values, action_id: newId() });
-      if (result.ok) onSent();
-      else setRefused({ ...values, failure: result.failure });
-    }),
+    failure: (isAboutThis && send.error?.failure) || null,
+    submit: handleSubmit((values) => send.mutate(values)),
   };
 }

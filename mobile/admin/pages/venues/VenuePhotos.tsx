@@ -1,8 +1,9 @@
 import { MAX_PHOTOS_PER_VENUE } from "@pulse/domain/rules/limits";
 import { MAX_PHOTO_BYTES, PHOTO } from "@pulse/domain/rules/review";
 import type { Venue } from "@pulse/domain/schemas/venues";
+import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import { useRef, useState, type ChangeEvent } from "react";
+import { useRef, type ChangeEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAdmin } from "@/admin/data/hooks";
@@ -21,28 +22,27 @@ export function VenuePhotos({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const { api } = useAdmin();
   const picker = useRef<HTMLInputElement>(null);
-  const [isUploading, setIsUploading] = useState(false);
-  const [problems, setProblems] = useState<string[]>([]);
 
   /** One after another, so that they keep their order. A file that fails stops no other. */
-  const upload = async ({ target }: ChangeEvent<HTMLInputElement>) => {
-    const files = [...(target.files ?? [])];
-    // Lets the same file be picked again.
-    target.value = "";
-    setProblems([]);
-    setIsUploading(true);
+  async function uploadAll(files: File[]): Promise<string[]> {
+    const failed = [];
     for (const file of files) {
       // The server would cut a large upload off, which a browser reports as a lost connection.
       const result =
         file.size > MAX_PHOTO_BYTES
           ? resultOf(413, { reason: "too_large" })
           : await api.venues.addPhoto(venue.id, file);
-      if (result.ok) continue;
-      const problem = `${file.name}: ${failureText(result.failure)}`;
-      setProblems((before) => [...before, problem]);
+      if (!result.ok) failed.push(`${file.name}: ${failureText(result.failure)}`);
     }
-    setIsUploading(false);
-  };
+    return failed;
+  }
+  const { mutate, isPending, data: problems = [] } = useMutation({ mutationFn: uploadAll });
+
+  function upload({ target }: ChangeEvent<HTMLInputElement>): void {
+    mutate([...(target.files ?? [])]);
+    // Lets the same file be picked again.
+    target.value = "";
+  }
 
   return (
     <View style={styles.stack}>
@@ -72,7 +72,7 @@ export function VenuePhotos({ venue }: { venue: Venue }) {
           icon="cloud-upload-outline"
           variant="outline"
           size="sm"
-          loading={isUploading}
+          loading={isPending}
           disabled={venue.photo_urls.length >= MAX_PHOTOS_PER_VENUE}
           onPress={() => picker.current?.click()}
         />
