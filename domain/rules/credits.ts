@@ -5,9 +5,6 @@ export const CREDITS = ["from_osm", "from_overture", "from_foursquare"] as const
 export type Credit = (typeof CREDITS)[number];
 export type Credited = Partial<Record<Credit, boolean>>;
 
-/** The page that names each map's licence. */
-export const CREDITS_PATH = "/credits";
-
 const OWNERS = { from_overture: "Overture Maps", from_foursquare: "Foursquare" };
 const WORDS = {
   en: { data: "Data", from_osm: "OpenStreetMap contributors", ...OWNERS },

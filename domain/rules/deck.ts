@@ -11,7 +11,6 @@ export const MAX_KNOWN_ROWS = 5000;
 
 /** `learning` is for swiping. `known` tries nothing out, and is for rows of places that one knows. */
 export const DECK_ORDERS = ["learning", "known"] as const;
-export type DeckOrder = (typeof DECK_ORDERS)[number];
 
 /** `turn` goes round the categories, so that a list in which nobody knows anything yet gets cards. */
 const SLOTS = [

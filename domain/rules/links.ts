@@ -6,3 +6,11 @@ export const SHARED_PAGES = pages;
 
 /** What the sentence around a link leaves stuck to it. */
 export const STRAY_ENDING = /[/.,;:!)]{1,5}$/;
+
+export const LEGAL_PAGES = {
+  privacy: "/privacy",
+  terms: "/terms",
+  deletion: "/delete-account",
+  /** Names each map's licence. */
+  credits: "/credits",
+} as const;

@@ -1,24 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
-import { API_URL } from "@/api/address";
+import { View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { useLanguage } from "@/i18n";
+import { useOpenLegalPage } from "@/components/common/useOpenLegalPage";
 
-const PAGES = { privacy: "/privacy", terms: "/terms", deletion: "/delete-account" };
+const PAGES = ["privacy", "terms", "deletion"] as const;
 
-/** The server's legal pages. */
 export function PrivacyLinks() {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const open = useOpenLegalPage();
   return (
     <View style={{ flexDirection: "row", flexWrap: "wrap", justifyContent: "center" }}>
-      {Object.entries(PAGES).map(([name, path]) => (
+      {PAGES.map((name) => (
         <Button
           key={name}
           label={t(`account.page.${name}`)}
           variant="ghost"
           size="sm"
-          onPress={() => void Linking.openURL(`${API_URL}${path}?lang=${language}`)}
+          onPress={() => open(name)}
         />
       ))}
     </View>

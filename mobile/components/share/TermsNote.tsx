@@ -1,19 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
-import { API_URL } from "@/api/address";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
-import { useLanguage } from "@/i18n";
+import { useOpenLegalPage } from "@/components/common/useOpenLegalPage";
 import { pressedLook, TOUCH_TARGET } from "@/theme/tokens";
 
 /** For wherever a user makes their own words public. The whole line opens the terms. */
 export function TermsNote() {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const open = useOpenLegalPage();
   return (
     <Tappable
       role="link"
-      onPress={() => void Linking.openURL(`${API_URL}/terms?lang=${language}`)}
+      onPress={() => open("terms")}
       style={({ pressed }) => [
         { minHeight: TOUCH_TARGET, justifyContent: "center" },
         pressed && pressedLook,

@@ -2,7 +2,7 @@ import { stat } from "node:fs/promises";
 import { cityFinder } from "@pulse/domain/rules/cities";
 import type { Outline } from "@pulse/domain/schemas/districts";
 import type { Context } from "../services/context";
-import type { CategoryRow, CityRow } from "../services/guide/catalogue";
+import { readDirectory, type CategoryRow, type CityRow } from "../services/guide/catalogue";
 import { changeCatalogue } from "../services/guide/catalogue-changes";
 import type { DistrictShapes } from "../services/guide/district-finder";
 import { districtsAround, readBoundaries } from "./districts/boundaries";
@@ -76,18 +76,13 @@ export async function importFile(
 ): Promise<ImportResult> {
   const { city, districts, skipped } = options;
   if (skipped) await refuseOverwriting(skipped, [path, districts ?? path]);
-  const cities = await db.read.selectFrom("cities").selectAll().orderBy("key").execute();
+  const { cities } = await readDirectory(db.read);
   const defaultCity = city === undefined ? undefined : cityNamed(city, cities);
   const { rows, otherPlaces, usesSemicolons } = await readVenueFile(path, options.sheet);
   const boundaries = districts === undefined ? undefined : await readBoundaries(districts);
 
   return db.exclusively("import", async () => {
-    const categories = await db.read
-      .selectFrom("categories")
-      .selectAll()
-      .orderBy("sort")
-      .orderBy("key")
-      .execute();
+    const { categories } = await readDirectory(db.read);
     const placer = new CategoryPlacer(withInheritedWords(categories));
     const judge = rowJudge({
       cities,

@@ -15,10 +15,6 @@ export function* inChunks<T>(
   if (chunk.length > 0) yield chunk;
 }
 
-export function chunked<T>(items: Iterable<T>, size: number): T[][] {
-  return [...inChunks(items, size)];
-}
-
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();

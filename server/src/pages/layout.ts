@@ -1,4 +1,5 @@
-import { creditLine, CREDITS_PATH, type Credited } from "@pulse/domain/rules/credits";
+import { creditLine, type Credited } from "@pulse/domain/rules/credits";
+import { LEGAL_PAGES } from "@pulse/domain/rules/links";
 import Mustache from "mustache";
 import { ICONS } from "./icons";
 import { STYLE } from "./style";
@@ -54,8 +55,8 @@ const LAYOUT = `<!doctype html>
 {{>content}}
 </main>
 <footer>
-{{#credit}}<a href="${CREDITS_PATH}?lang={{language}}">{{credit}}</a>{{/credit}}
-<a href="/privacy?lang={{language}}">{{words.privacy}}</a>
+{{#credit}}<a href="${LEGAL_PAGES.credits}?lang={{language}}">{{credit}}</a>{{/credit}}
+<a href="${LEGAL_PAGES.privacy}?lang={{language}}">{{words.privacy}}</a>
 </footer>
 </body>
 </html>

@@ -1,3 +1,4 @@
+import { LEGAL_PAGES } from "@pulse/domain/rules/links";
 import type { Context } from "../services/context";
 import { renderPage } from "./layout";
 import { LEGAL_WORDS } from "./legal-words";
@@ -33,10 +34,6 @@ const DELETION = `${HEADING}
 </section>
 ${SECTIONS}`;
 
-export const PRIVACY_PATH = "/privacy";
-export const TERMS_PATH = "/terms";
-export const DELETION_PATH = "/delete-account";
-
 function shared({ settings }: Context, { language }: Visit) {
   const legal = LEGAL_WORDS[language];
   return { legal, name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL };
@@ -44,13 +41,13 @@ function shared({ settings }: Context, { language }: Visit) {
 
 export function privacyPage(ctx: Context, visit: Visit): string {
   const view = shared(ctx, visit);
-  const next = { href: visit.linkTo(DELETION_PATH), title: view.legal.deletion.title };
+  const next = { href: visit.linkTo(LEGAL_PAGES.deletion), title: view.legal.deletion.title };
   return renderPage(NOTICE, visit, { ...view, ...view.legal.privacy, next });
 }
 
 export function termsPage(ctx: Context, visit: Visit): string {
   const view = shared(ctx, visit);
-  const next = { href: visit.linkTo(PRIVACY_PATH), title: view.legal.privacy.title };
+  const next = { href: visit.linkTo(LEGAL_PAGES.privacy), title: view.legal.privacy.title };
   return renderPage(NOTICE, visit, { ...view, ...view.legal.terms, next });
 }
 

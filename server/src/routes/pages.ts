@@ -1,5 +1,4 @@
-import { CREDITS_PATH } from "@pulse/domain/rules/credits";
-import { SHARED_PAGES, STRAY_ENDING } from "@pulse/domain/rules/links";
+import { LEGAL_PAGES, SHARED_PAGES, STRAY_ENDING } from "@pulse/domain/rules/links";
 import { IdParams } from "@pulse/domain/schemas/common";
 import { TokenParams } from "@pulse/domain/schemas/lists";
 import { Top10Query } from "@pulse/domain/schemas/top10";
@@ -8,14 +7,7 @@ import type { ZodType } from "zod";
 import { creditsPage } from "../pages/credits";
 import { failurePage, isDeadLink } from "../pages/failure";
 import { PREVIEW_FILE } from "../pages/layout";
-import {
-  DELETION_PATH,
-  deletionPage,
-  PRIVACY_PATH,
-  privacyPage,
-  TERMS_PATH,
-  termsPage,
-} from "../pages/legal";
+import { deletionPage, privacyPage, termsPage } from "../pages/legal";
 import { drawPreview, type Preview } from "../pages/preview";
 import { sharedListPage } from "../pages/shared-list";
 import { top10Page, top10Preview } from "../pages/top10";
@@ -67,13 +59,15 @@ export const pageRoutes: Routes = (api, ctx) => {
     { summary: "A shared list, as a web page", params: TokenParams },
     ({ token }, visit) => sharedListPage(ctx, token, visit)
   );
-  page(PRIVACY_PATH, { summary: "The privacy notice" }, (_, visit) => privacyPage(ctx, visit));
-  page(TERMS_PATH, { summary: "The terms of use" }, (_, visit) => termsPage(ctx, visit));
-  page(DELETION_PATH, { summary: "How to delete an account" }, (_, visit) =>
+  page(LEGAL_PAGES.privacy, { summary: "The privacy notice" }, (_, visit) =>
+    privacyPage(ctx, visit)
+  );
+  page(LEGAL_PAGES.terms, { summary: "The terms of use" }, (_, visit) => termsPage(ctx, visit));
+  page(LEGAL_PAGES.deletion, { summary: "How to delete an account" }, (_, visit) =>
     deletionPage(ctx, visit)
   );
   page(
-    CREDITS_PATH,
+    LEGAL_PAGES.credits,
     { summary: "The maps that venues come from, and their licences" },
     (_, visit) => creditsPage(visit)
   );
@@ -81,14 +75,7 @@ export const pageRoutes: Routes = (api, ctx) => {
 };
 
 /** Paths that people open, as against those that programs call. */
-const FOR_PEOPLE = [
-  ...Object.values(SHARED_PAGES),
-  "/app/",
-  PRIVACY_PATH,
-  TERMS_PATH,
-  DELETION_PATH,
-  CREDITS_PATH,
-];
+const FOR_PEOPLE = [...Object.values(SHARED_PAGES), ...Object.values(LEGAL_PAGES), "/app/"];
 const isForPeople = (path: string): boolean => FOR_PEOPLE.some((start) => path.startsWith(start));
 
 /** Answers a person's failed request with a page, or mends their link. Undefined for a program's. */

@@ -3,7 +3,7 @@ import { DUELS_PER_DAY, MAX_CHECK_INS } from "@pulse/domain/rules/limits";
 import { MERGE_LIMITS } from "@pulse/domain/rules/merge";
 import { DAY, isoTime, MINUTE } from "@pulse/domain/rules/time";
 import { expect, test, vi } from "vitest";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { insertRows } from "../../src/infrastructure/database/bulk";
 import { IDENTITIES_PER_INSTALL } from "../../src/services/fraud/install-crowds";
 import { startWorld, times } from "../support";
@@ -43,7 +43,7 @@ async function twoSides() {
       user_key: key,
       created_at: world.clock.now() - DAY - (n * DAY) / DUELS_PER_DAY,
     }));
-    for (const chunk of chunked(rows, 1000))
+    for (const chunk of inChunks(rows, 1000))
       await world.db.write((tx) => insertRows(tx, table, chunk));
   }
   async function offerMerge(person = guest) {

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { seededDice } from "../../src/catalogue/sample/dice";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { vacuum } from "../../src/infrastructure/database/wipe";
 import { wipeDeletedUsers } from "../../src/jobs/wipe";
 import { linkedTo } from "../../src/services/accounts/accounts";
@@ -48,7 +48,7 @@ async function churnedWorld() {
   const emails = Array.from({ length: 3000 }, () => `${dice.roll()}@example.com`);
   const leavers = emails.filter((_, n) => n % 4 === 0);
   await world.db.write(async (tx) => {
-    for (const chunk of chunked(emails, 500)) {
+    for (const chunk of inChunks(emails, 500)) {
       const rows = chunk.map((email) => ({ ...linkedTo(email, 0), user_id: email, created_at: 0 }));
       await tx.insertInto("profiles").values(rows).execute();
     }

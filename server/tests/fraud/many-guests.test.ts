@@ -1,7 +1,7 @@
 import { DAY, HOUR } from "@pulse/domain/rules/time";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { mergeUsers } from "../../src/services/accounts/merge";
 import { lockUser } from "../../src/services/accounts/users";
 import { profileRow } from "../accounts/support";
@@ -115,7 +115,7 @@ test.each([1, 2, 3])(
       return { ...world.as(token, { from: FARM }), id };
     });
     const seen = [];
-    for (const steps of chunked(fc.sample(fc.noBias(step), { seed, numRuns: 360 }), 40)) {
+    for (const steps of inChunks(fc.sample(fc.noBias(step), { seed, numRuns: 360 }), 40)) {
       for (const { act, who, where, pause } of steps) {
         world.clock.advance(pause);
         if (act !== "merge") await ACTS[act](people[who], venues[where]);

@@ -1,7 +1,7 @@
 import { MAX_LIST_VENUES, SWIPES_PER_DAY } from "@pulse/domain/rules/limits";
 import { MAX_VENUES_PER_SYNC } from "@pulse/domain/schemas/lists";
 import { expect, it } from "vitest";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { bookmarkListedVenues } from "../../src/infrastructure/database/migrations/saved-lists";
 import { idsOf, startWithVisitor } from "./support";
 
@@ -91,7 +91,7 @@ it("keeps a hidden venue in a list, marked, and casts no vote for it", async () 
 it("takes the largest request, and gives no weight to saves past the day's limit", async () => {
   const { world, me, aList, send } = await startWithVisitor();
   const ids = idsOf(await world.addVenues(MAX_VENUES_PER_SYNC));
-  const lists = chunked(ids, MAX_LIST_VENUES).map((venue_ids) => aList({ venue_ids }));
+  const lists = [...inChunks(ids, MAX_LIST_VENUES)].map((venue_ids) => aList({ venue_ids }));
   expect((await send(...lists)).status).toBe(200);
   const { votes, flags, profile } = await me.export();
   expect(votes).toHaveLength(MAX_VENUES_PER_SYNC);

@@ -6,7 +6,7 @@ import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { lockUser } from "../../src/services/accounts/users";
 import { outcome, profileRow } from "../accounts/support";
 import { startWorld, times } from "../support";
@@ -116,7 +116,7 @@ describe.runIf(POSTGRES_URL)("on PostgreSQL", () => {
     const ids = (await world.addVenues(2000)).map(({ id }) => id);
     const answers = await times(10, async (n) => {
       const guest = await world.visitor({ from: `203.0.113.${n}` });
-      const lists = chunked(ids, 200).map((venue_ids, position) => ({
+      const lists = [...inChunks(ids, 200)].map((venue_ids, position) => ({
         id: randomUUID(),
         title: "All",
         position,

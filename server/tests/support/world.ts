@@ -1,7 +1,7 @@
 import { deepStrictEqual } from "node:assert";
 import { randomUUID } from "node:crypto";
 import { buildApp } from "../../src/http/app";
-import { chunked } from "../../src/infrastructure/collections";
+import { inChunks } from "../../src/infrastructure/collections";
 import { openDatabase } from "../../src/infrastructure/database/open";
 import { createLog } from "../../src/infrastructure/log";
 import { readSettings } from "../../src/infrastructure/settings";
@@ -126,7 +126,7 @@ export async function createWorld({ env = {}, beside, clock, webDir, isSample = 
         };
       });
       await changeCatalogue(db, async (tx, revision) => {
-        for (const chunk of chunked(rows, 500)) {
+        for (const chunk of inChunks(rows, 500)) {
           await tx
             .insertInto("venues")
             .values(chunk.map((row) => ({ ...row, revision })))

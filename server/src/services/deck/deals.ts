@@ -2,7 +2,7 @@ import { NAMESAKE_GAP } from "@pulse/domain/rules/deck-hand";
 import type { Dealt } from "@pulse/domain/rules/deck-counts";
 import { MAX_EXCLUDED_CARDS } from "@pulse/domain/rules/limits";
 import { batchedWrites } from "../../infrastructure/batching";
-import { chunked } from "../../infrastructure/collections";
+import { inChunks } from "../../infrastructure/collections";
 import { insertRows } from "../../infrastructure/database/bulk";
 import type { Queries } from "../../infrastructure/database/database";
 import { perContext, type Context } from "../context";
@@ -39,7 +39,7 @@ export async function storeDeals(tx: Queries, deals: readonly Deal[], now: numbe
     recent.set(user_key, { user_key, venue_keys: JSON.stringify(keys), created_at: now });
   }
 
-  for (const rows of chunked(cards.values(), DEALS_PER_STATEMENT)) {
+  for (const rows of inChunks(cards.values(), DEALS_PER_STATEMENT)) {
     await insertRows(tx, "deals", rows, {
       key: ["user_key", "venue_key"],
       update: ["dealt", "created_at"],

@@ -1,6 +1,7 @@
 import { foldName } from "@pulse/domain/rules/names";
 import type { VenueTag } from "@pulse/domain/rules/tags";
 import type { Selectable } from "kysely";
+import type { Queries } from "../../infrastructure/database/database";
 import type { Tables } from "../../infrastructure/database/tables";
 import { Refusal, unknownVenue } from "../refusal";
 
@@ -23,6 +24,17 @@ export interface Board {
 
 export const boardName = (venue: { city_key: number; category_key: number }): string =>
   `${venue.city_key}:${venue.category_key}`;
+
+/** The cities, and the categories in display order, retired ones too. */
+export async function readDirectory(
+  db: Queries
+): Promise<Pick<Catalogue, "cities" | "categories">> {
+  const categories = db.selectFrom("categories").selectAll().orderBy("sort").orderBy("key");
+  return {
+    cities: await db.selectFrom("cities").selectAll().orderBy("key").execute(),
+    categories: await categories.execute(),
+  };
+}
 
 /** The whole catalogue in memory, updated row by row. */
 export class Catalogue {

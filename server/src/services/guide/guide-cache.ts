@@ -4,7 +4,7 @@ import { batched } from "../../infrastructure/batching";
 import type { Database, Queries } from "../../infrastructure/database/database";
 import type { Log } from "../../infrastructure/log";
 import { Guide } from "./guide";
-import { Catalogue } from "./catalogue";
+import { Catalogue, readDirectory } from "./catalogue";
 import { NO_SCORES, readScores } from "./scores";
 
 const VENUES_PER_PAGE = 500;
@@ -106,14 +106,7 @@ export class GuideCache {
 
   /** Rows written after `revision` wait for the next check, which also reads their city and category. */
   private async loadCatalogue(db: Queries, revision: number): Promise<void> {
-    const { catalogue } = this;
-    catalogue.cities = await db.selectFrom("cities").selectAll().orderBy("key").execute();
-    catalogue.categories = await db
-      .selectFrom("categories")
-      .selectAll()
-      .orderBy("sort")
-      .orderBy("key")
-      .execute();
+    const catalogue = Object.assign(this.catalogue, await readDirectory(db));
     let after = { revision: this.revision + 1, key: 0 };
     for (;;) {
       const page = await db

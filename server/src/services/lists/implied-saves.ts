@@ -1,6 +1,6 @@
 import { impliedSaves } from "@pulse/domain/rules/lists";
 import { actionTime, calendarDay } from "@pulse/domain/rules/time";
-import { chunked } from "../../infrastructure/collections";
+import { inChunks } from "../../infrastructure/collections";
 import type { Queries } from "../../infrastructure/database/database";
 import type { Network } from "../../infrastructure/network";
 import type { User } from "../accounts/users";
@@ -49,7 +49,7 @@ async function bookmark({ tx, user, now }: ListWrite, venues: StoredVenue[]): Pr
 /** Saves the venues that have been put in lists, each at the time given for it. */
 export async function saveListed(write: ListWrite, times: Map<StoredVenue, number>): Promise<void> {
   const { ctx, tx, catalogue, user, network, now } = write;
-  for (const batch of chunked([...times.keys()], SWIPES_PER_BATCH)) {
+  for (const batch of inChunks([...times.keys()], SWIPES_PER_BATCH)) {
     const unsaved = await unsavedAmong(write, batch);
     if (unsaved.length === 0) continue;
     const swipes = unsaved

@@ -1,6 +1,6 @@
 import type { Queries } from "../../infrastructure/database/database";
 import { nextRevision } from "../guide/catalogue-changes";
-import { Catalogue } from "../guide/catalogue";
+import { Catalogue, readDirectory } from "../guide/catalogue";
 import type { ReviewContext, Touched } from "./review-context";
 
 /** A change to the catalogue. No two overlap, so what is checked in one stays true until it ends. */
@@ -18,14 +18,7 @@ export function writeCatalogue<T extends Touched>(
 ): Promise<T> {
   return review.write(async (tx, now) => {
     const revision = await nextRevision(tx);
-    const directory = new Catalogue();
-    directory.cities = await tx.selectFrom("cities").selectAll().execute();
-    directory.categories = await tx
-      .selectFrom("categories")
-      .selectAll()
-      .orderBy("sort")
-      .orderBy("key")
-      .execute();
+    const directory = Object.assign(new Catalogue(), await readDirectory(tx));
     return work({ tx, now, revision, directory });
   });
 }
