@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { IconButton } from "@/components/common/IconButton";
+import { useIsFirstFrame } from "@/components/common/useIsFirstFrame";
 import type { CategoryTab } from "@/data/device";
 import { useTheme } from "@/theme/useTheme";
 import { CategoryArt } from "./CategoryArt";
@@ -13,6 +14,7 @@ import { useShownCategories } from "./useCategoryLook";
 
 /** How much of the row stays in view to the left of the chosen chip. */
 const LEAD_IN = 84;
+const CHIPS_IN_VIEW = 4;
 
 interface CategoryChipsProps {
   /** The tab that the overview returns to. Without it there is no button for the overview. */
@@ -27,7 +29,9 @@ export function CategoryChips({ from, selected, onSelect, withAll }: CategoryChi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const categories = useShownCategories();
+  const all = useShownCategories();
+  const inView = all.findIndex(({ slug }) => slug === selected) + CHIPS_IN_VIEW;
+  const categories = useIsFirstFrame() ? all.slice(0, inView) : all;
   const row = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const [isScrolled, setIsScrolled] = useState(false);

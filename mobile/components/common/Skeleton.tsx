@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { radius } from "@/theme/tokens";
 import { Card } from "./Card";
@@ -12,22 +12,23 @@ const BREATHING = {
   animationIterationCount: "infinite",
 } as const;
 
+function Breathing({ style, children }: ViewProps) {
+  const isStill = useReducedMotion();
+  return (
+    <Animated.View aria-hidden style={[!isStill && BREATHING, style]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 interface SkeletonProps {
-  width?: DimensionValue;
-  height?: DimensionValue;
+  height?: number;
   rounding?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ width, height = 14, rounding = radius.sm, style }: SkeletonProps) {
-  const styles = useStyles();
-  const isStill = useReducedMotion();
-  return (
-    <Animated.View
-      aria-hidden
-      style={[styles.bone, { width, height, borderRadius: rounding }, !isStill && BREATHING, style]}
-    />
-  );
+export function Skeleton({ height, rounding = radius.sm, style }: SkeletonProps) {
+  return <Breathing style={[useStyles().bone, { height, borderRadius: rounding }, style]} />;
 }
 
 /** What a card of rows looks like while it loads. */
@@ -36,15 +37,17 @@ export function SkeletonRows({ count = 5 }: { count?: number }) {
   const { t } = useTranslation();
   return (
     <Card rows accessible role="progressbar" aria-label={t("common.loading")}>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={44} height={44} rounding={radius.control} />
-          <View style={styles.lines}>
-            <Skeleton width="60%" />
-            <Skeleton width="40%" height={10} />
+      <Breathing>
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <View style={[styles.bone, styles.picture]} />
+            <View style={styles.lines}>
+              <View style={[styles.bone, styles.title]} />
+              <View style={[styles.bone, styles.detail]} />
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </Breathing>
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { shortWhereabouts } from "@pulse/domain/rules/whereabouts";
 import type { Venue } from "@pulse/domain/schemas/venues";
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Tag } from "@/components/common/Tag";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
+import { useIsFirstFrame } from "@/components/common/useIsFirstFrame";
 import { useIsLandscape } from "@/components/common/useIsLandscape";
 import { VenuePicture } from "@/components/venue/VenuePicture";
 import { useMyVote } from "@/data/hooks";
@@ -32,7 +32,7 @@ export function DuelSide({ venue, onPick, testID }: DuelSideProps) {
   const vote = useMyVote(venue.id);
   const whereabouts = shortWhereabouts(venue, useLanguage());
   // The picture follows a frame later, while the card that is flying off still covers it.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = !useIsFirstFrame();
   return (
     <Tappable
       testID={testID}

@@ -1,8 +1,9 @@
-import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
+import { useIsFirstFrame } from "@/components/common/useIsFirstFrame";
 import { useIsLandscape } from "@/components/common/useIsLandscape";
 import { useIsCompact } from "@/components/discover/useIsCompact";
 import { useKeys } from "@/components/discover/useKeys";
@@ -31,7 +32,7 @@ export function QuestionCard(props: QuestionCardProps) {
   // Where room is short, the heading and the buttons share one bar.
   const isFolded = useIsLandscape() || (isCompact && props.hasKeyboard);
   // The choices follow a frame later, while the card that is flying off still covers them.
-  const isDrawn = useDeferredValue(true, false);
+  const isDrawn = !useIsFirstFrame();
   const frame = useRef<View>(null);
   const notNow = { variant: "ghost", label: t("questions.notNow"), onPress: onNotNow } as const;
 
