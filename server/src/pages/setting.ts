@@ -2,6 +2,7 @@ import type { Language } from "@pulse/domain/rules/languages";
 import type { Venue } from "@pulse/domain/schemas/venues";
 import type { Context } from "../services/context";
 import { districtsOf } from "../services/guide/districts";
+import type { Guide } from "../services/guide/guide";
 import { drawScene, isMap, type Scene } from "./map";
 
 const PAGE_PICTURE = { width: 720, height: 400 };
@@ -9,13 +10,13 @@ const PAGE_PICTURE = { width: 720, height: 400 };
 /** What a page about venues of one city and category, and its preview, say of where they are. */
 export async function settingOf(
   ctx: Context,
+  { catalogue }: Guide,
   slugs: { city: string; category: string },
   pinned: readonly (Venue & { rank?: number })[],
   language: Language
 ) {
-  const { catalogue } = await ctx.guide.current();
   const category = catalogue.category(slugs.category);
-  const { districts, etag } = await districtsOf(ctx, slugs.city);
+  const { districts, etag } = await districtsOf(ctx, catalogue, slugs.city);
   const scene: Scene = {
     color: category.color,
     districts,

@@ -76,9 +76,10 @@ function ageIfLate(computedAt: string | null, now: number, language: Language): 
 }
 
 async function describe(ctx: Context, query: Top10Query, language: Language) {
-  const list = top10Of(await ctx.guide.current(), query);
+  const guide = await ctx.guide.current();
+  const list = top10Of(guide, query);
   const pinned = list.entries.map(({ venue, rank }) => ({ ...venue, rank }));
-  const setting = await settingOf(ctx, query, pinned, language);
+  const setting = await settingOf(ctx, guide, query, pinned, language);
   const title = top10Title(setting.cityName, setting.categoryName, language);
   const podium = pinned.slice(0, NAMES_IN_PREVIEW);
   const action = list.venue_count > 0 ? WORDS[language].top10.vote : WORDS[language].explore;

@@ -43,7 +43,7 @@ async function describe(ctx: Context, id: string, language: Language) {
   const words = WORDS[language];
   const guide = await ctx.guide.current();
   const venue = guide.present(guide.catalogue.listedVenue(id));
-  const setting = await settingOf(ctx, venue, [venue], language);
+  const setting = await settingOf(ctx, guide, venue, [venue], language);
   const ranks = VIEWS.filter((view) => venue.ranks[view] !== null).map((view) => ({
     view,
     label: `#${venue.ranks[view]} ${words.views[view]}`,

@@ -57,7 +57,8 @@ export const directoryRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ query, headers }, reply) => {
-      const { json, etag } = await districtsOf(ctx, query.city);
+      const { catalogue } = await ctx.guide.current();
+      const { json, etag } = await districtsOf(ctx, catalogue, query.city);
       reply.headers({ etag, "cache-control": "no-cache" });
       if (headers["if-none-match"]?.includes(etag)) return reply.status(304 as never).send();
       return reply.type("application/json; charset=utf-8").send(json as never);

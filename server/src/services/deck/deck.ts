@@ -29,7 +29,7 @@ export async function dealCards(
   const piles = await pilesOf(ctx, guide, catalogue.boardsIn(query.city, query.category));
   const area = query.near
     ? { near: query.near }
-    : await areaOfDistricts(ctx, query.city, query.districts);
+    : await areaOfDistricts(ctx, catalogue, query.city, query.districts);
   const answered = await readAnswered(ctx, caller.key);
   const held = new Set(query.exclude?.flatMap((id) => catalogue.findVenue(id)?.key ?? []));
   const canDeal = (key: number) => !answered.has(key) && !held.has(key);

@@ -63,8 +63,11 @@ const cacheOf = perContext(
 );
 
 /** Those with most venues first. */
-export async function districtsOf(ctx: Context, citySlug: string): Promise<Districts> {
-  const { catalogue } = await ctx.guide.current();
+export async function districtsOf(
+  ctx: Context,
+  catalogue: Catalogue,
+  citySlug: string
+): Promise<Districts> {
   const city = catalogue.city(citySlug);
   const key = `${city.key} ${catalogue.edition}`;
   return cacheOf(ctx).forceFetch(key, { context: { catalogue, city } });

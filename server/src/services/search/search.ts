@@ -82,12 +82,12 @@ function leastMetresFrom(near: Point | undefined): (lat: number, lng: number) =>
 
 export async function searchVenues(ctx: Context, query: SearchQuery): Promise<SearchAnswer> {
   const { q, near, within_m, limit } = query;
+  const guide = await ctx.guide.current();
+  const { catalogue } = guide;
   const area: Area | undefined =
     near && within_m
       ? { near, radius: within_m }
-      : await areaOfDistricts(ctx, query.city, query.districts);
-  const guide = await ctx.guide.current();
-  const { catalogue } = guide;
+      : await areaOfDistricts(ctx, catalogue, query.city, query.districts);
   // A script that pages through everything gets an order that no recompute disturbs.
   const order = ORDERS[query.order ?? (q && !near ? "rank" : "none")];
   const start = query.cursor && fromCursor(query.cursor);
