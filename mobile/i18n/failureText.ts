@@ -6,7 +6,7 @@ import { MAX_PENDING_SUGGESTIONS } from "@pulse/domain/rules/suggestions";
 import { MINUTE } from "@pulse/domain/rules/time";
 import { reasonOf, type Failure } from "@/api/result";
 import { formatDistance, formatMoment } from "./format";
-import { i18n } from "./index";
+import { i18n, presentLanguage } from "./index";
 
 const LIMITS = {
   lists: MAX_LISTS,
@@ -20,7 +20,7 @@ const LIMITS = {
 
 /** Says what went wrong with a request and what to do next, in the present language. */
 export function failureText(failure: Failure): string {
-  const language = i18n.language === "tr" ? "tr" : "en";
+  const language = presentLanguage();
   const refusal = "refusal" in failure ? failure.refusal : null;
   const kind = failure.kind === "unreachable" && failure.hasTimedOut ? "timed_out" : failure.kind;
   // A newer server may give a reason that this release has no words for.

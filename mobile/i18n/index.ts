@@ -2,7 +2,8 @@ import "intl-pluralrules";
 import { LANGUAGES, type Language } from "@pulse/domain/rules/languages";
 import { getLocales, type Locale } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next, useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
+import { initReactI18next } from "react-i18next";
 import { features } from "./features";
 
 export { LANGUAGES, type Language };
@@ -33,6 +34,12 @@ export function addStrings(feature: string, strings: Record<Language, object>): 
 
 for (const [feature, strings] of Object.entries(features)) addStrings(feature, strings);
 
-export function useLanguage(): Language {
-  return useTranslation().i18n.language === "tr" ? "tr" : "en";
+export const presentLanguage = (): Language => (i18n.language === "tr" ? "tr" : "en");
+
+function watchLanguage(onChange: () => void): () => void {
+  i18n.on("languageChanged", onChange);
+  return () => i18n.off("languageChanged", onChange);
 }
+
+/** Not by `useTranslation`, which copies the whole instance for each component that calls it. */
+export const useLanguage = (): Language => useSyncExternalStore(watchLanguage, presentLanguage);
