@@ -37,7 +37,9 @@ export function useStoredList(city: string, opened: CuratorList | undefined) {
   const stored = list ?? BLANK;
 
   async function readBack(): Promise<CuratorList | undefined> {
-    const present = dataOf(await fetchMyCuratorLists(api)).lists.find((one) => one.id === id);
+    const present = dataOf(await fetchMyCuratorLists(api.impatient())).lists.find(
+      (one) => one.id === id
+    );
     setList(present);
     return present;
   }
