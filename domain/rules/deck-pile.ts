@@ -96,24 +96,18 @@ export function* bestFirst(
   selections: readonly Selection[],
   merit: Merit
 ): Generator<DeckVenue, void> {
-  const readers = selections.map(({ part, isWanted, weight }) => ({
-    list: part[merit],
-    isWanted,
-    weight,
-    at: -1,
-    worth: 0,
-  }));
-  const advance = (reader: (typeof readers)[number]) => {
-    const { list, isWanted, weight } = reader;
-    while (++reader.at < list.length && !isWanted(list[reader.at]!.venue));
-    reader.worth = weight * (list[reader.at]?.[merit] ?? 0);
-  };
-  readers.forEach(advance);
+  const readers = selections.map(({ part, isWanted, weight }) => {
+    const list = part[merit];
+    return { list, isWanted, weight, at: 0, worth: weight * (list[0]?.[merit] ?? 0) };
+  });
   for (;;) {
     let best: (typeof readers)[number] | undefined;
     for (const reader of readers) if (reader.worth > (best?.worth ?? 0)) best = reader;
     if (!best) return;
-    yield best.list[best.at]!.venue;
-    advance(best);
+    const { list, isWanted, weight } = best;
+    // A part is not looked into before its turn, since it may hold no wanted venue at all.
+    if (isWanted(list[best.at]!.venue)) yield list[best.at]!.venue;
+    while (++best.at < list.length && !isWanted(list[best.at]!.venue));
+    best.worth = weight * (list[best.at]?.[merit] ?? 0);
   }
 }
