@@ -69,15 +69,35 @@ const ORDERS = {
   }),
 };
 
+/** A point, and how much shorter a degree of longitude is there. */
+type Origin = Point & { narrowing: number };
+
+const originAt = ({ lat, lng }: Point): Origin => ({
+  lat,
+  lng,
+  narrowing: Math.cos((lat * Math.PI) / 180),
+});
+
 /** Never more than the distance, at a fraction of its cost. It rules out most venues. */
-function leastMetresFrom(near: Point | undefined): (lat: number, lng: number) => number {
-  if (!near) return () => 0;
-  const narrowing = Math.cos((near.lat * Math.PI) / 180);
-  return (lat, lng) => {
-    // Over more than a degree, the way along a parallel is no longer the shortest.
-    const across = Math.min(1, Math.abs(lng - near.lng)) * narrowing;
-    return Math.floor(Math.max(across, Math.abs(lat - near.lat)) * METRES_PER_DEGREE);
-  };
+function leastMetres(from: Origin | undefined, lat: number, lng: number): number {
+  if (!from) return 0;
+  // Over more than a degree, the way along a parallel is no longer the shortest.
+  const across = Math.min(1, Math.abs(lng - from.lng)) * from.narrowing;
+  return Math.floor(Math.max(across, Math.abs(lat - from.lat)) * METRES_PER_DEGREE);
+}
+
+type Rows = Record<"merits" | "lats" | "lngs", Float64Array>;
+
+/** The next row that may lie within `metres`, or else the last one of the same merit. */
+function skipFar(rows: Rows, at: number, from: Origin | undefined, metres: number): number {
+  const { merits, lats, lngs } = rows;
+  while (
+    at + 1 < merits.length &&
+    merits[at + 1] === merits[at] &&
+    leastMetres(from, lats[at]!, lngs[at]!) > metres
+  )
+    at++;
+  return at;
 }
 
 export async function searchVenues(ctx: Context, query: SearchQuery): Promise<SearchAnswer> {
@@ -91,14 +111,14 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
   // A script that pages through everything gets an order that no recompute disturbs.
   const order = ORDERS[query.order ?? (q && !near ? "rank" : "none")];
   const start = query.cursor && fromCursor(query.cursor);
-  const leastMetres = leastMetresFrom(near);
+  const origin = near && originAt(near);
   const radius = within_m ?? Infinity;
 
   // The page and the first venue after it, with the last on top.
   const kept = new TinyQueue<Position>([], (a, b) => byPosition(b, a));
   let last: Position | undefined;
   const consider = (venue: StoredVenue, mismatch: number, merit: number) => {
-    const atLeast = leastMetres(venue.lat, venue.lng);
+    const atLeast = leastMetres(origin, venue.lat, venue.lng);
     const isOutside = !!area && (atLeast > radius || !isInside(area, venue));
     if (isOutside && !q) return;
     const position = {
@@ -125,13 +145,14 @@ export async function searchVenues(ctx: Context, query: SearchQuery): Promise<Se
     });
   } else {
     for (const board of catalogue.boardsIn(query.city, query.category)) {
-      const { venues, merits, lats, lngs } = order.sorted(guide, board);
+      const rows = order.sorted(guide, board);
+      const { venues, merits } = rows;
       for (let at = 0; at < venues.length; at++) {
         const merit = merits[at]!;
         if (last && merit > last.merit) break;
         const rival = last?.merit === merit ? last : undefined;
         if (rival && !near && venues[at]!.key > rival.key) break;
-        if (leastMetres(lats[at]!, lngs[at]!) > (rival?.metres ?? radius)) continue;
+        at = skipFar(rows, at, origin, rival?.metres ?? radius);
         consider(venues[at]!, 0, merit);
       }
     }
