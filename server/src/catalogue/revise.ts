@@ -82,9 +82,9 @@ export function revised(
   const offered = asVenue(candidate, told?.key ?? venue.category_key);
   const edited = editedColumns(venue);
   const ownId = givenId(venue);
+  const rowId = candidate.sourceId ?? candidate.source.fields.foreignId ?? ownId;
   // Two sources for one venue would otherwise undo each other at every import.
-  const isSecondSource =
-    kind === "alike" || (ownId !== undefined && (candidate.sourceId ?? ownId) !== ownId);
+  const isSecondSource = kind === "alike" || (ownId !== undefined && rowId !== ownId);
   const wasMoved = edited.includes("lat") || edited.includes("lng");
   const staysPut = offered.lat === venue.lat && offered.lng === venue.lng;
   const isSettled = (column: ContentColumn): boolean =>

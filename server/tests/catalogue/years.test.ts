@@ -136,6 +136,19 @@ describe("a second source", () => {
     );
   });
 
+  test("is told by a place_id too, and still updates the venues that it added", async () => {
+    const catalogue = await emptyCatalogue();
+    const second = (name) =>
+      csv("name,lat,lng,place_id", `LODOS KAFE,${north(30)},27.14,Ch1`, `${name},38.44,27.14,Ch2`);
+    await catalogue.run(geoJson(node(1, "Lodos Kafe")));
+    expect(await catalogue.run(second("telve kafe"))).toMatchObject({ added: 1, unchanged: 1 });
+    await catalogue.run(second("Telve Kafe"));
+    expect((await catalogue.venues()).map(({ name }) => name)).toEqual([
+      "Lodos Kafe",
+      "Telve Kafe",
+    ]);
+  });
+
   test("that holds a place twice lists it once", async () => {
     const catalogue = await emptyCatalogue();
     const twice = plainCsv(row("Lodos Cafe", 0, "overture:1"), row("Cafe Lodos", 40, "overture:2"));

@@ -21,6 +21,8 @@ const HEADINGS = {
   photos: "photo_urls, photo_url, photos, photo, fotoğraflar, fotoğraf, foto",
   sourceId: "source_id, kaynak id",
   foursquareId: "fsq_place_id, fsq_id",
+  /** It only shows that the row is another map's. Some maps number anew, so it names no venue. */
+  foreignId: "place_id, google_place_id",
   id: "osm_id, id",
   type: "osm_type, element_type, element, type",
   amenity: "amenity, tourism, leisure, highway, office, craft",
