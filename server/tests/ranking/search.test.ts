@@ -84,6 +84,15 @@ test("forgives a word too many, but not a telling word that matches nothing", as
   }
 });
 
+test("a vague word lifts no typo above the very name, and a mere stem forgives no word", async () => {
+  const world = await startWorld();
+  const all = ["Çifa Cafe & Restaurant", "Çiya Sofrası", "İzmir Fuar Mado", "Mado", "Çay Karak"];
+  await world.addVenues(all.map((name) => ({ name })));
+  expect(await names(world, "ciya restaurant")).toEqual(["Çiya Sofrası", "Çifa Cafe & Restaurant"]);
+  expect(await names(world, "mado izmir")).toEqual(["Mado", "İzmir Fuar Mado"]);
+  expect(await names(world, "karakoy ciya")).toEqual([]);
+});
+
 test("the whole name comes first, then a word of it, its beginning, the district, a typo and the street", async () => {
   const world = await startWorld();
   const venues = [

@@ -56,6 +56,9 @@ const FIELDS: Field[] = [
 /** For a venue whose whole name was typed. With a slip, it stays behind those that have the very word. */
 const WHOLE_NAME_POINTS = { exact: 60, nearly: 19 };
 const EXACT_IN_NAME = NAME_WEIGHT * CLOSENESS.same;
+const STEM_IN_NAME = NAME_WEIGHT * CLOSENESS.stem;
+/** What a vaguer word counts for, so that it cannot lift a typo above the very name. */
+const VAGUE_SHARE = 1 / 4;
 
 /** Further words only cost time: they count as part of the whole text alone. */
 const MOST_WORDS = 8;
@@ -138,7 +141,10 @@ export class VenueIndex {
     const pointsAt = (slot: number): number => {
       const has = ({ points }: Typed) => points[slot]! > 0;
       const forName = this.wholeNamePoints(typed, slot);
-      const total = typed.reduce((sum, { points }) => sum + points[slot]!, forName);
+      const total = typed.reduce(
+        (sum, { points, vagueness }) => sum + points[slot]! * (vagueness > least ? VAGUE_SHARE : 1),
+        forName
+      );
       const isNamed = needed.some(({ isInName }) => isInName[slot]);
       // "Çiya restaurant" means Çiya, whatever it is, but "Kadıköy restaurant" means restaurants.
       if (needed.every(has)) return isNamed || kinds.length === 0 || kinds.some(has) ? total : 0;
@@ -162,7 +168,7 @@ export class VenueIndex {
     let letters = 0;
     let exactLetters = 0;
     for (const { word, points, isInName } of typed) {
-      if (isInName[slot]) letters += word.length;
+      if (isInName[slot] && points[slot]! > STEM_IN_NAME) letters += word.length;
       if (points[slot] === EXACT_IN_NAME) exactLetters += word.length;
     }
     const length = this.nameLengths[slot]!;
