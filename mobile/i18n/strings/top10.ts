@@ -59,7 +59,7 @@ export const tr: typeof en = {
   vote: "Oy ver",
   numberOne: "Bir numara",
   nearby: "Yakındaki en iyiler",
-  voteOnList: "Bu listeye oy ver",
+  voteOnList: "Listeye oy ver",
   empty: {
     noVenues: {
       title: "Burada bu türden bir mekân henüz yok",
